@@ -1,0 +1,29 @@
+import { alarm } from './alarm';
+import { board } from './board';
+import { common } from './common';
+import { home } from './home';
+import { live } from './live';
+import { metro } from './metro';
+import { pnr } from './pnr';
+import { ring } from './ring';
+import { schedule } from './schedule';
+import { seats } from './seats';
+import { settings } from './settings';
+import { stations } from './stations';
+import { trains } from './trains';
+
+export const en = {
+  ...common,
+  ...stations,
+  ...home,
+  ...live,
+  ...alarm,
+  ...ring,
+  ...pnr,
+  ...seats,
+  ...trains,
+  ...board,
+  ...schedule,
+  ...metro,
+  ...settings,
+};

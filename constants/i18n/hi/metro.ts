@@ -1,0 +1,3 @@
+import type { metro as english } from '../en/metro';
+
+export const metro: typeof english = {};

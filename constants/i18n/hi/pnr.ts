@@ -1,0 +1,3 @@
+import type { pnr as english } from '../en/pnr';
+
+export const pnr: typeof english = {};

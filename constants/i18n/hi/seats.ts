@@ -1,0 +1,3 @@
+import type { seats as english } from '../en/seats';
+
+export const seats: typeof english = {};

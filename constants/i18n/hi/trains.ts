@@ -1,0 +1,3 @@
+import type { trains as english } from '../en/trains';
+
+export const trains: typeof english = {};

@@ -1,0 +1,31 @@
+// Far from IST, so that a slip into the machine's own time zone fails a test.
+process.env.TZ = 'America/Los_Angeles';
+
+const alias = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/build'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      setupFiles: ['<rootDir>/test/support/setup.ts'],
+      moduleNameMapper: alias,
+      modulePathIgnorePatterns,
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.tsx'],
+      setupFiles: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupNative.ts'],
+      moduleNameMapper: {
+        ...alias,
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
+      modulePathIgnorePatterns,
+    },
+  ],
+};

@@ -1,0 +1,62 @@
+import type { z } from 'zod';
+import { errorReplySchema, type ErrorReply } from '@/src/domain/records/reply';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface RailRequest {
+  url: string;
+  method?: 'GET' | 'POST';
+  params?: Record<string, string | undefined>;
+  data?: unknown;
+  signal?: AbortSignal;
+}
+
+/** The part of an axios instance that Seeti uses. It resolves whatever the HTTP status. */
+export interface RailClient {
+  request(request: RailRequest): Promise<{ status: number; data: unknown }>;
+}
+
+/** `unavailable` covers a timeout, a lost connection, a 429 and a 5xx alike. */
+export type RailErrorKind = 'badInput' | 'notFound' | 'doesNotRun' | 'closed' | 'unavailable';
+
+export class RailError extends Error {
+  constructor(
+    readonly kind: RailErrorKind,
+    readonly details: Partial<ErrorReply['error']> = {},
+  ) {
+    super(kind);
+  }
+}
+
+const KIND_BY_STATUS: Record<number, RailErrorKind> = {
+  400: 'badInput',
+  404: 'notFound',
+  422: 'doesNotRun',
+};
+
+function refusal(status: number, body: unknown): RailError {
+  // A captive portal's 404 is not ours, and must not read as "Not found".
+  const details = errorReplySchema.safeParse(body).data?.error;
+  if (!details) return new RailError('unavailable');
+  return new RailError(
+    details.reopensAt ? 'closed' : (KIND_BY_STATUS[status] ?? 'unavailable'),
+    details,
+  );
+}
+
+let client: RailClient;
+
+export function setRailClient(chosen: RailClient) {
+  client = chosen;
+}
+
+/** Rejects with a `RailError` only: the client's own error would carry the request, PNR and all. */
+export async function askProxy<T>(schema: z.ZodType<T>, request: RailRequest): Promise<T> {
+  const { status, data } = await client.request(request).catch(() => {
+    throw new RailError('unavailable');
+  });
+  if (status !== 200) throw refusal(status, data);
+  const parsed = schema.safeParse(data);
+  if (!parsed.success) throw new RailError('unavailable');
+  return parsed.data;
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { dateSchema, instantSchema } from './reply';
+import { coachOrdersSchema, scheduleStopSchema } from './schedule';
+
+const liveStopSchema = scheduleStopSchema.extend({
+  /** `skipped`: this run is diverted past the stop, or cancelled there. */
+  progress: z.enum(['passed', 'here', 'ahead', 'skipped']),
+  /** Forecasts, for what has not happened yet. */
+  expArr: instantSchema.nullable(),
+  expDep: instantSchema.nullable(),
+});
+export type LiveStop = z.infer<typeof liveStopSchema>;
+
+export const liveStatusSchema = z.object({
+  trainNumber: z.string(),
+  trainName: z.string(),
+  startDate: dateSchema,
+  runState: z.enum(['notStarted', 'running', 'arrived', 'cancelled', 'unknown']),
+  /** False when the provider has no real position, only the timetable. */
+  isTracked: z.boolean(),
+  isDiverted: z.boolean(),
+  /** The new departure from the origin. */
+  rescheduledTo: instantSchema.nullable(),
+  currentStationCode: z.string().nullable(),
+  currentStationName: z.string().nullable(),
+  nextStationCode: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  /** Along the route, from the origin. */
+  positionKm: z.number().nullable(),
+  delayMin: z.int().nullable(),
+  speedKmh: z.number().nullable(),
+  platform: z.string().nullable(),
+  /** The provider's last report, which can be much older than `fetchedAt`. */
+  updatedAt: instantSchema.nullable(),
+  stops: z.array(liveStopSchema),
+  coachOrders: coachOrdersSchema,
+});
+export type LiveStatus = z.infer<typeof liveStatusSchema>;
