@@ -17,3 +17,11 @@ export interface RailProvider {
   stationNames(): Promise<Record<string, string>>;
   trainNames(): Promise<Record<string, string>>;
 }
+
+export type CallKind = keyof RailProvider;
+
+/** The calls that the provider says are left on the plan. */
+export interface QuotaLeft {
+  minute?: number;
+  month?: number;
+}

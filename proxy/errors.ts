@@ -1,0 +1,48 @@
+import type { ErrorReply } from '@/src/domain/records/reply';
+
+/** Every way a request can fail, with its HTTP status and its usual message. */
+const FAILURES = {
+  BAD_INPUT: [400, 'The request is not valid.'],
+  NOT_FOUND: [404, 'Not found.'],
+  TOO_LARGE: [413, 'The request is too large.'],
+  DOES_NOT_RUN: [422, 'The train does not run on this day.'],
+  TOO_MANY_REQUESTS: [429, 'Too many requests from this address. Try again shortly.'],
+  BUDGET_SPENT: [429, 'The allowance of rail data calls is used up for now. Try again later.'],
+  INTERNAL: [500, 'The proxy failed.'],
+  PROVIDER_FAILED: [502, 'The rail data provider failed.'],
+  KEY_REFUSED: [502, 'The rail data provider refused the key of this proxy.'],
+  PLAN_LACKS_CALL: [502, 'The rail data plan of this proxy does not include this call.'],
+  PROVIDER_UNAVAILABLE: [503, 'The rail data provider is unavailable.'],
+  RESERVATIONS_CLOSED: [503, 'The reservation system is closed for the night.'],
+  PROVIDER_TIMEOUT: [504, 'The rail data provider did not answer in time.'],
+} as const;
+
+export type ErrorCode = keyof typeof FAILURES;
+
+export interface ErrorDetails extends Partial<Omit<ErrorReply['error'], 'code'>> {
+  /** Asking again before this moment is of no use. */
+  retryAtMs?: number;
+  /** For the operator's log, never sent. It must hold no URL and no value from a reply. */
+  note?: string;
+}
+
+export class ProxyError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: ErrorDetails = {},
+  ) {
+    const [status, usualMessage] = FAILURES[code];
+    super(details.message ?? usualMessage);
+    this.status = status;
+  }
+
+  toReply(): ErrorReply {
+    const { runDays, reopensAt } = this.details;
+    return { error: { code: this.code, message: this.message, runDays, reopensAt } };
+  }
+}
+
+export const hasCode = (error: unknown, ...codes: ErrorCode[]): error is ProxyError =>
+  error instanceof ProxyError && codes.includes(error.code);

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { stationCodeInput, trainNumberInput } from '@/src/domain/inputs';
+import type { RailRadarCall } from './call';
+
+/** The lists hold blank names, and codes that no route would accept. Those are left out. */
+const namesBy = (codeInput: z.ZodType<string>) =>
+  z.record(z.string(), z.unknown()).transform((listed) => {
+    const names: Record<string, string> = {};
+    for (const [code, name] of Object.entries(listed)) {
+      const isUsable = typeof name === 'string' && codeInput.safeParse(code).data === code;
+      if (isUsable && name.trim()) names[code] = name.trim();
+    }
+    return names;
+  });
+
+export const fetchStationNames = (call: RailRadarCall) =>
+  call('/lookup/stations', namesBy(stationCodeInput));
+
+export const fetchTrainNames = (call: RailRadarCall) =>
+  call('/lookup/trains', namesBy(trainNumberInput));
