@@ -37,7 +37,7 @@ export async function createServer({ settings, now = Date.now, sampleExamples }:
 
   const routes: Route[] = [...railRoutes, examplesRoute(sampleExamples)];
   for (const route of routes) {
-    app.route<{ Params: object; Querystring: object }>({
+    app.route<{ Params: Record<string, string>; Querystring: Record<string, string> }>({
       method: route.method ?? 'GET',
       url: route.path,
       async handler({ body, query, params }) {

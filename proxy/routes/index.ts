@@ -1,5 +1,5 @@
-import { availabilityRoute } from './availability';
-import { betweenRoute } from './between';
+import { availabilityRoutes } from './availability';
+import { betweenRoutes } from './between';
 import { boardRoute } from './board';
 import { directoryRoute } from './directory';
 import { liveRoute } from './live';
@@ -10,8 +10,8 @@ import { scheduleRoute } from './schedule';
 export const railRoutes: Route[] = [
   liveRoute,
   scheduleRoute,
-  availabilityRoute,
-  betweenRoute,
+  ...availabilityRoutes,
+  ...betweenRoutes,
   boardRoute,
   pnrRoute,
   directoryRoute,
