@@ -1,0 +1,56 @@
+import { plainText } from '../typedText';
+
+/** Room for a booking e-mail. Anything longer is refused unread. */
+export const PASTE_MAX_CHARS = 5000;
+const PNR_DIGITS = 10;
+
+export type PnrReading =
+  | { kind: 'found'; pnr: string }
+  | { kind: 'ambiguous'; candidates: string[] }
+  | { kind: 'wrongLength'; digitCount: number }
+  | { kind: 'missing' }
+  | { kind: 'tooLong' };
+
+// Ten digits as tickets and people group them, or else a whole run of digits, never part of one.
+const NUMBER =
+  /(?:\d{3}[ -]{0,3}\d{3}[ -]{0,3}\d{4}|\d{5}[ -]\d{5})(?!\d)|(?:\d{3}-(?!\d{10}))?\d+/g;
+const LABEL_MAX_CHARS = 32;
+const PNR_LABEL = /(?:P\.?N\.?R|पी\.? ?एन\.? ?आर)(?:[\s:.#=*_"'(-]|no|num|number|is|नंबर|नं|संख्या)*$/i;
+const OTHER_LABEL =
+  /(?:\+91|\b(?:call|mob|mobile|ph|phone|tel|helpline|id|txn|ref)|मोबाइल|फ़?ोन)(?:[\s:.#-]|no|number|नंबर)*$/i;
+const ONLY_DIGITS = /^[\d\s.,-]*$/;
+
+const digitsOf = (text: string) => text.replace(/\D/g, '');
+
+function numbersIn(text: string) {
+  return [...text.matchAll(NUMBER)].map(({ 0: written, index }) => ({
+    digits: digitsOf(written),
+    label: text.slice(Math.max(0, index - LABEL_MAX_CHARS), index),
+  }));
+}
+
+function asPnr(digits: string): PnrReading {
+  if (digits.length === PNR_DIGITS) return { kind: 'found', pnr: digits };
+  return digits ? { kind: 'wrongLength', digitCount: digits.length } : { kind: 'missing' };
+}
+
+/** Finds the PNR in a typed number or a pasted message. Nothing else in the text is returned. */
+export function readPnr(typed: string): PnrReading {
+  if (typed.length > PASTE_MAX_CHARS) return { kind: 'tooLong' };
+  const text = plainText(typed).replace(/\s+/g, ' ');
+  const numbers = numbersIn(text);
+  const labelled = numbers.filter(({ label }) => PNR_LABEL.test(label));
+  const fitting = (labelled.length > 0 ? labelled : numbers).filter(
+    ({ digits }) => digits.length === PNR_DIGITS,
+  );
+
+  const candidates = [...new Set(fitting.map(({ digits }) => digits))];
+  if (candidates.length > 1) return { kind: 'ambiguous', candidates };
+  if (ONLY_DIGITS.test(text)) return asPnr(digitsOf(text));
+  // A phone number must not be sent off as a PNR, least of all in place of a mistyped one.
+  const best = fitting.find(({ label }) => !OTHER_LABEL.test(label)) ?? labelled[0];
+  return asPnr(best?.digits ?? '');
+}
+
+/** `400 000 0001`, which is easier to read out and compare. */
+export const groupPnr = (pnr: string) => `${pnr.slice(0, 3)} ${pnr.slice(3, 6)} ${pnr.slice(6)}`;
