@@ -1,0 +1,76 @@
+import { haversineKm, type Position } from '../geo';
+import { compactCode } from '../typedText';
+import { currentStationCode } from './formerCodes';
+import { nameList, type NameList } from './nameList';
+import { findRow, type PackedRows } from './packedRows';
+import { searchLists } from './search';
+
+export interface Station {
+  /** The current code, whichever one was asked for. */
+  code: string;
+  name: string;
+  nameHi: string | null;
+  /** Former and popular names. */
+  otherNames: string[];
+  /** The more trusted of the two positions below, or null when there is neither. */
+  lat: number | null;
+  lng: number | null;
+  /** Nothing confirms the bundled position, or the two disagree. */
+  isPositionDoubtful: boolean;
+  bundledPosition: Position | null;
+  /** From the provider's replies. */
+  learnedPosition: Position | null;
+}
+
+/** What `npm run stations` writes. Hindi stands apart so that the rest is a byte a character. */
+export interface BundledStations {
+  main: PackedRows;
+  others: PackedRows;
+  hindi: PackedRows;
+}
+
+export type StationLists = Record<keyof BundledStations | 'directory' | 'learned', NameList>;
+
+export const bundledLists = ({ main, others, hindi }: BundledStations) => ({
+  main: nameList(main),
+  others: nameList(others),
+  hindi: nameList(hindi),
+});
+
+/** The shortest alarm distance: positions further apart than this would ring differently. */
+export const POSITIONS_AGREE_KM = 2;
+
+export function stationIn(lists: StationLists, askedCode: string): Station | null {
+  const code = currentStationCode(compactCode(askedCode));
+  const main = findRow(lists.main.rows, code);
+  const bundled = main ?? findRow(lists.others.rows, code);
+  const learned = findRow(lists.learned.rows, code);
+  const name = (main ?? findRow(lists.directory.rows, code) ?? learned ?? bundled)?.names[0];
+  if (name === undefined) return null;
+
+  const bundledPosition = bundled?.position ?? null;
+  const learnedPosition = learned?.position ?? null;
+  const isUnconfirmed = bundled?.isPositionDoubtful ?? false;
+  const position = (isUnconfirmed ? null : bundledPosition) ?? learnedPosition ?? bundledPosition;
+  return {
+    code,
+    name,
+    nameHi: findRow(lists.hindi.rows, code)?.names[0] ?? null,
+    otherNames: bundled?.names.filter((other) => other !== name) ?? [],
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
+    isPositionDoubtful:
+      bundledPosition && learnedPosition
+        ? haversineKm(bundledPosition, learnedPosition) > POSITIONS_AGREE_KM
+        : isUnconfirmed,
+    bundledPosition,
+    learnedPosition,
+  };
+}
+
+export const searchStationCodes = (lists: StationLists, text: string) =>
+  searchLists(
+    [lists.main, lists.others, lists.hindi, lists.directory, lists.learned],
+    text,
+    currentStationCode,
+  );
