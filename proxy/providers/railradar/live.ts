@@ -1,11 +1,81 @@
-import { ProxyError } from '@/proxy/errors';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { RailRadarCall } from './call';
+import { rescheduling, routeAsRun, type RunRow } from './liveExceptions';
+import { liveReplySchema, type WireLive } from './liveReply';
+import { instantOrNull, soundDelayMin, toStops } from './liveStops';
+import { positionOrNulls } from './routeFields';
 
-export async function fetchLive(
-  call: RailRadarCall,
-  trainNumber: string,
-  startDate: string,
-): Promise<LiveStatus> {
-  throw new ProxyError('PROVIDER_UNAVAILABLE');
+const RUN_STATES = new Map<string, LiveStatus['runState']>([
+  ['not-started', 'notStarted'],
+  ['running', 'running'],
+  ['completed', 'arrived'],
+  ['cancelled', 'cancelled'],
+]);
+
+/** A code can occur twice on a route, so the sequence decides between its rows. */
+function currentRowIndex(rows: RunRow[], { currentLocation: location }: WireLive) {
+  const isNamed = (row: RunRow) => row.stationCode === location?.stationCode;
+  const exactIndex = rows.findIndex((row) => isNamed(row) && row.sequence === location?.sequence);
+  return exactIndex < 0 ? rows.findIndex(isNamed) : exactIndex;
+}
+
+function whereabouts(rows: RunRow[], reply: WireLive) {
+  const location = reply.currentLocation;
+  const index = currentRowIndex(rows, reply);
+  const fromKm = rows[index]?.distance ?? null;
+  // `segmentProgress` measures the way to the next row, which need not be a halt.
+  const byProgressKm =
+    fromKm === null
+      ? null
+      : fromKm +
+        ((rows[index + 1]?.distance ?? fromKm) - fromKm) * (location?.segmentProgress ?? 0);
+  return {
+    currentStationCode: location?.stationCode ?? null,
+    currentStationName: location?.stationName ?? rows[index]?.stationName ?? null,
+    positionKm: location?.distanceFromOriginKm ?? byProgressKm,
+  };
+}
+
+function toLiveStatus(reply: WireLive): LiveStatus {
+  const run = {
+    startDate: reply.startDate,
+    runState: RUN_STATES.get(reply.status) ?? 'unknown',
+    isTracked: reply.trackingMode ? reply.trackingMode === 'real-time' : reply.isLive,
+  };
+  const rows = routeAsRun(reply);
+  const { stops, coachOrders } = toStops(rows, run);
+  const { isRescheduled, departureMs } = rescheduling(reply);
+
+  const hasEnded = run.runState === 'arrived' || run.runState === 'cancelled';
+  const isReported = run.isTracked && run.runState !== 'cancelled';
+  const fix = isReported && reply.currentLocation?.isActualPosition ? reply.currentLocation : null;
+  const here = stops.find((stop) => stop.progress === 'here');
+  // `nextHalt` can name a halt that the train has left or will miss, so the rows come first.
+  const next = stops.find((stop) => stop.progress === 'ahead');
+
+  return {
+    trainNumber: reply.trainNumber,
+    trainName: reply.trainName ?? reply.trainNumber,
+    ...run,
+    isDiverted:
+      reply.exceptions.some(({ type }) => type === 'diverted') ||
+      rows.some(({ status }) => status === 'diverted'),
+    isRescheduled,
+    rescheduledTo: instantOrNull(departureMs),
+    notices: reply.exceptions.flatMap(({ message }) => message ?? []),
+    ...whereabouts(rows, reply),
+    nextStationCode: hasEnded ? null : ((next ?? reply.nextHalt)?.stationCode ?? null),
+    ...positionOrNulls(fix?.coordinates),
+    delayMin: isReported ? soundDelayMin(reply.delayMinutes) : null,
+    speedKmh: fix?.speedKmh ?? null,
+    platform: (here ?? next)?.platform ?? null,
+    updatedAt: instantOrNull(reply.lastUpdatedAt),
+    stops,
+    coachOrders,
+  };
+}
+
+export async function fetchLive(call: RailRadarCall, trainNumber: string, startDate: string) {
+  const params = { date: startDate, includeCoordinates: true };
+  return toLiveStatus(await call(`/trains/${trainNumber}/live`, liveReplySchema, params));
 }

@@ -19,8 +19,12 @@ export const liveStatusSchema = z.object({
   /** False when the provider has no real position, only the timetable. */
   isTracked: z.boolean(),
   isDiverted: z.boolean(),
+  /** The railway can announce this before it names the new time. */
+  isRescheduled: z.boolean().optional(),
   /** The new departure from the origin. */
   rescheduledTo: instantSchema.nullable(),
+  /** The railway's own words on a cancellation, diversion or new time, in English. */
+  notices: z.array(z.string()).optional(),
   currentStationCode: z.string().nullable(),
   currentStationName: z.string().nullable(),
   nextStationCode: z.string().nullable(),

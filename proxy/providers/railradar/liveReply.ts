@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { dateSchema } from '@/src/domain/records/reply';
+import { optionalNumber, optionalPlatform, optionalText, orNull } from './routeFields';
+
+const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
+
+/** An instant as epoch milliseconds. One without an offset is in IST, wherever the proxy runs. */
+export const optionalMoment = orNull(
+  z
+    .string()
+    .regex(/^\d{4}-\d\d-\d\dT/)
+    .transform((text) => Date.parse(HAS_OFFSET.test(text) ? text : `${text}+05:30`))
+    .pipe(z.number()),
+);
+
+/** `NOT_STARTED` and `not-started` are one word. */
+const keyword = z
+  .string()
+  .overwrite((text) => text.toLowerCase().replace(/[\s_]/g, '-'))
+  .catch('');
+
+/** A list that loses only its malformed items. */
+const soundItems = <T extends z.ZodType>(item: T) =>
+  z
+    .array(orNull(item))
+    .catch([])
+    .transform((items) => items.filter((each) => each !== null));
+
+const rowSchema = z.object({
+  sequence: z.int(),
+  stationCode: z.string(),
+  stationName: optionalText,
+  isHalt: z.boolean().catch(true),
+  status: keyword,
+  distance: optionalNumber,
+  scheduledArrival: optionalMoment,
+  scheduledDeparture: optionalMoment,
+  actualArrival: optionalMoment,
+  actualDeparture: optionalMoment,
+  delayArrival: optionalNumber,
+  delayDeparture: optionalNumber,
+  provenance: keyword,
+  platform: optionalPlatform,
+  coachPosition: optionalText,
+});
+export type WireRow = z.infer<typeof rowSchema>;
+
+const stationSchema = z.object({ code: z.string() });
+
+const exceptionSchema = z.object({
+  type: keyword,
+  message: optionalText,
+  diverted: orNull(
+    z.object({
+      from: orNull(stationSchema),
+      divertedStations: soundItems(rowSchema),
+      skippedStations: soundItems(stationSchema),
+    }),
+  ),
+  rescheduled: orNull(z.record(z.string(), z.unknown())),
+});
+
+export const liveReplySchema = z.object({
+  trainNumber: z.string(),
+  trainName: optionalText,
+  startDate: dateSchema,
+  lastUpdatedAt: optionalMoment,
+  status: keyword,
+  isLive: z.boolean().catch(true),
+  trackingMode: keyword,
+  delayMinutes: optionalNumber,
+  currentLocation: orNull(
+    z.object({
+      stationCode: optionalText,
+      stationName: optionalText,
+      sequence: optionalNumber,
+      distanceFromOriginKm: optionalNumber,
+      segmentProgress: optionalNumber,
+      speedKmh: optionalNumber,
+      isActualPosition: z.boolean().catch(true),
+      coordinates: orNull(z.object({ lat: optionalNumber, lng: optionalNumber })),
+    }),
+  ),
+  nextHalt: orNull(z.object({ stationCode: z.string() })),
+  exceptions: soundItems(exceptionSchema),
+  route: soundItems(rowSchema),
+});
+export type WireLive = z.infer<typeof liveReplySchema>;

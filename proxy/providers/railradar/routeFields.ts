@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { hasPosition } from '@/src/domain/geo';
+
+/** A field that a reply can do without: missing, null and malformed all read as null. */
+export const orNull = <T extends z.ZodType>(schema: T) => schema.nullable().catch(null);
+
+export const optionalText = orNull(z.string().trim().min(1));
+/** No distance, delay or speed comes near a million. */
+export const optionalNumber = orNull(z.number().gt(-1e6).lt(1e6));
+
+/** "0" and "-" stand for a platform that has not been allotted. */
+export const optionalPlatform = orNull(
+  z
+    .union([z.string(), z.number()])
+    .transform((platform) => String(platform).trim())
+    .refine((platform) => /[1-9a-z]/i.test(platform)),
+);
+
+export const positionOrNulls = (place?: { lat: number | null; lng: number | null } | null) =>
+  place && hasPosition(place) ? { lat: place.lat, lng: place.lng } : { lat: null, lng: null };
+
+/** Every row repeats its formation (`ENG-D1-D2`). This keeps each distinct one once. */
+export function indexCoachOrders(formations: (string | null)[]) {
+  const distinct = [...new Set(formations.filter((formation) => formation !== null))];
+  return {
+    coachOrders: distinct.map((formation) => formation.split(/[\s,-]+/).filter(Boolean)),
+    indexes: formations.map((formation) => (formation ? distinct.indexOf(formation) : null)),
+  };
+}

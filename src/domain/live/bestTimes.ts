@@ -1,0 +1,56 @@
+import type { LiveStatus, LiveStop } from '../records/live';
+import { scheduledArrivalMs, scheduledDepartureMs } from '../stopTimes';
+import { MINUTE_MS, minutesBetween } from '../time';
+
+export interface BestTime {
+  atMs: number;
+  basis: 'actual' | 'forecast' | 'timetable';
+  /** Null when only the timetable is known. */
+  delayMin: number | null;
+}
+
+type Run = Pick<LiveStatus, 'startDate' | 'runState' | 'delayMin' | 'rescheduledTo' | 'stops'>;
+
+/** How late the run is as a whole, to carry forward to stops that have no forecast. */
+function carriedDelayMs({ startDate, runState, delayMin, rescheduledTo, stops: [origin] }: Run) {
+  if (runState !== 'notStarted')
+    return delayMin === null ? null : Math.max(0, delayMin) * MINUTE_MS;
+  const dueOutMs = origin && scheduledDepartureMs(startDate, origin);
+  if (rescheduledTo && dueOutMs) return Date.parse(rescheduledTo) - dueOutMs;
+  return delayMin !== null && delayMin > 0 ? delayMin * MINUTE_MS : null;
+}
+
+function forecastMs(run: Run, stop: LiveStop, scheduledMs: number | null, expected: string | null) {
+  const expectedMs = expected === null ? null : Date.parse(expected);
+  // Before the start the provider echoes the timetable as its forecast, even when rescheduled.
+  const isEcho = run.runState === 'notStarted' && expectedMs === scheduledMs;
+  if (expectedMs !== null && !isEcho) return expectedMs;
+  const isToCome = stop.progress === 'ahead' || stop.progress === 'here';
+  const delayMs = isToCome ? carriedDelayMs(run) : null;
+  return scheduledMs === null || delayMs === null ? null : scheduledMs + delayMs;
+}
+
+function bestTime(
+  scheduledMs: number | null,
+  actual: string | null,
+  expectedMs: number | null,
+): BestTime | null {
+  const atMs = actual === null ? expectedMs : Date.parse(actual);
+  if (atMs === null) {
+    return scheduledMs === null ? null : { atMs: scheduledMs, basis: 'timetable', delayMin: null };
+  }
+  const delayMin = scheduledMs === null ? null : minutesBetween(scheduledMs, atMs);
+  return { atMs, basis: actual === null ? 'forecast' : 'actual', delayMin };
+}
+
+/** Null at the terminus. */
+export function bestDeparture(run: Run, stop: LiveStop) {
+  const scheduledMs = scheduledDepartureMs(run.startDate, stop);
+  return bestTime(scheduledMs, stop.actDep, forecastMs(run, stop, scheduledMs, stop.expDep));
+}
+
+/** Null at the origin. */
+export function bestArrival(run: Run, stop: LiveStop) {
+  const scheduledMs = scheduledArrivalMs(run.startDate, stop);
+  return bestTime(scheduledMs, stop.actArr, forecastMs(run, stop, scheduledMs, stop.expArr));
+}
