@@ -1,0 +1,59 @@
+import { ProxyError } from '@/proxy/errors';
+import type { Source } from '@/proxy/source';
+import type { Provenance } from '@/src/domain/records/reply';
+import type { SeatGrid, SeatJourney } from '@/src/domain/records/seats';
+import { MAIN_CLASSES } from '@/src/domain/records/train';
+import { sortClasses } from '@/src/domain/seats/grid';
+import { lacksClass, type Leg } from '@/src/domain/seats/journey';
+import { loadClassRow } from './classRow';
+import { isRefusal } from './lookups';
+
+function oldestOf(replies: Provenance[]): Provenance | undefined {
+  const [fetchedAt] = replies.map((reply) => reply.fetchedAt).sort();
+  return fetchedAt ? { fetchedAt, stale: replies.find(({ stale }) => stale)?.stale } : undefined;
+}
+
+/** Every class side by side. `oldest` dates the grid, unless the timetable alone answered it. */
+export async function loadGrid(
+  source: Source,
+  journey: SeatJourney,
+  leg: Leg,
+  onlyClass?: string,
+): Promise<{ grid: SeatGrid; oldest?: Provenance }> {
+  const { train } = leg;
+  if (onlyClass && lacksClass(train, onlyClass)) {
+    const failedClasses = [{ classCode: onlyClass, reason: 'notOffered' as const }];
+    return { grid: { train, cells: [], fares: [], failedClasses } };
+  }
+
+  const classCodes = onlyClass ? [onlyClass] : train.classes;
+  const rows = await Promise.all(
+    sortClasses(classCodes ?? MAIN_CLASSES).map((classCode) =>
+      loadClassRow(source, { ...journey, classCode }, leg),
+    ),
+  );
+  const days = rows.flatMap((row) => row.days);
+  const fares = rows.flatMap(({ fare }) => fare ?? []);
+  for (const { error } of rows) {
+    // A grid with no news is an error, so that the app keeps showing the copy it has saved.
+    const isFatal = !(error instanceof ProxyError) || (days.length === 0 && !isRefusal(error));
+    if (error && isFatal) throw error;
+  }
+
+  // Where the timetable names no classes, the refusals are how we learn which the train lacks.
+  const isProbing = classCodes === null && days.length > 0;
+  const failed = rows.filter(({ error }) => error && !(isProbing && isRefusal(error)));
+  return {
+    // A fixed fare is kept for hours, which says nothing of the seats' age.
+    oldest: oldestOf(days) ?? oldestOf(fares),
+    grid: {
+      train,
+      fares,
+      cells: rows.flatMap(({ cells }) => cells),
+      failedClasses: failed.map(({ classCode, error }) => ({
+        classCode,
+        reason: isRefusal(error) ? 'notOffered' : 'unavailable',
+      })),
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { ProxyError } from '@/proxy/errors';
+import type { Source } from '@/proxy/source';
+import type { Reply } from '@/src/domain/records/reply';
+import type { SeatSearch } from '@/src/domain/records/seats';
+import { runsOn } from '@/src/domain/runDays';
+import { bookingOpensMs, datesToAsk } from '@/src/domain/seats/bookingWindow';
+import { datesFrom, SEARCH_DAYS_AHEAD, type Leg } from '@/src/domain/seats/journey';
+import { daysBetween } from '@/src/domain/time';
+import { seatDayKey, seatsFreshForMs, seatsLookup } from './lookups';
+
+/** The railway's status on one date. Null when its calendar passed over that date. */
+type SeatDay = Reply<{ text: string | null }>;
+export type SeatDays = Map<string, SeatDay>;
+
+/** One call, as the days that it settles. They are cached singly, for any grid that shows them. */
+async function askFrom(source: Source, search: SeatSearch, leg: Leg, mayRefuse: boolean) {
+  const { days, ...provenance } = await source.get(seatsLookup(search, leg, mayRefuse));
+  const texts = new Map(days.map(({ date, text }) => [date, text]));
+  const lastOffset = Math.max(...days.map(({ date }) => daysBetween(search.date, date)));
+  // A calendar with nothing from this date on has nothing for the rest of the row either.
+  const span = lastOffset < 0 ? undefined : Math.min(lastOffset + 1, SEARCH_DAYS_AHEAD);
+  const settled = datesFrom(search.date, span)
+    .filter((date) => texts.has(date) || runsOn(leg.train.runDays, date))
+    .map((date): [string, SeatDay] => [date, { ...provenance, text: texts.get(date) ?? null }]);
+
+  if (!provenance.stale) {
+    const lifetimeMs = seatsFreshForMs(search, leg, Date.parse(provenance.fetchedAt));
+    await Promise.all(
+      settled.map(([date, day]) => source.put(seatDayKey(search, date), day, lifetimeMs)),
+    );
+  }
+  return settled;
+}
+
+/** One class's six dates, in as few calls as will do. Rejects if a date cannot be answered. */
+export async function loadSeatDays(source: Source, search: SeatSearch, leg: Leg) {
+  const nowMs = source.now();
+  const dates = datesFrom(search.date);
+  const needed = datesToAsk(search, leg, nowMs);
+  const isOpenAt = (date: string, atMs: number) => bookingOpensMs({ ...search, date }, leg) <= atMs;
+
+  const known: SeatDays = new Map();
+  function learn(date: string, day: SeatDay | null) {
+    if (!day || !(day.stale ? needed : dates).includes(date)) return;
+    const predatesOpening = isOpenAt(date, nowMs) && !isOpenAt(date, Date.parse(day.fetchedAt));
+    const isNewest = day.fetchedAt >= (known.get(date)?.fetchedAt ?? '');
+    if (isNewest && !predatesOpening) known.set(date, day);
+  }
+  await Promise.all(
+    dates.map(async (date) => learn(date, await source.peek<SeatDay>(seatDayKey(search, date)))),
+  );
+
+  let isProviderFailing = false;
+  for (const date of needed) {
+    const copy = known.get(date);
+    if (copy && (!copy.stale || isProviderFailing)) continue;
+    // Refusing a date not yet open, or one past a special's last run, says nothing of the class.
+    const mayRefuse = date !== needed[0] || !isOpenAt(date, nowMs);
+    try {
+      for (const day of await askFrom(source, { ...search, date }, leg, mayRefuse)) learn(...day);
+      // Only a stale copy from before the date opened leaves it unanswered.
+      if (!known.has(date)) throw new ProxyError('PROVIDER_UNAVAILABLE');
+    } catch (error) {
+      if (!copy) throw error;
+    }
+    isProviderFailing = known.get(date)?.stale === true;
+  }
+  return known;
+}
