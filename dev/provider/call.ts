@@ -15,3 +15,6 @@ export class Refusal extends Error {
     super(message);
   }
 }
+
+export const noSuchData = () =>
+  new Refusal(404, 'API:DATA_NOT_AVAILABLE', 'The railway has nothing for this request.');

@@ -3,8 +3,16 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import { ZodError, prettifyError } from 'zod';
 import { istInstant } from '@/src/domain/time';
+import { betweenReply } from './between';
+import { boardReply } from './board';
 import { type Call, Refusal } from './call';
+import { fareReply } from './fare';
+import { liveReply } from './live';
+import { PLACES } from './places';
 import { pnrReply } from './pnr';
+import { scheduleReply } from './schedule';
+import { seatsReply } from './seats';
+import { TRAINS } from './timetable';
 
 export interface SampleProviderOptions {
   now?: () => number;
@@ -26,7 +34,7 @@ function asRefusal(error: unknown): Refusal {
 
 /** Serves invented trains on loopback, in RailRadar's HTTP format. */
 export async function startSampleProvider(options: SampleProviderOptions = {}) {
-  const { now = Date.now, latencyMs = 0, intercept } = options;
+  const { now = Date.now, latencyMs = 0, seatDatesPerReply, intercept } = options;
   const app = Fastify({ forceCloseConnections: true });
   const meta = () => ({ timestamp: istInstant(now()), traceId: randomUUID() });
 
@@ -56,7 +64,19 @@ export async function startSampleProvider(options: SampleProviderOptions = {}) {
         meta: { ...meta(), source },
       }),
     );
+  route('/trains/:number', 'database', scheduleReply);
+  route('/trains/:number/live', 'hybrid', liveReply);
+  route('/trains/:number/seats', 'prs', (call) => seatsReply(call, seatDatesPerReply));
+  route('/trains/:number/fare', 'prs', fareReply);
+  route('/trains/between/:from/:to', 'database', betweenReply);
+  route('/stations/:code/live', 'hybrid', boardReply);
   route('/pnr/:pnr', 'prs', pnrReply);
+  route('/lookup/stations', 'database', () =>
+    Object.fromEntries([...PLACES.values()].map(({ code, name }) => [code, name])),
+  );
+  route('/lookup/trains', 'database', () =>
+    Object.fromEntries(TRAINS.map(({ number, name }) => [number, name])),
+  );
 
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
   return { url: `${origin}/v1`, key: KEY, close: () => app.close() };
