@@ -1,0 +1,104 @@
+import { adaptSchedule, liveAt, stopOf } from '@/test/live/adapted';
+import { istClock } from '../time';
+import { bestArrival } from './bestTimes';
+import { riddenStartDate, statusOnBoard } from './onBoard';
+import { positionAtKm } from './path';
+import { runPhase } from './progress';
+import { NEW_RIDE, withFix } from './ride';
+
+let schedule;
+beforeAll(async () => {
+  schedule = await adaptSchedule();
+});
+
+const fixAt = (dayAndClock, km, extra = {}) => ({
+  ...positionAtKm(schedule.path, km),
+  atMs: Date.parse(`2025-10-${dayAndClock}+05:30`),
+  accuracyM: 20,
+  speedKmh: null,
+  ...extra,
+});
+const rideOf = (...fixes) =>
+  fixes.reduce((ride, fix) => withFix(ride, fix, schedule.path), NEW_RIDE);
+const statusAt = (fix, report = null) =>
+  statusOnBoard(schedule, '2025-10-07', rideOf(fix).reading, report);
+
+describe('following the phone', () => {
+  test('speed is the phone’s own, or else worked out from its trail', () => {
+    const first = fixAt('07T09:00', 242);
+    expect(rideOf(first).reading.speed).toBeNull();
+    expect(rideOf({ ...first, speedKmh: 111.6 }).reading.speed).toEqual({
+      kmh: 112,
+      isApproximate: false,
+    });
+    expect(rideOf(first, fixAt('07T09:01', 244)).reading.speed).toEqual({
+      kmh: 120,
+      isApproximate: true,
+    });
+  });
+
+  test('a leap gives no speed, and the way back is not the wrong way', () => {
+    const fixes = [fixAt('07T09:00', 242), fixAt('07T09:01', 300), fixAt('07T09:02', 245)];
+    expect(rideOf(...fixes.slice(0, 2)).reading.speed).toBeNull();
+    expect(rideOf(...fixes).reading.km).toBeCloseTo(245);
+  });
+
+  test('a phone far from the line is off the route', () => {
+    const ride = rideOf(fixAt('07T09:00', 0, { lat: 22.58, lng: 88.34 }));
+    expect(ride.status).toBe('offRoute');
+    expect(ride.offsetKm).toBeGreaterThan(1000);
+  });
+
+  test('a phone heading for the origin is going the wrong way', () => {
+    expect(rideOf(fixAt('07T09:00', 242), fixAt('07T09:02', 239)).status).toBe('wrongWay');
+  });
+
+  test('a rough fix never moves the train', () => {
+    const rough = fixAt('07T09:01', 260, { accuracyM: 8000 });
+    expect(rideOf(rough).status).toBe('weakSignal');
+    expect(rideOf(fixAt('07T09:00', 242), rough).reading.km).toBeCloseTo(242);
+  });
+});
+
+describe('the status from the saved route alone', () => {
+  test('gives the place, the delay and arrival times', () => {
+    const live = statusAt(fixAt('07T09:00', 242));
+    expect(live).toMatchObject({
+      currentStationCode: 'MTJ',
+      nextStationCode: 'KOTA',
+      delayMin: 20,
+    });
+    expect(istClock(bestArrival(live, stopOf(live, 'TVC')).atMs)).toBe('02:10');
+  });
+
+  test.each([
+    ['07T05:00', 0, 'yetToStart', 0],
+    ['07T06:30', 0.2, 'yetToStart', 14],
+    ['07T10:50', 458.3, 'atStation', 0],
+    ['07T11:10', 457.8, 'atStation', 15],
+    ['09T02:00', 2846, 'arrived', 10],
+    ['07T09:00', 2000, 'running', null],
+  ])('on %s at km %d it is %s with a delay of %s', (when, km, phase, delayMin) => {
+    const live = statusAt(fixAt(when, km));
+    expect([runPhase(live), live.delayMin]).toEqual([phase, delayMin]);
+  });
+
+  test('an old report keeps its past times and loses its forecasts', async () => {
+    const live = statusAt(
+      fixAt('07T09:00', 242),
+      await liveAt('2025-10-07T07:00+05:30', { lateMin: 3 }),
+    );
+    expect(stopOf(live, 'NZM').actDep).toBe('2025-10-07T06:19:00+05:30');
+    expect(bestArrival(live, stopOf(live, 'KOTA')).delayMin).toBe(20);
+  });
+});
+
+test.each([
+  ['moves to yesterday’s on the second day', '2025-10-08', null, 1905, '2025-10-07'],
+  ['moves to today’s on the first', '2025-10-07', null, 300, '2025-10-08'],
+  ['stays when it is known to be a day late', '2025-10-07', 1430, 300, '2025-10-07'],
+  ['stays while waiting at the origin', '2025-10-12', null, 0, '2025-10-12'],
+])('the run on screen %s', (_, startDate, delayMin, km, expected) => {
+  const { reading } = rideOf(fixAt('08T09:40', km));
+  expect(riddenStartDate(schedule, { startDate, delayMin }, reading)).toBe(expected);
+});

@@ -1,0 +1,53 @@
+import type { LiveStatus, LiveStop } from '../records/live';
+import type { ScheduleStop } from '../records/schedule';
+import { minutesBetween } from '../time';
+
+export type RunPhase =
+  'cancelled' | 'rescheduled' | 'yetToStart' | 'untracked' | 'arrived' | 'atStation' | 'running';
+
+/** Reports come every few minutes. Past this age the train is likely to be somewhere else. */
+const REPORT_FRESH_MIN = 10;
+
+/** Names a stop across replies, which `seq` cannot, and tells two calls at one station apart. */
+export const stopId = (stop: ScheduleStop) => `${stop.stationCode} ${stop.schArr ?? stop.schDep}`;
+
+export const standingStop = ({ stops }: LiveStatus) =>
+  stops.find((stop) => stop.progress === 'here');
+
+export const lastPassedStop = ({ stops }: LiveStatus) =>
+  stops.findLast((stop) => stop.progress === 'passed');
+
+export const nextStop = ({ stops }: LiveStatus) => stops.find((stop) => stop.progress === 'ahead');
+
+/** An untracked run "arrives" by the timetable alone, so a real report may yet come. */
+export const hasEnded = ({ runState, isTracked }: LiveStatus) =>
+  runState === 'cancelled' || (runState === 'arrived' && isTracked);
+
+export function runPhase(live: LiveStatus): RunPhase {
+  if (live.runState === 'cancelled') return 'cancelled';
+  if (live.runState === 'notStarted') {
+    return live.isRescheduled || live.rescheduledTo ? 'rescheduled' : 'yetToStart';
+  }
+  if (!live.isTracked) return 'untracked';
+  if (live.runState === 'arrived') return 'arrived';
+  if (standingStop(live)) return 'atStation';
+  return lastPassedStop(live) ? 'running' : 'untracked';
+}
+
+/** How far the train has come, held between the halts on either side of it. */
+export function trainKm(live: LiveStatus): number {
+  const here = standingStop(live);
+  if (here) return here.distanceKm;
+  const fromKm = lastPassedStop(live)?.distanceKm ?? 0;
+  return Math.min(Math.max(fromKm, live.positionKm ?? 0), nextStop(live)?.distanceKm ?? Infinity);
+}
+
+export const kmToGo = (live: LiveStatus, stop: LiveStop) =>
+  Math.max(0, Math.round(stop.distanceKm - trainKm(live)));
+
+/** The age of the last report of a train on its way, once that is worth a warning. */
+export function staleReportMin(live: LiveStatus, nowMs: number): number | null {
+  if (!live.updatedAt || !['running', 'atStation'].includes(runPhase(live))) return null;
+  const ageMin = minutesBetween(Date.parse(live.updatedAt), nowMs);
+  return ageMin > REPORT_FRESH_MIN ? ageMin : null;
+}

@@ -1,0 +1,71 @@
+import type { Position } from '../geo';
+import type { PathPoint } from '../records/schedule';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import { projectOnPath } from './path';
+import { approximately, averageKmh, TOP_SPEED_KMH, type Sighting, type Speed } from './speed';
+
+export interface PhoneFix extends Position {
+  atMs: number;
+  accuracyM: number | null;
+  speedKmh: number | null;
+}
+
+export interface RideReading extends Position, Sighting {
+  speed: Speed | null;
+}
+
+/** What the phone's own fixes say of a traveller who claims to be on the train. */
+export type Ride = { trail: Sighting[] } & (
+  | { status: 'searching' | 'weakSignal' | 'noPath' | 'wrongWay' }
+  | { status: 'offRoute'; offsetKm: number }
+  | { status: 'onRoute'; reading: RideReading }
+);
+
+export const NEW_RIDE: Ride = { status: 'searching', trail: [] };
+
+const WORST_ACCURACY_M = 1500;
+const TRAIL_MS = 3 * MINUTE_MS;
+const SHORTEST_SPAN_MS = 20 * SECOND_MS;
+/** A fix can wander this far, beyond its stated accuracy, with the train standing still. */
+const WANDER_KM = 1;
+
+function speedOf(fix: PhoneFix, since: Sighting | undefined, now: Sighting): Speed | null {
+  if (fix.speedKmh) return { kmh: Math.round(fix.speedKmh), isApproximate: false };
+  // Android says 0 for "not measured" too, so the trail has to confirm a standstill.
+  if (!since || now.atMs - since.atMs < SHORTEST_SPAN_MS) return null;
+  return approximately(Math.max(0, averageKmh(since, now)));
+}
+
+/** `reportedKm`, where the provider last saw the train, places the first fix on a doubled track. */
+export function withFix(
+  ride: Ride,
+  fix: PhoneFix,
+  path: PathPoint[],
+  reportedKm: number | null = null,
+): Ride {
+  const recent = ride.trail.filter(({ atMs }) => atMs < fix.atMs && fix.atMs - atMs <= TRAIL_MS);
+  if ((fix.accuracyM ?? 0) > WORST_ACCURACY_M) {
+    return recent.length > 0 ? ride : { status: 'weakSignal', trail: ride.trail };
+  }
+
+  const furthestKm =
+    ride.trail.length > 0 ? Math.max(...ride.trail.map(({ km }) => km)) : reportedKm;
+  const place = projectOnPath(path, fix, furthestKm);
+  if (!place) return { status: 'noPath', trail: [] };
+  if (!place.isOnRoute) return { status: 'offRoute', offsetKm: place.offsetKm, trail: ride.trail };
+
+  const now = { atMs: fix.atMs, km: place.km };
+  const slackKm = WANDER_KM + (fix.accuracyM ?? 0) / 1000;
+  const isJump = (from: Sighting) =>
+    Math.abs(now.km - from.km) > slackKm && Math.abs(averageKmh(from, now)) > TOP_SPEED_KMH;
+  const before = recent.some(isJump) ? [] : recent;
+  const trail = [...before, now];
+  if (before[0] && before[0].km - now.km > slackKm) return { status: 'wrongWay', trail };
+
+  const speed = speedOf(
+    fix,
+    before.findLast(({ atMs }) => now.atMs - atMs >= MINUTE_MS) ?? before[0],
+    now,
+  );
+  return { status: 'onRoute', trail, reading: { ...now, lat: fix.lat, lng: fix.lng, speed } };
+}
