@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Provenance } from '@/src/domain/records/reply';
 import { askProxy, type RailRequest } from './client';
 import { cacheResponse, readCachedResponse } from './responseCache';
 
@@ -40,4 +41,21 @@ export function cachedQuery<T>(
       return reply;
     },
   };
+}
+
+/**
+ * Spares a call while the saved copy is fresh. Sample data never counts as fresh, so that it
+ * cannot outlast the proxy's change to a real provider.
+ */
+export async function savedOrFetched<T extends Provenance>(
+  query: RailQuery<T>,
+  options?: FetchOptions,
+): Promise<T> {
+  const saved = query.freshForMs > 0 ? await query.readSaved() : null;
+  const isFresh =
+    saved &&
+    !saved.stale &&
+    !saved.sample &&
+    Date.now() - Date.parse(saved.fetchedAt) < query.freshForMs;
+  return isFresh ? saved : query.fetch(options);
 }

@@ -42,7 +42,7 @@ export const common = {
   updating_since: 'Updating — showing data from {time}',
   save_failed: 'Couldn’t save. The phone’s storage may be full.',
   sample_data: 'Sample data',
-  sample_data_hint: 'Made up, not for real journeys',
+  sample_data_hint: 'Not for real journeys',
   sample_examples: 'Try an example',
   crash_title: 'This screen stopped working',
   crash_hint: 'Your alarm and saved journeys are not affected.',

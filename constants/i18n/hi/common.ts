@@ -44,7 +44,7 @@ export const common: typeof english = {
   updating_since: 'ताज़ा हो रही है — {time} की जानकारी दिख रही है',
   save_failed: 'सहेजा नहीं जा सका। फ़ोन की स्टोरेज भरी हो सकती है।',
   sample_data: 'नमूना डेटा',
-  sample_data_hint: 'काल्पनिक, असली यात्रा के लिए नहीं',
+  sample_data_hint: 'असली यात्रा के लिए नहीं',
   sample_examples: 'कोई उदाहरण आज़माएँ',
   crash_title: 'यह स्क्रीन रुक गई',
   crash_hint: 'आपके अलार्म और सहेजी यात्राओं पर कोई असर नहीं पड़ा।',

@@ -1,0 +1,79 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Moon from 'lucide-react-native/icons/moon';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { RailResult } from '@/hooks/useRailQuery';
+import { useWording } from '@/hooks/useWording';
+import type { Provenance } from '@/src/domain/records/reply';
+import { DataNotices } from './DataNotices';
+
+interface Props<T> {
+  result: RailResult<T>;
+  skeletonHeights?: readonly number[];
+}
+
+/** A query's answer under its notices, or else the reason why there is none. */
+export function QueryView<T extends Provenance>({
+  children,
+  ...props
+}: Props<T> & { children: (data: T) => ReactNode }) {
+  const { data } = props.result;
+  if (!data) return <NoAnswer {...props} />;
+  return (
+    <>
+      <DataNotices result={props.result} />
+      {children(data)}
+    </>
+  );
+}
+
+/** For a screen whose own list cannot sit inside `QueryView`. */
+export function NoAnswer({ result, skeletonHeights }: Props<unknown>) {
+  const { t, time, runDays } = useWording();
+  const { error, isOffline, isRestoring, isRefreshing, refresh } = result;
+
+  if (isOffline && !isRestoring)
+    return (
+      <EmptyState icon={WifiOff} title={t('connect_to_load')} hint={t('connect_to_load_hint')} />
+    );
+  if (!error || isRestoring || isRefreshing) return <Skeleton heights={skeletonHeights} />;
+
+  const tryAgain = <Button label={t('try_again')} variant="secondary" onPress={refresh} />;
+  switch (error.kind) {
+    case 'notFound':
+      return <EmptyState icon={SearchX} title={t('not_found')} hint={t('not_found_hint')} />;
+    case 'badInput':
+      return <EmptyState icon={SearchX} title={t('bad_input')} hint={t('bad_input_hint')} />;
+    case 'doesNotRun':
+      return (
+        <EmptyState
+          icon={CalendarOff}
+          title={t('does_not_run')}
+          hint={error.details.runDays && runDays(error.details.runDays)}
+        />
+      );
+    case 'closed': {
+      const { reopensAt } = error.details;
+      return (
+        <EmptyState
+          icon={Moon}
+          title={t('closed_title')}
+          hint={reopensAt && t('closed_until', { time: time(reopensAt) })}
+        >
+          {tryAgain}
+        </EmptyState>
+      );
+    }
+    default:
+      return (
+        <EmptyState icon={CloudOff} title={t('load_failed_title')} hint={t('load_failed_hint')}>
+          {tryAgain}
+        </EmptyState>
+      );
+  }
+}

@@ -1,0 +1,51 @@
+import { Children } from 'react';
+import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import type { Palette, Status } from '@/constants/colors';
+import { typefaceFor, typeScale, type FontWeight, type TextVariant } from '@/constants/typography';
+import { usePalette } from '@/hooks/usePalette';
+
+export type Tone = 'text' | 'quiet' | 'inverse' | 'onAccent' | Status;
+
+const isStatus = (palette: Palette, tone: Tone): tone is Status => tone in palette.status;
+
+export const toneColor = (palette: Palette, tone: Tone) =>
+  isStatus(palette, tone) ? palette.status[tone].ink : palette[tone];
+
+export function fontStyle(content: string, variant: TextVariant, weight?: FontWeight): TextStyle {
+  const { fontSize, weight: usualWeight } = typeScale[variant];
+  const typeface = typefaceFor(content);
+  return {
+    fontSize,
+    fontFamily: Platform.select<string>(typeface[weight ?? usualWeight]),
+    lineHeight: Math.round(fontSize * typeface.lineHeight),
+  };
+}
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  tone?: Tone;
+  align?: TextStyle['textAlign'];
+  /** Figures of equal width, for times and fares. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  tone = 'text',
+  align,
+  tabular,
+  style,
+  ...rest
+}: Props) {
+  const look: TextStyle = {
+    ...fontStyle(Children.toArray(rest.children).join(''), variant, weight),
+    color: toneColor(usePalette(), tone),
+    textAlign: align,
+    fontVariant: tabular ? ['tabular-nums'] : undefined,
+    // In a row, text wraps instead of pushing its neighbours out.
+    flexShrink: 1,
+  };
+  return <NativeText {...rest} style={[look, style]} />;
+}

@@ -1,0 +1,5 @@
+import { routeQuery } from '@/src/stores/savedRoutes';
+import { useRailQuery } from './useRailQuery';
+
+export const useSchedule = (trainNumber: string | null, options?: { isQuiet?: boolean }) =>
+  useRailQuery(trainNumber === null ? null : routeQuery(trainNumber), options);

@@ -1,0 +1,4 @@
+/** On a phone the fonts and every asset are embedded in the app, and the system names the language. */
+export function prepareShell() {}
+
+export function declareLanguage(_language: string) {}

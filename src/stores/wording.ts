@@ -1,0 +1,8 @@
+import { createStore } from 'zustand/vanilla';
+import { wordingFor } from '@/constants/i18n/wording';
+import { settingsStore } from './settings';
+
+/** The wording for the current settings, built once for every screen and notification. */
+export const wordingStore = createStore(() => wordingFor(settingsStore.getState()));
+
+settingsStore.subscribe((settings) => wordingStore.setState(wordingFor(settings)));
