@@ -1,0 +1,59 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SystemTheme } from '@/components/ui/SystemTheme';
+import { ToastHost } from '@/components/ui/ToastHost';
+import type { Palette } from '@/constants/colors';
+import { size } from '@/constants/spacing';
+import { queryClient } from '@/hooks/queryClient';
+import { useStyles } from '@/hooks/useStyles';
+import { useWording } from '@/hooks/useWording';
+import { declareLanguage } from '@/src/device/appShell';
+import { Navigation } from './Navigation';
+import { loadSavedData } from './savedData';
+
+export function Root() {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SafeAreaProvider>
+        <SystemTheme>
+          <AppColumn />
+        </SystemTheme>
+      </SafeAreaProvider>
+    </QueryClientProvider>
+  );
+}
+
+function AppColumn() {
+  const styles = useStyles(makeStyles);
+  const { language } = useWording();
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => declareLanguage(language), [language]);
+  useEffect(() => {
+    void loadSavedData().then(() => {
+      setIsLoaded(true);
+      hideSplashScreen();
+    });
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar style="auto" />
+      <View style={styles.column}>
+        {isLoaded && <Navigation />}
+        <ToastHost />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const makeStyles = (palette: Palette) =>
+  StyleSheet.create({
+    window: { flex: 1, alignItems: 'center', backgroundColor: palette.well },
+    column: { flex: 1, width: '100%', maxWidth: size.column, backgroundColor: palette.page },
+  });

@@ -1,0 +1,48 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { ensureStations } from '../stations/ensureStations';
+import { expoExport } from './expoExport';
+
+export const WEB_BUILD = 'build/web';
+
+const STAMP = 'build/web.stamp';
+const SOURCE_FOLDERS = [
+  'app',
+  'assets',
+  'components',
+  'constants',
+  'dev',
+  'hooks',
+  'public',
+  'src',
+];
+const SOURCE_FILES = [
+  'index.ts',
+  'app.json',
+  'app.config.js',
+  'metro.config.js',
+  'package-lock.json',
+];
+
+function fingerprint() {
+  const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
+    readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) =>
+      path.join(folder, name),
+    ),
+  ).filter((file) => !/\.test\.tsx?$/.test(file) && statSync(file).isFile());
+
+  const hash = createHash('sha256').update(process.env.PROXY_URL ?? '');
+  for (const file of [...SOURCE_FILES, ...inFolders.sort()])
+    hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+/** Builds the web app that `npm start` serves, unless the last build is still current. */
+export async function ensureWebBuild() {
+  await ensureStations();
+  const current = fingerprint();
+  if (existsSync(WEB_BUILD) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === current) return;
+  await expoExport('web', WEB_BUILD);
+  writeFileSync(STAMP, current);
+}

@@ -1,0 +1,4 @@
+import { ensureWebBuild } from './build/ensureWebBuild';
+import { runCommand } from './runCommand';
+
+runCommand(ensureWebBuild);

@@ -1,0 +1,8 @@
+import { ensureWebBuild, WEB_BUILD } from './build/ensureWebBuild';
+import { runCommand } from './runCommand';
+import { serveLocally } from './serveLocally';
+
+runCommand(async () => {
+  await ensureWebBuild();
+  console.log(`Seeti is running at ${await serveLocally(WEB_BUILD)}`);
+});
