@@ -10,54 +10,52 @@ import {
 import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
 import { dateSchema } from '@/src/domain/records/reply';
 import type { RailRadarCall } from './call';
+import { optionalText, orNull } from './routeFields';
 
-// The reservation system writes an absent value as "" or 0.
-const text = z.string().trim().nullish();
-const count = z.union([z.int(), z.string()]).nullish();
-const positive = (value: z.infer<typeof count>) =>
-  (/^\d+$/.test(String(value)) && Number(value)) || null;
+/** The reservation system writes an absent number as 0 or "". */
+const optionalCount = orNull(z.coerce.number().int().positive());
 
-const stationSchema = z.object({ code: z.string(), name: text });
-const optionalStation = z.object({ code: text, name: text }).nullish();
+const stationSchema = z.object({ code: z.string(), name: optionalText });
+const optionalStation = z.object({ code: optionalText, name: optionalText }).nullish();
 
 const statusSchema = z.object({
-  status: text,
-  formatted: text,
-  quota: text,
-  coachId: text,
-  berthNo: count,
-  berthCode: text,
+  status: optionalText,
+  formatted: optionalText,
+  quota: optionalText,
+  coachId: optionalText,
+  berthNo: optionalCount,
+  berthCode: optionalText,
 });
 
 const passengerSchema = z.object({
-  serialNumber: count,
+  serialNumber: optionalCount,
   booking: statusSchema,
   current: statusSchema,
   isCancelled: z.boolean().nullish(),
-  berthCode: text,
-  coachPosition: count,
+  berthCode: optionalText,
+  coachPosition: optionalCount,
 });
 
 const pnrSchema = z.object({
   charting: z.object({ isPrepared: z.boolean() }),
   train: z.object({
     number: z.string(),
-    name: text,
+    name: optionalText,
     journeyDate: dateSchema,
-    journeyClass: text,
+    journeyClass: optionalText,
     source: stationSchema,
     destination: stationSchema,
     boardingPoint: optionalStation,
     reservationUpto: optionalStation,
   }),
   passengers: z.array(passengerSchema).min(1),
-  informationMessage: z.array(text).nullish(),
-  trainCancelStatus: text,
+  informationMessage: z.array(optionalText).nullish(),
+  trainCancelStatus: optionalText,
 });
 
 /** The fields come first and the formatted text second, since either can lack the number. */
 function readStatus(wire: z.infer<typeof statusSchema>): Status & { text: string } {
-  const number = positive(wire.berthNo);
+  const number = wire.berthNo;
   const coach = /\d/.test(wire.coachId ?? '') ? wire.coachId : null;
   const written = wire.formatted || wire.status || '';
   const parsed = parseStatus(written);
@@ -99,15 +97,15 @@ function toPassenger(wire: z.infer<typeof passengerSchema>, at: number): Passeng
   );
 
   return {
-    index: positive(wire.serialNumber) ?? at + 1,
+    index: wire.serialNumber ?? at + 1,
     bookingStatus: booking.text,
     currentStatus: current.text,
     coach,
     berth,
     wlNumber: current.wlNumber,
     berthType: berthType ?? null,
-    quota: wire.booking.quota || wire.current.quota || null,
-    coachPlace: coach ? positive(wire.coachPosition) : null,
+    quota: wire.booking.quota ?? wire.current.quota,
+    coachPlace: coach ? wire.coachPosition : null,
   };
 }
 
@@ -125,16 +123,16 @@ export async function fetchPnr(call: RailRadarCall, pnr: string): Promise<PnrRec
   return {
     pnr,
     trainNumber: train.number,
-    trainName: train.name || null,
+    trainName: train.name,
     journeyDate: train.journeyDate,
     boardingCode: boardingPoint?.code || source.code,
-    boardingName: (boardingPoint?.code ? boardingPoint : source).name || null,
+    boardingName: (boardingPoint?.code ? boardingPoint : source).name,
     destCode: reservationUpto?.code || destination.code,
-    destName: (reservationUpto?.code ? reservationUpto : destination).name || null,
-    classCode: train.journeyClass || null,
+    destName: (reservationUpto?.code ? reservationUpto : destination).name,
+    classCode: train.journeyClass,
     chartPrepared: charting.isPrepared,
     trainCancelled: saysCancelled(trainCancelStatus ?? ''),
-    notices: [...new Set(remarks.flatMap((remark) => remark || []))],
+    notices: [...new Set(remarks.filter((remark) => remark !== null))],
     passengers: passengers.map(toPassenger),
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { PnrRecord } from '../records/pnr';
 import { dateSchema } from '../records/reply';
 import type { ScheduleStop } from '../records/schedule';
+import { currentStationCode } from '../stations/formerCodes';
 import { runStartDate, scheduledArrivalMs, scheduledDepartureMs } from '../stopTimes';
 import { HOUR_MS, istMoment } from '../time';
 import { isTicketCancelled, mayTravel } from './standing';
@@ -32,10 +33,12 @@ const LONGEST_RUN_DAYS = 4;
 
 /** The ticket's two stops. Where a route calls at a station twice, the nearest pair. */
 export function ticketStops<Stop extends Pick<ScheduleStop, 'stationCode'>>(
-  { boardingCode, destCode }: PnrRecord,
+  ticket: PnrRecord,
   stops: readonly Stop[],
 ): { boarding: Stop; dest: Stop } | null {
-  const codes = stops.map((stop) => stop.stationCode);
+  const boardingCode = currentStationCode(ticket.boardingCode);
+  const destCode = currentStationCode(ticket.destCode);
+  const codes = stops.map((stop) => currentStationCode(stop.stationCode));
   const destAt = codes.indexOf(destCode, codes.indexOf(boardingCode) + 1);
   const dest = stops[destAt];
   const boarding = stops[codes.slice(0, destAt).lastIndexOf(boardingCode)];
