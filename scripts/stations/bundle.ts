@@ -1,9 +1,8 @@
 import type { BundledStations } from '@/src/domain/stations/catalogue';
 import { currentStationCode } from '@/src/domain/stations/formerCodes';
+import { isHindi } from '@/src/domain/stations/hindi';
 import { packRows, type Row } from '@/src/domain/stations/packedRows';
 import type { TableStation } from './table';
-
-const isHindi = (name: string) => /[\u0900-\u097f]/.test(name);
 
 /** One character outside ASCII would double the size of the whole list in Hermes. */
 const asciiName = (name: string) =>

@@ -1,6 +1,7 @@
 import { haversineKm, type Position } from '../geo';
 import { compactCode } from '../typedText';
 import { currentStationCode } from './formerCodes';
+import { isHindi } from './hindi';
 import { nameList, type NameList } from './nameList';
 import { findRow, type PackedRows } from './packedRows';
 import { searchLists } from './search';
@@ -29,7 +30,10 @@ export interface BundledStations {
   hindi: PackedRows;
 }
 
-export type StationLists = Record<keyof BundledStations | 'directory' | 'learned', NameList>;
+export type StationLists = Record<
+  keyof BundledStations | 'directory' | 'renamed' | 'learned',
+  NameList
+>;
 
 export const bundledLists = ({ main, others, hindi }: BundledStations) => ({
   main: nameList(main),
@@ -40,12 +44,16 @@ export const bundledLists = ({ main, others, hindi }: BundledStations) => ({
 /** The shortest alarm distance: positions further apart than this would ring differently. */
 export const POSITIONS_AGREE_KM = 2;
 
+export const nameIn = (list: NameList, id: string) => findRow(list.rows, id)?.names[0];
+
 export function stationIn(lists: StationLists, askedCode: string): Station | null {
   const code = currentStationCode(compactCode(askedCode));
   const main = findRow(lists.main.rows, code);
   const bundled = main ?? findRow(lists.others.rows, code);
   const learned = findRow(lists.learned.rows, code);
-  const name = (main ?? findRow(lists.directory.rows, code) ?? learned ?? bundled)?.names[0];
+  const renamed = findRow(lists.renamed.rows, code);
+  const name = (renamed ?? main ?? findRow(lists.directory.rows, code) ?? learned ?? bundled)
+    ?.names[0];
   if (name === undefined) return null;
 
   const bundledPosition = bundled?.position ?? null;
@@ -55,7 +63,7 @@ export function stationIn(lists: StationLists, askedCode: string): Station | nul
   return {
     code,
     name,
-    nameHi: findRow(lists.hindi.rows, code)?.names[0] ?? null,
+    nameHi: renamed ? null : (nameIn(lists.hindi, code) ?? null),
     otherNames: bundled?.names.filter((other) => other !== name) ?? [],
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
@@ -68,9 +76,27 @@ export function stationIn(lists: StationLists, askedCode: string): Station | nul
   };
 }
 
-export const searchStationCodes = (lists: StationLists, text: string) =>
-  searchLists(
-    [lists.main, lists.others, lists.hindi, lists.directory, lists.learned],
-    text,
-    currentStationCode,
+/** Reads the long lists only as a last resort, as a timeline asks for dozens of names at once. */
+export function stationNameIn(
+  lists: StationLists,
+  askedCode: string,
+  inHindi: boolean,
+  replyName?: string | null,
+): string {
+  const code = currentStationCode(compactCode(askedCode));
+  // A name in capitals is the reservation system's abbreviation, or only the code.
+  const isWellWritten = replyName && replyName !== replyName.toUpperCase();
+  return (
+    nameIn(lists.renamed, code) ||
+    (inHindi && nameIn(lists.hindi, code)) ||
+    nameIn(lists.main, code) ||
+    (!isWellWritten && stationIn(lists, code)?.name) ||
+    replyName ||
+    code
   );
+}
+
+export function searchStationCodes(lists: StationLists, text: string) {
+  const english = [lists.main, lists.renamed, lists.others, lists.directory, lists.learned];
+  return searchLists(isHindi(text) ? [lists.hindi, ...english] : english, text, currentStationCode);
+}

@@ -1,43 +1,73 @@
 import type { PackedRows } from './packedRows';
 import { foldText } from './spelling';
 
-/** A packed list that can be searched. Its index grows a prefix at a time, as people type. */
+/**
+ * A packed list that can be searched. It gives entries in the list's order, each a folded row
+ * with a space before every word. Nothing is prepared until the first search, and the index then
+ * grows a prefix at a time, as people type.
+ */
 export interface NameList {
   rows: PackedRows;
-  /** Every entry as ` id | name | another name |`, folded, in the list's order. */
-  entries(): string[];
-  /** The entries that may have a word starting with `prefix`. */
+  /** A short list that has every entry with a word starting with `prefix`. */
   narrowedTo(prefix: string): string[];
+  containing(fragments: readonly string[]): string[];
+  matching(pattern: string): string[];
 }
 
 /** Three letters leave few enough entries to read through. */
 const INDEXED_LETTERS = 3;
 
-export function nameList(rows: PackedRows): NameList {
-  let all: string[] | undefined;
+export function nameList(rows: PackedRows = ''): NameList {
+  let folded: string | undefined;
   const byPrefix = new Map<string, string[]>();
 
-  const entries = () =>
-    (all ??= foldText(`${rows}\n`.replace(/(\t.*)?\n/g, '|\n'))
-      .split('|')
-      .join(' | ')
-      .split('\n')
-      .slice(1, -1)
-      .map((entry) => ` ${entry}`));
+  const foldedRows = () =>
+    (folded ??= foldText(`${rows}\n`).split('|').join('| ').split('\n').join('\n '));
 
-  function narrowedTo(text: string): string[] {
-    const prefix = text.slice(0, INDEXED_LETTERS);
-    if (prefix === '') return entries();
+  /** The entries in which each finder finds something, given the text and where to go on from. */
+  function entriesFound(finders: ((text: string, from: number) => number)[]) {
+    const text = foldedRows();
+    const ends = new Set<number>();
+    for (const find of finders) {
+      for (let at = find(text, 0); at >= 0; at = find(text, at)) {
+        at = text.indexOf('\n', at);
+        if (at < 0) break;
+        ends.add(at);
+      }
+    }
+    const ordered = Array.from(ends);
+    if (finders.length > 1) ordered.sort((a, b) => a - b);
+    return ordered.map((end) => text.slice(text.lastIndexOf('\n', end - 1) + 1, end));
+  }
+
+  const containing = (fragments: readonly string[]) =>
+    entriesFound(fragments.map((fragment) => (text, from) => text.indexOf(fragment, from)));
+
+  function matching(pattern: string) {
+    const expression = new RegExp(pattern, 'g');
+    return entriesFound([
+      (text, from) => {
+        expression.lastIndex = from;
+        return expression.exec(text)?.index ?? -1;
+      },
+    ]);
+  }
+
+  function narrowedTo(word: string): string[] {
+    const prefix = word.slice(0, INDEXED_LETTERS);
     let found = byPrefix.get(prefix);
     if (!found) {
       const wordStart = ` ${prefix}`;
-      found = narrowedTo(prefix.slice(0, -1)).filter((entry) => entry.includes(wordStart));
+      found =
+        prefix.length === 1
+          ? containing([wordStart])
+          : narrowedTo(prefix.slice(0, -1)).filter((entry) => entry.includes(wordStart));
       byPrefix.set(prefix, found);
     }
     return found;
   }
 
-  return { rows, entries, narrowedTo };
+  return { rows, narrowedTo, containing, matching };
 }
 
-export const entryId = (entry: string) => entry.slice(1, entry.indexOf(' ', 1)).toUpperCase();
+export const entryId = (entry: string) => entry.slice(1, entry.indexOf('|')).toUpperCase();

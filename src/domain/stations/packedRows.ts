@@ -60,6 +60,21 @@ function unpackRow(line: string): Required<Row> {
 
 export const unpackRows = (rows: PackedRows) => rows.split('\n').slice(1).map(unpackRow);
 
+/** Adds or updates rows. A known position outlives a row without one. Over `limit`, the oldest go. */
+export function withRows(rows: PackedRows, fresh: readonly Row[], limit: number): PackedRows {
+  const lines = new Map(
+    rows
+      .split('\n')
+      .slice(1)
+      .map((line) => [line.slice(0, line.indexOf('|')), `\n${line}`]),
+  );
+  for (const row of fresh) {
+    const position = row.position ?? unpackRow(lines.get(row.id) ?? '').position;
+    lines.set(row.id, packRow({ ...row, position }));
+  }
+  return Array.from(lines.values()).slice(-limit).join('');
+}
+
 export function findRow(rows: PackedRows, id: string): Required<Row> | null {
   const start = rows.indexOf(`\n${id}|`) + 1;
   if (start === 0) return null;

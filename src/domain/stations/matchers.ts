@@ -1,0 +1,80 @@
+import { isPronounceable, soundPattern } from './hindi';
+import type { NameList } from './nameList';
+import type { TypedWord } from './spelling';
+import { mayHaveTypo, typoClues, typoPattern } from './typos';
+
+/** One way of reading what was typed. */
+export interface Matcher {
+  entriesIn(list: NameList): string[];
+  /** A pattern for the words in their order, to tell a whole name from a part of one. */
+  phrase: string;
+}
+
+const anyOf = (patterns: string[]) => `(?:${patterns.join('|')})`;
+const closedUp = (words: TypedWord[]) => words.map(({ text }) => text).join('');
+/** Names are split any way: Begusarai, Begu Sarai. */
+const anySpacing = (text: string) => text.split('').join(' *');
+
+/** The word that rules out most entries: a long one, and not one of the common synonyms. */
+function rarest(words: TypedWord[]) {
+  const rarity = ({ text, spellings }: TypedWord) => text.length / spellings.length;
+  return words.reduce((best, word) => (rarity(word) > rarity(best) ? word : best));
+}
+
+function startsWords(patterns: string[]) {
+  const expressions = patterns.map((pattern) => new RegExp(` ${pattern}`));
+  return (entry: string) => expressions.every((expression) => expression.test(entry));
+}
+
+/** Every typed word starts a word of the entry, in any order, or they do so run together. */
+export function asTyped(words: TypedWord[]): Matcher {
+  const starts = words.map(({ spellings }) => spellings.map((spelling) => ` ${spelling}`));
+  const hasEveryWord = (entry: string) =>
+    starts.every((word) => word.some((start) => entry.includes(start)));
+  const joined = closedUp(words);
+  const runTogether = new RegExp(` ${anySpacing(joined)}`);
+  const [leading = []] = starts;
+  return {
+    entriesIn: (list) =>
+      (leading.length > 1
+        ? list.containing(leading)
+        : list.narrowedTo(words[0]?.text ?? '')
+      ).filter((entry) => hasEveryWord(entry) || runTogether.test(entry)),
+    phrase: words.map(({ spellings }) => anyOf(spellings.map(anySpacing))).join(' *'),
+  };
+}
+
+/** As typed, but for one typo in each word that is long enough. */
+export function withTypos(words: TypedWord[]): Matcher | null {
+  const long = words.filter(({ text }) => mayHaveTypo(text));
+  if (long.length === 0) return null;
+  const patterns = words.map(({ text, spellings }) =>
+    anyOf(spellings.concat(mayHaveTypo(text) ? typoPattern(text) : [])),
+  );
+  const { text, spellings } = rarest(long);
+  const clues = typoClues(text).concat(spellings.slice(1));
+  const hasEveryWord = startsWords(patterns);
+  return {
+    entriesIn: (list) => list.containing(clues).filter(hasEveryWord),
+    phrase: patterns.join(' +'),
+  };
+}
+
+/** All the words as one, with `oo` and `ee` as the railway spells them: `k r pooram`. */
+export function respelled(words: TypedWord[]): Matcher | null {
+  const text = closedUp(words).replace(/oo/g, 'u').replace(/ee/g, 'i');
+  return text === words[0]?.text ? null : withTypos([{ text, spellings: [text], isFiller: false }]);
+}
+
+/** Hindi against English names. No train has a Hindi name, and few small stations do. */
+export function bySound(words: TypedWord[]): Matcher | null {
+  const pattern = ({ spellings }: TypedWord) => anyOf(spellings.map(soundPattern));
+  if (!isPronounceable(closedUp(words))) return null;
+  const patterns = words.map(pattern);
+  const hasEveryWord = startsWords(patterns);
+  return {
+    entriesIn: (list) =>
+      list.matching(` (?=[a-z\\d])${pattern(rarest(words))}`).filter(hasEveryWord),
+    phrase: patterns.join(' +'),
+  };
+}

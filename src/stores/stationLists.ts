@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import bundled from '@/assets/stations/generated/stations.json';
+import { collection } from '@/src/device/storage';
+import { bundledLists } from '@/src/domain/stations/catalogue';
+import { nameList, type NameList } from '@/src/domain/stations/nameList';
+
+const recordSchema = z.object({ rows: z.string(), savedAtMs: z.number(), isSample: z.boolean() });
+type ListRecord = z.infer<typeof recordSchema>;
+
+/** The lists that come from the provider. Each is one stored record. */
+const KEPT_LISTS = ['directory', 'renamed', 'learned', 'trains'] as const;
+type KeptList = (typeof KEPT_LISTS)[number];
+
+/** Android writes a row of over 2 MB, and then cannot read it. */
+const RECORD_MAX_BYTES = 1_500_000;
+
+const stored = collection('stationLists', recordSchema);
+
+const listOf = (record: ListRecord | null): ListRecord & NameList => ({
+  savedAtMs: 0,
+  isSample: false,
+  ...record,
+  ...nameList(record?.rows),
+});
+
+export const stationsStore = createStore(() => ({
+  ...bundledLists(bundled),
+  directory: listOf(null),
+  renamed: listOf(null),
+  learned: listOf(null),
+  trains: listOf(null),
+}));
+
+const reads = new Map<KeptList, Promise<void>>();
+
+/** Brings lists in from storage, each only once. One that cannot be read stays empty. */
+export async function readLists(...names: KeptList[]) {
+  for (const name of names.filter((unread) => !reads.has(unread))) {
+    const record = stored.read(name).catch(() => null);
+    reads.set(
+      name,
+      record.then((found) => stationsStore.setState({ [name]: listOf(found) })),
+    );
+  }
+  await Promise.all(names.map((name) => reads.get(name)));
+}
+
+/** Train names are the longest list, and wait until a picker needs them. */
+export function loadStations() {
+  reads.clear();
+  stationsStore.setState({ trains: listOf(null) });
+  return readLists('directory', 'renamed', 'learned');
+}
+
+const utf8Bytes = (text: string) => text.length + 2 * text.replace(/[\t-~]+/g, '').length;
+
+/** Resolves to whether it was saved. If not, it serves until the app closes, and is fetched again. */
+export async function keepList(name: KeptList, rows: string, isSample: boolean) {
+  const record = { rows, isSample, savedAtMs: Date.now() };
+  stationsStore.setState({ [name]: listOf(record) });
+  if (utf8Bytes(JSON.stringify(record)) > RECORD_MAX_BYTES) return false;
+  return stored.write(name, record).then(
+    () => true,
+    () => false,
+  );
+}
+
+/** For when a real provider has answered. */
+export async function forgetSampleLists() {
+  await readLists('directory', 'learned');
+  const sampleLists = () => KEPT_LISTS.filter((name) => stationsStore.getState()[name].isSample);
+  if (sampleLists().length === 0) return;
+  await readLists(...KEPT_LISTS);
+  await Promise.allSettled(
+    sampleLists().map((name) => {
+      stationsStore.setState({ [name]: listOf(null) });
+      return stored.remove(name);
+    }),
+  );
+}

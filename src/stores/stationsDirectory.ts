@@ -1,0 +1,46 @@
+import { askProxy, type RailError } from '@/src/api/client';
+import { directorySchema } from '@/src/domain/records/directory';
+import { replyOf } from '@/src/domain/records/reply';
+import { packDirectory } from '@/src/domain/stations/directory';
+import { DAY_MS } from '@/src/domain/time';
+import { forgetSampleLists, keepList, readLists, stationsStore } from './stationLists';
+
+const FRESH_FOR_MS = 7 * DAY_MS;
+
+const replySchema = replyOf(directorySchema);
+
+/** Sample names are always asked for again, which is how a switch of provider gets noticed. */
+const isFresh = ({ savedAtMs, isSample }: { savedAtMs: number; isSample: boolean }) =>
+  !isSample && Math.abs(Date.now() - savedAtMs) < FRESH_FOR_MS;
+
+async function refresh() {
+  await readLists('directory', 'renamed', 'trains');
+  const { directory, trains, main } = stationsStore.getState();
+  if (isFresh(directory) && isFresh(trains)) return;
+
+  const reply = await askProxy(replySchema, { url: '/v1/directory' }).catch(
+    (error: RailError) => error,
+  );
+  if (reply instanceof Error) {
+    // The sample provider always has its names, so a proxy that answers without any has left it.
+    if (reply.details.code) await forgetSampleLists();
+    return;
+  }
+  const isSample = reply.sample ?? false;
+  if (!isSample) await forgetSampleLists();
+  const packed = packDirectory(reply, main.rows);
+  const kept = stationsStore.getState();
+  await Promise.all([
+    keepList('directory', packed.directory || kept.directory.rows, isSample),
+    keepList('renamed', packed.directory ? packed.renamed : kept.renamed.rows, isSample),
+    keepList('trains', packed.trains || kept.trains.rows, isSample),
+  ]);
+}
+
+let underWay: Promise<void> | undefined;
+
+/** Readies the provider's names for a picker: the saved ones, then new ones if a week has passed. */
+export const refreshDirectory = () =>
+  (underWay ??= refresh().finally(() => {
+    underWay = undefined;
+  }));
