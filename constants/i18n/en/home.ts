@@ -1,1 +1,32 @@
-export const home = {};
+export const home = {
+  home_search: 'Train, station or PNR',
+  home_check_pnr: 'Check PNR {pnr}',
+  home_check_pnr_hint: 'Sends the number to our rail data provider',
+  home_train: 'Train {number}',
+  home_no_match: 'No match. Try a train’s name or number, a station, or the ticket SMS.',
+  home_digit_count: 'A train number has 5 digits and a PNR has 10. This has {count}.',
+
+  home_empty: 'No saved journeys yet',
+  home_empty_hint:
+    'Paste your ticket SMS above and save it. It then opens here, even with no signal.',
+  home_saved: 'Saved journeys',
+  home_recent: 'Recent searches',
+  home_show_all: 'Show all {count}',
+  home_remove: 'Remove {name}',
+  home_search_removed: 'Search removed',
+  home_finished: 'Finished',
+  home_last_copy: 'Last copy',
+
+  home_to: 'To {station}',
+  home_leaves_in_days: 'Leaves in {days} days',
+  home_leaves_in: 'Leaves in {duration}',
+  home_due_out: 'Due to leave',
+  home_km_to_go: '{distance} to go',
+  home_arrived: 'Arrived',
+  home_expected: 'Expected',
+  home_scheduled: 'Scheduled',
+  home_reported: 'Reported {ago}',
+  home_skips: 'Not stopping here',
+  home_progress: 'Journey covered',
+  home_alarm_at: 'Alarm at {distance}',
+};
