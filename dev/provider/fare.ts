@@ -1,5 +1,4 @@
 import { runsOn } from '@/src/domain/runDays';
-import { istInstant } from '@/src/domain/time';
 import { type Call, noSuchData } from './call';
 import { demandFor, journeyOf } from './seats';
 import { startDateFor } from './timetable';
@@ -62,7 +61,6 @@ export function fareReply(call: Call) {
     trainNumber: train.number,
     trainName: train.name,
     distance,
-    generatedAt: istInstant(call.nowMs),
     breakdown: { ...charges, totalFare: 5 * Math.ceil(sum(charges) / 5) },
   };
 }
