@@ -1,7 +1,6 @@
 import type { Language } from '@/constants/i18n';
 import type { Provenance } from '@/src/domain/records/reply';
 import {
-  nameIn,
   searchStationCodes,
   stationIn,
   stationNameIn,
@@ -33,7 +32,7 @@ export function searchTrains(text: string) {
   const { trains } = stationsStore.getState();
   return searchLists([trains], text).map((number) => ({
     number,
-    name: nameIn(trains, number) ?? '',
+    name: trains.nameOf(number) ?? '',
   }));
 }
 

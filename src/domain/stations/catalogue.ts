@@ -3,7 +3,7 @@ import { compactCode } from '../typedText';
 import { currentStationCode } from './formerCodes';
 import { isHindi } from './hindi';
 import { nameList, type NameList } from './nameList';
-import { findRow, type PackedRows } from './packedRows';
+import type { PackedRows } from './packedRows';
 import { searchLists } from './search';
 
 export interface Station {
@@ -44,16 +44,13 @@ export const bundledLists = ({ main, others, hindi }: BundledStations) => ({
 /** The shortest alarm distance: positions further apart than this would ring differently. */
 export const POSITIONS_AGREE_KM = 2;
 
-export const nameIn = (list: NameList, id: string) => findRow(list.rows, id)?.names[0];
-
 export function stationIn(lists: StationLists, askedCode: string): Station | null {
   const code = currentStationCode(compactCode(askedCode));
-  const main = findRow(lists.main.rows, code);
-  const bundled = main ?? findRow(lists.others.rows, code);
-  const learned = findRow(lists.learned.rows, code);
-  const renamed = findRow(lists.renamed.rows, code);
-  const name = (renamed ?? main ?? findRow(lists.directory.rows, code) ?? learned ?? bundled)
-    ?.names[0];
+  const main = lists.main.find(code);
+  const bundled = main ?? lists.others.find(code);
+  const learned = lists.learned.find(code);
+  const renamed = lists.renamed.find(code);
+  const name = (renamed ?? main ?? lists.directory.find(code) ?? learned ?? bundled)?.names[0];
   if (name === undefined) return null;
 
   const bundledPosition = bundled?.position ?? null;
@@ -63,7 +60,7 @@ export function stationIn(lists: StationLists, askedCode: string): Station | nul
   return {
     code,
     name,
-    nameHi: renamed ? null : (nameIn(lists.hindi, code) ?? null),
+    nameHi: renamed ? null : (lists.hindi.nameOf(code) ?? null),
     otherNames: bundled?.names.filter((other) => other !== name) ?? [],
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
@@ -87,9 +84,9 @@ export function stationNameIn(
   // A name in capitals is the reservation system's abbreviation, or only the code.
   const isWellWritten = replyName && replyName !== replyName.toUpperCase();
   return (
-    nameIn(lists.renamed, code) ||
-    (inHindi && nameIn(lists.hindi, code)) ||
-    nameIn(lists.main, code) ||
+    lists.renamed.nameOf(code) ||
+    (inHindi && lists.hindi.nameOf(code)) ||
+    lists.main.nameOf(code) ||
     (!isWellWritten && stationIn(lists, code)?.name) ||
     replyName ||
     code

@@ -1,4 +1,4 @@
-import type { PackedRows } from './packedRows';
+import { rowFinder, type PackedRows, type Row } from './packedRows';
 import { foldText } from './spelling';
 
 /**
@@ -8,6 +8,8 @@ import { foldText } from './spelling';
  */
 export interface NameList {
   rows: PackedRows;
+  find(id: string): Required<Row> | null;
+  nameOf(id: string): string | undefined;
   /** A short list that has every entry with a word starting with `prefix`. */
   narrowedTo(prefix: string): string[];
   containing(fragments: readonly string[]): string[];
@@ -67,7 +69,8 @@ export function nameList(rows: PackedRows = ''): NameList {
     return found;
   }
 
-  return { rows, narrowedTo, containing, matching };
+  const find = rowFinder(rows);
+  return { rows, find, nameOf: (id) => find(id)?.names[0], narrowedTo, containing, matching };
 }
 
 export const entryId = (entry: string) => entry.slice(1, entry.indexOf('|')).toUpperCase();

@@ -39,13 +39,15 @@ export function networkPosition(place: {
 }
 
 function packRow({ id, names, position, isPositionDoubtful }: Row) {
-  const line = `\n${id}|${names.map((name) => name.replace(/[\s|]+/g, ' ').trim()).join('|')}`;
+  const line = `${id}|${names.map((name) => name.replace(/[\s|]+/g, ' ').trim()).join('|')}`;
   if (!position) return line;
   const doubt = isPositionDoubtful ? DOUBT_MARK : '';
   return `${line}\t${packDegrees(position.lat)}${packDegrees(position.lng)}${doubt}`;
 }
 
-export const packRows = (rows: readonly Row[]): PackedRows => rows.map(packRow).join('');
+const joinLines = (lines: string[]): PackedRows => [''].concat(lines).join('\n');
+
+export const packRows = (rows: readonly Row[]) => joinLines(rows.map(packRow));
 
 function unpackRow(line: string): Required<Row> {
   const [text = '', place] = line.split('\t');
@@ -58,27 +60,40 @@ function unpackRow(line: string): Required<Row> {
   };
 }
 
-export const unpackRows = (rows: PackedRows) => rows.split('\n').slice(1).map(unpackRow);
+const linesOf = (rows: PackedRows) => rows.split('\n').slice(1);
+
+export const unpackRows = (rows: PackedRows) => linesOf(rows).map(unpackRow);
+
+const linesById = (rows: PackedRows) =>
+  new Map(linesOf(rows).map((line) => [line.slice(0, line.indexOf('|')), line]));
 
 /** Adds or updates rows. A known position outlives a row without one. Over `limit`, the oldest go. */
 export function withRows(rows: PackedRows, fresh: readonly Row[], limit: number): PackedRows {
-  const lines = new Map(
-    rows
-      .split('\n')
-      .slice(1)
-      .map((line) => [line.slice(0, line.indexOf('|')), `\n${line}`]),
-  );
+  const lines = linesById(rows);
   for (const row of fresh) {
     const position = row.position ?? unpackRow(lines.get(row.id) ?? '').position;
     lines.set(row.id, packRow({ ...row, position }));
   }
-  return Array.from(lines.values()).slice(-limit).join('');
+  return joinLines(Array.from(lines.values()).slice(-limit));
 }
 
-export function findRow(rows: PackedRows, id: string): Required<Row> | null {
+function scanFor(rows: PackedRows, id: string) {
   const start = rows.indexOf(`\n${id}|`) + 1;
-  if (start === 0) return null;
   const end = rows.indexOf('\n', start);
-  const row = unpackRow(rows.slice(start, end < 0 ? undefined : end));
-  return row.id === id ? row : null;
+  return start > 0 ? rows.slice(start, end < 0 ? undefined : end) : undefined;
+}
+
+/** Splitting a list costs about as much as this many scans of it. */
+const SCANS_BEFORE_SPLITTING = 20;
+
+/** Finds rows by id: by scanning for the few that a screen names, from a map once a picker wants many. */
+export function rowFinder(rows: PackedRows) {
+  let scans = 0;
+  let lines: Map<string, string> | undefined;
+  return (id: string): Required<Row> | null => {
+    if (++scans > SCANS_BEFORE_SPLITTING) lines ??= linesById(rows);
+    const line = lines ? lines.get(id) : scanFor(rows, id);
+    const row = line ? unpackRow(line) : null;
+    return row?.id === id ? row : null;
+  };
 }

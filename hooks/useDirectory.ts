@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { stationsStore } from '@/src/stores/stations';
+import { refreshDirectory } from '@/src/stores/stationsDirectory';
+import { useIsOnline } from './useIsOnline';
+
+/** Brings the provider's names in once a search needs them, and redraws when they arrive. */
+export function useDirectory(isNeeded = true) {
+  const lists = useStore(stationsStore);
+  const isOnline = useIsOnline();
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    if (isNeeded) void refreshDirectory().then(() => setIsSettled(true));
+  }, [isNeeded, isOnline]);
+  return { lists, isLoading: isNeeded && !isSettled };
+}
