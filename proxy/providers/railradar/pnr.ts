@@ -80,7 +80,7 @@ function toPassenger(wire: z.infer<typeof passengerSchema>, at: number): Passeng
   const booking = readStatus(wire.booking);
   const stated = readStatus(wire.current);
   const current =
-    wire.isCancelled && !isCancelled(stated.kind) ? readStatus({ status: 'CAN' }) : stated;
+    wire.isCancelled && !isCancelled(stated.kind) ? { ...parseStatus('CAN'), text: 'CAN' } : stated;
 
   // Until the chart, a berth confirmed at booking can come back as a bare `CNF`.
   const keepsBooked =
