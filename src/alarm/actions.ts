@@ -1,0 +1,68 @@
+import {
+  createAlarm,
+  endAlarm,
+  type AlarmDraft,
+  type Fix,
+  type ReadinessItem,
+} from '@/src/domain/alarm/alarm';
+import { addPastAlarm, alarmsStore, storeNewAlarm } from '@/src/stores/alarms';
+import { checkReadiness, dispatch, loadActiveAlarm, newAlarmId, syncPhone } from './dispatch';
+import { logFailure } from './layer';
+import { phoneLayers } from './phoneLayers';
+import { openSettingsFor, requestItem, requestPermissions } from './readiness';
+import { stopSoundCheck } from './soundCheck';
+
+export type ArmResult =
+  | { outcome: 'armed' }
+  /** Ask the traveller, then call again with `replace`. */
+  | { outcome: 'anotherIsActive' }
+  | { outcome: 'blocked'; item: ReadinessItem }
+  /** Nothing has changed, and any earlier alarm is still on. */
+  | { outcome: 'saveFailed' };
+
+/** Asks for the permissions, then saves the alarm and starts watching. */
+export async function armAlarm(
+  draft: AlarmDraft,
+  triggerKm: number,
+  { replace = false } = {},
+): Promise<ArmResult> {
+  try {
+    if ((await loadActiveAlarm()) && !replace) return { outcome: 'anotherIsActive' };
+    const item = await requestPermissions();
+    if (item) {
+      await checkReadiness();
+      return { outcome: 'blocked', item };
+    }
+    const replaced = alarmsStore.getState().active;
+    await storeNewAlarm(createAlarm(draft, triggerKm, newAlarmId(), Date.now()));
+    if (replaced) await addPastAlarm(endAlarm(replaced, 'replaced', Date.now())).catch(logFailure);
+  } catch (error) {
+    logFailure(error);
+    return { outcome: 'saveFailed' };
+  }
+  // Asking afresh brings the new alarm its first fix at once.
+  phoneLayers.tracking.forget();
+  await syncPhone();
+  await checkReadiness();
+  return { outcome: 'armed' };
+}
+
+export const cancelAlarm = () => dispatch({ type: 'cancel' });
+export const dismissAlarm = () => dispatch({ type: 'dismiss' });
+export const snoozeAlarm = () => dispatch({ type: 'snooze' });
+export const keepWatching = () => dispatch({ type: 'keepWatching' });
+
+/** The way in for a position from anywhere but the tracker. Mark a simulated one `isMocked`. */
+export const reportFix = (fix: Fix) => dispatch({ type: 'fixes', fixes: [fix] });
+
+/** A checklist row's button: the system's question if it will still ask, and else its settings. */
+export async function fixReadiness(item: ReadinessItem) {
+  if (!(await requestItem(item))) await openSettingsFor(item);
+  await dispatch({ type: 'check' });
+}
+
+/** For "Clear saved data". Await it before erasing storage, so that nothing is written back. */
+export async function stopAllAlarms() {
+  await Promise.all([cancelAlarm(), stopSoundCheck()]);
+  alarmsStore.setState({ past: [] });
+}

@@ -1,0 +1,125 @@
+import uuid from 'react-native-uuid';
+import { liveQuery } from '@/src/api/trainQueries';
+import { tracker } from '@/src/device/alarm/tracker';
+import type { PushGateway } from '@/src/device/pushGateway';
+import { READINESS_ITEMS, type Alarm } from '@/src/domain/alarm/alarm';
+import { decide, type AlarmEvent, type Decision } from '@/src/domain/alarm/decide';
+import { readReport } from '@/src/domain/alarm/run';
+import { HOUR_MS } from '@/src/domain/time';
+import { addPastAlarm, alarmsStore, loadAlarms, saveActiveAlarm } from '@/src/stores/alarms';
+import { loadSettings } from '@/src/stores/settings';
+import { layer, logFailure } from './layer';
+import { phoneLayers, planned } from './phoneLayers';
+import { readMissingItems } from './readiness';
+import { noticeText } from './texts';
+
+let gateway: PushGateway;
+let loading: Promise<unknown> | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
+let isFetchingFix = false;
+
+export const newAlarmId = () => uuid.v4();
+
+export function setPushGateway(chosen: PushGateway) {
+  gateway = chosen;
+}
+
+/** Rejects if storage cannot be read, which must never be taken for having no alarm. */
+export async function loadActiveAlarm(): Promise<Alarm | null> {
+  // Settings first: a change to them re-syncs a loaded alarm, before its event has been heard.
+  loading ??= loadSettings()
+    .catch(logFailure)
+    .then(loadAlarms)
+    .catch((error) => {
+      loading = undefined;
+      throw error;
+    });
+  await loading;
+  return alarmsStore.getState().active;
+}
+
+/** The only clock on the web, and the first to fire wherever the app is running. */
+function resetTimer() {
+  clearTimeout(timer);
+  const dueAtMs = planned(({ scheduledRing, check }) =>
+    Math.min(scheduledRing.atMs, check?.atMs ?? Infinity),
+  );
+  if (dueAtMs === null) return;
+  // A delay of weeks would overflow the timer and fire at once.
+  const delayMs = Math.min(dueAtMs - Date.now(), HOUR_MS);
+  timer = setTimeout(() => void dispatch({ type: 'check' }), delayMs);
+}
+
+const outdatedNotices = layer(
+  () => {
+    const watch = alarmsStore.getState().active?.watch;
+    const inPlace = READINESS_ITEMS.filter((item) => !watch?.missing?.includes(item));
+    return watch?.isBlocked ? inPlace : [...inPlace, 'blocked'];
+  },
+  (ids) => Promise.all(ids.map((id) => gateway.withdraw(id))),
+);
+
+/** Makes the phone and storage match the active alarm. Safe to repeat, and never rejects. */
+export async function syncPhone() {
+  resetTimer();
+  const layers = [...Object.values(phoneLayers), outdatedNotices];
+  await Promise.all([saveActiveAlarm(), ...layers.map(({ sync }) => sync())]);
+}
+
+export async function checkReadiness() {
+  const missing = await readMissingItems();
+  // Android drops its geofences while location is away.
+  if (missing.includes('location') || missing.includes('locationOn')) {
+    phoneLayers.tracking.forget();
+    phoneLayers.fences.forget();
+  }
+  await dispatch({ type: 'readiness', missing, isBlocked: tracker.isBlocked() });
+}
+
+async function fetchFix() {
+  if (isFetchingFix) return;
+  isFetchingFix = true;
+  const fix = await tracker.freshFix();
+  isFetchingFix = false;
+  if (fix) await dispatch({ type: 'fixes', fixes: [fix] });
+}
+
+async function fetchReport(alarm: Alarm) {
+  if (!alarm.trainNumber || !alarm.run) return;
+  // No signal is the normal case on a train, and changes nothing.
+  const live = await liveQuery(alarm.trainNumber, alarm.run.startDate)
+    .fetch({ isAutomatic: true })
+    .catch(() => null);
+  if (live && alarmsStore.getState().active?.journeyId === alarm.journeyId) {
+    await dispatch({ type: 'report', report: readReport(live, alarm, Date.now()) });
+  }
+}
+
+function followUps(before: Alarm, decision: Decision): Promise<void>[] {
+  const notices = (decision.notices ?? []).map((id) => gateway.send(noticeText(before, id)));
+  return [
+    ...notices,
+    ...(decision.ended ? [addPastAlarm(decision.ended)] : []),
+    ...(decision.wantsFreshFix ? [fetchFix()] : []),
+    ...(decision.wantsReport ? [fetchReport(before)] : []),
+  ].map((job) => job.catch(logFailure));
+}
+
+async function handle(event: AlarmEvent) {
+  await loadActiveAlarm();
+  // Nothing is awaited between reading the alarm and replacing it, so events cannot interleave.
+  const before = alarmsStore.getState().active;
+  const decision = before ? decide(before, event, Date.now(), newAlarmId) : { alarm: null };
+  const hasChanged = decision.alarm !== before;
+  if (hasChanged) alarmsStore.setState({ active: decision.alarm });
+  else if (event.type === 'readiness') return;
+
+  const isRoutine = event.type === 'readiness' || (event.type === 'fixes' && !hasChanged);
+  await Promise.all([
+    syncPhone().then(isRoutine ? undefined : checkReadiness),
+    ...(before ? followUps(before, decision) : []),
+  ]);
+}
+
+/** The one way in for every event: load, decide, act. Never rejects. */
+export const dispatch = (event: AlarmEvent): Promise<void> => handle(event).catch(logFailure);

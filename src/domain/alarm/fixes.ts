@@ -1,0 +1,140 @@
+import { haversineKm } from '../geo';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { ring, withWatch, type Alarm, type Fix, type RingReason } from './alarm';
+import { isPassingBy } from './approach';
+import { errorKm, fastestRunMs, kmToStation, leastKmToStation } from './reach';
+import { DENSEST_INTERVAL_MS, fixIntervalMs } from './sampling';
+import { extendTrail } from './trail';
+
+/** Well above any train, so that jitter in time or place is not taken for a jump. */
+const IMPOSSIBLE_SPEED_KMH = 250;
+/** A fix with a larger error comes from a mast, or from an approximate grant. */
+const GOOD_ERROR_KM = 1;
+/** Coming this close rings a snoozed alarm at once. */
+const AT_STATION_KM = 1;
+/** The station lies between two fixes when going by way of it is at most this much longer. */
+const PASSED_DETOUR = 1.15;
+/** A second opinion that disagrees does not ask for a third straight away. */
+const ASK_AGAIN_AFTER_MS = 30 * SECOND_MS;
+/** While a ride is being simulated, the true position must not pull it back. */
+const MOCK_HOLDS_MS = MINUTE_MS;
+/** iOS reports every second. A fix that is neither due nor this far on is not worth a write. */
+const NEWS_KM = 0.3;
+
+interface Sighting {
+  alarm: Alarm;
+  wantsFreshFix?: boolean;
+}
+
+const isGood = (fix: Fix) => errorKm(fix) <= GOOD_ERROR_KM;
+
+function canFollow(earlier: Fix, later: Fix): boolean {
+  const reachKm = (Math.abs(later.atMs - earlier.atMs) / HOUR_MS) * IMPOSSIBLE_SPEED_KMH;
+  return haversineKm(earlier, later) <= reachKm + errorKm(earlier) + errorKm(later);
+}
+
+function isOutdated({ createdAt, watch: { lastFix } }: Alarm, fix: Fix, nowMs: number): boolean {
+  // Times in the future mean that the phone's clock was set back, and must not block new fixes.
+  const isAfterFix = (atMs: number) => atMs > fix.atMs && atMs <= nowMs;
+  if (isAfterFix(Date.parse(createdAt)) || (lastFix && isAfterFix(lastFix.atMs))) return true;
+  return Boolean(lastFix?.isMocked && !fix.isMocked && nowMs - lastFix.atMs < MOCK_HOLDS_MS);
+}
+
+function hasPassed(alarm: Alarm, from: Fix, to: Fix): boolean {
+  const byWayOfStationKm = kmToStation(alarm, from) + kmToStation(alarm, to);
+  return byWayOfStationKm <= haversineKm(from, to) * PASSED_DETOUR;
+}
+
+/** Rings on weak evidence, unless the traveller has just answered such a ring. */
+function ringRoughly(alarm: Alarm, nowMs: number): Alarm {
+  const { quietUntilMs, heard } = alarm.watch;
+  const isQuiet = nowMs < (quietUntilMs ?? 0) || heard.includes('passingBy');
+  return alarm.state === 'Armed' && !isQuiet ? ring(alarm, 'roughlyNear', nowMs) : alarm;
+}
+
+function reasonToRing(alarm: Alarm, fix: Fix): RingReason | null {
+  const { lastFix, heard } = alarm.watch;
+  const distanceKm = kmToStation(alarm, fix);
+  const wasAtStation = lastFix !== null && kmToStation(alarm, lastFix) <= AT_STATION_KM;
+  const isArriving = distanceKm <= AT_STATION_KM && !wasAtStation;
+
+  if (distanceKm > alarm.triggerKm) {
+    const hasSleptThrough = alarm.state === 'Ringing' && alarm.ringReason === 'near';
+    if (hasSleptThrough && !lastFix?.isMocked && distanceKm > alarm.triggerKm + GOOD_ERROR_KM) {
+      return 'passed';
+    }
+    return lastFix && hasPassed(alarm, lastFix, fix) ? 'passed' : null;
+  }
+  const reason = isPassingBy(alarm, fix) ? 'passingBy' : 'near';
+  const isAnswered =
+    alarm.state === 'Snoozed' || (alarm.state === 'Armed' && heard.includes(reason));
+  return isAnswered && !isArriving ? null : reason;
+}
+
+function believe(alarm: Alarm, reported: Fix, nowMs: number): Alarm {
+  // A timestamp from the future would postpone the clock alarm.
+  const fix = { ...reported, atMs: Math.min(reported.atMs, nowMs) };
+  const { lastFix, doubtedFix } = alarm.watch;
+  const reason = reasonToRing(alarm, fix);
+  const changesRing = reason !== null && (alarm.state !== 'Ringing' || reason !== alarm.ringReason);
+  const isRepeat =
+    lastFix !== null &&
+    Math.abs(fix.atMs - lastFix.atMs) < fixIntervalMs(alarm) / 2 &&
+    haversineKm(lastFix, fix) < Math.max(NEWS_KM, kmToStation(alarm, fix) / 50);
+  if (isRepeat && !changesRing && !doubtedFix) return alarm;
+
+  const moved = withWatch(alarm, {
+    lastFix: fix,
+    doubtedFix: null,
+    quietUntilMs: null,
+    trail: extendTrail(alarm, fix),
+  });
+  return reason ? ring(moved, reason, nowMs) : moved;
+}
+
+function applyFix(alarm: Alarm, fix: Fix, nowMs: number): Sighting {
+  if (isOutdated(alarm, fix, nowMs)) return { alarm };
+  if (fix.isMocked) return { alarm: believe(alarm, fix, nowMs) };
+
+  const { lastFix, doubtedFix } = alarm.watch;
+  const isPossible = !lastFix || canFollow(lastFix, fix);
+  const isSecondOpinion =
+    doubtedFix !== null && fix.atMs > doubtedFix.atMs && canFollow(doubtedFix, fix);
+  const doubt = (): Sighting => ({
+    alarm: withWatch(alarm, { doubtedFix: fix }),
+    wantsFreshFix: !doubtedFix || fix.atMs - doubtedFix.atMs > ASK_AGAIN_AFTER_MS,
+  });
+
+  if (isGood(fix)) {
+    return isPossible || isSecondOpinion ? { alarm: believe(alarm, fix, nowMs) } : doubt();
+  }
+  if (kmToStation(alarm, fix) <= alarm.triggerKm) {
+    return isPossible && isSecondOpinion ? { alarm: ringRoughly(alarm, nowMs) } : doubt();
+  }
+  // A coarse fix helps only when it clears the circle and rules out more than the last one does.
+  const earliestMs = (from: Fix) => from.atMs + fastestRunMs(leastKmToStation(alarm, from));
+  const isHelpful =
+    leastKmToStation(alarm, fix) > alarm.triggerKm &&
+    (!lastFix || earliestMs(fix) > earliestMs(lastFix));
+  return { alarm: isPossible && isHelpful ? believe(alarm, fix, nowMs) : alarm };
+}
+
+/** The system may hand over several at once, and any of them may be the one in the circle. */
+export const applyFixes = (alarm: Alarm, fixes: readonly Fix[], nowMs: number) =>
+  [...fixes]
+    .sort((a, b) => a.atMs - b.atMs)
+    .reduce<Sighting>((seen, fix) => ({ ...seen, ...applyFix(seen.alarm, fix, nowMs) }), { alarm });
+
+/** A geofence event has no position and follows false fixes too, so the last fix must allow it. */
+export function applyFenceEntry(alarm: Alarm, nowMs: number): Sighting {
+  if (alarm.state !== 'Armed') return { alarm };
+  const { lastFix } = alarm.watch;
+  const isCredible =
+    !lastFix ||
+    nowMs - lastFix.atMs >=
+      Math.max(
+        fastestRunMs(leastKmToStation(alarm, lastFix) - alarm.triggerKm),
+        2 * DENSEST_INTERVAL_MS,
+      );
+  return { alarm: isCredible ? ringRoughly(alarm, nowMs) : alarm, wantsFreshFix: true };
+}
