@@ -3,6 +3,8 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Root } from '@/app/Root';
+import { localPushGateway } from '@/dev/localPushGateway';
+import { startAlarmRuntime } from '@/src/alarm/runtime';
 import { REQUEST_TIMEOUT_MS, setRailClient } from '@/src/api/client';
 import { prepareShell } from '@/src/device/appShell';
 
@@ -14,6 +16,8 @@ setRailClient(
     validateStatus: null,
   }),
 );
+
+startAlarmRuntime({ pushGateway: localPushGateway });
 
 void preventAutoHideAsync();
 prepareShell();

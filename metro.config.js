@@ -5,8 +5,11 @@ const { requireSecureProxy } = require('./scripts/build/requireSecureProxy');
 
 const config = getDefaultConfig(__dirname);
 
-// The web build inlines the app config, so a changed PROXY_URL must not meet a cached transform.
-config.cacheVersion = JSON.stringify(appConfig({ config: expo }).extra);
+// These are inlined into the code, so a changed one must not meet a cached transform.
+config.cacheVersion = JSON.stringify([
+  appConfig({ config: expo }).extra,
+  process.env.EXPO_PUBLIC_SAMPLE_TOOLS,
+]);
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // Checked here because Gradle's and Xcode's release builds pass through Metro too.

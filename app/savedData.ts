@@ -1,7 +1,18 @@
+import { queryClient } from '@/hooks/queryClient';
+import { stopAllAlarms } from '@/src/alarm/actions';
+import { loadActiveAlarm } from '@/src/alarm/dispatch';
+import { eraseStorage } from '@/src/device/storage';
 import { loadRecents } from '@/src/stores/recents';
 import { loadSettings } from '@/src/stores/settings';
 import { loadStations } from '@/src/stores/stations';
 
 /** Each store loads by itself, so that one failure spares the rest. */
 export const loadSavedData = () =>
-  Promise.allSettled([loadSettings(), loadRecents(), loadStations()]);
+  Promise.allSettled([loadSettings(), loadActiveAlarm(), loadRecents(), loadStations()]);
+
+export async function clearSavedData() {
+  await stopAllAlarms();
+  await eraseStorage();
+  await loadSavedData();
+  await queryClient.resetQueries();
+}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWording } from '@/hooks/useWording';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -11,6 +12,7 @@ interface Props {
   isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  children?: ReactNode;
 }
 
 /** Asks before an action. `Alert.alert` would show nothing on the web. */
@@ -22,6 +24,7 @@ export function Question({
   isDestructive,
   onConfirm,
   onCancel,
+  children,
 }: Props) {
   const { t } = useWording();
   const answers = (
@@ -38,6 +41,7 @@ export function Question({
   return (
     <Sheet visible={visible} title={title} onClose={onCancel} footer={answers}>
       <Text>{message}</Text>
+      {children}
     </Sheet>
   );
 }

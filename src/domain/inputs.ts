@@ -22,7 +22,10 @@ export const classCodeInput = typed(compactCode).regex(
   'A class code has 2 characters, such as SL or 3A.',
 );
 
-export const quotaInput = typed(compactCode).pipe(z.enum(['GN', 'TQ'], 'The quota is GN or TQ.'));
+const quotaCode = (text: string) =>
+  compactCode(text).replace('GENERAL', 'GN').replace('TATKAL', 'TQ');
+
+export const quotaInput = typed(quotaCode).pipe(z.enum(['GN', 'TQ'], 'The quota is GN or TQ.'));
 export type Quota = z.infer<typeof quotaInput>;
 
 export const dateInput = typed(plainDate).pipe(

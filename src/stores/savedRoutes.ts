@@ -16,8 +16,7 @@ export function routeQuery(trainNumber: string): RailQuery<Reply<Schedule>> {
     readSaved: async () => (await query.readSaved()) ?? kept.read(trainNumber),
     async fetch(options) {
       const route = await query.fetch(options);
-      // A full disk must not fail a route that arrived.
-      learnStations(route.path, route).catch(console.warn);
+      void learnStations(route.path, route);
       return route;
     },
   };
@@ -25,9 +24,19 @@ export function routeQuery(trainNumber: string): RailQuery<Reply<Schedule>> {
 
 /** Rejects when the route is neither saved nor reachable. */
 export async function keepRoute(trainNumber: string) {
-  const route = await savedOrFetched(routeQuery(trainNumber));
+  const query = routeQuery(trainNumber);
+  const route = await savedOrFetched(query).catch(
+    async (error) => (await query.readSaved()) ?? Promise.reject(error),
+  );
   await kept.write(trainNumber, route);
   return route;
 }
 
-export const dropRoute = (trainNumber: string) => kept.remove(trainNumber);
+/** Resolves to its own undo, which needs no signal. */
+export async function dropRoute(trainNumber: string) {
+  const route = await kept.read(trainNumber);
+  await kept.remove(trainNumber);
+  return async () => {
+    if (route) await kept.write(trainNumber, route);
+  };
+}

@@ -6,6 +6,8 @@ import { collection } from '@/src/device/storage';
 export const ALARM_SOUNDS = ['whistle', 'bell', 'chime'] as const;
 export type AlarmSound = (typeof ALARM_SOUNDS)[number];
 
+export const CLIENT_CHOICES = ['real', 'fake', 'slow', 'failing', 'missing'] as const;
+
 // Each field falls back by itself, so one bad value keeps the other choices.
 const settingsSchema = z.object({
   language: z.enum(LANGUAGES).catch('en'),
@@ -13,7 +15,7 @@ const settingsSchema = z.object({
   vibrate: z.boolean().catch(true),
   clock24: z.boolean().catch(true),
   /** Has an effect in development builds only. */
-  client: z.enum(['real', 'fake']).catch('real'),
+  client: z.enum(CLIENT_CHOICES).catch('real'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
