@@ -23,12 +23,10 @@ export function useTrainSuggestions(text: string): Suggestions {
 
   if (text.trim() === '') {
     const numbers = new Set(recents.flatMap(({ params }) => params.train || []));
-    const choices = [...numbers]
-      .slice(0, RECENT_COUNT)
-      .map((number) => ({
-        id: number,
-        title: nameOf(number) ?? t('stations_train_numbered', { number }),
-      }));
+    const choices = [...numbers].slice(0, RECENT_COUNT).map((number) => ({
+      id: number,
+      title: nameOf(number) ?? t('stations_train_numbered', { number }),
+    }));
     return { sections: [{ title: t('stations_recent'), choices }], whenEmpty: null };
   }
 

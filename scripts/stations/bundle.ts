@@ -31,9 +31,9 @@ const hindiRows = ({ code, nameHi, otherNames }: TableStation): Row[] =>
 
 /** One station from two rows. `kept` names it; `other` stays searchable and fills its gaps. */
 const merged = (kept: TableStation, other: TableStation): TableStation => ({
-  ...(kept.position ? kept : other),
-  code: kept.code,
-  name: kept.name,
+  ...kept,
+  position: kept.position ?? other.position,
+  isPositionDoubtful: kept.isPositionDoubtful || other.isPositionDoubtful,
   nameHi: kept.nameHi ?? other.nameHi,
   otherNames: [...kept.otherNames, other.name, ...other.otherNames],
   trainCalls: Math.max(kept.trainCalls, other.trainCalls),

@@ -41,7 +41,9 @@ export async function readSource(source: string): Promise<TableStation[]> {
     ? [await download(source)]
     : await Promise.all(sourceFiles(source).map((file) => readFile(file, 'utf8')));
   const stations = parseStationTable(table);
-  if (stations.length === 0) throw new Error('it lists no stations');
+  if (!stations.some(({ position }) => position)) {
+    throw new Error('it lists no station with a code, a name and a position in India');
+  }
   for (const { code, alias } of aliases ? parseAliases(aliases) : []) {
     stations.find((station) => station.code === code)?.otherNames.push(alias);
   }

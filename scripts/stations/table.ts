@@ -25,46 +25,58 @@ const COLUMN_SYNONYMS: Record<string, string> = {
   lon: 'lng',
   longitude: 'lng',
 };
+const DELIMITER = /[,;\t]/;
 const DOUBTFUL_CHECKS = ['disputed', 'unchecked', 'suspect'];
 
 function columnName(heading: string) {
-  const name = heading.toLowerCase().replace(/[\s-]+/g, '_');
+  const name = plainText(heading.replaceAll('"', ''))
+    .toLowerCase()
+    .replace(/[\s-]+/g, '_');
   return COLUMN_SYNONYMS[name] ?? name;
 }
 
-/** The rows under the first line that names every required column. */
-function readCsv(text: string, required: string[]): Record<string, string | undefined>[] {
-  const lines = parse(text, {
-    bom: true,
-    delimiter: [',', ';', '\t'],
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    trim: true,
-  }).map((cells) => cells.map(plainText));
-  const headerAt = lines.findIndex((cells) =>
-    required.every((name) => cells.map(columnName).includes(name)),
+/** The rows under the first line that names every required column. That line gives the delimiter. */
+function readCsv(text: string, required: string[]) {
+  const lines = text.split(/\r\n?|\n/);
+  const columnsOf = (line: string) => line.split(DELIMITER).map(columnName);
+  const header = lines.find((line) => required.every((name) => columnsOf(line).includes(name)));
+  if (!header)
+    throw new Error(`it needs a UTF-8 header line with the columns ${required.join(', ')}`);
+  return parse<Record<string, string | undefined>>(
+    lines.slice(lines.indexOf(header) + 1).join('\n'),
+    {
+      columns: columnsOf(header),
+      delimiter: DELIMITER.exec(header)?.[0],
+      cast: plainText,
+      relax_column_count: true,
+      relax_quotes: true,
+      trim: true,
+    },
   );
-  const columns = lines[headerAt]?.map(columnName);
-  if (!columns) throw new Error(`no line names the columns ${required.join(', ')}`);
-  return lines
-    .slice(headerAt + 1)
-    .map((cells) => Object.fromEntries(columns.map((name, at) => [name, cells[at]])));
 }
 
-/** Rows whose code is no station code (yards, cabins) are left out. */
+/** A cell without digits (empty, `n/a`) is an unknown position. */
+function degrees(code: string, cell = '') {
+  if (!/\d/.test(cell)) return null;
+  const value = Number(cell.normalize('NFKC').replace(',', '.'));
+  if (Number.isNaN(value))
+    throw new Error(`${code} is at "${cell}". Write decimal degrees, as in 28.64`);
+  return value;
+}
+
+/** Rows with no name, or whose code is no station code (yards, cabins), are left out. */
 export function parseStationTable(text: string): TableStation[] {
   return readCsv(text, ['code', 'name', 'lat', 'lng']).flatMap((row) => {
     const code = stationCodeInput.safeParse(row.code).data;
-    if (!code) return [];
+    if (!code || !row.name) return [];
     return {
       code,
-      name: row.name || code,
+      name: row.name,
       nameHi: row.name_hi || null,
       otherNames: row.other_names?.split('/').filter(Boolean) ?? [],
-      position: networkPosition({ lat: Number(row.lat), lng: Number(row.lng) }),
+      position: networkPosition({ lat: degrees(code, row.lat), lng: degrees(code, row.lng) }),
       isPositionDoubtful: DOUBTFUL_CHECKS.includes(row.coord_check ?? ''),
-      trainCalls: Number(row.train_calls ?? 0),
+      trainCalls: parseInt(row.train_calls?.replace(/\D(?=\d{3})/g, '') ?? '', 10) || 0,
     };
   });
 }

@@ -6,7 +6,7 @@ import { bundledLists } from '@/src/domain/stations/catalogue';
 import { nameList, type NameList } from '@/src/domain/stations/nameList';
 
 const recordSchema = z.object({ rows: z.string(), savedAtMs: z.number(), isSample: z.boolean() });
-type ListRecord = z.infer<typeof recordSchema>;
+export type ListRecord = z.infer<typeof recordSchema>;
 
 /** The lists that come from the provider. Each is one stored record. */
 const KEPT_LISTS = ['directory', 'renamed', 'learned', 'trains'] as const;

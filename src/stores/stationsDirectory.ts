@@ -3,15 +3,21 @@ import { directorySchema } from '@/src/domain/records/directory';
 import { replyOf } from '@/src/domain/records/reply';
 import { packDirectory } from '@/src/domain/stations/directory';
 import { DAY_MS } from '@/src/domain/time';
-import { forgetSampleLists, keepList, readLists, stationsStore } from './stationLists';
+import {
+  forgetSampleLists,
+  keepList,
+  readLists,
+  stationsStore,
+  type ListRecord,
+} from './stationLists';
 
 const FRESH_FOR_MS = 7 * DAY_MS;
 
 const replySchema = replyOf(directorySchema);
 
 /** Sample names are always asked for again, which is how a switch of provider gets noticed. */
-const isFresh = ({ savedAtMs, isSample }: { savedAtMs: number; isSample: boolean }) =>
-  !isSample && Math.abs(Date.now() - savedAtMs) < FRESH_FOR_MS;
+const isFresh = ({ rows, savedAtMs, isSample }: ListRecord) =>
+  rows !== '' && !isSample && Math.abs(Date.now() - savedAtMs) < FRESH_FOR_MS;
 
 async function refresh() {
   await readLists('directory', 'renamed', 'trains');

@@ -1,0 +1,193 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setRailClient } from '@/src/api/client';
+import { DAY_MS } from '@/src/domain/time';
+import {
+  findStation,
+  learnStations,
+  loadStations,
+  searchStations,
+  searchTrains,
+  stationName,
+} from './stations';
+import { refreshDirectory } from './stationsDirectory';
+
+jest.mock('@/assets/stations/generated/stations.json', () => {
+  const { parseStationTable, readStarterStations } = jest.requireActual('@/scripts/stations/table');
+  const table =
+    'code,name,lat,lng,coord_check\nQQA,Purana,25,85,agrees\nQQB,Shak,26,86,disputed\nQQC,Gum,,,';
+  return jest
+    .requireActual('@/scripts/stations/bundle')
+    .bundleStations(readStarterStations(), parseStationTable(table));
+});
+
+const request = jest.fn();
+const answer = (stations, trains, extra = {}) =>
+  request.mockResolvedValue({
+    status: 200,
+    data: { stations, trains, fetchedAt: '2027-01-07T10:00:00+05:30', ...extra },
+  });
+const goOffline = () => request.mockRejectedValue(new Error('Network Error'));
+const place = (code, lat, lng) => ({ code, name: `${code} Halt`, lat, lng });
+
+async function reopen() {
+  await loadStations();
+  await refreshDirectory();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-07T10:00:00+05:30') });
+  setRailClient({ request: request.mockReset() });
+  await AsyncStorage.clear();
+  await loadStations();
+});
+
+test('a station is named under any of its codes, in either language', () => {
+  expect(findStation(' ald')).toMatchObject({ code: 'PRYJ', name: 'Prayagraj Jn' });
+  expect(stationName('BCT', 'hi', 'Bombay')).toBe('मुंबई सेंट्रल');
+  expect(stationName('QQA', 'hi', 'PURANA')).toBe('Purana');
+  expect(stationName('QQA', 'en', 'Naya')).toBe('Naya');
+  expect([
+    stationName('ZZZ', 'en', 'ANJAAN'),
+    stationName('ZZZ', 'en'),
+    findStation('ZZZ'),
+  ]).toEqual(['ANJAAN', 'ZZZ', null]);
+});
+
+describe('positions', () => {
+  test('the learned one is kept beside the bundled one, and a gap makes both doubtful', async () => {
+    await learnStations([place('QQA', 25.036, 85)]);
+    await loadStations();
+    expect(findStation('QQA')).toMatchObject({
+      lat: 25,
+      bundledPosition: { lat: 25, lng: 85 },
+      learnedPosition: { lat: 25.036, lng: 85 },
+      isPositionDoubtful: true,
+    });
+  });
+
+  test('a reply confirms a doubtful one and supplies a missing one', async () => {
+    expect([findStation('QQB').isPositionDoubtful, findStation('QQC').lat]).toEqual([true, null]);
+    await Promise.all([
+      learnStations([place('QQB', 26.001, 86)]),
+      learnStations([place('QQC', 20, 80)]),
+    ]);
+    await loadStations();
+    expect([findStation('QQB').isPositionDoubtful, findStation('QQC').lat]).toEqual([false, 20]);
+  });
+
+  test.each([
+    [0, 0],
+    [null, null],
+    [80, 20],
+  ])('%s, %s is no position, and erases none', async (lat, lng) => {
+    await learnStations([place('QQC', 20, 80)]);
+    await learnStations([place('QQC', lat, lng), place('ZZZ', lat, lng)]);
+    expect([findStation('QQC').lat, findStation('ZZZ').lat]).toEqual([20, null]);
+  });
+
+  test('sample ones go when a real reply comes, and never join real ones', async () => {
+    await learnStations([place('QQC', 20, 80)], { sample: true });
+    await loadStations();
+    expect(findStation('QQC').lat).toBe(20);
+    await learnStations([place('ZZZ', 21, 81)], {});
+    await learnStations([place('QQC', 20, 80)], { sample: true });
+    await loadStations();
+    expect([findStation('QQC').lat, findStation('ZZZ').lat]).toEqual([null, 21]);
+  });
+
+  test('a full disk fails nothing', async () => {
+    AsyncStorage.setItem
+      .mockRejectedValueOnce(new Error('full'))
+      .mockRejectedValueOnce(new Error('full'));
+    await learnStations([place('QQC', 20, 80)]);
+    expect(findStation('QQC').lat).toBe(20);
+  });
+});
+
+describe('the directory', () => {
+  test('adds and renames stations, and works offline afterwards', async () => {
+    const stations = {
+      QQA: 'Naya Nagar',
+      ZZZ: 'Anjaan',
+      CSMT: 'C SHIVAJI MAH T',
+      KOTA: 'Chambal Dham',
+      '': 'Blank',
+      TOOLONG: 'Yard',
+      QQB: ' ',
+    };
+    answer(stations, { 12951: 'Mumbai Rajdhani', '12951-Slip': 'Rajdhani Slip' });
+    await refreshDirectory();
+    goOffline();
+    jest.advanceTimersByTime(30 * DAY_MS);
+    await reopen();
+    expect(searchTrains('rajdhani')).toEqual([{ number: '12951', name: 'Mumbai Rajdhani' }]);
+    expect(
+      ['naya nagar', 'purana', 'anjaan', 'csmt', 'kota', 'qqb'].map(
+        (text) => searchStations(text)[0].name,
+      ),
+    ).toEqual(['Naya Nagar', 'Naya Nagar', 'Anjaan', 'Mumbai CSMT', 'Chambal Dham', 'Shak']);
+    expect(searchStations('toolong')).toEqual([]);
+  });
+
+  test('is asked for once a week, however many pickers open', async () => {
+    answer({ ZZZ: 'Anjaan' }, { 12951: 'Mumbai Rajdhani' });
+    await Promise.all([refreshDirectory(), refreshDirectory()]);
+    jest.advanceTimersByTime(6 * DAY_MS);
+    await reopen();
+    expect(request).toHaveBeenCalledTimes(1);
+
+    answer({}, {});
+    jest.advanceTimersByTime(2 * DAY_MS);
+    await refreshDirectory();
+    expect(request).toHaveBeenCalledTimes(2);
+    expect([searchTrains('mumbai').length, findStation('ZZZ').name]).toEqual([1, 'Anjaan']);
+  });
+
+  test.each([
+    ['sends its names', () => answer({ QQA: 'Purana' }, {})],
+    [
+      'has none to send',
+      () =>
+        request.mockResolvedValue({
+          status: 502,
+          data: { error: { code: 'PLAN_LACKS_CALL', message: '' } },
+        }),
+    ],
+    ['sends a route', () => goOffline() && learnStations([], {})],
+  ])('loses its sample names when a real provider %s', async (_, switchProvider) => {
+    answer({ ZZZ: 'Namuna' }, { 12951: 'Namuna Express' }, { sample: true });
+    await refreshDirectory();
+    await loadStations();
+    await switchProvider();
+    await refreshDirectory();
+    goOffline();
+    await reopen();
+    expect([searchTrains('namuna'), findStation('ZZZ')]).toEqual([[], null]);
+  });
+
+  test.each([
+    ['Express', 1],
+    ['एक्सप्रेस', 0],
+  ])('13,000 long names (%s) make no row that Android cannot read', async (word, keptCount) => {
+    const trains = Array.from({ length: 13_000 }, (_, index) => [
+      10_000 + index,
+      `${word} `.repeat(30),
+    ]);
+    answer({}, Object.fromEntries(trains));
+    await refreshDirectory();
+    expect(searchTrains('22999')).toHaveLength(1);
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(Math.max(...rows.map(([, json]) => Buffer.byteLength(json)))).toBeLessThan(2_000_000);
+    goOffline();
+    await reopen();
+    expect(searchTrains('22999')).toHaveLength(keptCount);
+  });
+
+  test('a damaged list is fetched again', async () => {
+    answer({ ZZZ: 'Anjaan' }, { 12951: 'Mumbai Rajdhani' });
+    await refreshDirectory();
+    await AsyncStorage.setItem('seeti/v1/stationLists/trains', '{"rows":');
+    await reopen();
+    expect(searchTrains('mumbai')).toHaveLength(1);
+  });
+});
