@@ -64,6 +64,7 @@ function toLiveStatus(reply: WireLive): LiveStatus {
     rescheduledTo: instantOrNull(departureMs),
     notices: reply.exceptions.flatMap(({ message }) => message ?? []),
     ...whereabouts(rows, reply),
+    isHeld: !here && reply.currentLocation?.status === 'at-station',
     nextStationCode: hasEnded ? null : ((next ?? reply.nextHalt)?.stationCode ?? null),
     ...positionOrNulls(fix?.coordinates),
     delayMin: isReported ? soundDelayMin(reply.delayMinutes) : null,

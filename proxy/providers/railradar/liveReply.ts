@@ -74,6 +74,7 @@ export const liveReplySchema = z.object({
       stationCode: optionalText,
       stationName: optionalText,
       sequence: optionalNumber,
+      status: keyword,
       distanceFromOriginKm: optionalNumber,
       segmentProgress: optionalNumber,
       speedKmh: optionalNumber,

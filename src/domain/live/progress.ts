@@ -51,3 +51,7 @@ export function staleReportMin(live: LiveStatus, nowMs: number): number | null {
   const ageMin = minutesBetween(Date.parse(live.updatedAt), nowMs);
   return ageMin > REPORT_FRESH_MIN ? ageMin : null;
 }
+
+/** An untracked run may be late, so no stop of it is known to be behind. */
+export const isStillToCall = (live: LiveStatus, { progress }: LiveStop) =>
+  progress === 'ahead' || (!live.isTracked && progress !== 'skipped');

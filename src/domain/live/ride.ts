@@ -1,4 +1,5 @@
 import type { Position } from '../geo';
+import type { LiveStatus } from '../records/live';
 import type { PathPoint } from '../records/schedule';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { projectOnPath } from './path';
@@ -69,3 +70,13 @@ export function withFix(
   );
   return { status: 'onRoute', trail, reading: { ...now, lat: fix.lat, lng: fix.lng, speed } };
 }
+
+/** The phone's reading, unless it has lost the sky and the provider has seen the train since. */
+export function leadingReading(ride: Ride | null, report: LiveStatus | null): RideReading | null {
+  if (ride?.status !== 'onRoute') return null;
+  const reportedMs = report?.isTracked && report.updatedAt ? Date.parse(report.updatedAt) : 0;
+  return reportedMs - ride.reading.atMs > TRAIL_MS ? null : ride.reading;
+}
+
+export const readingSpeed = ({ speed, atMs }: RideReading, nowMs: number) =>
+  nowMs - atMs > TRAIL_MS ? null : speed;

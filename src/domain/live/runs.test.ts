@@ -61,3 +61,10 @@ test('the latest run is never the one just refused', () => {
   expect(latestStartDate(rajdhani.runDays, '2025-10-08', on9Oct('12:00'))).toBe('2025-10-07');
   expect(latestStartDate(Array(7).fill(false), '2025-10-09', on9Oct('12:00'))).toBeNull();
 });
+
+test('of several runs under way, the one with a marked stop opens, or else the newest', () => {
+  expect(likeliestStartDate(vivek, on9Oct('12:00'))).toBe('2025-10-08');
+  expect(likeliestStartDate(vivek, on9Oct('12:00'), ['2025-10-02', '2025-10-06'])).toBe(
+    '2025-10-06',
+  );
+});

@@ -59,8 +59,11 @@ export function withShownRun(
   );
 }
 
-/** The newest run under way; else one only just due in, which may be late; else today's. */
-export function likeliestStartDate(train: Timetable, nowMs: number): string {
+/**
+ * The run under way that the traveller has marked; else the newest under way; else one only just
+ * due in, which may be late; else today's.
+ */
+export function likeliestStartDate(train: Timetable, nowMs: number, markedDates: string[] = []) {
   const today = istDate(nowMs);
   const choices = runChoices(train, nowMs);
   const isTodayToCome = timetabledState(train, today, nowMs) === 'notStarted';
@@ -69,6 +72,9 @@ export function likeliestStartDate(train: Timetable, nowMs: number): string {
     isTodayToCome ? dueOutMs(train, today) - nowMs : Infinity,
   );
   const likeliest =
+    choices.findLast(
+      ({ state, startDate }) => state === 'running' && markedDates.includes(startDate),
+    ) ??
     choices.findLast(({ state }) => state === 'running') ??
     choices.findLast(
       ({ state, startDate }) => state === 'arrived' && nowMs - dueInMs(train, startDate) < graceMs,

@@ -38,3 +38,12 @@ test.each([
 test('an old report gives no speed', async () => {
   expect(await speedAfter([['12:30', 500, 90]], '13:10')).toBeNull();
 });
+
+test('a recent departure counts as a report, and the halt before it does not', async () => {
+  expect(
+    await speedAfter([
+      ['10:44', 457],
+      ['11:05', 473],
+    ]),
+  ).toEqual({ kmh: 90, isApproximate: true });
+});

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { LiveStatus } from '../records/live';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
-import { runPhase, staleReportMin } from './progress';
+import { lastPassedStop, runPhase, staleReportMin } from './progress';
 
 export const sightingSchema = z.object({ atMs: z.number(), km: z.number() });
 export type Sighting = z.infer<typeof sightingSchema>;
@@ -44,7 +44,13 @@ export function currentSpeed(live: LiveStatus, sightings: Sighting[], nowMs: num
 
   const last = sightings.at(-1);
   if (!last || last.atMs !== Date.parse(live.updatedAt ?? '')) return null;
-  const earlier = sightings.findLast(({ atMs }) => last.atMs - atMs >= SHORTEST_SPAN_MS);
+  const left = lastPassedStop(live);
+  const departure = left?.actDep ? [{ atMs: Date.parse(left.actDep), km: left.distanceKm }] : [];
+  // Counting from the last departure keeps the halt out of the average.
+  const sinceHalt = sightings.filter(({ atMs }) => atMs > (departure[0]?.atMs ?? 0));
+  const earlier = [...departure, ...sinceHalt].findLast(
+    ({ atMs }) => last.atMs - atMs >= SHORTEST_SPAN_MS,
+  );
   if (!earlier || last.atMs - earlier.atMs > LONGEST_SPAN_MS) return null;
   const kmh = averageKmh(earlier, last);
   return kmh > 0 && kmh <= TOP_SPEED_KMH ? approximately(kmh) : null;

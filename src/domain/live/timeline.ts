@@ -5,6 +5,9 @@ import { bestArrival, bestDeparture, type BestTime } from './bestTimes';
 import { fractionBetween } from './path';
 import { lastPassedStop, nextStop, standingStop, stopId, trainKm } from './progress';
 
+/** At the end of a run there is nothing ahead to fill the screen. */
+const SHOWN_BEFORE_TERMINUS = 2;
+
 interface RowBase {
   key: string;
   /** The train has covered the line at the top of this row. */
@@ -63,7 +66,7 @@ function withTrain(live: LiveStatus, from: LiveStop, to: LiveStop, places: PathP
   const rows = placeRows(places, passedCount);
   rows.splice(passedCount, 0, {
     kind: 'train',
-    key: 'train',
+    key: `train after ${stopId(from)} ${passedCount}`,
     isReached: !isStanding,
     fraction: isStanding ? null : fraction,
   });
@@ -79,7 +82,7 @@ const placeRows = (places: PathPoint[], passedCount: number) =>
   }));
 
 /** The last halt that the train has reached, or has gone past on a diversion. -1 if none. */
-export function reachedStopIndex(live: LiveStatus): number {
+function reachedStopIndex(live: LiveStatus): number {
   const reached = standingStop(live) ?? lastPassedStop(live);
   if (!reached) return -1;
   const km = trainKm(live);
@@ -96,6 +99,7 @@ export function timelineRows(
 ): TimelineRow[] {
   const passing = passingPlaces(live.stops, path);
   const reachedIndex = reachedStopIndex(live);
+  const isOnItsWay = live.runState !== 'notStarted' && nextStop(live) !== undefined;
   let shownDate = live.startDate;
 
   return live.stops.flatMap((stop, index) => {
@@ -124,11 +128,22 @@ export function timelineRows(
       isFirst: index === 0,
       isLast: !following,
     });
-    const hasTrain = index === reachedIndex && following && nextStop(live);
+    const hasTrain = isOnItsWay && index === reachedIndex && following;
     return rows.concat(
       hasTrain
         ? withTrain(live, stop, following, places)
         : placeRows(places, index < reachedIndex ? places.length : 0),
     );
   });
+}
+
+/** The halts behind the last one reached. A single halt is not worth folding. */
+export function foldableStopCount(live: LiveStatus): number {
+  const behindCount = reachedStopIndex(live) - (nextStop(live) ? 0 : SHOWN_BEFORE_TERMINUS);
+  return behindCount > 1 ? behindCount : 0;
+}
+
+export function withoutFirstStops(rows: TimelineRow[], count: number): TimelineRow[] {
+  const firstShown = rows.filter((row) => row.kind === 'stop')[count];
+  return count > 0 && firstShown ? rows.slice(rows.indexOf(firstShown)) : rows;
 }

@@ -27,6 +27,8 @@ export const liveStatusSchema = z.object({
   notices: z.array(z.string()).optional(),
   currentStationCode: z.string().nullable(),
   currentStationName: z.string().nullable(),
+  /** Standing at the current station, though it is not a halt. */
+  isHeld: z.boolean().optional(),
   nextStationCode: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { Palette } from '@/constants/colors';
+import { radius } from '@/constants/radius';
+import { useStyles } from '@/hooks/useStyles';
+import { useWording } from '@/hooks/useWording';
+import type { StopRow } from '@/src/domain/live/timeline';
+import { TIME_TEXT, TimelineLine } from './TimelineLine';
+
+interface Props {
+  row: StopRow;
+  stationName: string;
+  onPress: () => void;
+}
+
+/** Sits on the track below a halt, over its row, and counts the places passed before the next. */
+export function FoldToggle({ row: { passingCount, isUnfolded }, stationName, onPress }: Props) {
+  const styles = useStyles(makeStyles);
+  const { t } = useWording();
+  const toggle = (
+    <Tappable
+      aria-label={t('live_passing_places', { station: stationName, count: passingCount })}
+      aria-expanded={isUnfolded}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={styles.pill}>
+        <Text {...TIME_TEXT} variant="caption" tone="quiet" align="center">
+          {isUnfolded ? '−' : `+${passingCount}`}
+        </Text>
+      </View>
+    </Tappable>
+  );
+  return (
+    <View style={styles.overlay}>
+      <TimelineLine rail={toggle} />
+    </View>
+  );
+}
+
+const makeStyles = (palette: Palette) =>
+  StyleSheet.create({
+    overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+    target: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 9 },
+    pill: {
+      minWidth: 26,
+      paddingHorizontal: 5,
+      borderRadius: radius.round,
+      borderWidth: 1,
+      borderColor: palette.line,
+      backgroundColor: palette.card,
+    },
+  });

@@ -1,0 +1,46 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Segmented } from '@/components/ui/Segmented';
+import { useWording } from '@/hooks/useWording';
+import { mapScene, type MapZoom } from '@/src/domain/live/mapScene';
+import type { LiveStatus } from '@/src/domain/records/live';
+import type { PathPoint } from '@/src/domain/records/schedule';
+import { TrainMap } from './TrainMap';
+
+export function MapPanel({ live, path }: { live: LiveStatus; path?: PathPoint[] }) {
+  const { t } = useWording();
+  const [zoom, setZoom] = useState<MapZoom>('whole');
+  const scene = useMemo(() => mapScene(live, path ?? [], zoom), [live, path, zoom]);
+  if (!scene)
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        title={t('live_ride_no_path')}
+        hint={t('live_ride_no_path_hint')}
+      />
+    );
+
+  return (
+    <>
+      <Card padding="none" style={styles.map}>
+        <TrainMap key={zoom} scene={scene} />
+      </Card>
+      {scene.train && (
+        <Segmented
+          label={t('live_map')}
+          value={zoom}
+          onChange={setZoom}
+          options={[
+            { value: 'whole', label: t('live_map_whole') },
+            { value: 'near', label: t('live_map_near') },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 260 } });

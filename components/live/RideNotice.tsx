@@ -1,0 +1,53 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { Linking, Platform } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { Status } from '@/constants/colors';
+import type { TextKey } from '@/constants/i18n';
+import type { LiveRun } from '@/hooks/useLiveRun';
+import { useWording } from '@/hooks/useWording';
+import type { PositionTrouble } from '@/src/device/phoneFix';
+import type { Ride } from '@/src/domain/live/ride';
+
+const MESSAGES: Record<Ride['status'] | PositionTrouble, [Status, title: TextKey, hint: TextKey]> =
+  {
+    onRoute: ['good', 'live_ride_on', 'live_ride_on_hint'],
+    searching: ['neutral', 'live_ride_searching', 'live_ride_window_hint'],
+    weakSignal: ['warning', 'live_ride_weak', 'live_ride_window_hint'],
+    offRoute: ['warning', 'live_ride_off_route', 'live_ride_off_route_hint'],
+    wrongWay: ['warning', 'live_ride_wrong_way', 'live_ride_wrong_way_hint'],
+    noPath: ['warning', 'live_ride_no_path', 'live_ride_no_path_hint'],
+    denied: ['bad', 'live_ride_denied', 'live_ride_denied_hint'],
+    unavailable: ['warning', 'live_ride_unavailable', 'live_ride_unavailable_hint'],
+  };
+
+/** Says whether the status on screen is the phone's own, and if not, why not. */
+export function RideNotice({
+  run: {
+    onBoard: { ride, trouble },
+    isFromPhone,
+  },
+}: {
+  run: LiveRun;
+}) {
+  const { t, km } = useWording();
+  if (!ride) return null;
+
+  const obstacle = trouble ?? (ride.status === 'onRoute' ? 'searching' : ride.status);
+  const state = isFromPhone ? 'onRoute' : obstacle;
+  const [status, title, hint] = MESSAGES[state];
+  const offset = ride.status === 'offRoute' ? { distance: km(ride.offsetKm) } : undefined;
+  return (
+    <Notice
+      icon={state === 'onRoute' || state === 'searching' ? LocateFixed : LocateOff}
+      status={status}
+      title={t(title)}
+      detail={t(hint, offset)}
+    >
+      {state === 'denied' && Platform.OS !== 'web' && (
+        <Button label={t('live_open_settings')} onPress={Linking.openSettings} />
+      )}
+    </Notice>
+  );
+}

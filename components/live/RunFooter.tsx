@@ -1,0 +1,38 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { Button } from '@/components/ui/Button';
+import type { LiveRun } from '@/hooks/useLiveRun';
+import { useWording } from '@/hooks/useWording';
+
+interface Props {
+  onBoard: LiveRun['onBoard'];
+  onSetAlarm: () => void;
+}
+
+export function RunFooter({ onBoard: { ride, start, stop }, onSetAlarm }: Props) {
+  const { t } = useWording();
+  return (
+    <>
+      {ride ? (
+        <Button
+          fill
+          variant="accent"
+          icon={Check}
+          label={t('live_on_board')}
+          aria-label={t('live_on_board_stop')}
+          onPress={stop}
+        />
+      ) : (
+        <Button
+          fill
+          variant="secondary"
+          icon={LocateFixed}
+          label={t('live_on_board')}
+          onPress={start}
+        />
+      )}
+      <Button fill icon={AlarmClock} label={t('live_set_alarm')} onPress={onSetAlarm} />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { DelayBadge } from '@/components/shared/DelayBadge';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Column, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/spacing';
+import { useWording } from '@/hooks/useWording';
+import { fractionBetween } from '@/src/domain/live/path';
+import { runPhase, trainKm } from '@/src/domain/live/progress';
+import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+import type { Headline } from './headline';
+
+interface Props {
+  live: LiveStatus;
+  told: Headline;
+  myStop?: LiveStop;
+  children?: ReactNode;
+}
+
+export function RunHero({ live, told, myStop, children }: Props) {
+  const { t } = useWording();
+  const phase = runPhase(live);
+  const goal = myStop?.progress === 'ahead' ? myStop : live.stops.at(-1);
+
+  return (
+    <HeroCard testID="live-header" style={styles.card}>
+      <Row wrap justify="space-between" style={styles.line}>
+        <Text variant="caption" weight="semibold" tone="quiet" style={styles.lead}>
+          {told.lead}
+        </Text>
+        {told.delayMin !== undefined && <DelayBadge delayMin={told.delayMin} />}
+      </Row>
+
+      <Column>
+        <Captions texts={[told.label, told.time?.caption]} />
+        <Row wrap justify="space-between" style={styles.line}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            tone={phase === 'cancelled' ? 'bad' : 'text'}
+            style={styles.title}
+          >
+            {told.title}
+          </Text>
+          {told.time && (
+            <Text variant="display" tabular>
+              {told.time.clock}
+            </Text>
+          )}
+        </Row>
+      </Column>
+
+      <Column style={styles.progress}>
+        {goal && (phase === 'running' || phase === 'atStation') && (
+          <ProgressBar
+            label={t('live_progress')}
+            fraction={fractionBetween(0, goal.distanceKm, trainKm(live))}
+          />
+        )}
+        <Captions texts={told.notes} />
+      </Column>
+      {children}
+    </HeroCard>
+  );
+}
+
+function Captions({ texts }: { texts: (string | undefined)[] }) {
+  return (
+    <Row wrap justify="space-between" style={styles.line}>
+      {texts.filter(Boolean).map((text) => (
+        <Text key={text} variant="caption" tone="quiet">
+          {text}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.lg },
+  line: { rowGap: 0 },
+  lead: { flexGrow: 1, flexBasis: 120 },
+  title: { flexGrow: 1 },
+  progress: { gap: 6 },
+});

@@ -1,0 +1,152 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Flag from 'lucide-react-native/icons/flag';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { delayStatus } from '@/components/shared/DelayBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { Palette } from '@/constants/colors';
+import { radius } from '@/constants/radius';
+import { size, space } from '@/constants/spacing';
+import { useStationName } from '@/hooks/useStationName';
+import { useStyles } from '@/hooks/useStyles';
+import { useWording } from '@/hooks/useWording';
+import type { StopRow } from '@/src/domain/live/timeline';
+import { FoldToggle } from './FoldToggle';
+import { joined, markedTime, stopOutcome } from './stopWords';
+import { TIME_TEXT, TimelineLine, Track } from './TimelineLine';
+import { MARKER_PX, TrainMarker } from './TrainMarker';
+
+const DOT_PX = 14;
+const DOT_CENTRE_PX = 18;
+
+interface Props {
+  row: StopRow;
+  isTracked: boolean;
+  isMyStop: boolean;
+  formerPlatform: string | null;
+  alarmKm: number | null;
+  onOpen: (stopId: string) => void;
+  onToggleFold: (stopId: string) => void;
+}
+
+export const StopLine = memo(function StopLine(props: Props) {
+  const { row, isTracked, isMyStop, formerPlatform: former, alarmKm } = props;
+  const { stop, time } = row;
+  const styles = useStyles(makeStyles);
+  const wording = useWording();
+  const { t, km, clock } = wording;
+  const name = useStationName()(stop.stationCode, stop.stationName);
+  const isSkipped = stop.progress === 'skipped';
+  const platform = isSkipped ? null : stop.platform;
+  const scheduled = row.isDeparture ? stop.schDep : stop.schArr;
+
+  const times = time && (
+    <Column style={styles.times}>
+      <Text
+        {...TIME_TEXT}
+        variant="label"
+        tone={delayStatus(time.delayMin)}
+        style={isSkipped && styles.struck}
+      >
+        {markedTime(time, wording)}
+      </Text>
+      {scheduled && time.basis !== 'timetable' && (
+        <Text {...TIME_TEXT} variant="caption" tone="quiet">
+          {clock(scheduled)}
+        </Text>
+      )}
+    </Column>
+  );
+  const rail = (
+    <>
+      {!row.isFirst && <Track isCovered={row.isReached} height={DOT_CENTRE_PX} />}
+      {!row.isLast && (
+        <Track isCovered={row.isReached && stop.progress !== 'here'} top={DOT_CENTRE_PX} />
+      )}
+      {stop.progress === 'here' ? (
+        <TrainMarker isTracked={isTracked} style={styles.marker} />
+      ) : (
+        <View
+          style={[
+            styles.dot,
+            stop.progress === 'passed' && styles.passedDot,
+            isSkipped && styles.skippedDot,
+          ]}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View>
+      <Tappable
+        testID={`stop-${stop.stationCode}`}
+        onPress={() => props.onOpen(row.key)}
+        style={row.passingCount > 0 && styles.withFold}
+      >
+        <TimelineLine times={times} rail={rail}>
+          <Column style={styles.words}>
+            <Row justify="space-between" align="flex-start" gap="xs">
+              <Text variant="label" tone={isSkipped ? 'quiet' : 'text'} style={styles.name}>
+                {name}{' '}
+                <Text variant="caption" tone="quiet">
+                  {stop.stationCode}
+                </Text>
+              </Text>
+              {platform && !former && <Badge label={t('platform_short', { platform })} />}
+            </Row>
+            <Text variant="caption" tone="quiet">
+              {joined(km(stop.distanceKm), stopOutcome(row, isTracked, wording))}
+            </Text>
+            {(isMyStop || former || alarmKm) && (
+              <Row wrap gap="xs" style={styles.marks}>
+                {platform && former && (
+                  <Badge
+                    status="warning"
+                    label={t('live_platform_changed_short', { platform, former })}
+                  />
+                )}
+                {isMyStop && <Badge status="info" icon={Flag} label={t('live_my_stop')} />}
+                {alarmKm && (
+                  <Badge
+                    status="good"
+                    icon={AlarmClock}
+                    label={t('live_alarm_at', { distance: km(alarmKm) })}
+                  />
+                )}
+              </Row>
+            )}
+          </Column>
+        </TimelineLine>
+      </Tappable>
+      {row.passingCount > 0 && (
+        <FoldToggle row={row} stationName={name} onPress={() => props.onToggleFold(row.key)} />
+      )}
+    </View>
+  );
+});
+
+const makeStyles = (palette: Palette) =>
+  StyleSheet.create({
+    withFold: { minHeight: DOT_CENTRE_PX + DOT_PX + size.touch - space.xs },
+    times: { paddingTop: 9 },
+    words: { paddingTop: 6, paddingBottom: space.md },
+    name: { paddingTop: 3 },
+    marks: { marginTop: space.xs },
+    struck: { textDecorationLine: 'line-through' },
+    marker: { marginTop: DOT_CENTRE_PX - MARKER_PX / 2 },
+    dot: {
+      width: DOT_PX,
+      height: DOT_PX,
+      marginTop: DOT_CENTRE_PX - DOT_PX / 2,
+      borderRadius: radius.round,
+      borderWidth: 2,
+      borderColor: palette.quiet,
+      backgroundColor: palette.card,
+    },
+    passedDot: { borderColor: palette.text, backgroundColor: palette.text },
+    skippedDot: { borderColor: palette.status.bad.ink, backgroundColor: palette.status.bad.fill },
+  });

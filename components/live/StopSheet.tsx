@@ -1,0 +1,154 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Flag from 'lucide-react-native/icons/flag';
+import { StyleSheet } from 'react-native';
+import { CoachOrder } from '@/components/shared/CoachOrder';
+import { DelayBadge } from '@/components/shared/DelayBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import type { Palette } from '@/constants/colors';
+import { radius } from '@/constants/radius';
+import { space } from '@/constants/spacing';
+import type { LiveRun } from '@/hooks/useLiveRun';
+import { useStationName } from '@/hooks/useStationName';
+import { useStyles } from '@/hooks/useStyles';
+import { useWording } from '@/hooks/useWording';
+import { bestArrival, bestDeparture } from '@/src/domain/live/bestTimes';
+import { formerPlatform } from '@/src/domain/live/platforms';
+import { isStillToCall, stopId } from '@/src/domain/live/progress';
+import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+import { istDate } from '@/src/domain/time';
+import { joined, markedTime, platformWords } from './stopWords';
+
+interface Props {
+  run: LiveRun;
+  live: LiveStatus;
+  stop: LiveStop;
+  onSetAlarm: () => void;
+  onClose: () => void;
+}
+
+export function StopSheet({ run, live, stop, onSetAlarm, onClose }: Props) {
+  const wording = useWording();
+  const { t, km, duration } = wording;
+  const stationName = useStationName();
+  const former = formerPlatform(run.notes.platforms, stop);
+  const alarmKm = run.alarmKmAt(stop);
+  const isSkipped = stop.progress === 'skipped';
+  const isToCome = isStillToCall(live, stop);
+  const isMyStop = stop === run.myStop;
+  const coaches =
+    isSkipped || stop.coachOrder === null ? undefined : live.coachOrders[stop.coachOrder];
+
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={stationName(stop.stationCode, stop.stationName)}
+      subtitle={joined(
+        stop.stationCode,
+        km(stop.distanceKm),
+        stop.haltMin > 0 && t('live_halts', { duration: duration(stop.haltMin) }),
+      )}
+      footer={
+        <Button
+          size="large"
+          variant={isToCome ? 'primary' : 'secondary'}
+          icon={AlarmClock}
+          label={t('live_set_alarm_here')}
+          onPress={onSetAlarm}
+        />
+      }
+    >
+      <Row wrap align="stretch">
+        <CallTime live={live} stop={stop} isDeparture={false} />
+        <CallTime live={live} stop={stop} isDeparture />
+      </Row>
+      <Row wrap>
+        {isSkipped ? (
+          <Badge status="bad" label={t('live_skipped')} />
+        ) : (
+          <Badge
+            status={former ? 'warning' : 'neutral'}
+            label={platformWords(live, stop, former, wording)}
+          />
+        )}
+        {alarmKm && (
+          <Badge
+            status="good"
+            icon={AlarmClock}
+            label={t('live_alarm_at', { distance: km(alarmKm) })}
+          />
+        )}
+      </Row>
+      {(isToCome || isMyStop) && (
+        <SwitchRow
+          icon={Flag}
+          title={t('live_my_stop')}
+          subtitle={t('live_my_stop_hint')}
+          value={isMyStop}
+          onChange={(isOn) => run.setMyStop(isOn ? stopId(stop) : null)}
+        />
+      )}
+      {coaches && (
+        <Column gap="sm">
+          <SectionTitle>{t('coach_order')}</SectionTitle>
+          <CoachOrder coaches={coaches} />
+        </Column>
+      )}
+    </Sheet>
+  );
+}
+
+const HEADINGS = {
+  actual: ['live_arrived', 'live_departed'],
+  forecast: ['live_arrival_expected', 'live_departure_expected'],
+  timetable: ['live_arrival_scheduled', 'live_departure_scheduled'],
+} as const;
+
+function CallTime({
+  live,
+  stop,
+  isDeparture,
+}: Pick<Props, 'live' | 'stop'> & { isDeparture: boolean }) {
+  const styles = useStyles(makeStyles);
+  const wording = useWording();
+  const { t, clock, date } = wording;
+  const time = (isDeparture ? bestDeparture : bestArrival)(live, stop);
+  const scheduled = isDeparture ? stop.schDep : stop.schArr;
+  if (!time) return null;
+  return (
+    <Column accessible align="flex-start" style={styles.call}>
+      <Text variant="caption" weight="semibold" tone="quiet">
+        {t(HEADINGS[time.basis][isDeparture ? 1 : 0])}
+      </Text>
+      <Text variant="title" tabular>
+        {markedTime(time, wording)}
+      </Text>
+      <Text variant="caption" tone="quiet">
+        {date(istDate(time.atMs))}
+        {scheduled &&
+          time.basis !== 'timetable' &&
+          `\n${t('live_scheduled_at', { time: clock(scheduled) })}`}
+      </Text>
+      {time.delayMin !== null && <DelayBadge delayMin={time.delayMin} />}
+    </Column>
+  );
+}
+
+const makeStyles = (palette: Palette) =>
+  StyleSheet.create({
+    call: {
+      flexGrow: 1,
+      minWidth: '45%',
+      gap: space.xs,
+      padding: space.md,
+      borderRadius: radius.lg,
+      borderWidth: 1,
+      borderColor: palette.line,
+    },
+  });

@@ -1,0 +1,54 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/spacing';
+import { useWording } from '@/hooks/useWording';
+
+interface Props {
+  stopCount: number;
+  /** How many halts behind the train are folded away. */
+  foldCount: number;
+  onUnfold: () => void;
+  onShare: () => void;
+  onOpenSchedule: () => void;
+}
+
+export function TimelineHead({ stopCount, foldCount, onUnfold, onShare, onOpenSchedule }: Props) {
+  const { t } = useWording();
+  return (
+    <Row wrap justify="space-between" style={styles.head}>
+      {foldCount > 0 ? (
+        <Tappable onPress={onUnfold} style={styles.link}>
+          <Icon glyph={ChevronsUpDown} size={16} />
+          <Text variant="caption" weight="semibold">
+            {t('live_earlier_stops', { count: foldCount })}
+          </Text>
+        </Tappable>
+      ) : (
+        <Text variant="caption" weight="semibold" tone="quiet">
+          {t('live_stops', { count: stopCount })}
+        </Text>
+      )}
+      <Row gap="xs">
+        <IconButton variant="bare" icon={Share2} label={t('share')} onPress={onShare} />
+        <Tappable onPress={onOpenSchedule} style={styles.link}>
+          <Text variant="caption" weight="semibold">
+            {t('title_schedule')}
+          </Text>
+          <Icon glyph={ChevronRight} size={16} />
+        </Tappable>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingLeft: space.sm, rowGap: 0 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

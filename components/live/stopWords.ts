@@ -1,0 +1,46 @@
+import type { Wording } from '@/constants/i18n/wording';
+import type { BestTime } from '@/src/domain/live/bestTimes';
+import type { StopRow } from '@/src/domain/live/timeline';
+import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+
+export const joined = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+/** A forecast is marked, so that it is never read as what happened. */
+export const markedTime = ({ atMs, basis }: BestTime, { time }: Wording) =>
+  `${basis === 'forecast' ? '~' : ''}${time(atMs)}`;
+
+/** A platform is certain only once the train has been reported at it. */
+export const isPlatformExpected = (live: LiveStatus, stop: LiveStop) =>
+  stop.progress === 'ahead' || !live.isTracked || live.runState === 'notStarted';
+
+export function platformWords(
+  live: LiveStatus,
+  stop: LiveStop,
+  former: string | null,
+  { t }: Wording,
+) {
+  const { platform } = stop;
+  if (platform === null) return t('live_platform_unknown');
+  if (former !== null) return t('live_platform_changed', { platform, former });
+  return t(isPlatformExpected(live, stop) ? 'live_platform_expected' : 'platform_number', {
+    platform,
+  });
+}
+
+export function stopOutcome(
+  { stop, time, isDeparture }: StopRow,
+  isTracked: boolean,
+  { t, delay, duration }: Wording,
+) {
+  if (stop.progress === 'skipped') return t('live_skipped');
+  if (time && time.delayMin !== null) {
+    const happened = isDeparture ? 'live_departed' : 'live_arrived';
+    return t('live_outcome', {
+      event: t(time.basis === 'actual' ? happened : 'live_expected'),
+      delay: delay(time.delayMin).toLowerCase(),
+    });
+  }
+  if (stop.progress === 'passed' && isTracked) return t('live_unreported');
+  return stop.haltMin > 0 && t('live_halts', { duration: duration(stop.haltMin) });
+}
