@@ -3,12 +3,19 @@ import { stopAllAlarms } from '@/src/alarm/actions';
 import { loadActiveAlarm } from '@/src/alarm/dispatch';
 import { eraseStorage } from '@/src/device/storage';
 import { loadRecents } from '@/src/stores/recents';
+import { loadRunNotes } from '@/src/stores/runNotes';
 import { loadSettings } from '@/src/stores/settings';
 import { loadStations } from '@/src/stores/stations';
 
 /** Each store loads by itself, so that one failure spares the rest. */
 export const loadSavedData = () =>
-  Promise.allSettled([loadSettings(), loadActiveAlarm(), loadRecents(), loadStations()]);
+  Promise.allSettled([
+    loadSettings(),
+    loadActiveAlarm(),
+    loadRecents(),
+    loadRunNotes(),
+    loadStations(),
+  ]);
 
 export async function clearSavedData() {
   await stopAllAlarms();

@@ -62,7 +62,10 @@ export function useRailQuery<T extends Provenance>(
     queryFn: query ? () => load(query) : skipToken,
     enabled: isFocused,
     staleTime: query?.freshForMs,
-    refetchInterval: typeof pollMs === 'function' ? ({ state }) => pollMs(state.data) : pollMs,
+    refetchInterval({ state }) {
+      if (!state.data && state.error?.isFinal) return false;
+      return typeof pollMs === 'function' ? pollMs(state.data) : pollMs;
+    },
   });
 
   const hasQuery = query !== null;

@@ -136,7 +136,7 @@ function Day({ date, state, marking, onPress }: DayProps) {
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -space.lg, paddingLeft: 2, paddingRight: 2 },
-  weekdays: { gap: 0 },
+  weekdays: { columnGap: 0 },
   weekday: { flex: 1 },
   // Room for six weeks, so that the arrows stay put from month to month.
   days: { minHeight: 288 },

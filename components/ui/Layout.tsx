@@ -10,7 +10,8 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, align, justify, fill, style, ...rest }: Props) {
-  const layout = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
+  const gapPx = gap && space[gap];
+  const layout = { rowGap: gapPx, columnGap: gapPx, alignItems: align, justifyContent: justify };
   return <View {...rest} style={[layout, fill && { flex: 1 }, style]} />;
 }
 

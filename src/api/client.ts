@@ -26,6 +26,11 @@ export class RailError extends Error {
   ) {
     super(kind);
   }
+
+  /** Asking again would get the same answer. */
+  get isFinal() {
+    return this.kind !== 'unavailable' && this.kind !== 'closed';
+  }
 }
 
 const KIND_BY_STATUS: Record<number, RailErrorKind> = {
