@@ -1,7 +1,78 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { PnrForm } from '@/components/pnr/PnrForm';
+import { TicketView } from '@/components/pnr/TicketView';
+import { usePnrForm } from '@/components/pnr/usePnrForm';
+import { NoAnswer } from '@/components/shared/QueryView';
+import { SampleExamples } from '@/components/shared/SampleExamples';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useRailQuery } from '@/hooks/useRailQuery';
+import { useRememberSearch } from '@/hooks/useRememberSearch';
 import { useWording } from '@/hooks/useWording';
+import type { Ticket } from '@/src/api/pnrQuery';
+import { istDate } from '@/src/domain/time';
+import { openPnrStore } from '@/src/stores/openPnr';
+import { savedPnrsStore, ticketQuery } from '@/src/stores/savedPnrs';
+import { openTicketRun } from './openTicketRun';
 import type { ScreenProps } from './routes';
 
+function seatSearch({ trainNumber, boardingCode, destCode, journeyDate }: Ticket) {
+  const today = istDate(Date.now());
+  const date = journeyDate > today ? journeyDate : today;
+  return { train: trainNumber, from: boardingCode, to: destCode, date, quota: 'GN' };
+}
+
 export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {
-  return <Screen title={useWording().t('title_pnr')} onBack={navigation.goBack} />;
+  const { t } = useWording();
+  const [pnr, setPnr] = useState(openPnrStore.getState().pnr);
+  useEffect(() => openPnrStore.setState({ pnr: null }), []);
+
+  const result = useRailQuery(pnr === null ? null : ticketQuery(pnr));
+  const isSaved = useStore(savedPnrsStore, ({ saved }) => saved.has(pnr ?? ''));
+  const isUnknown = result.error?.kind === 'notFound' && !isSaved;
+  const ticket = isUnknown ? null : result.data;
+  useRememberSearch(
+    ticket && { kind: 'pnr', params: { pnr: ticket.pnr } },
+    ticket?.trainName ?? undefined,
+  );
+
+  const form = usePnrForm(pnr ?? '', (asked) => {
+    setPnr(asked);
+    if (asked === null) return;
+    Keyboard.dismiss();
+    if (asked === pnr) result.refresh();
+  });
+
+  if (ticket) {
+    return (
+      <TicketView
+        ticket={ticket}
+        result={result}
+        onBack={navigation.goBack}
+        onOpenRun={(screen, leg) => openTicketRun(navigation, screen, { ticket, leg })}
+        onOpenSchedule={() => navigation.push('Schedule', { train: ticket.trainNumber })}
+        onOpenSeats={() => navigation.push('Seats', seatSearch(ticket))}
+        onCheckAnother={() => form.change('')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('title_pnr')}
+      onBack={navigation.goBack}
+      footer={<Button fill size="large" label={t('pnr_check')} onPress={form.submit} />}
+    >
+      <PnrForm form={form} />
+      {isUnknown && (
+        <EmptyState icon={SearchX} title={t('not_found')} hint={t('pnr_not_found_hint')} />
+      )}
+      {pnr !== null && !isUnknown && <NoAnswer result={result} skeletonHeights={[180, 120]} />}
+      <SampleExamples kind="pnr" onPick={(example) => form.pick(example.pnr ?? '')} />
+    </Screen>
+  );
 }

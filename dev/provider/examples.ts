@@ -58,7 +58,7 @@ export function sampleExamples(nowMs: number): Example[] {
   const weeklyDate = nextStartDate(findTrain('12910'), date);
   return [
     ...liveExamples(nowMs),
-    ...pnrExamples(nowMs),
+    ...pnrExamples(),
     seats('All six classes', 'सभी छह श्रेणियाँ', '04002 NDLS MMCT 3A'),
     seats('Dynamic fare', 'बदलता किराया', '12951 MMCT NDLS 3A'),
     seats('Tatkal', 'तत्काल', '12627 SBC NDLS SL', { quota: 'TQ' }),

@@ -90,7 +90,7 @@ export function pnrReply({ params: { pnr = '' }, nowMs }: Call): object {
   };
 }
 
-export function pnrExamples(_nowMs: number): Example[] {
+export function pnrExamples(): Example[] {
   const closed = { label: { en: 'Closed for the night', hi: 'रात में आरक्षण बंद' } };
   return Object.entries({ ...SAMPLE_TICKETS, [CLOSED_PNR]: closed }).map(([pnr, { label }]) => ({
     kind: 'pnr',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Alarm } from '../alarm/alarm';
 import type { PnrRecord } from '../records/pnr';
 import { dateSchema } from '../records/reply';
 import type { ScheduleStop } from '../records/schedule';
@@ -70,6 +71,12 @@ export function phaseOf(journey: Journey, nowMs: number): JourneyPhase {
   if (nowMs < startMs(journey)) return 'upcoming';
   return nowMs < endMs(journey) ? 'underWay' : 'finished';
 }
+
+/** An alarm linked to another train or another day's run will not wake this traveller. */
+export const isAlarmFor = ({ ticket, leg }: Journey, { destCode, trainNumber, run }: Alarm) =>
+  currentStationCode(destCode) === currentStationCode(ticket.destCode) &&
+  (trainNumber === null || trainNumber === ticket.trainNumber) &&
+  (!run || !leg || run.startDate === leg.startDate);
 
 /** Under way, then upcoming with the soonest first, then finished with the latest first. */
 export function sortJourneys<T extends Journey>(journeys: readonly T[], nowMs: number): T[] {

@@ -1,3 +1,5 @@
+import type { Passenger } from '../records/pnr';
+import { standingOf } from './standing';
 import type { Status } from './status';
 
 export type Movement =
@@ -18,3 +20,15 @@ export function movementBetween(before: Status, now: Status): Movement | null {
     now.berth !== null && (before.coach !== now.coach || before.berth !== now.berth);
   return hasNewBerth ? { kind: 'changed' } : null;
 }
+
+/** Where the same passenger stood at an earlier check. */
+export function standingThen(earlier: readonly Passenger[], { index }: Passenger): Status | null {
+  const passenger = earlier.find((each) => each.index === index);
+  return passenger ? standingOf(passenger) : null;
+}
+
+export const hasAnyoneMoved = (earlier: readonly Passenger[], now: readonly Passenger[]) =>
+  now.some((passenger) => {
+    const before = standingThen(earlier, passenger);
+    return before && movementBetween(before, standingOf(passenger));
+  });

@@ -1,7 +1,7 @@
 import { plainText } from '../typedText';
 
 /** Room for a booking e-mail. Anything longer is refused unread. */
-export const PASTE_MAX_CHARS = 5000;
+const PASTE_MAX_CHARS = 5000;
 const PNR_DIGITS = 10;
 
 export type PnrReading =
@@ -52,5 +52,16 @@ export function readPnr(typed: string): PnrReading {
   return asPnr(best?.digits ?? '');
 }
 
-/** `400 000 0001`, which is easier to read out and compare. */
-export const groupPnr = (pnr: string) => `${pnr.slice(0, 3)} ${pnr.slice(3, 6)} ${pnr.slice(6)}`;
+export function pnrsIn(reading: PnrReading): string[] {
+  if (reading.kind === 'found') return [reading.pnr];
+  return reading.kind === 'ambiguous' ? reading.candidates : [];
+}
+
+/** What a field keeps of a pasted message: its numbers, and none of its names. */
+export function withoutMessage(text: string, reading: PnrReading): string {
+  return ONLY_DIGITS.test(plainText(text)) ? text : pnrsIn(reading).join(', ') || text;
+}
+
+/** `400 000 0001`, which is easier to read out and compare. It never breaks across lines. */
+export const groupPnr = (pnr: string) =>
+  [pnr.slice(0, 3), pnr.slice(3, 6), pnr.slice(6)].join('\u00a0');

@@ -1,0 +1,44 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { placeOrStatus } from '@/constants/i18n/ticketWording';
+import { useWording } from '@/hooks/useWording';
+import { movementBetween } from '@/src/domain/pnr/movement';
+import type { Status } from '@/src/domain/pnr/status';
+import type { PnrRecord } from '@/src/domain/records/pnr';
+
+const LOOKS = {
+  up: { icon: ArrowUp, tone: 'good' },
+  down: { icon: ArrowDown, tone: 'warning' },
+  changed: { icon: ArrowRight, tone: 'info' },
+} as const;
+
+interface Props {
+  ticket: PnrRecord;
+  before: Status | null;
+  now: Status;
+  /** When `before` was seen. Left out, it is the status at booking. */
+  checkedAt?: string;
+}
+
+export function MovementLine({ ticket, before, now, checkedAt }: Props) {
+  const { t } = useWording();
+  const movement = before && movementBetween(before, now);
+  if (!movement) return null;
+  const { icon, tone } = LOOKS[movement.kind];
+  return (
+    <Row gap="xs">
+      <Icon glyph={icon} size={14} tone={tone} />
+      <Text variant="caption" weight="semibold" tone={tone}>
+        {t(`pnr_${movement.kind}_since_${checkedAt ? 'check' : 'booking'}`, {
+          ...movement,
+          status: placeOrStatus(t, before, ticket),
+          time: checkedAt ?? '',
+        })}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import { ChanceBadge } from '@/components/shared/ChanceBadge';
+import { TONE_BY_KIND } from '@/components/shared/ticketTone';
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import type { TextKey } from '@/constants/i18n';
+import { codeInWords, dotted, placeOrStatus, shortStatus } from '@/constants/i18n/ticketWording';
+import { radius } from '@/constants/radius';
+import { usePalette } from '@/hooks/usePalette';
+import { useWording } from '@/hooks/useWording';
+import { standingThen } from '@/src/domain/pnr/movement';
+import { chanceOf, standingOf } from '@/src/domain/pnr/standing';
+import { isCancelled, parseStatus, type Status } from '@/src/domain/pnr/status';
+import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
+import type { SavedPnr } from '@/src/stores/savedPnrs';
+import { MovementLine } from './MovementLine';
+
+/** What the status means for the passenger, where the headline has not said it already. */
+function meaningKey({ kind, coach }: Status, ticket: PnrRecord): TextKey | null {
+  if (kind === 'unknown') return 'pnr_kind_unknown';
+  if (isCancelled(kind)) return null;
+  if (ticket.trainCancelled) return 'pnr_train_cancelled';
+  if (kind === 'waitlisted')
+    return ticket.chartPrepared ? 'pnr_may_not_board' : 'pnr_kind_waitlisted';
+  if (kind === 'rac') return 'pnr_may_board_sharing';
+  if (coach) return null;
+  return kind === 'confirmed' && !ticket.chartPrepared ? 'pnr_berth_with_chart' : 'pnr_may_board';
+}
+
+interface Props {
+  ticket: PnrRecord;
+  passenger: Passenger;
+  earlier: SavedPnr['earlier'];
+  nowMs: number;
+}
+
+export function PassengerRow({ ticket, passenger, earlier, nowMs }: Props) {
+  const { t, moment } = useWording();
+  const palette = usePalette();
+  const { index, bookingStatus, currentStatus } = passenger;
+  const now = standingOf(passenger);
+  const booked = parseStatus(bookingStatus);
+  const tone = TONE_BY_KIND[now.kind];
+  const chance = chanceOf(ticket, passenger, nowMs);
+  const meaning = meaningKey(now, ticket);
+  const headline = now.kind === 'unknown' ? currentStatus : placeOrStatus(t, now, ticket);
+  const bookedInWords = booked.kind !== 'unknown' && t(`pnr_kind_${booked.kind}`);
+
+  return (
+    <Row role="listitem" aria-label={t('pnr_passenger', { index })} gap="md" align="flex-start">
+      <View style={[styles.index, { backgroundColor: palette.status[tone].fill }]}>
+        <Text variant="label" tone={tone}>
+          {index}
+        </Text>
+      </View>
+      <Column fill style={styles.lines}>
+        <Row wrap justify="space-between" style={styles.lines}>
+          <Text weight="semibold">{headline}</Text>
+          {chance !== null && <ChanceBadge probability={chance} />}
+          {now.coach !== null && <Badge label={shortStatus(t, now)} status={tone} />}
+        </Row>
+        <Text variant="caption">
+          {dotted(
+            meaning && t(meaning),
+            codeInWords(t, 'berth', now.berthType),
+            currentStatus !== headline && currentStatus,
+          )}
+        </Text>
+        <Text variant="caption" tone="quiet">
+          {t('pnr_booked', { status: dotted(bookedInWords, bookingStatus) })}
+        </Text>
+        {!isCancelled(now.kind) && <MovementLine ticket={ticket} before={booked} now={now} />}
+        {earlier && (
+          <MovementLine
+            ticket={ticket}
+            before={standingThen(earlier.passengers, passenger)}
+            now={now}
+            checkedAt={moment(earlier.fetchedAt, nowMs)}
+          />
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  index: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+  },
+  lines: { gap: 2 },
+});

@@ -1,0 +1,32 @@
+import type { PnrRecord } from '../records/pnr';
+import type { Schedule } from '../records/schedule';
+import { ticketStops } from './journey';
+import { standingOf } from './standing';
+
+const ENGINE = 'ENG';
+
+/** The train's coaches as they stand at the boarding station, since a train can reverse. */
+export function coachOrderAtBoarding(ticket: PnrRecord, { stops, coachOrders }: Schedule) {
+  const index = ticketStops(ticket, stops)?.boarding.coachOrder ?? null;
+  return (index !== null && coachOrders[index]) || [];
+}
+
+/**
+ * Each of the ticket's coaches, counted from the engine out of `count`. Where the order lacks the
+ * coach or the engine, the place is the railway's own and `count` is null.
+ */
+export function coachPlaces({ passengers }: PnrRecord, order: readonly string[]) {
+  const carriages = order.filter((name) => name !== ENGINE);
+  const fromEngine =
+    order[0] === ENGINE ? carriages : order.at(-1) === ENGINE ? carriages.reverse() : [];
+
+  const places = new Map<string, { coach: string; place: number; count: number | null }>();
+  for (const passenger of passengers) {
+    const { coach } = standingOf(passenger);
+    const counted = fromEngine.indexOf(coach ?? '') + 1;
+    const place = counted || passenger.coachPlace;
+    if (coach && place)
+      places.set(coach, { coach, place, count: counted ? fromEngine.length : null });
+  }
+  return [...places.values()];
+}
