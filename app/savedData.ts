@@ -4,6 +4,7 @@ import { loadActiveAlarm } from '@/src/alarm/dispatch';
 import { eraseStorage } from '@/src/device/storage';
 import { loadRecents } from '@/src/stores/recents';
 import { loadRunNotes } from '@/src/stores/runNotes';
+import { loadSavedPnrs } from '@/src/stores/savedPnrs';
 import { loadSettings } from '@/src/stores/settings';
 import { loadStations } from '@/src/stores/stations';
 
@@ -14,6 +15,7 @@ export const loadSavedData = () =>
     loadActiveAlarm(),
     loadRecents(),
     loadRunNotes(),
+    loadSavedPnrs(),
     loadStations(),
   ]);
 
