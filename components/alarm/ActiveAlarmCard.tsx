@@ -1,0 +1,90 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { useWording } from '@/hooks/useWording';
+import { dismissAlarm, keepWatching } from '@/src/alarm/actions';
+import { readinessStore } from '@/src/alarm/readiness';
+import { destinationName } from '@/src/alarm/texts';
+import { offersKeepWatching, type Alarm } from '@/src/domain/alarm/alarm';
+import { wayCovered } from '@/src/domain/alarm/wayLeft';
+import { SECOND_MS } from '@/src/domain/time';
+import { activeWords, trainLabel } from './alarmWords';
+import { DeleteButton } from './DeleteButton';
+import { StateBadge } from './StateBadge';
+
+export function ActiveAlarmCard({ alarm }: { alarm: Alarm }) {
+  const wording = useWording();
+  const { t, km, language } = wording;
+  const isSnoozed = alarm.state === 'Snoozed';
+  const nowMs = useNow(isSnoozed ? SECOND_MS : undefined);
+  const isAtRisk = useStore(readinessStore, ({ rows }) =>
+    rows.some(({ isRequired, isReady }) => isRequired && !isReady),
+  );
+  const station = destinationName(alarm, language);
+  const way = wayCovered(alarm);
+  const { promise, status, blindness } = activeWords(alarm, nowMs, wording);
+
+  return (
+    <HeroCard testID="active-alarm">
+      <Row wrap justify="space-between">
+        <Text variant="caption" weight="semibold" tone="quiet" style={styles.beside}>
+          {trainLabel(alarm) || t('alarm_any_train')}
+        </Text>
+        <StateBadge state={alarm.state} />
+      </Row>
+      <Column>
+        <Row wrap justify="space-between" style={styles.headline}>
+          <Text role="heading" aria-level={2} variant="title">
+            {station}
+          </Text>
+          {way && (
+            <Text
+              testID="alarm-distance"
+              variant="display"
+              tone={blindness ? 'quiet' : 'text'}
+              tabular
+            >
+              {km(way.leftKm)}
+            </Text>
+          )}
+        </Row>
+        <Text variant="label" weight="regular" tone="quiet" tabular={isSnoozed}>
+          {promise}
+        </Text>
+      </Column>
+      {way && <ProgressBar label={t('alarm_progress')} fraction={way.fraction} />}
+      {isAtRisk && <Notice icon={TriangleAlert} status="bad" title={t('alarm_at_risk')} />}
+      <Row wrap>
+        <Column style={styles.beside}>
+          {blindness ? (
+            <Text variant="caption" weight="semibold" tone="warning">
+              {blindness}
+            </Text>
+          ) : null}
+          <Text variant="caption" tone="quiet">
+            {status}
+          </Text>
+        </Column>
+        {alarm.state === 'Armed' && <DeleteButton station={station} />}
+        {isSnoozed && (
+          <Button variant="secondary" label={t('ring_dismiss')} onPress={dismissAlarm} />
+        )}
+      </Row>
+      {isSnoozed && alarm.ringReason && offersKeepWatching(alarm.ringReason) && (
+        <Button variant="accent" label={t('ring_keep_watching')} onPress={keepWatching} />
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { rowGap: 0 },
+  beside: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -1,0 +1,103 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SampleNotice } from '@/components/shared/SampleNotice';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { HERO_GRADIENT, heroPalette } from '@/constants/colors';
+import { size, space } from '@/constants/spacing';
+import { typefaceFor } from '@/constants/typography';
+import { useNow } from '@/hooks/useNow';
+import { PaletteContext } from '@/hooks/usePalette';
+import { useWording } from '@/hooks/useWording';
+import { ringText } from '@/src/alarm/texts';
+import { offersKeepWatching, type Alarm } from '@/src/domain/alarm/alarm';
+import { clamp, snoozeLengthMs } from '@/src/domain/alarm/clock';
+import { lastStretch } from '@/src/domain/alarm/wayLeft';
+import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { RingingBell } from './RingingBell';
+import { RingingButtons } from './RingingButtons';
+import { SoundLockNotice } from './SoundLockNotice';
+
+/** Readable without glasses, so it needs to grow less than other text. */
+const HEADLINE = { fontSize: 34, maxScale: 1.3 };
+/** The bell gets the height that the words and buttons leave. */
+const WORDS_AND_BUTTONS_PX = 510;
+const BELL_PX = { least: 72, most: 232 };
+
+export function RingingView({ alarm }: { alarm: Alarm }) {
+  const wording = useWording();
+  const { t, km, duration, time } = wording;
+  const nowMs = useNow(SECOND_MS);
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+
+  const reason = alarm.ringReason ?? 'time';
+  const isInDoubt = offersKeepWatching(reason);
+  const { title, body } = ringText(alarm, reason, wording);
+  const left = lastStretch(alarm, nowMs);
+  const { fontSize } = HEADLINE;
+
+  return (
+    <PaletteContext value={heroPalette}>
+      <StatusBar style="light" />
+      <LinearGradient
+        testID="ringing"
+        colors={[HERO_GRADIENT[0], heroPalette.page]}
+        style={[styles.night, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <Column fill gap="md" style={styles.column}>
+          <SoundLockNotice />
+          <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
+            <Text
+              variant="display"
+              align="center"
+              tabular
+              maxFontSizeMultiplier={HEADLINE.maxScale}
+            >
+              {time(nowMs)}
+            </Text>
+            <RingingBell
+              diameter={clamp(
+                height / fontScale - WORDS_AND_BUTTONS_PX,
+                BELL_PX.least,
+                BELL_PX.most,
+              )}
+              color={isInDoubt ? heroPalette.status.warning.ink : heroPalette.accent}
+            />
+            <Column gap="md" role="alert" aria-live="assertive">
+              <Text
+                role="heading"
+                variant="display"
+                align="center"
+                maxFontSizeMultiplier={HEADLINE.maxScale}
+                style={{ fontSize, lineHeight: fontSize * typefaceFor(title).lineHeight }}
+              >
+                {title}
+              </Text>
+              <Text tone="quiet" weight={left ? 'semibold' : 'regular'} align="center">
+                {left
+                  ? t('alarm_ringing_facts', {
+                      distance: km(left.km),
+                      duration: duration(left.minutes),
+                    })
+                  : body}
+              </Text>
+            </Column>
+          </ScrollView>
+          <RingingButtons
+            isInDoubt={isInDoubt}
+            isSnoozeShort={snoozeLengthMs(alarm, nowMs) < 2 * MINUTE_MS}
+          />
+        </Column>
+      </LinearGradient>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  night: { flex: 1, alignItems: 'center', backgroundColor: heroPalette.page },
+  column: { width: '100%', maxWidth: size.column, padding: space.gutter },
+  message: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.sm },
+});

@@ -1,0 +1,66 @@
+import type { Wording } from '@/constants/i18n/wording';
+import type { Alarm } from '@/src/domain/alarm/alarm';
+import { clockAlarmAtMs } from '@/src/domain/alarm/clock';
+import { estimateAlarm } from '@/src/domain/alarm/estimate';
+import { isBlind } from '@/src/domain/alarm/plan';
+import { istDate, SECOND_MS } from '@/src/domain/time';
+
+export const trainLabel = ({ trainNumber }: Alarm) => [trainNumber].filter(Boolean).join(' · ');
+
+/** `1:05` */
+function countdown(leftMs: number) {
+  const seconds = Math.max(Math.floor(leftMs / SECOND_MS), 0);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+interface ActiveWords {
+  /** When it will ring. */
+  promise: string;
+  /** What it is doing meanwhile. */
+  status: string;
+  /** Set when the phone has lost its location. */
+  blindness?: string;
+}
+
+export function activeWords(
+  alarm: Alarm,
+  nowMs: number,
+  { t, km, moment, ago }: Wording,
+): ActiveWords {
+  if (alarm.snoozedUntilMs !== null) {
+    return {
+      promise: t('alarm_rings_again', { countdown: countdown(alarm.snoozedUntilMs - nowMs) }),
+      status: t('alarm_rings_again_detail'),
+    };
+  }
+  const { lastFix } = alarm.watch;
+  const { timing, sleepsUntilMs } = estimateAlarm(alarm, nowMs);
+  const at = (atMs: number) => ({ time: moment(atMs, nowMs) });
+  const distance = km(alarm.triggerKm);
+  const promise = timing
+    ? t('alarm_rings_before_at', { distance, ...at(timing.ringsAtMs) })
+    : t('alarm_rings_before', { distance });
+
+  if (sleepsUntilMs) return { promise, status: t('alarm_sleeps_until', at(sleepsUntilMs)) };
+  if (isBlind(alarm, nowMs)) {
+    return {
+      promise,
+      blindness: lastFix ? t('alarm_blind_since', at(lastFix.atMs)) : t('alarm_blind_ever'),
+      status: t('alarm_blind_detail', at(clockAlarmAtMs(alarm))),
+    };
+  }
+  return {
+    promise,
+    status: lastFix ? t('alarm_checked', { ago: ago(lastFix.atMs, nowMs) }) : t('alarm_searching'),
+  };
+}
+
+export function howItEnded(
+  { firedAt, endedAt, createdAt, endReason }: Alarm,
+  { t, time, dayMonth }: Wording,
+) {
+  const date = dayMonth(istDate(Date.parse(firedAt ?? endedAt ?? createdAt)));
+  if (firedAt) return t('alarm_past_rang', { date, time: time(firedAt) });
+  const ending = endReason === 'expired' || endReason === 'replaced' ? endReason : 'deleted';
+  return t(`alarm_past_${ending}`, { date });
+}
