@@ -11,17 +11,17 @@ import {
 } from '@/src/domain/inputs';
 import { replyOf } from '@/src/domain/records/reply';
 import { fareSchema, seatGridSchema, type SeatJourney } from '@/src/domain/records/seats';
-import { runsOn } from '@/src/domain/runDays';
 import { hasQuota } from '@/src/domain/seats/bookingWindow';
 import {
   findLeg,
   journeyProblems,
   lacksClass,
-  SEARCH_DAYS_AHEAD,
+  mayRunOn,
   type JourneyProblem,
   type JourneyProblems,
 } from '@/src/domain/seats/journey';
 import { istDate } from '@/src/domain/time';
+import { MAX_DAYS_AHEAD } from '@/src/domain/travelDate';
 import { defineRoute } from '../route';
 import { loadGrid } from './grid';
 import { fareLookup } from './lookups';
@@ -38,7 +38,7 @@ const MESSAGES: Record<JourneyProblem, string> = {
   sameStation: 'From and to must be different stations.',
   offRoute: 'The train does not halt at this station.',
   wrongOrder: 'The train halts at this station before the boarding station, not after it.',
-  dateOutOfRange: `The date must fall between today and ${SEARCH_DAYS_AHEAD} days ahead, in India.`,
+  dateOutOfRange: `The date must fall between today and ${MAX_DAYS_AHEAD} days ahead, in India.`,
 };
 
 function refuseAny(problems: JourneyProblems) {
@@ -82,7 +82,7 @@ const fareRoute = defineRoute({
     const search = { ...journey, classCode: input.class };
     const { runDays } = leg.train;
     if (lacksClass(leg.train, input.class) || !hasQuota(search)) throw new ProxyError('NOT_FOUND');
-    if (!runsOn(runDays, search.date)) throw new ProxyError('DOES_NOT_RUN', { runDays });
+    if (!mayRunOn(leg.train, search.date)) throw new ProxyError('DOES_NOT_RUN', { runDays });
     return source.get(fareLookup(search));
   },
 });

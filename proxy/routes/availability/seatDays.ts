@@ -2,10 +2,10 @@ import { ProxyError } from '@/proxy/errors';
 import type { Source } from '@/proxy/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { SeatSearch } from '@/src/domain/records/seats';
-import { runsOn } from '@/src/domain/runDays';
 import { bookingOpensMs, datesToAsk } from '@/src/domain/seats/bookingWindow';
-import { datesFrom, SEARCH_DAYS_AHEAD, type Leg } from '@/src/domain/seats/journey';
+import { datesFrom, mayRunOn, type Leg } from '@/src/domain/seats/journey';
 import { daysBetween } from '@/src/domain/time';
+import { MAX_DAYS_AHEAD } from '@/src/domain/travelDate';
 import { seatDayKey, seatsFreshForMs, seatsLookup } from './lookups';
 
 /** The railway's status on one date. Null when its calendar passed over that date. */
@@ -18,9 +18,9 @@ async function askFrom(source: Source, search: SeatSearch, leg: Leg, mayRefuse: 
   const texts = new Map(days.map(({ date, text }) => [date, text]));
   const lastOffset = Math.max(...days.map(({ date }) => daysBetween(search.date, date)));
   // A calendar with nothing from this date on has nothing for the rest of the row either.
-  const span = lastOffset < 0 ? undefined : Math.min(lastOffset + 1, SEARCH_DAYS_AHEAD);
+  const span = lastOffset < 0 ? undefined : Math.min(lastOffset + 1, MAX_DAYS_AHEAD);
   const settled = datesFrom(search.date, span)
-    .filter((date) => texts.has(date) || runsOn(leg.train.runDays, date))
+    .filter((date) => texts.has(date) || mayRunOn(leg.train, date))
     .map((date): [string, SeatDay] => [date, { ...provenance, text: texts.get(date) ?? null }]);
 
   if (!provenance.stale) {

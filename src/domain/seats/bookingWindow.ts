@@ -1,7 +1,6 @@
 import type { SeatSearch } from '../records/seats';
-import { runsOn } from '../runDays';
 import { addDays, DAY_MS, istDate, istMoment } from '../time';
-import { datesFrom, type Leg } from './journey';
+import { datesFrom, mayRunOn, type Leg } from './journey';
 
 /** Since 1 November 2024. The day of travel is not counted. */
 export const BOOKING_OPENS_DAYS_AHEAD = 60;
@@ -26,8 +25,7 @@ export const isFarFromOpening = (booking: Booking, leg: Leg, nowMs: number) =>
 export function datesToAsk(booking: Booking, leg: Leg, nowMs: number): string[] {
   if (!hasQuota(booking)) return [];
   const near = datesFrom(booking.date).filter(
-    (date) =>
-      runsOn(leg.train.runDays, date) && !isFarFromOpening({ ...booking, date }, leg, nowMs),
+    (date) => mayRunOn(leg.train, date) && !isFarFromOpening({ ...booking, date }, leg, nowMs),
   );
   return near.filter(
     (date, index) => index === 0 || bookingOpensMs({ ...booking, date }, leg) <= nowMs,
@@ -41,7 +39,7 @@ export function datesToAsk(booking: Booking, leg: Leg, nowMs: number): string[] 
 export function fareDate(booking: Booking, leg: Leg, nowMs: number): string | undefined {
   if (!hasQuota(booking)) return undefined;
   const isOnSale = (date: string) =>
-    runsOn(leg.train.runDays, date) &&
+    mayRunOn(leg.train, date) &&
     istMoment(date, leg.train.departs) > nowMs &&
     bookingOpensMs({ ...booking, date, quota: 'GN' }, leg) <= nowMs;
   const lastWeekOnSale = addDays(istDate(nowMs), BOOKING_OPENS_DAYS_AHEAD - 7);

@@ -1,10 +1,9 @@
 import type { Reply } from '../records/reply';
 import type { Availability, Fare, SeatSearch } from '../records/seats';
 import type { TrainSummary, TrainType } from '../records/train';
-import { runsOn } from '../runDays';
 import { istInstant, istMoment } from '../time';
 import { bookingOpensMs, hasQuota, isFarFromOpening } from './bookingWindow';
-import type { Leg } from './journey';
+import { mayRunOn, type Leg } from './journey';
 import { noSeat, parseSeatStatus, type SeatStatus } from './seatStatus';
 
 const FLEXI_FARE_TRAINS: TrainType[] = ['Rajdhani', 'Shatabdi', 'Duronto'];
@@ -13,12 +12,12 @@ const FIXED_FARE_CLASSES = ['1A', 'EC', 'EA', 'EV'];
 export const hasDynamicPart = (fare: Fare) => fare.parts.some(({ kind }) => kind === 'dynamic');
 
 /** A flexi-fare train adds nothing until a tenth is sold, so one plain quote proves little. */
-export const isFareDynamic = (fare: Fare, train: TrainSummary) =>
+const isFareDynamic = (fare: Fare, train: TrainSummary) =>
   hasDynamicPart(fare) ||
   (FLEXI_FARE_TRAINS.includes(train.type) && !FIXED_FARE_CLASSES.includes(fare.classCode));
 
 function statusByRule(search: SeatSearch, leg: Leg, nowMs: number): SeatStatus {
-  if (!runsOn(leg.train.runDays, search.date)) return noSeat('doesNotRun');
+  if (!mayRunOn(leg.train, search.date)) return noSeat('doesNotRun');
   if (!hasQuota(search)) return noSeat('noTatkal');
   if (bookingOpensMs(search, leg) > nowMs) return noSeat('notOpen');
   return noSeat(istMoment(search.date, leg.train.departs) < nowMs ? 'departed' : 'unlisted');
@@ -55,4 +54,10 @@ export function seatCell(search: SeatSearch, { leg, text, fare, nowMs }: Knowled
     isFareApproximate:
       fare !== null && (fare.stale || (fare.date !== date && isFareDynamic(fare, leg.train))),
   };
+}
+
+/** The row's quote does not settle this date's fare, and the run is one that the railway quotes. */
+export function needsOwnFare({ fareInr, isFareApproximate, reason, quota }: Availability) {
+  const isQuoted = reason === 'notOpen' ? quota === 'TQ' : reason === null || reason === 'closed';
+  return isQuoted && (isFareApproximate || fareInr === null);
 }

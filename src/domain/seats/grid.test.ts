@@ -1,6 +1,6 @@
 import { NOW_MS, TODAY } from '@/test/support/seatRailway';
 import { addDays } from '../time';
-import { bestSeats, seatRows, sortClasses, withRetried } from './grid';
+import { bestSeats, queueChance, reloadAfterMs, seatRows, sortClasses } from './grid';
 
 const cell = (classCode, days, fareInr, more = {}) => ({
   classCode,
@@ -15,7 +15,6 @@ const gridOf = (cells, more = {}) => ({
   cells,
   fares: [],
   failedClasses: [],
-  fetchedAt: `${TODAY}T09:00:00+05:30`,
   ...more,
 });
 
@@ -42,16 +41,31 @@ test('no seat is called cheapest while an open one has no fare', () => {
   expect(bestSeats(gridOf(cells), NOW_MS)).toEqual({ earliest: cells[1] });
 });
 
-test('a retried class joins the grid, which keeps its older time', () => {
-  const failedClasses = ['SL', '2A'].map((classCode) => ({ classCode, reason: 'unavailable' }));
-  const grid = gridOf([cell('3A', 1, 2245)], { failedClasses });
-  const retried = gridOf([cell('SL', 1, 860)], { fetchedAt: `${TODAY}T09:04:00+05:30` });
-  const joined = withRetried(grid, retried);
-
-  expect(joined.fetchedAt).toBe(grid.fetchedAt);
-  expect(seatRows(joined).map((row) => [row.classCode, row.cells.length, row.failure])).toEqual([
+test('a failed class keeps its place among the rows', () => {
+  const failedClasses = [{ classCode: '3A', reason: 'unavailable' }];
+  const rows = seatRows(gridOf([cell('SL', 1, 860), cell('2A', 1, 3260)], { failedClasses }));
+  expect(rows.map((row) => [row.classCode, row.cells.length, row.failure])).toEqual([
     ['SL', 1, undefined],
-    ['3A', 1, undefined],
-    ['2A', 0, 'unavailable'],
+    ['3A', 0, 'unavailable'],
+    ['2A', 1, undefined],
   ]);
+});
+
+test.each([
+  ['WL', 12, 'GN', 0.826],
+  ['WL', 12, 'TQ', 0.576],
+  ['RAC', 80, 'GN', 0.02],
+  ['WL', null, 'GN', null],
+  ['AVAILABLE', 12, 'GN', null],
+])('%s %s in %s, ten days ahead, has the chance %s', (status, count, quota, chance) => {
+  expect(queueChance(cell('SL', 10, 860, { status, count, quota }), TODAY)).toBe(chance);
+});
+
+test.each([
+  ['09:10', 603_000],
+  ['08:59', 60_000],
+  ['11:00', false],
+])('at 09:00, a grid that opens at %s reloads after %s ms', (clock, waitMs) => {
+  const grid = gridOf([cell('SL', 1, 860, { opensAt: `${TODAY}T${clock}:00+05:30` })]);
+  expect(reloadAfterMs(grid, NOW_MS)).toBe(waitMs);
 });

@@ -1,6 +1,6 @@
-import type { Reply } from '../records/reply';
 import type { Availability, FailedClass, Fare, SeatGrid } from '../records/seats';
-import { istMoment } from '../time';
+import { daysBetween, HOUR_MS, istMoment, MINUTE_MS, SECOND_MS } from '../time';
+import { confirmProbability } from '../waitlist';
 
 /** Berths and then chairs, each from the cheapest up. */
 const CLASS_ORDER = ['SL', '3E', '3A', '2A', 'FC', '1A', '2S', 'CC', 'EC', 'EV', 'EA'];
@@ -31,19 +31,6 @@ export const seatRows = (grid: SeatGrid, chosenClass?: string): SeatRow[] =>
     };
   });
 
-/** `grid` with the classes of `retried` replaced. It is as old as its oldest part. */
-export function withRetried(grid: Reply<SeatGrid>, retried: Reply<SeatGrid>): Reply<SeatGrid> {
-  const replaced = classesOf(retried);
-  const isKept = ({ classCode }: { classCode: string }) => !replaced.includes(classCode);
-  const older = Date.parse(retried.fetchedAt) < Date.parse(grid.fetchedAt) ? retried : grid;
-  return {
-    ...older,
-    cells: [...grid.cells.filter(isKept), ...retried.cells],
-    fares: [...grid.fares.filter(isKept), ...retried.fares],
-    failedClasses: [...grid.failedClasses.filter(isKept), ...retried.failedClasses],
-  };
-}
-
 const UNKNOWN_FARE_LAST = Number.MAX_SAFE_INTEGER;
 const byDate = (a: Availability, b: Availability) => Date.parse(a.date) - Date.parse(b.date);
 const byFare = (a: Availability, b: Availability) =>
@@ -63,4 +50,32 @@ export function bestSeats({ cells, train }: SeatGrid, nowMs: number) {
     earliest: open.sort((a, b) => byDate(a, b) || byFare(a, b))[0],
     cheapest: priced.sort((a, b) => byFare(a, b) || byDate(a, b))[0],
   };
+}
+
+export const nextOpening = ({ cells }: SeatGrid) =>
+  cells
+    .flatMap(({ opensAt, quota }) => (opensAt ? [{ opensAt, quota }] : []))
+    .sort((a, b) => Date.parse(a.opensAt) - Date.parse(b.opensAt))[0];
+
+export const isQueued = ({ status }: Availability) => status === 'WL' || status === 'RAC';
+
+/** For a ticket booked now. Null unless it would get a numbered place in a queue. */
+export const queueChance = (cell: Availability, today: string) =>
+  isQueued(cell) && cell.count !== null
+    ? confirmProbability({
+        wlNumber: cell.count,
+        isTatkal: cell.quota === 'TQ',
+        daysToJourney: daysBetween(today, cell.date),
+      })
+    : null;
+
+/** Gives the railway a moment to open, and the phone's clock room to be slightly fast. */
+const OPENING_GRACE_MS = 3 * SECOND_MS;
+
+/** A grid on screen reloads when a booking opens, so nobody watches a stale "opens at 10:00". */
+export function reloadAfterMs(grid: SeatGrid | undefined, nowMs: number): number | false {
+  const opening = grid && nextOpening(grid);
+  const waitMs = opening ? Date.parse(opening.opensAt) + OPENING_GRACE_MS - nowMs : Infinity;
+  if (Math.abs(waitMs) > HOUR_MS) return false;
+  return waitMs > 0 ? waitMs : MINUTE_MS;
 }

@@ -1,7 +1,7 @@
 import { TODAY } from '@/test/support/seatRailway';
 import { seatLeg, seatSchedule } from '@/test/support/seatRecords';
 import { addDays } from '../time';
-import { findLeg, journeyProblems } from './journey';
+import { findLeg, fitToRoute, journeyProblems, mayRunOn } from './journey';
 
 const journey = { from: 'KOTA', to: 'QLN', date: TODAY };
 
@@ -18,6 +18,15 @@ test.each([
 ])('%j has the problems %j', async (change, problems) => {
   const { stops } = await seatSchedule('12432');
   expect(journeyProblems({ ...journey, ...change }, TODAY, stops)).toEqual(problems);
+});
+
+test.each([
+  ['', '', 'NZM', 'TVC'],
+  ['KOTA', 'HWH', 'KOTA', 'TVC'],
+  ['QLN', 'KOTA', 'KOTA', 'QLN'],
+])('"%s" to "%s" fits the route as %s to %s', async (from, to, fittedFrom, fittedTo) => {
+  const { stops } = await seatSchedule('12432');
+  expect(fitToRoute({ from, to }, stops)).toEqual({ from: fittedFrom, to: fittedTo });
 });
 
 test('a former code is the same station as its current one', () => {
@@ -37,6 +46,10 @@ test('12432 from QLN runs on Tuesday, Thursday and Friday', async () => {
       distanceKm: 64,
     },
   });
+});
+
+test('a timetable without run days rules no day out', () => {
+  expect(mayRunOn({ runDays: Array(7).fill(false) }, TODAY)).toBe(true);
 });
 
 test('a halt across midnight is boarded on the later day', async () => {

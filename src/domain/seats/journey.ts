@@ -1,21 +1,19 @@
 import type { Schedule, ScheduleStop } from '../records/schedule';
 import type { SeatJourney } from '../records/seats';
 import type { TrainSummary } from '../records/train';
-import { shiftRunDays } from '../runDays';
+import { runsOn, shiftRunDays } from '../runDays';
 import { currentStationCode } from '../stations/formerCodes';
 import { departureDayOffset } from '../stopTimes';
 import { addDays, istMoment, minutesBetween } from '../time';
+import { MAX_DAYS_AHEAD } from '../travelDate';
 
-export const SEARCH_DAYS_AHEAD = 120;
 export const GRID_DAYS = 6;
 
 export const datesFrom = (date: string, count = GRID_DAYS) =>
   Array.from({ length: count }, (_, days) => addDays(date, days));
 
-export const lastSearchDate = (today: string) => addDays(today, SEARCH_DAYS_AHEAD);
-
 export function nearestSearchDate(date: string, today: string) {
-  const last = lastSearchDate(today);
+  const last = addDays(today, MAX_DAYS_AHEAD);
   if (date > last) return last;
   return date < today ? today : date;
 }
@@ -28,6 +26,13 @@ const isAt = (code: string) => (stop: ScheduleStop) => isSameStation(stop.statio
 /** Where one can get off after boarding at `from`, or at the origin if `from` is not a stop. */
 export const stopsAfter = (stops: ScheduleStop[], from: string) =>
   stops.slice(Math.max(0, stops.findIndex(isAt(from))) + 1);
+
+/** Keeps the stations that a route has, in its order, and takes its ends for the others. */
+export function fitToRoute(chosen: Pick<SeatJourney, 'from' | 'to'>, stops: ScheduleStop[]) {
+  const from = (stops.find(isAt(chosen.from)) ?? stops.at(0))?.stationCode ?? '';
+  const to = (stops.find(isAt(chosen.to)) ?? stops.at(-1))?.stationCode ?? '';
+  return stopsAfter(stops, from).some(isAt(to)) ? { from, to } : { from: to, to: from };
+}
 
 export type JourneyProblem = 'sameStation' | 'offRoute' | 'wrongOrder' | 'dateOutOfRange';
 export type JourneyProblems = Partial<Record<'from' | 'to' | 'date', JourneyProblem>>;
@@ -87,6 +92,10 @@ export function findLeg({ train, stops }: Schedule, from: string, to: string): L
     },
   };
 }
+
+/** A timetable that names no run days rules no day out. */
+export const mayRunOn = ({ runDays }: TrainSummary, date: string) =>
+  runsOn(runDays, date) || !runDays.includes(true);
 
 export const lacksClass = ({ classes }: TrainSummary, classCode: string) =>
   classes !== null && !classes.includes(classCode);

@@ -1,7 +1,7 @@
 import type { Availability } from '../records/seats';
 
 export type SeatStatus = Pick<Availability, 'status' | 'count' | 'reason' | 'waitlist'>;
-type NoSeatReason = NonNullable<Availability['reason']>;
+export type NoSeatReason = NonNullable<Availability['reason']>;
 
 // Tested before anything else: NOT AVAILABLE contains AVAILABLE.
 const CLOSED_PHRASES: [RegExp, NoSeatReason][] = [

@@ -1,0 +1,138 @@
+import Armchair from 'lucide-react-native/icons/armchair';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { DataNotices } from '@/components/shared/DataNotices';
+import { DateSheet } from '@/components/shared/DateSheet';
+import { NoAnswer } from '@/components/shared/QueryView';
+import { RefreshButton } from '@/components/shared/RefreshButton';
+import { SampleNotice } from '@/components/shared/SampleNotice';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { space } from '@/constants/spacing';
+import type { RailResult } from '@/hooks/useRailQuery';
+import { useWording } from '@/hooks/useWording';
+import type { Reply } from '@/src/domain/records/reply';
+import type { Schedule } from '@/src/domain/records/schedule';
+import type { Availability, SeatGrid, SeatJourney } from '@/src/domain/records/seats';
+import type { SeatChoices } from '@/src/domain/seats/choices';
+import { seatRows } from '@/src/domain/seats/grid';
+import { findLeg } from '@/src/domain/seats/journey';
+import { istDate } from '@/src/domain/time';
+import { BestSeats } from './BestSeats';
+import { ClassRow } from './ClassRow';
+import { DateHeader } from './DateHeader';
+import { Footnotes } from './Footnotes';
+import { GridControls } from './GridControls';
+import { GRID_EDGE, gridLayout } from './gridLayout';
+import { JourneyHero } from './JourneyHero';
+import { JourneyNotices } from './JourneyNotices';
+import { SeatSheet } from './SeatSheet';
+
+interface Props {
+  journey: SeatJourney;
+  chosenClass: string;
+  /** Names the journey while its grid is loading. */
+  schedule: Reply<Schedule> | null;
+  result: RailResult<Reply<SeatGrid>>;
+  nowMs: number;
+  onChange: (change: Partial<SeatChoices>) => void;
+  onEdit: () => void;
+  onBack: () => void;
+}
+
+export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...on }: Props) {
+  const { t, moment } = useWording();
+  const layout = gridLayout(useWindowDimensions());
+  const [tapped, setTapped] = useState<Availability | null>(null);
+  const [isPickingDate, setIsPickingDate] = useState(false);
+
+  const today = istDate(nowMs);
+  const grid = result.data;
+  const train = grid?.train ?? (schedule && findLeg(schedule, journey.from, journey.to)?.train);
+  const rows = grid ? seatRows(grid, chosenClass) : [];
+  const isLoading = !grid && !result.error && !result.isOffline;
+  const hasCells = isLoading || Boolean(grid?.cells.length);
+  const hasDateHeader = hasCells && layout.hasDateHeader;
+  // Looked up afresh, so that a reload reaches the open sheet.
+  const openCell = grid?.cells.find(
+    ({ classCode, date }) => classCode === tapped?.classCode && date === tapped.date,
+  );
+
+  return (
+    <Screen
+      title={t('title_seats')}
+      subtitle={grid ? t('seats_checked_at', { time: moment(grid.fetchedAt, nowMs) }) : undefined}
+      onBack={on.onBack}
+      actions={
+        <>
+          <IconButton
+            icon={CalendarDays}
+            label={t('date_choose')}
+            onPress={() => setIsPickingDate(true)}
+          />
+          <RefreshButton result={result} />
+        </>
+      }
+      footer={<GridControls journey={journey} today={today} onChange={on.onChange} />}
+      pullToRefresh={result}
+      scrollProps={{ stickyHeaderIndices: [1], contentContainerStyle: styles.content }}
+    >
+      <Column gap="sm" style={styles.gutters}>
+        {grid ? <DataNotices result={result} /> : schedule?.sample && <SampleNotice />}
+        {train && (
+          <JourneyHero train={train} onEdit={on.onEdit}>
+            {hasCells && <BestSeats grid={grid} nowMs={nowMs} onOpen={setTapped} />}
+          </JourneyHero>
+        )}
+        {train && hasCells && (
+          <JourneyNotices train={train} date={journey.date} chosenClass={chosenClass} />
+        )}
+      </Column>
+      <Column>{hasDateHeader && <DateHeader firstDate={journey.date} today={today} />}</Column>
+      <Column gap="sm">
+        {rows.map((row) => (
+          <ClassRow
+            key={row.classCode}
+            row={row}
+            layout={layout}
+            retry={result}
+            onOpen={setTapped}
+          />
+        ))}
+        <Column gap="sm" style={[styles.gutters, styles.foot]}>
+          {!grid && <NoAnswer result={result} skeletonHeights={[82, 82, 82, 82]} />}
+          {!train && !isLoading && (
+            <Button variant="secondary" label={t('seats_change')} onPress={on.onEdit} />
+          )}
+          {grid && rows.length === 0 && (
+            <EmptyState
+              icon={Armchair}
+              title={t('seats_unreserved')}
+              hint={t('seats_unreserved_hint')}
+            />
+          )}
+          {grid && <Footnotes cells={grid.cells} />}
+        </Column>
+      </Column>
+      {grid && openCell && (
+        <SeatSheet cell={openCell} grid={grid} today={today} onClose={() => setTapped(null)} />
+      )}
+      <DateSheet
+        visible={isPickingDate}
+        value={journey.date}
+        onChange={(date) => on.onChange({ date })}
+        onClose={() => setIsPickingDate(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GRID_EDGE, gap: space.xs },
+  gutters: { paddingHorizontal: space.gutter - GRID_EDGE },
+  foot: { paddingTop: space.xs },
+});

@@ -1,0 +1,90 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useRailQuery } from '@/hooks/useRailQuery';
+import { useStationName } from '@/hooks/useStationName';
+import { useTextSharing } from '@/hooks/useTextSharing';
+import { useWording } from '@/hooks/useWording';
+import { fareQuery } from '@/src/api/seatQueries';
+import type { Reply } from '@/src/domain/records/reply';
+import type { Availability, SeatGrid } from '@/src/domain/records/seats';
+import { needsOwnFare } from '@/src/domain/seats/cell';
+import { istDate } from '@/src/domain/time';
+import { FareBreakdown } from './FareBreakdown';
+import { SeatMeaning } from './SeatMeaning';
+import { classTitle, isOffered, offerText, quotaName } from './seatWording';
+
+interface Props {
+  cell: Availability;
+  grid: Reply<SeatGrid>;
+  today: string;
+  onClose: () => void;
+}
+
+export function SeatSheet({ cell, grid, today, onClose }: Props) {
+  const wording = useWording();
+  const nameOf = useStationName();
+  const { copy, share } = useTextSharing();
+  const { t } = wording;
+  const { train, fetchedAt } = grid;
+  const { trainNumber, classCode, quota, date } = cell;
+
+  const search = { trainNumber, from: train.fromCode, to: train.toCode, date, quota, classCode };
+  const own = useRailQuery(needsOwnFare(cell) ? fareQuery(search) : null, { isQuiet: true });
+  const fare = own.data ?? grid.fares.find((quote) => quote.classCode === classCode);
+  const isFareApproximate = own.data
+    ? own.isFetching || own.error !== null || own.data.stale === true
+    : cell.isFareApproximate;
+
+  const title = `${classTitle(wording, classCode)} · ${quotaName(wording, quota)}`;
+  const departure = t('seats_departs', {
+    date: wording.date(date),
+    time: wording.clock(train.departs),
+  });
+
+  function send(deliver: (text: string) => Promise<unknown>) {
+    const station = (code: string, name: string) => `${nameOf(code, name)} (${code})`;
+    const checkedOn = wording.dayMonth(istDate(Date.parse(fetchedAt)));
+    const lines = [
+      `${train.number} ${train.name}`,
+      `${station(train.fromCode, train.fromName)} → ${station(train.toCode, train.toName)}`,
+      departure,
+      title,
+      offerText(wording, { ...cell, fareInr: fare?.totalInr ?? null, isFareApproximate }),
+      t('seats_checked_at', { time: `${wording.time(fetchedAt)}, ${checkedOn}` }),
+      ...(grid.sample ? [`${t('sample_data')}: ${t('sample_data_hint')}`] : []),
+    ];
+    // iOS dismisses a share sheet along with the modal that presented it, so this one waits.
+    void deliver(lines.join('\n')).finally(onClose);
+  }
+
+  const footer = (
+    <>
+      <Row wrap>
+        <Button fill variant="secondary" icon={Copy} label={t('copy')} onPress={() => send(copy)} />
+        <Button fill icon={Share2} label={t('share')} onPress={() => send(share)} />
+      </Row>
+      <Text variant="caption" tone="quiet" align="center">
+        {t('seats_no_tickets')}
+      </Text>
+    </>
+  );
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      subtitle={departure}
+      footer={isOffered(cell) && footer}
+      onClose={onClose}
+    >
+      <SeatMeaning cell={cell} runDays={train.runDays} today={today} />
+      {isOffered(cell) && (
+        <FareBreakdown fare={fare} isApproximate={isFareApproximate} isChecking={own.isFetching} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+import { TODAY } from '@/test/support/seatRailway';
+import { choiceProblems, chosenJourney, readChoices, SEAT_FIELDS } from './choices';
+
+const link = { train: '12951', from: 'MMCT', to: 'NDLS', date: '2025-10-19' };
+
+test('a loosely written link gives the clean journey', () => {
+  const loose = { train: '१२ ९५१', from: 'bct', to: ' Ndls', date: '19/10/2025', quota: 'tq' };
+  expect(chosenJourney(readChoices(loose, TODAY), TODAY)).toEqual({
+    trainNumber: '12951',
+    from: 'MMCT',
+    to: 'NDLS',
+    date: '2025-10-19',
+    quota: 'TQ',
+  });
+});
+
+test.each([
+  ['train', '1295'],
+  ['from', 'New Delhi!'],
+  ['to', ''],
+  ['date', '10-11-2025'],
+  ['date', '2025-11-31'],
+  ['quota', 'LD'],
+  ['class', 'any class'],
+])('%s=%s is reported, never replaced by a guess', (field, text) => {
+  const choices = readChoices({ ...link, [field]: text }, TODAY);
+  expect(choiceProblems(choices, TODAY)).toEqual({ [field]: 'unreadable' });
+  expect(chosenJourney(choices, TODAY)).toBeNull();
+});
+
+test('reading a link that was already read gives the same journey', () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...SEAT_FIELDS), fc.string(), (field, text) => {
+      const choices = readChoices({ ...link, [field]: text }, TODAY);
+      expect(chosenJourney(readChoices(choices, TODAY), TODAY)).toEqual(
+        chosenJourney(choices, TODAY),
+      );
+    }),
+  );
+});

@@ -1,0 +1,63 @@
+import type { z } from 'zod';
+import {
+  classCodeInput,
+  dateInput,
+  quotaInput,
+  stationCodeInput,
+  trainNumberInput,
+} from '../inputs';
+import type { ScheduleStop } from '../records/schedule';
+import type { SeatJourney } from '../records/seats';
+import { currentStationCode } from '../stations/formerCodes';
+import { journeyProblems, type JourneyProblem } from './journey';
+
+export const SEAT_FIELDS = ['train', 'from', 'to', 'date', 'quota', 'class'] as const;
+export type SeatField = (typeof SEAT_FIELDS)[number];
+
+/** What the form holds and a link carries. */
+export type SeatChoices = Record<SeatField, string>;
+
+export type ChoiceProblems = Partial<Record<SeatField, JourneyProblem | 'unreadable'>>;
+
+const INPUTS: Record<SeatField, z.ZodType<string>> = {
+  train: trainNumberInput,
+  from: stationCodeInput.overwrite(currentStationCode),
+  to: stationCodeInput.overwrite(currentStationCode),
+  date: dateInput,
+  quota: quotaInput,
+  class: classCodeInput,
+};
+
+const SHOWN_MAX_CHARS = 24;
+
+/** Cleans what can be read. The rest is kept, to be shown beside its error. */
+export function readChoices(link: Partial<SeatChoices> | undefined, today: string): SeatChoices {
+  const choices: SeatChoices = { train: '', from: '', to: '', date: today, quota: 'GN', class: '' };
+  for (const field of SEAT_FIELDS) {
+    const text = String(link?.[field] ?? '').trim();
+    if (text) choices[field] = INPUTS[field].safeParse(text).data ?? text.slice(0, SHOWN_MAX_CHARS);
+  }
+  return choices;
+}
+
+export function choiceProblems(choices: SeatChoices, today: string, stops?: ScheduleStop[]) {
+  const problems: ChoiceProblems = journeyProblems(choices, today, stops);
+  for (const field of SEAT_FIELDS) {
+    const isOptional = field === 'class' && choices.class === '';
+    if (!isOptional && !INPUTS[field].safeParse(choices[field]).success) {
+      problems[field] = 'unreadable';
+    }
+  }
+  return problems;
+}
+
+/** Null while any choice has a problem. */
+export function chosenJourney(
+  choices: SeatChoices,
+  today: string,
+  stops?: ScheduleStop[],
+): SeatJourney | null {
+  if (Object.keys(choiceProblems(choices, today, stops)).length > 0) return null;
+  const { train, from, to, date, quota } = choices;
+  return { trainNumber: train, from, to, date, quota: quotaInput.parse(quota) };
+}
