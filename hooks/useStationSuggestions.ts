@@ -31,7 +31,7 @@ export function useStationSuggestions(text: string, among?: readonly RouteStop[]
     const near = station && !among && nearestMainStation(lists, station);
     const notes = [
       title === station?.nameHi && station.name,
-      alias && t('stations_also_called', { name: alias }),
+      alias && t('stations_matches', { name: alias }),
       near && t('stations_near', { distance: km(near.distanceKm), name: nameOf(near.code) }),
     ];
     return { id: code, title, note: notes.filter(Boolean).join(' · ') };

@@ -2,8 +2,9 @@ import { useStore } from 'zustand';
 import { isNumeric, trainNumberIn } from '@/src/domain/stations/trainNumber';
 import { recentsStore, type RecentSearch } from '@/src/stores/recents';
 import { searchTrains } from '@/src/stores/stations';
-import type { Suggestions } from './suggestions';
+import type { Choice, Suggestions } from './suggestions';
 import { useDirectory } from './useDirectory';
+import { useStationName } from './useStationName';
 import { useWording } from './useWording';
 
 const RECENT_COUNT = 5;
@@ -19,21 +20,29 @@ export function useTrainSuggestions(text: string): Suggestions {
     lists: { trains },
     isLoading,
   } = useDirectory();
-  const nameOf = (number: string) => trains.nameOf(number) ?? recentTrainName(recents, number);
+  const stationName = useStationName();
+
+  function choice(number: string, whenUnnamed: string): Choice {
+    const [name, ...ends] = trains.find(number)?.names ?? [];
+    return {
+      id: number,
+      title: name ?? recentTrainName(recents, number) ?? whenUnnamed,
+      note: ends.map((end) => stationName(end, end)).join(' → '),
+    };
+  }
 
   if (text.trim() === '') {
     const numbers = new Set(recents.flatMap(({ params }) => params.train || []));
-    const choices = [...numbers].slice(0, RECENT_COUNT).map((number) => ({
-      id: number,
-      title: nameOf(number) ?? t('stations_train_numbered', { number }),
-    }));
+    const choices = [...numbers]
+      .slice(0, RECENT_COUNT)
+      .map((number) => choice(number, t('stations_train_numbered', { number })));
     return { sections: [{ title: t('stations_recent'), choices }], whenEmpty: null };
   }
 
   const typed = trainNumberIn(text);
   const choices = typed
-    ? [{ id: typed, title: nameOf(typed) ?? t('stations_train_use_number') }]
-    : searchTrains(text).map(({ number, name }) => ({ id: number, title: name }));
+    ? [choice(typed, t('stations_train_use_number'))]
+    : searchTrains(text).map(({ number, name }) => choice(number, name));
   const withoutNames = isLoading
     ? 'loading'
     : { title: t('stations_train_no_names'), hint: t('stations_train_no_names_hint') };

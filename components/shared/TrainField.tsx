@@ -16,7 +16,7 @@ export function TrainField(field: Props) {
   return (
     <Column gap="md">
       <SearchField
-        placeholder={useWording().t('stations_train_search')}
+        placeholder={useWording().t('stations_train_hint')}
         {...field}
         suggestions={suggestions}
       />

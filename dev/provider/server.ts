@@ -77,6 +77,11 @@ export async function startSampleProvider(options: SampleProviderOptions = {}) {
   route('/lookup/trains', 'database', () =>
     Object.fromEntries(TRAINS.map(({ number, name }) => [number, name])),
   );
+  route('/lookup/trains/compressed', 'database', () =>
+    TRAINS.map(({ number, name, halts }) =>
+      [number, name, halts[0]?.code, halts.at(-1)?.code].join('|'),
+    ).join('\n'),
+  );
 
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
   return { url: `${origin}/v1`, key: KEY, close: () => app.close() };

@@ -4,7 +4,7 @@ export const stations = {
   stations_recent: 'Recent',
   stations_main: 'Main stations',
   stations_on_route: 'Stops of this train',
-  stations_also_called: 'Also found as {name}',
+  stations_matches: 'Matches “{name}”',
   stations_near: '{distance} from {name}',
   stations_use_code: 'Use this code',
   stations_code_unlisted: 'It is not in the station list on this phone',
@@ -15,6 +15,7 @@ export const stations = {
 
   stations_train_choose: 'Choose a train',
   stations_train_search: 'Train number or name',
+  stations_train_hint: '5 digits, or part of its name',
   stations_train_remove: 'Remove the train',
   stations_train_use_number: 'Use this train number',
   stations_train_numbered: 'Train {number}',

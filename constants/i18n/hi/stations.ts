@@ -6,7 +6,7 @@ export const stations: typeof english = {
   stations_recent: 'हाल में खोजे गए',
   stations_main: 'मुख्य स्टेशन',
   stations_on_route: 'इस ट्रेन के स्टेशन',
-  stations_also_called: '{name} नाम से भी',
+  stations_matches: '“{name}” से मिलता है',
   stations_near: '{name} से {distance}',
   stations_use_code: 'यही कोड चुनें',
   stations_code_unlisted: 'यह इस फ़ोन की स्टेशन सूची में नहीं है',
@@ -17,6 +17,7 @@ export const stations: typeof english = {
 
   stations_train_choose: 'ट्रेन चुनें',
   stations_train_search: 'ट्रेन का नंबर या नाम',
+  stations_train_hint: '5 अंक, या नाम का कोई शब्द',
   stations_train_remove: 'ट्रेन हटाएँ',
   stations_train_use_number: 'यही ट्रेन नंबर चुनें',
   stations_train_numbered: 'ट्रेन {number}',

@@ -8,8 +8,10 @@ const MAX_NAME_LENGTH = 80;
 
 const usableRow =
   (idPattern: RegExp) =>
-  (id: string, name: string): Row[] =>
-    idPattern.test(id) && name.trim() ? [{ id, names: [name.slice(0, MAX_NAME_LENGTH)] }] : [];
+  (id: string, name: string, more: string[] = []): Row[] =>
+    idPattern.test(id) && name.trim()
+      ? [{ id, names: [name, ...more].map((text) => text.slice(0, MAX_NAME_LENGTH)) }]
+      : [];
 
 /** No row for a yard or cabin, whose code no screen could ask about, or for a blank name. */
 export const stationRow = usableRow(STATION_CODE);
@@ -26,9 +28,14 @@ function isNewName(known: Row, name: string) {
   return starts(name).length > 0 && !starts(name).some((start) => knownStarts.includes(start));
 }
 
-/** The provider's names as packed lists. `renamed` has the main stations that it calls otherwise. */
-export function packDirectory({ stations, trains }: Directory, main: PackedRows) {
-  const trainRows = Object.entries(trains).flatMap(([number, name]) => trainRow(number, name));
+/**
+ * The provider's names as packed lists. `renamed` has the main stations that it calls otherwise.
+ * A train's other names are its origin and destination.
+ */
+export function packDirectory({ stations, trains, trainEnds }: Directory, main: PackedRows) {
+  const trainRows = Object.entries(trains).flatMap(([number, name]) =>
+    trainRow(number, name, trainEnds?.[number]),
+  );
   return {
     directory: packRows(Object.entries(stations).flatMap(([code, name]) => stationRow(code, name))),
     renamed: packRows(
