@@ -1,0 +1,110 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import List from 'lucide-react-native/icons/list';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Shrink from 'lucide-react-native/icons/shrink';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import type { Palette } from '@/constants/colors';
+import { space } from '@/constants/spacing';
+import { useStyles } from '@/hooks/useStyles';
+import { useWording } from '@/hooks/useWording';
+import type { CityMap } from './cityMaps';
+import { MapImage, sheetSize } from './MapImage';
+import { usePanZoom } from './usePanZoom';
+
+export function MapViewer({ map, onShowLegend }: { map: CityMap; onShowLegend: () => void }) {
+  const styles = useStyles(makeStyles);
+  const { t } = useWording();
+  const insets = useSafeAreaInsets();
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const [hasFailed, setHasFailed] = useState(false);
+  // On the web an image loads again whenever its handler changes.
+  const fail = useCallback(() => setHasFailed(true), []);
+  const zoom = usePanZoom({ sheet: sheetSize(map), frame });
+
+  if (hasFailed) {
+    return (
+      <View style={styles.inset}>
+        <EmptyState icon={ImageOff} title={t('metro_image_failed')}>
+          <Button label={t('try_again')} onPress={() => setHasFailed(false)} />
+        </EmptyState>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={zoom.gesture}>
+        <View
+          testID="map-frame"
+          collapsable={false}
+          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+          style={styles.frame}
+        >
+          {frame.width > 0 && <MapImage map={map} viewport={zoom.viewport} onError={fail} />}
+        </View>
+      </GestureDetector>
+      <Column
+        gap="sm"
+        style={[styles.inset, styles.controls, { paddingBottom: insets.bottom + space.sm }]}
+      >
+        <Row wrap justify="center">
+          <Button
+            fill
+            variant="secondary"
+            icon={List}
+            label={t('metro_legend')}
+            onPress={onShowLegend}
+          />
+          <Row>
+            <IconButton
+              icon={Shrink}
+              label={t('metro_zoom_fit')}
+              disabled={!zoom.canZoomOut}
+              onPress={zoom.fit}
+            />
+            <IconButton
+              icon={Minus}
+              variant="filled"
+              label={t('metro_zoom_out')}
+              disabled={!zoom.canZoomOut}
+              onPress={zoom.zoomOut}
+            />
+            <IconButton
+              icon={Plus}
+              variant="filled"
+              label={t('metro_zoom_in')}
+              disabled={!zoom.canZoomIn}
+              onPress={zoom.zoomIn}
+            />
+          </Row>
+        </Row>
+        <Text variant="caption" tone="quiet" align="center">
+          {t('metro_credit')}
+        </Text>
+      </Column>
+    </>
+  );
+}
+
+const makeStyles = (palette: Palette) =>
+  StyleSheet.create({
+    frame: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      backgroundColor: palette.card,
+      boxShadow: `0 0 0 1px ${palette.line}`,
+    },
+    inset: { paddingHorizontal: space.gutter },
+    controls: { paddingTop: space.md },
+  });
