@@ -88,6 +88,8 @@ module.exports = defineConfig([
     files: ['*.config.js', 'plugins/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
+  // An import would ship the development tools in every release.
+  { files: ['index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { ignores: tests, rules: { 'import/no-restricted-paths': ['error', { zones: forbidden }] } },
   {
     files: layers

@@ -14,6 +14,7 @@ import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { declareLanguage } from '@/src/device/appShell';
 import { Navigation } from './Navigation';
+import { RingingOverlay } from './RingingOverlay';
 import { loadSavedData } from './savedData';
 
 export function Root() {
@@ -47,6 +48,7 @@ function AppColumn() {
       <View style={styles.column}>
         {isLoaded && <Navigation />}
         <ToastHost />
+        <RingingOverlay />
       </View>
     </GestureHandlerRootView>
   );

@@ -43,6 +43,6 @@ export async function ensureWebBuild() {
   await ensureStations();
   const current = fingerprint();
   if (existsSync(WEB_BUILD) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === current) return;
-  await expoExport('web', WEB_BUILD, { EXPO_PUBLIC_SAMPLE_TOOLS: '1' });
+  await expoExport('web', WEB_BUILD, { withSampleTools: true });
   writeFileSync(STAMP, current);
 }

@@ -6,14 +6,18 @@ export const EXPO_CLI = require.resolve('expo/bin/cli');
 export async function expoExport(
   platform: 'android' | 'ios' | 'web',
   folder: string,
-  env: Record<string, string> = {},
+  { withSampleTools = false } = {},
 ) {
   execFileSync(
     process.execPath,
     [EXPO_CLI, 'export', '--platform', platform, '--output-dir', folder],
     {
       stdio: 'inherit',
-      env: { EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
+      env: {
+        EXPO_NO_TELEMETRY: '1',
+        ...process.env,
+        EXPO_PUBLIC_SAMPLE_TOOLS: withSampleTools ? '1' : '',
+      },
     },
   );
   if (platform === 'web') await addServiceWorker(folder);
