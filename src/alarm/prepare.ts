@@ -4,7 +4,12 @@ import { RailError } from '@/src/api/client';
 import { savedOrFetched, type RailQuery } from '@/src/api/query';
 import { liveQuery } from '@/src/api/trainQueries';
 import type { AlarmDraft } from '@/src/domain/alarm/alarm';
-import { chooseStop, choosePositions, likelyStartDate } from '@/src/domain/alarm/destination';
+import {
+  chooseStop,
+  choosePositions,
+  isRestDay,
+  likelyStartDate,
+} from '@/src/domain/alarm/destination';
 import { linkRun, readReport, runWithoutRoute, sleepsUntilMs } from '@/src/domain/alarm/run';
 import type { Provenance } from '@/src/domain/records/reply';
 import { networkPosition } from '@/src/domain/stations/packedRows';
@@ -67,6 +72,8 @@ export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm
   const givenName = stop?.stationName ?? place?.name;
   const draft: AlarmDraft = {
     trainNumber,
+    trainName: schedule?.train.name ?? null,
+    isSample: schedule?.sample ?? false,
     run: null,
     report: null,
     destCode,
@@ -79,7 +86,9 @@ export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm
   };
   if (trainNumber && startDate) {
     draft.run = stop ? linkRun(schedule, stop, startDate, position) : runWithoutRoute(startDate);
-    if (!sleepsUntilMs(draft, Date.now())) {
+    if (sleepsUntilMs(draft, Date.now())) {
+      if (schedule && isRestDay(schedule, startDate)) return { problem: 'doesNotRun' };
+    } else {
       const live = await ask(liveQuery(trainNumber, startDate));
       if (live.refusal === 'doesNotRun') return { problem: 'doesNotRun' };
       draft.report = live.reply && readReport(live.reply, draft, Date.now());

@@ -3,6 +3,7 @@ import type { Message, RingAlert, Tone } from '@/src/device/alarm/types';
 import type { Notice } from '@/src/device/pushGateway';
 import { offersKeepWatching, type Alarm, type RingReason } from '@/src/domain/alarm/alarm';
 import { RING_BUTTONS, type AlarmNotice, type RingButton } from '@/src/domain/alarm/decide';
+import { kmToStation } from '@/src/domain/alarm/reach';
 import { settingsStore } from '@/src/stores/settings';
 import { wordingStore } from '@/src/stores/wording';
 
@@ -24,22 +25,32 @@ export function currentTone(): Tone {
 export const destinationName = (alarm: Pick<Alarm, 'destNames' | 'destCode'>, language: string) =>
   alarm.destNames[language] ?? alarm.destCode;
 
-const placeholders = (alarm: Alarm, { language, km }: Wording) => ({
-  station: destinationName(alarm, language),
-  distance: km(alarm.triggerKm),
-});
+type StatusTopic = 'watching' | 'leaving' | 'blocked';
+
+function textAbout(
+  alarm: Alarm,
+  topic: RingReason | AlarmNotice | StatusTopic,
+  { t, language, km } = currentWording(),
+) {
+  const values = { station: destinationName(alarm, language), distance: km(alarm.triggerKm) };
+  return {
+    title: t(`ring_${keyOf(topic)}_title`, values),
+    body: t(`ring_${keyOf(topic)}_body`, values),
+  };
+}
+
+function timeRingBody(alarm: Alarm, { t, time, km }: Wording) {
+  const { lastFix } = alarm.watch;
+  if (!lastFix) return t('ring_time_body');
+  return alarm.firedAt && lastFix.atMs >= Date.parse(alarm.firedAt)
+    ? t('ring_time_found_body', { distance: km(kmToStation(alarm, lastFix)) })
+    : t('ring_time_since_body', { time: time(lastFix.atMs) });
+}
 
 /** Why it is ringing: the same words on the notification and on the Ringing screen. */
 export function ringText(alarm: Alarm, reason: RingReason, wording: Wording) {
-  const values = placeholders(alarm, wording);
-  const { lastFix } = alarm.watch;
-  return {
-    title: wording.t(`ring_${keyOf(reason)}_title`, values),
-    body:
-      reason === 'time' && lastFix
-        ? wording.t('ring_time_since_body', { ...values, time: wording.time(lastFix.atMs) })
-        : wording.t(`ring_${keyOf(reason)}_body`, values),
-  };
+  const text = textAbout(alarm, reason, wording);
+  return reason === 'time' ? { ...text, body: timeRingBody(alarm, wording) } : text;
 }
 
 function alertWith(buttons: readonly RingButton[]) {
@@ -66,19 +77,7 @@ export function testAlert(): RingAlert {
   return { ...text, ...alertWith(['dismiss']), journeyId: null };
 }
 
-function textAbout(alarm: Alarm, topic: AlarmNotice | 'watching' | 'leaving') {
-  const wording = currentWording();
-  const values = placeholders(alarm, wording);
-  return {
-    title: wording.t(`ring_${keyOf(topic)}_title`, values),
-    body: wording.t(`ring_${keyOf(topic)}_body`, values),
-  };
-}
-
-export const statusMessage = (
-  alarm: Alarm,
-  topic: 'watching' | 'leaving' | 'blocked',
-): Message => ({
+export const statusMessage = (alarm: Alarm, topic: StatusTopic): Message => ({
   ...textAbout(alarm, topic),
   channelName: currentWording().t('ring_channel_status'),
 });

@@ -14,6 +14,7 @@ export const ring = {
   ring_time_title: '{station} could be near',
   ring_time_body: 'Rang by time: the phone has not found its location. Check where you are.',
   ring_time_since_body: 'Rang by time: no location since {time}. Check where you are.',
+  ring_time_found_body: 'Rang by time. The location is back, and your stop is {distance} away.',
   ring_diverted_title: 'Your train will miss {station}',
   ring_diverted_body: 'It is reported as diverted past your stop. Ask the staff where to get off.',
   ring_ends_short_title: 'Your train ends before {station}',

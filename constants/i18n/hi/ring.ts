@@ -16,6 +16,7 @@ export const ring: typeof english = {
   ring_time_title: '{station} पास हो सकता है',
   ring_time_body: 'समय के अंदाज़ से बजा: फ़ोन को लोकेशन नहीं मिली। देख लें कि आप कहाँ हैं।',
   ring_time_since_body: 'समय के अंदाज़ से बजा: {time} से लोकेशन नहीं मिली। देख लें कि आप कहाँ हैं।',
+  ring_time_found_body: 'समय के अंदाज़ से बजा। लोकेशन फिर मिल गई है, और स्टेशन {distance} दूर है।',
   ring_diverted_title: 'आपकी ट्रेन {station} नहीं जाएगी',
   ring_diverted_body: 'सूचना है कि इसका रूट बदल गया है। स्टाफ़ से पूछें कि कहाँ उतरना है।',
   ring_ends_short_title: 'आपकी ट्रेन {station} से पहले समाप्त होगी',

@@ -90,7 +90,10 @@ export const alarmSchema = z.object({
   /** The first alarm's id. One that takes over after 24 hours keeps it. */
   journeyId: z.string(),
   trainNumber: z.string().nullable(),
-  run: linkedRunSchema.nullable(),
+  trainName: z.string().nullable().catch(null),
+  /** The linked train is one of the sample provider's. */
+  isSample: z.boolean().catch(false),
+  run: linkedRunSchema.nullable().catch(null),
   destCode: z.string(),
   /** By language, so that ringing never waits for the station list. */
   destNames: z.record(z.string(), z.string()),
@@ -114,7 +117,15 @@ export type Alarm = z.infer<typeof alarmSchema>;
 /** Everything about an alarm but its distance: what Setup holds before it is saved. */
 export type AlarmDraft = Pick<
   Alarm,
-  'trainNumber' | 'run' | 'destCode' | 'destNames' | 'destLat' | 'destLng' | 'otherPosition'
+  | 'trainNumber'
+  | 'trainName'
+  | 'isSample'
+  | 'run'
+  | 'destCode'
+  | 'destNames'
+  | 'destLat'
+  | 'destLng'
+  | 'otherPosition'
 > & { report: RunReport | null };
 
 export function createAlarm(

@@ -2,15 +2,15 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import type { Alarm } from './alarm';
 import { fastestRunMs, kmToStation, leastKmToStation } from './reach';
 import { sleepsUntilMs } from './run';
-import { fixIntervalMs } from './sampling';
+import { fixIntervalMs, OVERDUE_INTERVALS } from './sampling';
 import { closingSpeedKmh, hasTravelled } from './trail';
 
 /** What stopping adds to a run at top speed. */
 const BRAKING_MS = 45 * SECOND_MS;
 /** With braking, this leaves over a minute even on the fastest train. */
 const CLOCK_LEAD_MS = 30 * SECOND_MS;
-/** The clock alarm waits for two fixes to fail. */
-const PATIENCE_INTERVALS = 2.5;
+/** The clock alarm always leaves this long to make good an overdue fix. */
+const RETRY_MS = 12 * SECOND_MS;
 /** Soon enough that whoever armed it is still awake to hear that the phone is blind. */
 const FIRST_FIX_WAIT_MS = 3 * MINUTE_MS;
 /** A train may speed up by this much on its last hour's pace. */
@@ -61,7 +61,7 @@ export function clockAlarmAtMs(alarm: Alarm): number {
     ? lastFix.atMs +
       Math.max(
         fastestRunMs(leastKmToStation(alarm, lastFix)) - CLOCK_LEAD_MS,
-        fixIntervalMs(alarm) * PATIENCE_INTERVALS,
+        fixIntervalMs(alarm) * OVERDUE_INTERVALS + RETRY_MS,
       )
     : watchingSinceMs(alarm) + FIRST_FIX_WAIT_MS;
   return Math.max(byPhoneMs, earliestByRunMs(alarm) - CLOCK_LEAD_MS, quietUntilMs ?? -Infinity);

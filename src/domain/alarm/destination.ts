@@ -34,6 +34,10 @@ export function chooseStop(
   return calls.find((stop) => !startDate || mayBeAhead(stop, startDate, nowMs)) ?? calls.at(-1);
 }
 
+/** A timetable that names no days rules none out. */
+export const isRestDay = ({ train: { runDays } }: Schedule, startDate: string) =>
+  runDays.includes(true) && !runDays[weekdayIndex(startDate)];
+
 /**
  * The earliest run that may still be on its way to the station. Never one after today's: a wrong
  * guess must not put the alarm to sleep while its traveller is on board.
@@ -43,7 +47,7 @@ export function likelyStartDate(schedule: Schedule, stationCode: string, nowMs: 
   if (!stop) return null;
   for (let daysAgo = stop.dayOffset + 1; daysAgo >= 0; daysAgo--) {
     const date = addDays(istDate(nowMs), -daysAgo);
-    if (schedule.train.runDays[weekdayIndex(date)] && mayBeAhead(stop, date, nowMs)) return date;
+    if (!isRestDay(schedule, date) && mayBeAhead(stop, date, nowMs)) return date;
   }
   return null;
 }

@@ -1,4 +1,4 @@
-import { haversineKm } from '../geo';
+import { hasPosition, haversineKm } from '../geo';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { ring, withWatch, type Alarm, type Fix, type RingReason } from './alarm';
 import { isPassingBy } from './approach';
@@ -93,7 +93,8 @@ function believe(alarm: Alarm, reported: Fix, nowMs: number): Alarm {
 }
 
 function applyFix(alarm: Alarm, fix: Fix, nowMs: number): Sighting {
-  if (isOutdated(alarm, fix, nowMs)) return { alarm };
+  // iOS marks a position as invalid with a negative accuracy.
+  if (!hasPosition(fix) || fix.accuracyM < 0 || isOutdated(alarm, fix, nowMs)) return { alarm };
   if (fix.isMocked) return { alarm: believe(alarm, fix, nowMs) };
 
   const { lastFix, doubtedFix } = alarm.watch;

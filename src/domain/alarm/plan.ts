@@ -5,12 +5,10 @@ import { clamp, clockAlarmAtMs, likelyArrivalMs, watchingSinceMs } from './clock
 import { expiresAtMs } from './expiry';
 import { fastestRunMs, leastKmToStation, stationPositions } from './reach';
 import { sleepsUntilMs } from './run';
-import { DENSEST_INTERVAL_MS, fixIntervalMs } from './sampling';
+import { DENSEST_INTERVAL_MS, fixIntervalMs, OVERDUE_INTERVALS } from './sampling';
 
 /** Geofence events come minutes late, so a wider circle wakes the app in time to track closely. */
 const APPROACH_FENCE_EXTRA_KM = 15;
-/** A fix is overdue after this many intervals. */
-const OVERDUE_INTERVALS = 1.5;
 /** A blind phone that may be near keeps trying, at a rate that a long tunnel can afford. */
 const BLIND_INTERVAL_MS = MINUTE_MS;
 const BLIND_CHECK_EVERY_MS = 15 * MINUTE_MS;

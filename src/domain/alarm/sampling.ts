@@ -1,20 +1,22 @@
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { SECOND_MS } from '../time';
 import type { Alarm } from './alarm';
 import { fastestRunMs, leastKmToStation } from './reach';
 
 /** Rings within 15 s of entering the circle. */
 export const DENSEST_INTERVAL_MS = 12 * SECOND_MS;
 /** Few steps, because each change of rate costs a fix of its own. */
-const SPARSER_INTERVALS_MS = [10 * MINUTE_MS, 5 * MINUTE_MS, 2 * MINUTE_MS, 40 * SECOND_MS];
+const SPARSER_INTERVALS_MS = [600, 300, 120, 60, 30].map((seconds) => seconds * SECOND_MS);
 /** Before the first fix, and while riding a loop of line that lies inside the circle. */
-const SEARCH_INTERVAL_MS = 40 * SECOND_MS;
+const SEARCH_INTERVAL_MS = 30 * SECOND_MS;
+/** A fix is overdue after this many intervals, and the phone is then asked for one outright. */
+export const OVERDUE_INTERVALS = 1.5;
 
-/** Leaves room for two fixes before the fastest train could reach the circle, so one may fail. */
+/** Short enough that a missing fix is noticed before the fastest train could reach the circle. */
 export function fixIntervalMs(alarm: Alarm): number {
   const { lastFix, heard } = alarm.watch;
   if (!lastFix) return SEARCH_INTERVAL_MS;
   const gapKm = leastKmToStation(alarm, lastFix) - alarm.triggerKm;
   if (gapKm < 0 && heard.includes('passingBy')) return SEARCH_INTERVAL_MS;
-  const roomMs = fastestRunMs(gapKm) / 2;
+  const roomMs = fastestRunMs(gapKm) / OVERDUE_INTERVALS;
   return SPARSER_INTERVALS_MS.find((intervalMs) => intervalMs <= roomMs) ?? DENSEST_INTERVAL_MS;
 }

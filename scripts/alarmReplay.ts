@@ -1,0 +1,38 @@
+import { Console } from 'node:console';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseJourneys, type Journey } from '@/test/journeys/journey';
+import { replayJourney, type Replay } from '@/test/journeys/replay';
+import { scoreByKind } from '@/test/journeys/score';
+
+async function replayFile(file: string) {
+  // npm runs scripts from the project's root, wherever it was called.
+  const text = readFileSync(path.resolve(process.env.INIT_CWD ?? '', file), 'utf8');
+  const journeys = parseJourneys(text);
+  if (journeys.length === 0) throw new Error('there are no journeys in it');
+
+  const results: [Journey, Replay][] = [];
+  for (const journey of journeys) {
+    const replay = await replayJourney(journey);
+    console.log(JSON.stringify(replay));
+    results.push([journey, replay]);
+  }
+
+  new Console(process.stderr).table(scoreByKind(results));
+  const unscored = journeys.filter(
+    ({ entersAt, arrivesAt }) => entersAt == null || arrivesAt == null,
+  );
+  if (unscored.length > 0) {
+    console.error(`Not judged, for want of entersAt and arrivesAt: ${unscored.length}.`);
+  }
+}
+
+const [file, ...extra] = process.argv.slice(2);
+if (!file || extra.length > 0) {
+  console.error('Usage: npm run -s alarm:replay -- FILE\nFILE holds one journey a line, as JSON.');
+  process.exit(2);
+}
+replayFile(file).catch((error: Error) => {
+  console.error(`${file}: ${error.message}`);
+  process.exitCode = 1;
+});

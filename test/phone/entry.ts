@@ -1,0 +1,16 @@
+// index.ts without React, and with the actions that screens would call.
+import axios from 'axios';
+import { localPushGateway } from '@/dev/localPushGateway';
+import { startAlarmRuntime } from '@/src/alarm/runtime';
+import { setRailClient } from '@/src/api/client';
+
+export * from '@/src/alarm/actions';
+export * from '@/src/alarm/prepare';
+export * from '@/src/alarm/readiness';
+export * from '@/src/alarm/soundCheck';
+export { eraseStorage } from '@/src/device/storage';
+export { alarmsStore, removePastAlarm } from '@/src/stores/alarms';
+export { changeSettings } from '@/src/stores/settings';
+
+setRailClient(axios.create());
+startAlarmRuntime({ pushGateway: localPushGateway });

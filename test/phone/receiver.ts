@@ -1,0 +1,141 @@
+import { haversineKm, type Position } from '@/src/domain/geo';
+import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import type { Cancel } from './clock';
+import type { Phone } from './phone';
+
+/** Rule 8: what High accuracy falls back to. */
+const DEFAULT_INTERVAL_MS = 2 * SECOND_MS;
+/** Rule 9. */
+const THROTTLED_INTERVAL_MS = 20 * MINUTE_MS;
+/** Rule 21. A real iPhone reports each second, which would only slow the tests. */
+const IOS_INTERVAL_MS = { fine: 5 * SECOND_MS, coarse: MINUTE_MS, relaunch: 5 * MINUTE_MS };
+const IOS_PAUSES_AFTER_MS = 2 * MINUTE_MS;
+const TIME_TO_FIX_MS = 2 * SECOND_MS;
+const GIVES_UP_AFTER_MS = 30 * SECOND_MS;
+/** Rule 12: about 3 km. */
+const APPROXIMATE_GRID_DEGREES = 0.03;
+
+export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5 };
+
+export interface UpdateOptions {
+  accuracy: number;
+  timeInterval?: number;
+  pausesUpdatesAutomatically?: boolean;
+  foregroundService?: object;
+}
+
+export interface Reading extends Position {
+  accuracyM?: number;
+  atMs?: number;
+  isMocked?: boolean;
+}
+
+/** The location hardware, and the system's request that drives it. */
+export class Receiver {
+  task: { name: string; options: UpdateOptions } | null = null;
+  /** Every position that the phone was asked for, whether or not it got one. */
+  fixCount = 0;
+
+  private cancelNext: Cancel | null = null;
+  private lastTryAtMs = -Infinity;
+  private newestAtMs = -Infinity;
+  private latest: ReturnType<Receiver['toLocation']> | null = null;
+  private rest: { position: Position; sinceMs: number } | null = null;
+
+  constructor(private phone: Phone) {}
+
+  get isWatching() {
+    return this.cancelNext !== null;
+  }
+
+  /** A new request is answered at once, which makes every change of rate cost a fix. */
+  start() {
+    this.stop();
+    if (!this.task || !this.phone.settings.isLocationOn) return;
+    this.planNext(this.isThrottled ? undefined : this.phone.nowMs + TIME_TO_FIX_MS);
+  }
+
+  stop() {
+    this.cancelNext?.();
+    this.cancelNext = null;
+  }
+
+  /** For when a service or an activity has come or gone. */
+  adjustRate() {
+    if (this.isWatching) this.planNext();
+  }
+
+  /** Rule 13: a test can hand over a batch, or a stale, false or mocked fix. */
+  deliver(readings: Reading[]) {
+    const locations = readings
+      .map((reading) => this.toLocation(reading))
+      .filter(({ timestamp }) => this.phone.platform === 'ios' || timestamp > this.newestAtMs);
+    if (!this.task || !this.isWatching || locations.length === 0) return;
+    this.latest = locations.at(-1) ?? null;
+    this.newestAtMs = Math.max(...locations.map(({ timestamp }) => timestamp));
+    this.phone.sendTaskEvent(this.task.name, { locations });
+  }
+
+  async currentPosition(maxAgeMs = DEFAULT_INTERVAL_MS) {
+    const { latest, phone } = this;
+    if (latest && phone.nowMs - latest.timestamp < maxAgeMs) return latest;
+    this.fixCount++;
+    await phone.clock.sleep(phone.position ? TIME_TO_FIX_MS : GIVES_UP_AFTER_MS);
+    if (!phone.position) throw new Error('Current location is unavailable');
+    return this.toLocation(phone.position);
+  }
+
+  private get isThrottled() {
+    return this.phone.platform === 'android' && !this.phone.isAppProtected;
+  }
+
+  private get isCoarse() {
+    return (this.task?.options.accuracy ?? Accuracy.High) <= Accuracy.Low;
+  }
+
+  private get intervalMs() {
+    if (this.phone.platform === 'ios') {
+      return IOS_INTERVAL_MS[!this.phone.process ? 'relaunch' : this.isCoarse ? 'coarse' : 'fine'];
+    }
+    const askedMs = this.task?.options.timeInterval ?? DEFAULT_INTERVAL_MS;
+    return Math.max(askedMs, this.isThrottled ? THROTTLED_INTERVAL_MS : 0);
+  }
+
+  private planNext(atMs = this.lastTryAtMs + this.intervalMs) {
+    const { clock, nowMs } = this.phone;
+    this.cancelNext?.();
+    this.cancelNext = clock.at(Math.max(atMs, nowMs + TIME_TO_FIX_MS), () => this.tryFix());
+  }
+
+  private tryFix() {
+    const { position, nowMs } = this.phone;
+    this.fixCount++;
+    this.lastTryAtMs = nowMs;
+    if (position) this.deliver([{ ...position, accuracyM: this.isCoarse ? 1400 : undefined }]);
+    if (position && this.pausesAt(position)) this.stop();
+    this.adjustRate();
+  }
+
+  private pausesAt(position: Position) {
+    const { platform, nowMs } = this.phone;
+    if (platform !== 'ios' || this.task?.options.pausesUpdatesAutomatically === false) return false;
+    if (!this.rest || haversineKm(this.rest.position, position) > 0) {
+      this.rest = { position, sinceMs: nowMs };
+    }
+    return nowMs - this.rest.sinceMs >= IOS_PAUSES_AFTER_MS;
+  }
+
+  private toLocation({ lat, lng, accuracyM = 20, atMs = this.phone.nowMs, isMocked }: Reading) {
+    const { isPrecise } = this.phone.settings;
+    const blur = (degrees: number) =>
+      isPrecise
+        ? degrees
+        : Math.round(degrees / APPROXIMATE_GRID_DEGREES) * APPROXIMATE_GRID_DEGREES;
+    const accuracy = isPrecise ? accuracyM : Math.max(accuracyM, 2500);
+    return {
+      coords: { latitude: blur(lat), longitude: blur(lng), accuracy, speed: null },
+      timestamp: atMs,
+      mocked: this.phone.platform === 'android' ? Boolean(isMocked) : undefined,
+    };
+  }
+}

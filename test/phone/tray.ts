@@ -1,0 +1,112 @@
+import lockScreen from '@/src/device/alarm/lockScreen.json';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import type { Cancel } from './clock';
+import type { Phone } from './phone';
+
+export const CLIP_MS = 3 * SECOND_MS;
+/** Rule 20. */
+const INEXACT_DELAY_MS = 10 * MINUTE_MS;
+
+export interface Channel {
+  isHighImportance: boolean;
+  isAlarm: boolean;
+  sound: string | null;
+  vibrates: boolean;
+}
+
+export interface Posting {
+  id: string;
+  library: 'expo' | 'notifyKit';
+  title: string;
+  body: string;
+  data?: object;
+  buttons: { id: string; label: string }[];
+  channelId?: string;
+  /** iOS only: on Android it is the channel's. */
+  sound?: string | null;
+  loops?: boolean;
+  fullScreenActivity?: string;
+}
+
+/** The system's notifications: channels, what is on show, and what is scheduled. */
+export class Tray {
+  readonly channels = new Map<string, Channel>();
+  readonly categories = new Map<string, Posting['buttons']>();
+  readonly shown = new Map<string, Posting & { soundsUntilMs: number }>();
+  readonly scheduled = new Map<string, { atMs: number; posting: Posting; cancel: Cancel }>();
+
+  constructor(private phone: Phone) {}
+
+  /** Rules 16 and 21. */
+  get audibleSounds(): string[] {
+    const { ringer } = this.phone.settings;
+    return [...this.shown.values()].flatMap(({ channelId = '', sound, soundsUntilMs }) => {
+      const channel = this.channels.get(channelId);
+      const getsThrough = ringer === 'normal' || (ringer === 'silent' && channel?.isAlarm);
+      return (getsThrough && this.phone.nowMs < soundsUntilMs && (channel?.sound ?? sound)) || [];
+    });
+  }
+
+  post(posting: Posting) {
+    const { phone } = this;
+    const channel = this.channels.get(posting.channelId ?? '');
+    if (!phone.settings.notifications) return;
+    // Rule 19.
+    if (posting.library === 'notifyKit') phone.sendNotifyKitEvent('DELIVERED', posting);
+    // Rule 15.
+    const isBlocked = !channel || phone.settings.blockedChannel === posting.channelId;
+    if (phone.platform === 'android' && isBlocked) return;
+
+    const soundsUntilMs = posting.loops ? Infinity : phone.nowMs + CLIP_MS;
+    this.shown.set(posting.id, { ...posting, soundsUntilMs });
+    // Rule 18.
+    const opensActivity =
+      posting.fullScreenActivity === lockScreen.activityClass &&
+      channel?.isHighImportance &&
+      phone.settings.fullScreen &&
+      phone.screen === null;
+    if (opensActivity) phone.show('alarm');
+  }
+
+  hide(id: string) {
+    const posting = this.shown.get(id);
+    this.shown.delete(id);
+    // Stands in for the Ringing screen, which closes its activity when the ring ends.
+    if (posting?.fullScreenActivity && this.phone.screen === 'alarm') this.phone.show(null);
+  }
+
+  schedule(atMs: number, posting: Posting) {
+    const { platform, clock, hasExactAlarms } = this.phone;
+    const isExact = platform === 'ios' || hasExactAlarms;
+    this.unschedule(posting.id);
+    const cancel = clock.at(atMs + (isExact ? 0 : INEXACT_DELAY_MS), () => {
+      this.scheduled.delete(posting.id);
+      if (isExact) this.phone.allowServiceStart();
+      this.post(posting);
+    });
+    this.scheduled.set(posting.id, { atMs, posting, cancel });
+  }
+
+  unschedule(id: string) {
+    this.scheduled.get(id)?.cancel();
+    this.scheduled.delete(id);
+  }
+
+  openShade() {
+    for (const posting of this.shown.values()) posting.soundsUntilMs = 0;
+  }
+
+  /** What power-off and force-stop do: nothing on show, and no schedule in force. */
+  suspend() {
+    this.shown.clear();
+    for (const { cancel } of this.scheduled.values()) cancel();
+  }
+
+  restore() {
+    for (const { atMs, posting } of [...this.scheduled.values()]) {
+      const graceMs = posting.library === 'notifyKit' ? DAY_MS : 0;
+      if (this.phone.nowMs - atMs < graceMs) this.schedule(atMs, posting);
+      else this.unschedule(posting.id);
+    }
+  }
+}
