@@ -55,7 +55,7 @@ export async function startSampleProvider(options: SampleProviderOptions = {}) {
       .send({ success: false, error: { code, message, details }, meta: meta() });
   });
 
-  const route = (path: string, source: string, answer: (call: Call) => object) =>
+  const route = (path: string, source: string, answer: (call: Call) => object | string) =>
     app.get<{ Params: Call['params']; Querystring: Call['params'] }>(
       `/v1${path}`,
       async ({ params, query }) => ({
@@ -79,7 +79,7 @@ export async function startSampleProvider(options: SampleProviderOptions = {}) {
   );
   route('/lookup/trains/compressed', 'database', () =>
     TRAINS.map(({ number, name, halts }) =>
-      [number, name, halts[0]?.code, halts.at(-1)?.code].join('|'),
+      [number, name, halts[0]?.place.code, halts.at(-1)?.place.code].join('|'),
     ).join('\n'),
   );
 
