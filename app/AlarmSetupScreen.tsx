@@ -39,7 +39,9 @@ export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'
     onArmed: () => navigation.popTo('Tabs', { screen: 'Alarm' }),
   });
   const problem = prepared?.problem;
-  const isTrainInTheWay = Boolean(form.train.error ?? (problem && problem !== 'noPosition'));
+  const isTrainInTheWay = Boolean(
+    form.train.error ?? form.date.error ?? (problem && problem !== 'noPosition'),
+  );
 
   return (
     <Screen

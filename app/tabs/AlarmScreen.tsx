@@ -50,6 +50,7 @@ export function AlarmScreen() {
       {active ? (
         <>
           <SoundLockNotice />
+          {active.isSample && <SampleNotice />}
           <ActiveAlarmCard alarm={active} />
         </>
       ) : isLoaded ? (

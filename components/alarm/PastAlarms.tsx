@@ -46,7 +46,7 @@ function PastAlarm({ alarm, onSetAgain }: Again & { alarm: Alarm }) {
         testID="past-alarm"
         icon={alarm.firedAt ? AlarmClockCheck : AlarmClockOff}
         title={title}
-        subtitle={ending}
+        subtitle={alarm.isSample ? `${ending} · ${t('sample_data')}` : ending}
         trailing={<StateBadge state={alarm.state} />}
         onPress={() => setIsOpen(true)}
       />

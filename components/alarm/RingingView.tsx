@@ -49,6 +49,7 @@ export function RingingView({ alarm }: { alarm: Alarm }) {
       >
         <Column fill gap="md" style={styles.column}>
           <SoundLockNotice />
+          {alarm.isSample && <SampleNotice />}
           <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
             <Text
               variant="display"

@@ -5,7 +5,8 @@ import { estimateAlarm } from '@/src/domain/alarm/estimate';
 import { isBlind } from '@/src/domain/alarm/plan';
 import { istDate, SECOND_MS } from '@/src/domain/time';
 
-export const trainLabel = ({ trainNumber }: Alarm) => [trainNumber].filter(Boolean).join(' · ');
+export const trainLabel = ({ trainNumber, trainName }: Alarm) =>
+  [trainNumber, trainName].filter(Boolean).join(' · ');
 
 /** `1:05` */
 function countdown(leftMs: number) {

@@ -30,6 +30,8 @@ function kmLeftAfter(elapsedMs: number) {
 
 const rideDraft = (): AlarmDraft => ({
   trainNumber: null,
+  trainName: null,
+  isSample: true,
   run: null,
   report: null,
   destCode: STATION.code,
