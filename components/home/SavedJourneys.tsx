@@ -80,7 +80,7 @@ function JourneyRow({ journey, nowMs, onOpen }: Omit<Props, 'journeys'> & { jour
           <Text variant="label" tone={tone}>
             {`${stationName(ticket.boardingCode, ticket.boardingName)} → ${stationName(ticket.destCode, ticket.destName)}`}
           </Text>
-          <Row wrap justify="space-between" style={styles.details}>
+          <Row wrap gap="xs" justify="space-between" style={styles.details}>
             <Text variant="caption" tone="quiet">
               {`${number}\n${t('pnr_checked', { time: moment(ticket.fetchedAt, nowMs) })}`}
             </Text>
@@ -111,7 +111,7 @@ function TicketBadge({ ticket, isGone }: SavedPnr) {
 
 const makeStyles = (palette: Palette) =>
   StyleSheet.create({
-    row: { gap: 0, marginRight: -space.md },
+    row: { columnGap: 0, marginRight: -space.md },
     opener: {
       flex: 1,
       flexDirection: 'row',
@@ -125,5 +125,5 @@ const makeStyles = (palette: Palette) =>
       borderRadius: radius.lg,
       backgroundColor: palette.well,
     },
-    details: { gap: space.xs, marginTop: 2 },
+    details: { marginTop: 2 },
   });

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.sm,
   },
-  lines: { gap: 2 },
+  lines: { rowGap: 2, columnGap: 2 },
 });

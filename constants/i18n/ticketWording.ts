@@ -32,16 +32,21 @@ export function placeOrStatus(t: Translate, status: Status, { classCode }: PnrRe
   return dotted(t('pnr_coach', { coach }), berth && t(berthKey, { berth }));
 }
 
-/** The ticket in one line: `WL 12`, or `Coach B2 · Berth 17, 20` for those who sit together. */
+/** The ticket in one line: `WL 12`, or `Coach B2 · Berth 17, 20`. */
 export function ticketSummary(t: Translate, ticket: PnrRecord) {
   const passenger = worstPlaced(ticket);
   if (!passenger) return '';
   const worst = standingOf(passenger);
   if (worst.kind === 'unknown') return passenger.currentStatus;
-  const together = ticket.passengers.map(standingOf).filter(({ coach }) => coach === worst.coach);
-  const berths = new Set(together.flatMap(({ berth }) => berth ?? []));
-  const place = placeOrStatus(t, { ...worst, berth: [...berths].join(', ') }, ticket);
-  return dotted(worst.kind === 'rac' && worst.coach && shortStatus(t, worst), place);
+
+  const placed = ticket.passengers.map(standingOf).filter(({ coach }) => coach);
+  // Until the chart, the news is whoever still waits. After it, where everyone sits.
+  const coaches = worst.coach || ticket.chartPrepared ? placed.map(({ coach }) => coach) : [];
+  const places = [...new Set(coaches)].map((coach) => {
+    const berths = placed.flatMap((each) => (each.coach === coach && each.berth) || []);
+    return placeOrStatus(t, { ...worst, coach, berth: [...new Set(berths)].join(', ') }, ticket);
+  });
+  return dotted(...places, (worst.kind !== 'confirmed' || !worst.coach) && shortStatus(t, worst));
 }
 
 /** Why a text cannot be checked as it stands. */

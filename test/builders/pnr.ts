@@ -32,3 +32,27 @@ export const stopsOf12432 = [
   { stationCode: 'QLN', schArr: '00:03', schDep: '00:05', dayOffset: 2, distanceKm: 2785 },
   { stationCode: 'TVC', schArr: '01:50', schDep: null, dayOffset: 2, distanceKm: 2850 },
 ];
+
+/** The same ticket as RailRadar sends it. Each passenger is a pair: as booked, and now. */
+export const aWireTicket = (
+  passengers: string[][],
+  { isPrepared = false, train = {}, ...more } = {},
+) => ({
+  success: true,
+  data: {
+    charting: { isPrepared },
+    train: {
+      number: '12432',
+      journeyDate: '2025-10-08',
+      journeyClass: '3A',
+      source: { code: 'ALLP' },
+      destination: { code: 'TVC' },
+      ...train,
+    },
+    passengers: passengers.map(([booking, current]) => ({
+      booking: { formatted: booking },
+      current: { formatted: current },
+    })),
+    ...more,
+  },
+});

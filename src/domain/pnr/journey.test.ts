@@ -1,5 +1,5 @@
 import { aTicket, stopsOf12432 } from '@/test/builders/pnr';
-import { leadingJourney, legOf, phaseOf, sortJourneys, ticketStops } from './journey';
+import { isAlarmFor, leadingJourney, legOf, phaseOf, sortJourneys, ticketStops } from './journey';
 
 const at = (moment) => Date.parse(`2025-10-${moment}+05:30`);
 
@@ -62,4 +62,14 @@ test('a cancelled train leads until it was due out; a cancelled ticket never doe
   expect(leadingJourney(journeys, at('08T20:00'))).toBe(cancelledTrain);
   expect(leadingJourney(journeys, at('08T23:00'))).toBe(later);
   expect(leadingJourney(journeys, at('20T00:00'))).toBeUndefined();
+});
+
+test.each([
+  [{ trainNumber: '12432', run: { startDate: '2025-10-07' } }, true],
+  [{ trainNumber: null, run: null }, true],
+  [{ trainNumber: '12432', run: { startDate: '2025-10-08' } }, false],
+  [{ trainNumber: '16345', run: null }, false],
+  [{ trainNumber: null, run: null, destCode: 'QLN' }, false],
+])('the alarm %j is for this journey: %s', (alarm, isFor) => {
+  expect(isAlarmFor(aJourney(), { destCode: 'TVC', ...alarm })).toBe(isFor);
 });
