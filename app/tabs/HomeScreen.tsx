@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Ticket from 'lucide-react-native/icons/ticket';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Examples } from '@/components/home/Examples';
 import { JourneyHero } from '@/components/home/JourneyHero';
@@ -57,7 +58,13 @@ export function HomeScreen() {
     <Screen
       title={t('app_name')}
       leading={<Logo />}
-      actions={isSample && <Badge icon={FlaskConical} status="info" label={t('sample_data')} />}
+      actions={
+        isSample && (
+          <View style={styles.sample}>
+            <Badge icon={FlaskConical} status="info" label={t('sample_data')} />
+          </View>
+        )
+      }
     >
       <SearchBox onOpen={open}>
         {!isOnline && fetchedAt && (
@@ -93,3 +100,6 @@ export function HomeScreen() {
     </Screen>
   );
 }
+
+// With large text the label wraps, and leaves the title its room.
+const styles = StyleSheet.create({ sample: { maxWidth: '48%' } });

@@ -66,13 +66,20 @@ export function JourneyHero({ journey, live, nowMs, onOpenTicket, onOpenRun, onO
       )}
       <Row wrap style={styles.foot}>
         {!isAboard && (
-          <Text variant="heading" style={styles.grow}>
+          <Text weight="semibold" style={styles.words}>
             {ticketSummary(t, ticket)}
           </Text>
         )}
-        {chance !== null && <ChanceBadge probability={chance} />}
+        {chance !== null && (
+          <>
+            <Text variant="caption" tone="quiet">
+              {t('home_estimate')}
+            </Text>
+            <ChanceBadge probability={chance} />
+          </>
+        )}
         {remark ? (
-          <Text variant="caption" tone={oldReportAt ? 'warning' : 'quiet'} style={styles.remark}>
+          <Text variant="caption" tone={oldReportAt ? 'warning' : 'quiet'} style={styles.words}>
             {remark}
           </Text>
         ) : null}
@@ -100,7 +107,6 @@ const styles = StyleSheet.create({
   main: { gap: space.sm, paddingBottom: space.md },
   rule: { height: 1, backgroundColor: heroPalette.line },
   foot: { minHeight: size.touch, marginTop: space.xs, rowGap: 0, alignContent: 'center' },
-  grow: { flexGrow: 1 },
-  remark: { flexGrow: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexBasis: 96, paddingVertical: space.xs },
   alarm: { justifyContent: 'center', maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -53,16 +53,20 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
         <Text variant="caption" weight="semibold" tone="quiet" style={styles.lead}>
           {dotted(ticket.trainNumber, ticket.trainName)}
         </Text>
-        {setback && <Badge status="bad" label={t(setback)} />}
         {wait ? <Badge label={wait} /> : null}
         {(isAboard || delayMin !== null) && <DelayBadge delayMin={delayMin} />}
       </Row>
       <Column>
+        {setback && (
+          <Text variant="title" tone="bad">
+            {t(setback)}
+          </Text>
+        )}
         <Row wrap align="flex-end" style={styles.row}>
-          <Text variant="title" style={styles.lead}>
+          <Text variant={setback ? 'label' : 'title'} style={styles.lead}>
             {stationName(outlook.stationCode, outlook.stationName)}
           </Text>
-          {time && (
+          {time && !setback && (
             <Text variant="display" tabular>
               {wording.time(time.atMs)}
             </Text>

@@ -61,7 +61,7 @@ export function TicketHead({ ticket, leg }: { ticket: PnrRecord; leg: Leg | null
         )}
         <Row wrap justify="space-between">
           <Text variant="caption" weight="semibold" tone="quiet">
-            {dotted(ticket.trainNumber, ticket.trainName)}
+            {dotted(ticket.trainNumber, ticket.trainName, specialQuota)}
           </Text>
           {leg && (
             <Text variant="caption" tone="quiet">
@@ -93,7 +93,6 @@ export function TicketHead({ ticket, leg }: { ticket: PnrRecord; leg: Leg | null
           label={t(chartPrepared ? 'pnr_chart_prepared' : 'pnr_chart_pending')}
         />
         {classCode ? <Badge label={dotted(...new Set([classCode, className(classCode)]))} /> : null}
-        {specialQuota ? <Badge label={specialQuota} /> : null}
       </Row>
     </HeroCard>
   );

@@ -25,6 +25,7 @@ export const home = {
   home_platform: 'likely\u00a0PF\u00a0{platform}',
   home_due_out: 'Due to leave',
   home_km_to_go: '{distance} to go',
+  home_estimate: 'Estimate',
   home_arrived: 'Arrived',
   home_expected: 'Expected',
   home_scheduled: 'Scheduled',

@@ -26,6 +26,7 @@ export const home: typeof english = {
   home_platform: 'संभावित\u00a0प्लेटफ़ॉर्म\u00a0{platform}',
   home_due_out: 'छूटने का समय हो चुका',
   home_km_to_go: '{distance} बाकी',
+  home_estimate: 'अनुमान',
   home_arrived: 'पहुँच गई',
   home_expected: 'अनुमानित',
   home_scheduled: 'निर्धारित',

@@ -25,7 +25,7 @@ export interface Journey {
   arrival: { atMs: number; hasHappened: boolean } | null;
 }
 
-export type JourneyPhase = 'upcoming' | 'underWay' | 'finished';
+type JourneyPhase = 'upcoming' | 'underWay' | 'finished';
 
 /** Trains run hours late, so with no word of an arrival a journey outlasts its timetable. */
 const LATE_RUNNING_MS = 6 * HOUR_MS;

@@ -2,7 +2,7 @@ import type { Passenger } from '../records/pnr';
 import { standingOf } from './standing';
 import type { Status } from './status';
 
-export type Movement =
+type Movement =
   /** Along one queue. */
   | { kind: 'up' | 'down'; places: number }
   /** To another status or berth. RAC and the waiting list are numbered apart. */
