@@ -1,13 +1,13 @@
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { ProxyError } from '@/proxy/errors';
-import { createServer } from '@/proxy/server';
+import type { FastifyRequest } from 'fastify';
+import { createServer, type ServerOptions } from '@/proxy/server';
 import { readSettings, withoutBlanks, type Environment } from '@/proxy/settings';
 import { sampleExamples } from './provider/examples';
 import { startSampleProvider } from './provider/server';
 
-export interface ServeOptions {
+export interface ServeOptions extends Pick<ServerOptions, 'now' | 'writeLog'> {
   /** 0 takes a free one. */
   port: number;
   /** Loopback unless given. A phone on the same network needs `0.0.0.0`. */
@@ -15,16 +15,18 @@ export interface ServeOptions {
   /** The folder of the web build. */
   webRoot?: string;
   env?: Environment;
-  now?: () => number;
   sample?: Parameters<typeof startSampleProvider>[0];
 }
 
 /** Sample calls cost nothing, so only limits that were asked for apply. */
-const NO_LIMITS = {
+export const NO_LIMITS = {
   RAIL_API_CALLS_PER_MIN: '1000000000',
   RAIL_API_CALLS_PER_MONTH: '1000000000000',
   CLIENT_REQUESTS_PER_MIN: '1000000000',
 };
+
+const isAppLink = ({ method, url }: FastifyRequest) =>
+  ['GET', 'HEAD'].includes(method) && !/^\/(v1|_expo|assets)\//.test(url);
 
 /** The real proxy and the web build on one port, on the sample provider when there is no key. */
 export async function serve({
@@ -33,6 +35,7 @@ export async function serve({
   webRoot,
   env = {},
   now,
+  writeLog,
   sample,
 }: ServeOptions) {
   const given = withoutBlanks(env);
@@ -42,13 +45,17 @@ export async function serve({
       ? { ...NO_LIMITS, ...given, RAIL_API_URL: provider.url, RAIL_API_KEY: provider.key }
       : given,
   );
-  const app = await createServer({ settings, now, sampleExamples: provider && sampleExamples });
+  const app = await createServer({
+    settings,
+    now,
+    writeLog,
+    sampleExamples: provider && sampleExamples,
+    fallback: (request, reply) =>
+      webRoot && isAppLink(request) ? reply.sendFile('index.html') : undefined,
+    forceCloseConnections: true,
+  });
   app.addHook('onClose', async () => provider?.close());
   if (webRoot) await app.register(fastifyStatic, { root: path.resolve(webRoot) });
-  app.setNotFoundHandler((request, reply) => {
-    if (!webRoot || request.url.startsWith('/v1/')) throw new ProxyError('NOT_FOUND');
-    return reply.sendFile('index.html');
-  });
 
   await app.listen({ port, host });
   return {

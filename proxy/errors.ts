@@ -1,3 +1,4 @@
+import type { ZodError } from 'zod';
 import type { ErrorReply } from '@/src/domain/records/reply';
 
 /** Every way a request can fail, with its HTTP status and its usual message. */
@@ -46,3 +47,23 @@ export class ProxyError extends Error {
 
 export const hasCode = (error: unknown, ...codes: ErrorCode[]): error is ProxyError =>
   error instanceof ProxyError && codes.includes(error.code);
+
+/** The provider works, and has said no. Asking again would give the same. */
+export const isPlainNo = (error: unknown) =>
+  hasCode(error, 'NOT_FOUND', 'DOES_NOT_RUN', 'BAD_INPUT');
+
+/** Keeps where an unforeseen error arose, but not its message, which can quote a request. */
+export function asProxyError(error: unknown, code: ErrorCode): ProxyError {
+  if (error instanceof ProxyError) return error;
+  const { name, stack } = error instanceof Error ? error : new Error();
+  return new ProxyError(code, { note: `${name} ${stack?.match(/^ +(at .*)/m)?.[1]}` });
+}
+
+/** Names the fields that a schema refused, without their values. */
+export function mismatch({ issues }: ZodError): ProxyError {
+  const fields = issues.map(({ path, message }) => {
+    const steps = path.map((step) => (typeof step === 'number' ? '[]' : `.${String(step)}`));
+    return `data${steps.join('')}: ${message}`;
+  });
+  return new ProxyError('PROVIDER_FAILED', { note: [...new Set(fields)].slice(0, 10).join('; ') });
+}

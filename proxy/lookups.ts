@@ -2,8 +2,9 @@ import type { BetweenSearch, TrainsBetween } from '@/src/domain/records/between'
 import type { Board } from '@/src/domain/records/board';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { Schedule } from '@/src/domain/records/schedule';
+import { scheduledDepartureMs } from '@/src/domain/stopTimes';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time';
-import type { CallKind, RailProvider } from './providers/provider';
+import type { CallKind, RailProvider, TrainEnds } from './providers/provider';
 
 /** One provider call whose answer everybody may share. */
 export interface Lookup<T extends object> {
@@ -13,13 +14,37 @@ export interface Lookup<T extends object> {
   /** Calls the provider's method `kind`, once. The result must survive JSON. */
   ask(provider: RailProvider): Promise<T>;
   freshForMs(record: T, nowMs: number): number;
+  /** How long past its lifetime a copy is still better than an error. A day unless given. */
+  usableStaleForMs?: number;
+}
+
+function liveFreshForMs(live: LiveStatus, nowMs: number): number {
+  const {
+    runState,
+    startDate,
+    stops: [origin],
+    rescheduledTo,
+    updatedAt,
+  } = live;
+  if (runState === 'cancelled') return 30 * MINUTE_MS;
+  if (runState === 'arrived') {
+    // An arrival is sometimes reported early, and then withdrawn.
+    const isSettled = updatedAt !== null && nowMs - Date.parse(updatedAt) > HOUR_MS;
+    return isSettled ? 12 * HOUR_MS : 10 * MINUTE_MS;
+  }
+  const leavesAtMs = rescheduledTo
+    ? Date.parse(rescheduledTo)
+    : origin && scheduledDepartureMs(startDate, origin);
+  if (runState !== 'notStarted' || !leavesAtMs) return MINUTE_MS;
+  // News of a late start or a platform grows likelier as the departure nears.
+  return Math.min(Math.max((leavesAtMs - nowMs) / 12, MINUTE_MS), HOUR_MS);
 }
 
 export const liveLookup = (trainNumber: string, startDate: string): Lookup<LiveStatus> => ({
   kind: 'live',
   key: `live:${trainNumber}:${startDate}`,
   ask: (provider) => provider.live(trainNumber, startDate),
-  freshForMs: () => MINUTE_MS,
+  freshForMs: liveFreshForMs,
 });
 
 export const scheduleLookup = (trainNumber: string): Lookup<Schedule> => ({
@@ -27,6 +52,7 @@ export const scheduleLookup = (trainNumber: string): Lookup<Schedule> => ({
   key: `schedule:${trainNumber}`,
   ask: (provider) => provider.schedule(trainNumber),
   freshForMs: () => DAY_MS,
+  usableStaleForMs: 14 * DAY_MS,
 });
 
 export const boardLookup = (stationCode: string): Lookup<Board> => ({
@@ -34,6 +60,8 @@ export const boardLookup = (stationCode: string): Lookup<Board> => ({
   key: `board:${stationCode}`,
   ask: (provider) => provider.board(stationCode),
   freshForMs: () => MINUTE_MS,
+  // Any older and it would read as a station with no trains.
+  usableStaleForMs: HOUR_MS,
 });
 
 export const betweenLookup = (search: BetweenSearch): Lookup<TrainsBetween> => ({
@@ -51,3 +79,11 @@ export const namesLookup = (
   ask: async (provider) => ({ names: await provider[kind]() }),
   freshForMs: () => DAY_MS,
 });
+
+/** The directory can do without these, so a failure is kept too, to save asking at every request. */
+export const trainEndsLookup: Lookup<{ ends?: TrainEnds }> = {
+  kind: 'trainEnds',
+  key: 'trainEnds',
+  ask: async (provider) => ({ ends: await provider.trainEnds().catch(() => undefined) }),
+  freshForMs: ({ ends }) => (ends ? DAY_MS : HOUR_MS),
+};

@@ -1,5 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { config } from 'dotenv';
+import { asProxyError } from './errors';
+import { explain } from './log';
 import { createServer } from './server';
 import { readSettings } from './settings';
 
@@ -7,8 +9,15 @@ async function main() {
   config({ quiet: true });
   const settings = readSettings(process.env);
   const app = await createServer({ settings });
-  closeWithGrace(() => app.close());
-  await app.listen({ port: settings.PORT, host: '0.0.0.0' });
+  const address = await app.listen({ port: settings.PORT, host: settings.HOST });
+
+  closeWithGrace(async ({ err }) => {
+    if (err) console.error(explain(asProxyError(err, 'INTERNAL')));
+    // A kept-alive connection would hold the server open after its last answer.
+    setInterval(() => app.server.closeIdleConnections(), 100);
+    await app.close();
+  });
+  console.log(`Seeti's proxy is listening at ${address}`);
 }
 
 main().catch((error: Error) => {

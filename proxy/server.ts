@@ -1,55 +1,139 @@
+import { hash, timingSafeEqual } from 'node:crypto';
 import cors from '@fastify/cors';
-import Fastify, { type FastifyError } from 'fastify';
-import { ProxyError } from './errors';
-import { REQUEST_BODY_MAX_BYTES } from './limits';
+import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import { SECOND_MS } from '@/src/domain/time';
+import { createSharedSender, JSON_TYPE } from './bodies';
+import { redisStore } from './cache/redisStore';
+import { memoryStore } from './cache/store';
+import { asProxyError, mismatch, ProxyError } from './errors';
+import {
+  REQUEST_ARRIVES_WITHIN_MS,
+  REQUEST_BODY_MAX_BYTES,
+  REQUEST_HEAD_MAX_BYTES,
+} from './limits';
+import { createLog, explain } from './log';
+import { openApiDocument } from './openapi';
 import { railRadar } from './providers/railradar';
 import { railRadarCall } from './providers/railradar/call';
+import { createRailData } from './railData';
 import { railRoutes } from './routes';
 import { examplesRoute, type ListExamples } from './routes/examples';
 import type { Route } from './routes/route';
 import type { Settings } from './settings';
-import { createSources } from './source';
 
 export interface ServerOptions {
   settings: Settings;
   now?: () => number;
+  writeLog?: (line: string) => void;
   /** Given when the provider invents its data. Every reply then says so. */
   sampleExamples?: ListExamples;
+  /** May answer a request that no route takes. */
+  fallback?: (request: FastifyRequest, reply: FastifyReply) => FastifyReply | undefined;
+  /** Closing drops the requests under way, rather than waiting for them. */
+  forceCloseConnections?: boolean;
 }
 
-function asProxyError(error: FastifyError) {
-  if (error instanceof ProxyError) return error;
-  if (error.statusCode === 413) return new ProxyError('TOO_LARGE');
-  return new ProxyError((error.statusCode ?? 500) < 500 ? 'BAD_INPUT' : 'INTERNAL');
+type Parameters = Record<string, unknown>;
+type RailRequest = FastifyRequest<{ Params: Parameters; Querystring: Parameters }>;
+
+const digest = (text: string) => hash('sha256', text, 'buffer');
+const fingerprint = (text: string) => digest(text).toString('hex', 0, 4);
+
+/** Fastify's own messages are not passed on: they quote the request. */
+function requestFailure(error: FastifyError) {
+  if (error.statusCode === 413 || error.statusCode === 414) return new ProxyError('TOO_LARGE');
+  if ((error.statusCode ?? 500) >= 500) return asProxyError(error, 'INTERNAL');
+  return new ProxyError('BAD_INPUT', { message: 'The URL is malformed, or the body is not JSON.' });
 }
 
-export async function createServer({ settings, now = Date.now, sampleExamples }: ServerOptions) {
-  const app = Fastify({ bodyLimit: REQUEST_BODY_MAX_BYTES, forceCloseConnections: true });
-  const call = railRadarCall({ url: settings.RAIL_API_URL, key: settings.RAIL_API_KEY, now });
-  const openSource = createSources(railRadar(call), now);
-  await app.register(cors);
-  app.setErrorHandler((error: FastifyError, _, reply) => {
-    const failure = asProxyError(error);
-    if (failure.code === 'INTERNAL') console.error(error);
-    return reply.code(failure.status).send(failure.toReply());
+function readInput({ method, input }: Route, { body, query, params }: RailRequest) {
+  const { data, error } = input.safeParse(method === 'POST' ? body : { ...query, ...params });
+  if (!error) return data;
+  const causes = error.issues.map(
+    ({ path, message }) => `${path.join('.') || 'request'}: ${message}`,
+  );
+  throw new ProxyError('BAD_INPUT', { message: causes.join(' ') });
+}
+
+export async function createServer(options: ServerOptions) {
+  const { settings, now = Date.now, sampleExamples, fallback } = options;
+  const { RAIL_API_URL: url, RAIL_API_KEY: key, REDIS_URL, METRICS_TOKEN } = settings;
+  const log = createLog(key, options.writeLog ?? ((line) => process.stderr.write(line)));
+  const app = Fastify({
+    bodyLimit: REQUEST_BODY_MAX_BYTES,
+    http: { maxHeaderSize: REQUEST_HEAD_MAX_BYTES },
+    requestTimeout: REQUEST_ARRIVES_WITHIN_MS,
+    trustProxy: settings.TRUST_PROXY,
+    forceCloseConnections: options.forceCloseConnections,
+    frameworkErrors: sendError,
   });
-  app.get('/health', async () => ({ status: 'ok' }));
 
   const routes: Route[] = [...railRoutes, examplesRoute(sampleExamples)];
+  const openApi = JSON.stringify(openApiDocument(routes));
+  const memory = memoryStore(now);
+  // A key has its own budget, and sample data must never meet real data.
+  const store = REDIS_URL
+    ? await redisStore(REDIS_URL, `seeti:${fingerprint(key)}:`, memory, log)
+    : memory;
+  const { metrics, sourceFor } = createRailData({
+    settings,
+    store,
+    recordsVersion: fingerprint(openApi),
+    connect: (onQuota) => railRadar(railRadarCall({ url, key, now, onQuota })),
+    log,
+    now,
+  });
+  const sendShared = createSharedSender();
+
+  function sendError(error: FastifyError, _: FastifyRequest, reply: FastifyReply) {
+    const failure = requestFailure(error);
+    if (failure.code === 'INTERNAL') log(explain(failure));
+    metrics.errors.inc({ code: failure.code });
+    const waitMs = (failure.details.retryAtMs ?? 0) - now();
+    if (waitMs > 0) reply.header('retry-after', Math.ceil(waitMs / SECOND_MS));
+    return reply.code(failure.status).header('cache-control', 'no-store').send(failure.toReply());
+  }
+
+  function toJson(route: Route, record: object) {
+    const { data, error } = route.reply.safeParse(record);
+    if (!error) return JSON.stringify(sampleExamples ? { ...data, sample: true } : data);
+    log(`No valid reply for ${route.path}. ${explain(mismatch(error))}`);
+    throw mismatch(error);
+  }
+
+  await app.register(cors, { maxAge: 86_400 });
+  app.addHook('onClose', async () => store.close());
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => {
+    if (!fallback?.(request, reply))
+      throw new ProxyError('NOT_FOUND', { message: 'There is no such route.' });
+  });
+
   for (const route of routes) {
-    app.route<{ Params: Record<string, string>; Querystring: Record<string, string> }>({
+    app.route({
       method: route.method ?? 'GET',
       url: route.path,
-      async handler({ body, query, params }) {
-        const input = route.input.safeParse(
-          route.method === 'POST' ? body : { ...query, ...params },
-        );
-        if (!input.success)
-          throw new ProxyError('BAD_INPUT', { message: input.error.issues[0]?.message });
-        const record = route.reply.parse(await route.answer(input.data, openSource()));
-        return sampleExamples ? { ...record, sample: true } : record;
+      async handler(request: RailRequest, reply) {
+        const priority = request.query.auto === '1' ? 'automatic' : 'person';
+        const source = await sourceFor({ address: request.ip ?? '', priority });
+        const record = await route.answer(readInput(route, request), source);
+        if (route.method !== 'POST')
+          return sendShared(request, reply, record, () => toJson(route, record));
+        return reply
+          .header('cache-control', 'no-store')
+          .type(JSON_TYPE)
+          .send(toJson(route, record));
       },
     });
   }
+
+  app.get('/health', async () => ({ status: 'ok' }));
+  app.get('/openapi.json', (request, reply) => sendShared(request, reply, routes, () => openApi));
+  app.get('/metrics', async ({ headers: { authorization = '' } }, reply) => {
+    const isOperator =
+      METRICS_TOKEN && timingSafeEqual(digest(authorization), digest(`Bearer ${METRICS_TOKEN}`));
+    if (!isOperator) throw new ProxyError('NOT_FOUND');
+    return reply.type(metrics.registry.contentType).send(await metrics.registry.metrics());
+  });
   return app;
 }

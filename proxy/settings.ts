@@ -1,14 +1,39 @@
 import { z } from 'zod';
 
-const count = z.coerce.number().int().positive();
+export const USUAL_CLIENT_REQUESTS_PER_MIN = 600;
+
+/** Takes `30000`, `30,000` and `1,00,000`. */
+const count = z
+  .string()
+  .overwrite((text) => text.replace(/[,_ ](?=\d{2})/g, ''))
+  .regex(/^[1-9]\d{0,14}$/, 'It must be a whole number above 0.')
+  .transform(Number);
+
+const addressRange = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
 
 const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
-  RAIL_API_KEY: z.string('It is not set.'),
+  HOST: z.string().default('0.0.0.0'),
+  RAIL_API_KEY: z.string('It is not set. Put your RailRadar key in the environment or in .env.'),
   RAIL_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.railradar.in/v1'),
   RAIL_API_CALLS_PER_MIN: count.default(30),
   RAIL_API_CALLS_PER_MONTH: count.default(30_000),
-  CLIENT_REQUESTS_PER_MIN: count.default(600),
+  CLIENT_REQUESTS_PER_MIN: count.default(USUAL_CLIENT_REQUESTS_PER_MIN),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((item) => addressRange.safeParse(item.trim()).success),
+      'List the addresses of your load balancers, such as loopback or 10.0.0.0/8.',
+    )
+    .optional(),
+  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+  METRICS_TOKEN: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

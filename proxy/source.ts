@@ -1,11 +1,17 @@
-import { LRUCache } from 'lru-cache';
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import type { Reply } from '@/src/domain/records/reply';
-import { istInstant } from '@/src/domain/time';
+import { istInstant, MINUTE_MS } from '@/src/domain/time';
+import type { Cache, Entry } from './cache/cache';
+import type { Asker, Caller } from './caller';
 import { hasCode, ProxyError } from './errors';
 import { ANSWER_WITHIN_MS } from './limits';
 import type { Lookup } from './lookups';
-import type { RailProvider } from './providers/provider';
+import type { Metrics } from './metrics';
+
+/** An automatic refresh that is put off for less than this has been slowed, and has not failed. */
+const SLOWED_UP_TO_MS = 4 * MINUTE_MS;
+/** With less time than this left, no call is started. */
+const SHORTEST_CALL_MS = 50;
 
 /**
  * Rail data, as one request sees it. Every promise settles within 8 s of the request's arrival.
@@ -25,57 +31,83 @@ export interface Source {
   pnr(pnr: string): Promise<Reply<PnrRecord>>;
 }
 
-export function createSources(provider: RailProvider, now: () => number): () => Source {
-  const copies = new LRUCache<string, { reply: Reply<object>; freshUntilMs: number }>({
-    max: 2000,
-  });
-  const flights = new Map<string, Promise<Reply<object>>>();
+export interface SourceParts {
+  cache: Cache;
+  caller: Caller;
+  refresh(lookup: Lookup<object>, asker: Asker): Promise<Entry>;
+  metrics: Metrics;
+  now: () => number;
+}
 
-  const peek = async <T extends object>(key: string) => {
-    const copy = copies.get(key);
-    if (!copy) return null;
-    return (now() < copy.freshUntilMs ? copy.reply : { ...copy.reply, stale: true }) as Reply<T>;
-  };
-  const put = async (key: string, reply: Reply<object>, freshForMs: number) => {
-    copies.set(key, { reply, freshUntilMs: Date.parse(reply.fetchedAt) + freshForMs });
-  };
-  async function call<T extends object>(lookup: Lookup<T>) {
-    const reply = { ...(await lookup.ask(provider)), fetchedAt: istInstant(now()) };
-    await put(lookup.key, reply, lookup.freshForMs(reply, now()));
-    return reply;
+const staleReplies = new WeakMap<Entry, Reply<object>>();
+
+/** Always the same object for an entry, which lets its body be made once. */
+function replyIn<T>(entry: Entry, isStale = false): Reply<T> {
+  if ('refusal' in entry) throw new ProxyError(entry.refusal.code, entry.refusal.details);
+  if (!isStale) return entry.reply as Reply<T>;
+  if (!staleReplies.has(entry)) staleReplies.set(entry, { ...entry.reply, stale: true });
+  return staleReplies.get(entry) as Reply<T>;
+}
+
+export function openSource(
+  { cache, caller, refresh, metrics, now }: SourceParts,
+  asker: Asker,
+): Source {
+  const deadlineMs = performance.now() + ANSWER_WITHIN_MS;
+
+  /** Work that runs late goes on, so that its answer is in the cache for the Retry. */
+  const inTime = <T>(work: () => Promise<T>) =>
+    new Promise<T>((resolve, reject) => {
+      const giveUp = () => reject(new ProxyError('PROVIDER_TIMEOUT'));
+      const leftMs = deadlineMs - performance.now();
+      if (leftMs < SHORTEST_CALL_MS) return giveUp();
+      const timer = setTimeout(giveUp, leftMs);
+      work()
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    });
+
+  async function get<T extends object>(
+    lookup: Lookup<T>,
+    priority = asker.priority,
+  ): Promise<Reply<T>> {
+    const copy = await cache.read(lookup.key);
+    const isHit = copy && cache.isFresh(copy);
+    metrics.lookups.inc({ result: isHit ? 'hit' : 'miss' });
+    if (isHit) return replyIn(copy);
+
+    return inTime(() => refresh(lookup, { ...asker, priority })).then(replyIn<T>, (error) => {
+      if (!copy) throw error;
+      metrics.lookups.inc({ result: 'old_copy' });
+      const isSlowed =
+        priority === 'automatic' &&
+        hasCode(error, 'BUDGET_SPENT', 'TOO_MANY_REQUESTS') &&
+        now() - copy.fetchedAtMs < copy.freshForMs + SLOWED_UP_TO_MS;
+      return replyIn<T>(copy, !isSlowed);
+    });
   }
 
-  return () => {
-    const deadlineMs = performance.now() + ANSWER_WITHIN_MS;
-    const inTime = <T>(work: Promise<T>) =>
-      new Promise<T>((resolve, reject) => {
-        const timer = setTimeout(
-          () => reject(new ProxyError('PROVIDER_TIMEOUT')),
-          deadlineMs - performance.now(),
+  async function peek<T extends object>(key: string) {
+    const copy = await cache.read(key);
+    return copy && 'reply' in copy ? replyIn<T>(copy, !cache.isFresh(copy)) : null;
+  }
+
+  return {
+    now,
+    get: (lookup) => get(lookup),
+    peek,
+    getIfRoom: async <T extends object>(lookup: Lookup<T>) =>
+      (await peek<T>(lookup.key)) ?? get(lookup, 'automatic').catch(() => null),
+    put: (key, reply, freshForMs) =>
+      cache.write(key, { reply, freshForMs, fetchedAtMs: Date.parse(reply.fetchedAt) }),
+    pnr: (pnr) =>
+      inTime(async () => {
+        await caller.admit(
+          { kind: 'pnr' },
+          asker.priority === 'person' ? { ...asker, priority: 'pnr' } : asker,
         );
-        work.then(resolve, reject).finally(() => clearTimeout(timer));
-      });
-
-    async function get<T extends object>(lookup: Lookup<T>): Promise<Reply<T>> {
-      const copy = await peek<T>(lookup.key);
-      if (copy && !copy.stale) return copy;
-      const flight =
-        flights.get(lookup.key) ?? call(lookup).finally(() => flights.delete(lookup.key));
-      flights.set(lookup.key, flight);
-      return inTime(flight as Promise<Reply<T>>).catch((error: unknown) => {
-        if (!copy || hasCode(error, 'NOT_FOUND', 'DOES_NOT_RUN', 'BAD_INPUT')) throw error;
-        return copy;
-      });
-    }
-
-    return {
-      now,
-      get,
-      peek,
-      put,
-      getIfRoom: async <T extends object>(lookup: Lookup<T>) =>
-        (await peek<T>(lookup.key)) ?? get(lookup).catch(() => null),
-      pnr: async (pnr) => ({ ...(await provider.pnr(pnr)), fetchedAt: istInstant(now()) }),
-    };
+        const record = await caller.call({ kind: 'pnr' }, (provider) => provider.pnr(pnr));
+        return { ...record, fetchedAt: istInstant(now()) };
+      }),
   };
 }

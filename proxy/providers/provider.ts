@@ -5,6 +5,9 @@ import type { PnrRecord } from '@/src/domain/records/pnr';
 import type { Schedule } from '@/src/domain/records/schedule';
 import type { Fare, SeatCalendar, SeatSearch } from '@/src/domain/records/seats';
 
+/** Each train's origin and destination, by its number. */
+export type TrainEnds = Record<string, [string, string]>;
+
 /** A source of rail data. Each method costs exactly one call, and fails with a `ProxyError`. */
 export interface RailProvider {
   live(trainNumber: string, startDate: string): Promise<LiveStatus>;
@@ -16,6 +19,7 @@ export interface RailProvider {
   board(stationCode: string): Promise<Board>;
   stationNames(): Promise<Record<string, string>>;
   trainNames(): Promise<Record<string, string>>;
+  trainEnds(): Promise<TrainEnds>;
 }
 
 export type CallKind = keyof RailProvider;

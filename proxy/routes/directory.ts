@@ -1,8 +1,14 @@
 import { z } from 'zod';
-import { directorySchema } from '@/src/domain/records/directory';
-import { replyOf } from '@/src/domain/records/reply';
-import { namesLookup } from '../lookups';
+import { directorySchema, type Directory } from '@/src/domain/records/directory';
+import { replyOf, type Reply } from '@/src/domain/records/reply';
+import { namesLookup, trainEndsLookup } from '../lookups';
 import { defineRoute } from './route';
+
+/** The same object while its lists last, so that its megabyte is checked and packed once. */
+const joined = new WeakMap<
+  object,
+  { trains: object; ends: object | null; reply: Reply<Directory> }
+>();
 
 export const directoryRoute = defineRoute({
   path: '/v1/directory',
@@ -10,15 +16,22 @@ export const directoryRoute = defineRoute({
   input: z.object({}),
   reply: replyOf(directorySchema),
   async answer(_, source) {
-    const [stations, trains] = await Promise.all([
+    const [stations, trains, ends] = await Promise.all([
       source.get(namesLookup('stationNames')),
       source.get(namesLookup('trainNames')),
+      source.get(trainEndsLookup).catch(() => null),
     ]);
-    return {
+    const last = joined.get(stations);
+    if (last?.trains === trains && last.ends === ends) return last.reply;
+
+    const reply = {
       stations: stations.names,
       trains: trains.names,
+      trainEnds: ends?.ends,
       fetchedAt: stations.fetchedAt < trains.fetchedAt ? stations.fetchedAt : trains.fetchedAt,
       stale: stations.stale ?? trains.stale,
     };
+    joined.set(stations, { trains, ends, reply });
+    return reply;
   },
 });

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { z } from 'zod';
-import { ProxyError } from '@/proxy/errors';
+import { mismatch, ProxyError } from '@/proxy/errors';
 import { ANSWER_WITHIN_MS, PROVIDER_REPLY_MAX_BYTES } from '@/proxy/limits';
 import type { QuotaLeft } from '../provider';
 import { refusal } from './refusal';
@@ -16,7 +16,7 @@ export interface RailRadarOptions {
   url: string;
   key: string;
   now?: () => number;
-  onQuota?: (left: QuotaLeft) => void;
+  onQuota?: (left: QuotaLeft) => Promise<void>;
 }
 
 const successSchema = z.object({ success: z.literal(true), data: z.unknown() });
@@ -30,11 +30,6 @@ function lostCall(error: unknown): never {
   const code = axios.isAxiosError(error) ? error.code : undefined;
   const note = code === 'ERR_BAD_RESPONSE' ? 'The reply was cut short or too large' : code;
   throw new ProxyError('PROVIDER_FAILED', { note });
-}
-
-function mismatch({ issues }: z.ZodError) {
-  const places = issues.map(({ path, message }) => `${['data', ...path].join('.')}: ${message}`);
-  return new ProxyError('PROVIDER_FAILED', { note: places.slice(0, 5).join('; ') });
 }
 
 export function railRadarCall({
@@ -57,7 +52,7 @@ export function railRadarCall({
     const { status, headers, data } = await http
       .get<unknown>(path, { params, signal })
       .catch(lostCall);
-    onQuota?.({
+    await onQuota?.({
       minute: headerCount(headers['x-ratelimit-remaining-min']),
       month: headerCount(headers['x-ratelimit-remaining-month']),
     });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { stationCodeInput, trainNumberInput } from '@/src/domain/inputs';
+import type { TrainEnds } from '../provider';
 import type { RailRadarCall } from './call';
 
 /** The lists hold blank names, and codes that no route would accept. Those are left out. */
@@ -18,3 +19,13 @@ export const fetchStationNames = (call: RailRadarCall) =>
 
 export const fetchTrainNames = (call: RailRadarCall) =>
   call('/lookup/trains', namesBy(trainNumberInput));
+
+export async function fetchTrainEnds(call: RailRadarCall) {
+  const ends: TrainEnds = {};
+  for (const line of (await call('/lookup/trains/compressed', z.string())).split('\n')) {
+    const [listed, , origin, destination] = line.split('|').map((field) => field.trim());
+    const number = trainNumberInput.safeParse(listed).data;
+    if (number && origin && destination) ends[number] = [origin, destination];
+  }
+  return ends;
+}

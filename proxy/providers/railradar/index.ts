@@ -2,7 +2,7 @@ import type { RailProvider } from '../provider';
 import { fetchBetween } from './between';
 import { fetchBoard } from './board';
 import type { RailRadarCall } from './call';
-import { fetchStationNames, fetchTrainNames } from './directory';
+import { fetchStationNames, fetchTrainEnds, fetchTrainNames } from './directory';
 import { fetchLive } from './live';
 import { fetchPnr } from './pnr';
 import { fetchSchedule } from './schedule';
@@ -18,4 +18,5 @@ export const railRadar = (call: RailRadarCall): RailProvider => ({
   board: (stationCode) => fetchBoard(call, stationCode),
   stationNames: () => fetchStationNames(call),
   trainNames: () => fetchTrainNames(call),
+  trainEnds: () => fetchTrainEnds(call),
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ProxyError, type ErrorCode } from '@/proxy/errors';
 import { istClock, istDate, istInstant, istMoment } from '@/src/domain/time';
+import { originRunDays } from './train';
 
 const failureSchema = z.object({
   error: z.object({
@@ -45,11 +46,10 @@ const BY_STATUS: Record<number, ErrorCode> = {
   504: 'PROVIDER_TIMEOUT',
 };
 
-const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 const [CLOSES_AT, REOPENS_AT] = ['23:45', '00:20'];
 
-function doesNotRun({ runDays: names = [] }: Failure['details']) {
-  const runDays = WEEKDAYS.map((day) => names.some((name) => name.toLowerCase().startsWith(day)));
+function doesNotRun(details: Failure['details']) {
+  const runDays = originRunDays(details);
   return new ProxyError('DOES_NOT_RUN', runDays.includes(true) ? { runDays } : {});
 }
 

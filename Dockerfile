@@ -1,0 +1,15 @@
+# The proxy alone. No container engine has run this file yet.
+FROM node:20-slim AS build
+WORKDIR /seeti
+COPY package.json package-lock.json ./
+RUN npm ci --no-audit --no-fund
+COPY . .
+RUN npm run proxy:build
+
+FROM node:20-slim
+ENV NODE_ENV=production
+WORKDIR /seeti
+COPY --from=build /seeti/build/proxy/seeti-proxy.cjs .
+USER node
+EXPOSE 8080
+CMD ["./seeti-proxy.cjs"]

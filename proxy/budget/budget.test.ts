@@ -1,0 +1,124 @@
+import { HOUR_MS, MINUTE_MS } from '@/src/domain/time';
+import {
+  atOnce,
+  failure,
+  firstLook,
+  inTurn,
+  LIVE,
+  PNR,
+  startBoth,
+  statusesOf,
+} from '@/test/proxy/harness';
+
+const GRID = '/v1/trains/04002/availability?from=NDLS&to=MMCT&date=2027-01-20';
+const from = '10.9.9.9';
+
+describe("the plan's limits", () => {
+  it('keeps the last calls of a minute for PNR checks, and never goes over', async () => {
+    const { proxy, provider } = await startBoth();
+    await atOnce(60, (index) => proxy.get(firstLook(index)));
+    expect(await proxy.get(LIVE)).toMatchObject({ status: 429, headers: { 'retry-after': '60' } });
+    expect((await inTurn(4, () => proxy.checkPnr())).map(({ status }) => status)).toEqual([
+      200, 200, 200, 429,
+    ]);
+    expect(provider.calls).toHaveLength(30);
+    provider.nowMs += MINUTE_MS;
+    expect((await proxy.get(LIVE)).status).toBe(200);
+  });
+
+  it('lets one traveller open the costliest grid and carry on', async () => {
+    const { proxy, provider } = await startBoth({}, { seatDatesPerReply: 4 });
+    const { cells, fares } = (await proxy.get(GRID, { from })).data;
+    expect([cells.length, fares.length, provider.calls.length]).toEqual([36, 6, 19]);
+    expect(
+      statusesOf([await proxy.get(LIVE, { from }), await proxy.checkPnr(PNR, { from })]),
+    ).toEqual([200]);
+  });
+
+  it('leaves room for that grid however many automatic refreshes came first', async () => {
+    const { proxy } = await startBoth({}, { seatDatesPerReply: 4 });
+    await atOnce(40, (index) => proxy.get(`${firstLook(index)}?auto=1`));
+    const { cells, fares } = (await proxy.get(GRID)).data;
+    expect([cells.length, fares.length]).toEqual([36, 6]);
+  });
+
+  it('slows automatic refreshes as the month tightens, but not a person', async () => {
+    const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MONTH: '600' });
+    const polls = await inTurn(130, async () => {
+      provider.nowMs += MINUTE_MS / 2;
+      const { fetchedAt, stale = false } = (await proxy.get(`${LIVE}&auto=1`)).data;
+      return { ageMin: (provider.nowMs - Date.parse(fetchedAt)) / MINUTE_MS, stale };
+    });
+    const oldest = (some) => Math.max(...some.map(({ ageMin }) => ageMin));
+    expect(oldest(polls.slice(0, 10))).toBeLessThan(1);
+    expect(oldest(polls.slice(-20))).toBeGreaterThan(5);
+    for (const { ageMin, stale } of polls) expect(stale).toBe(ageMin >= 5);
+
+    provider.nowMs += MINUTE_MS;
+    expect(Date.parse((await proxy.get(LIVE)).data.fetchedAt)).toBe(provider.nowMs);
+  });
+
+  it('stops for a minute when the provider says that the minute is spent', async () => {
+    const { proxy, provider } = await startBoth();
+    provider.answer = (reply) => void reply.header('x-ratelimit-remaining-min', '0');
+    await inTurn(3, (index) => proxy.get(firstLook(index)));
+    expect(provider.calls).toHaveLength(1);
+    provider.nowMs += MINUTE_MS;
+    expect((await proxy.get(LIVE)).status).toBe(200);
+  });
+
+  it('asks once an hour when the provider says that the month is spent, and sees it renewed', async () => {
+    const { proxy, provider } = await startBoth();
+    provider.answer = (reply) =>
+      reply.code(429).header('x-ratelimit-remaining-month', '0').send(failure('TOO_MANY_REQUESTS'));
+    await inTurn(12, () => {
+      provider.nowMs += 10 * MINUTE_MS;
+      return proxy.checkPnr();
+    });
+    expect(provider.calls).toHaveLength(2);
+
+    provider.answer = (reply) => void reply.header('x-ratelimit-remaining-month', '29999');
+    provider.nowMs += HOUR_MS;
+    expect(statusesOf([await proxy.checkPnr(), await proxy.get(`${LIVE}&auto=1`)])).toEqual([200]);
+  });
+});
+
+describe('one client', () => {
+  it.each([
+    ['from one address', {}, () => from],
+    ['across its IPv6 network', {}, (index) => `2001:db8:1:2::${index + 1}`],
+    ['with forwarded addresses that nobody vouches for', { TRUST_PROXY: '' }, () => undefined],
+  ])('cannot spend the whole minute %s', async (_, env, address) => {
+    const { proxy, provider } = await startBoth(env);
+    await atOnce(60, (index) => proxy.get(firstLook(index), { from: address(index) }));
+    expect(provider.calls).toHaveLength(23);
+  });
+
+  it('that is out of calls still gets cached answers, and holds nobody else up', async () => {
+    const { proxy } = await startBoth();
+    await inTurn(30, () => proxy.checkPnr(PNR, { from }));
+    expect((await proxy.get(LIVE, { from })).data.error.code).toBe('TOO_MANY_REQUESTS');
+    expect(
+      statusesOf([await proxy.get(LIVE), await proxy.checkPnr(), await proxy.get(LIVE, { from })]),
+    ).toEqual([200]);
+  });
+
+  it("cannot drain the month's savings by keeping at it", async () => {
+    const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MONTH: '1500' });
+    const replies = await inTurn(120, (index) => {
+      provider.nowMs += MINUTE_MS / 10;
+      return proxy.get(firstLook(index), { from });
+    });
+    expect(replies.at(-1).data.error.code).toBe('BUDGET_SPENT');
+    expect((await proxy.get(`${LIVE}&auto=1`)).status).toBe(200);
+    expect((await proxy.get(GRID)).data.cells).toHaveLength(36);
+  });
+
+  it('is limited in cached answers too, until its minute is over', async () => {
+    const { proxy, provider } = await startBoth({ CLIENT_REQUESTS_PER_MIN: '5' });
+    expect(statusesOf(await inTurn(5, () => proxy.get(LIVE, { from })))).toEqual([200]);
+    expect((await proxy.get(LIVE, { from })).status).toBe(429);
+    provider.nowMs += MINUTE_MS;
+    expect((await proxy.get(LIVE, { from })).status).toBe(200);
+  });
+});

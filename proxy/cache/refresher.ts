@@ -1,0 +1,79 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { istInstant, MINUTE_MS } from '@/src/domain/time';
+import type { Asker, Caller } from '../caller';
+import { isPlainNo, ProxyError } from '../errors';
+import { ANSWER_WITHIN_MS } from '../limits';
+import type { Lookup } from '../lookups';
+import type { Cache, Entry } from './cache';
+import type { Store } from './store';
+
+const REFUSAL_FRESH_FOR_MS = 2 * MINUTE_MS;
+const LOCK_POLL_MS = 50;
+
+type Outcome = { entry: Entry } | { turnedAway: Asker; reason: unknown };
+
+/** Makes one provider call for all who want the same lookup, in this instance or another. */
+export function createRefresher(cache: Cache, store: Store, caller: Caller, now: () => number) {
+  const underWay = new Map<string, Promise<Outcome>>();
+
+  async function fetchEntry(lookup: Lookup<object>): Promise<Entry> {
+    try {
+      const record = await caller.call(lookup, lookup.ask);
+      const fetchedAtMs = now();
+      return {
+        reply: { ...record, fetchedAt: istInstant(fetchedAtMs) },
+        fetchedAtMs,
+        freshForMs: lookup.freshForMs(record, fetchedAtMs),
+        usableStaleForMs: lookup.usableStaleForMs,
+      };
+    } catch (error) {
+      if (!(error instanceof ProxyError && isPlainNo(error))) throw error;
+      return {
+        refusal: { code: error.code, details: error.details },
+        fetchedAtMs: now(),
+        freshForMs: REFUSAL_FRESH_FOR_MS,
+        usableStaleForMs: 0,
+      };
+    }
+  }
+
+  async function waitForLock(key: string) {
+    for (let waitedMs = 0; waitedMs < ANSWER_WITHIN_MS; waitedMs += LOCK_POLL_MS) {
+      const unlock = await store.lock(key);
+      if (unlock) return unlock;
+      await sleep(LOCK_POLL_MS);
+    }
+    throw new ProxyError('PROVIDER_TIMEOUT');
+  }
+
+  async function attempt(lookup: Lookup<object>, asker: Asker): Promise<Outcome> {
+    const unlock = await waitForLock(lookup.key);
+    try {
+      const copy = await cache.read(lookup.key);
+      if (copy && cache.isFresh(copy)) return { entry: copy };
+      try {
+        await caller.admit(lookup, asker, copy && (now() - copy.fetchedAtMs) / copy.freshForMs);
+      } catch (reason) {
+        return { turnedAway: asker, reason };
+      }
+      const entry = await fetchEntry(lookup);
+      await cache.write(lookup.key, entry);
+      return { entry };
+    } finally {
+      await unlock();
+    }
+  }
+
+  return async function refresh(lookup: Lookup<object>, asker: Asker): Promise<Entry> {
+    const shared =
+      underWay.get(lookup.key) ?? attempt(lookup, asker).finally(() => underWay.delete(lookup.key));
+    underWay.set(lookup.key, shared);
+    const outcome = await shared;
+    if ('entry' in outcome) return outcome.entry;
+
+    // Somebody else's limit or low priority is no answer to this asker.
+    const { address, priority } = outcome.turnedAway;
+    if (address === asker.address && priority === asker.priority) throw outcome.reason;
+    return refresh(lookup, asker);
+  };
+}

@@ -1,0 +1,63 @@
+import { createBackoff, type CallName } from './backoff';
+import type { Budget } from './budget/budget';
+import type { ClientLimits } from './budget/clients';
+import type { Priority } from './budget/priority';
+import { asProxyError, hasCode, isPlainNo } from './errors';
+import { explain, type Log } from './log';
+import type { Metrics } from './metrics';
+import type { RailProvider } from './providers/provider';
+
+export interface Asker {
+  address: string;
+  priority: Priority;
+}
+
+interface CallerParts {
+  provider: RailProvider;
+  budget: Budget;
+  clients: ClientLimits;
+  metrics: Metrics;
+  log: Log;
+  now: () => number;
+}
+
+/** The one way to the provider: `admit`, then `call`. */
+export function createCaller({ provider, budget, clients, metrics, log, now }: CallerParts) {
+  const backoff = createBackoff(now);
+
+  return {
+    /** Pays for a call, or rejects with the reason why it cannot be made now. */
+    async admit(name: CallName, { address, priority }: Asker, lifetimesOld = Infinity) {
+      backoff.check(name);
+      try {
+        await clients.countCall(address, priority, (isHeavyClient) =>
+          budget.spend({ priority, lifetimesOld, isHeavyClient }),
+        );
+      } catch (error) {
+        if (priority !== 'automatic' && hasCode(error, 'BUDGET_SPENT')) log(explain(error));
+        throw error;
+      }
+    },
+
+    async call<T>(name: CallName, ask: (provider: RailProvider) => Promise<T>): Promise<T> {
+      try {
+        const record = await ask(provider);
+        metrics.calls.inc({ kind: name.kind, outcome: 'OK' });
+        backoff.succeeded(name);
+        return record;
+      } catch (thrown) {
+        const error = asProxyError(thrown, 'PROVIDER_FAILED');
+        metrics.calls.inc({ kind: name.kind, outcome: error.code });
+        if (isPlainNo(error)) {
+          backoff.succeeded(name);
+        } else {
+          backoff.failed(name, error);
+          log(`The ${name.kind} call failed. ${explain(error)}`);
+        }
+        throw error;
+      }
+    },
+  };
+}
+
+export type Caller = ReturnType<typeof createCaller>;

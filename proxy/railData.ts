@@ -1,0 +1,63 @@
+import { createBudget } from './budget/budget';
+import { createClientLimits } from './budget/clients';
+import { createCache } from './cache/cache';
+import { createRefresher } from './cache/refresher';
+import type { Store } from './cache/store';
+import { createCaller, type Asker } from './caller';
+import type { Log } from './log';
+import { createMetrics } from './metrics';
+import type { QuotaLeft, RailProvider } from './providers/provider';
+import type { Settings } from './settings';
+import { openSource } from './source';
+
+interface RailDataOptions {
+  settings: Settings;
+  store: Store;
+  recordsVersion: string;
+  connect(onQuota: (left: QuotaLeft) => Promise<void>): RailProvider;
+  log: Log;
+  now: () => number;
+}
+
+/** The provider behind its cache, budget and limits: the whole proxy except HTTP. */
+export function createRailData({
+  settings,
+  store,
+  recordsVersion,
+  connect,
+  log,
+  now,
+}: RailDataOptions) {
+  const plan = {
+    callsPerMin: settings.RAIL_API_CALLS_PER_MIN,
+    callsPerMonth: settings.RAIL_API_CALLS_PER_MONTH,
+  };
+  const budget = createBudget(plan, store, now);
+  const clients = createClientLimits(settings, store, now);
+  const metrics = createMetrics(budget);
+  const caller = createCaller({
+    provider: connect(budget.heed),
+    budget,
+    clients,
+    metrics,
+    log,
+    now,
+  });
+  const cache = createCache(store, recordsVersion, now);
+  const parts = {
+    cache,
+    caller,
+    refresh: createRefresher(cache, store, caller, now),
+    metrics,
+    now,
+  };
+
+  return {
+    metrics,
+    /** Rejects when the asker is over its limit of requests. */
+    async sourceFor(asker: Asker) {
+      await clients.countRequest(asker.address);
+      return openSource(parts, asker);
+    },
+  };
+}

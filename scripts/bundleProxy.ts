@@ -1,0 +1,19 @@
+import { build } from 'esbuild';
+
+/** Left to itself on a large machine, V8 lets garbage grow to four times the live heap. */
+export const HEAP_FLAG = '--max-old-space-size=256';
+
+/** The proxy and its libraries as one file that needs only Node. Gives the files that went in. */
+export async function bundleProxy(outfile: string): Promise<string[]> {
+  const { metafile } = await build({
+    entryPoints: ['proxy/main.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    banner: { js: `#!/usr/bin/env -S node ${HEAP_FLAG}` },
+    metafile: true,
+    logLevel: 'error',
+  });
+  return Object.keys(metafile.inputs);
+}
