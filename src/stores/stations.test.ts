@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { setRailClient } from '@/src/api/client';
-import { DAY_MS } from '@/src/domain/time';
+import { REQUEST_TIMEOUT_MS, setRailClient } from '@/src/api/client';
+import { DAY_MS, HOUR_MS } from '@/src/domain/time';
 import {
   findStation,
   learnStations,
@@ -181,6 +181,30 @@ describe('the directory', () => {
     goOffline();
     await reopen();
     expect(searchTrains('22999')).toHaveLength(keptCount);
+  });
+
+  test('is left alone for a while after a timeout', async () => {
+    jest.advanceTimersByTime(99 * DAY_MS);
+    request.mockImplementation(async () => {
+      jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+      throw new Error('timeout');
+    });
+    await refreshDirectory();
+    await refreshDirectory();
+    expect(request).toHaveBeenCalledTimes(1);
+    jest.advanceTimersByTime(HOUR_MS);
+    await refreshDirectory();
+    expect(request).toHaveBeenCalledTimes(2);
+  });
+
+  test('lets a train be found by its ends', async () => {
+    answer(
+      {},
+      { 12675: 'Kovai Express', 12679: 'Kovai Intercity' },
+      { trainEnds: { 12675: ['MAS', 'CBE'] } },
+    );
+    await refreshDirectory();
+    expect(searchTrains('kovai cbe')).toEqual([{ number: '12675', name: 'Kovai Express' }]);
   });
 
   test('a damaged list is fetched again', async () => {

@@ -1,8 +1,8 @@
-import { askProxy, type RailError } from '@/src/api/client';
+import { askProxy, REQUEST_TIMEOUT_MS, type RailError } from '@/src/api/client';
 import { directorySchema } from '@/src/domain/records/directory';
 import { replyOf } from '@/src/domain/records/reply';
 import { packDirectory } from '@/src/domain/stations/directory';
-import { DAY_MS } from '@/src/domain/time';
+import { DAY_MS, MINUTE_MS } from '@/src/domain/time';
 import {
   forgetSampleLists,
   keepList,
@@ -13,21 +13,30 @@ import {
 
 const FRESH_FOR_MS = 7 * DAY_MS;
 
+/** On a signal too weak for this download, every try would starve the search that follows it. */
+const PAUSE_AFTER_TIMEOUT_MS = 15 * MINUTE_MS;
+let timedOutAtMs = 0;
+
+const isWithin = (spanMs: number, atMs: number) => Math.abs(Date.now() - atMs) < spanMs;
+
 const replySchema = replyOf(directorySchema);
 
 /** Sample names are always asked for again, which is how a switch of provider gets noticed. */
 const isFresh = ({ rows, savedAtMs, isSample }: ListRecord) =>
-  rows !== '' && !isSample && Math.abs(Date.now() - savedAtMs) < FRESH_FOR_MS;
+  rows !== '' && !isSample && isWithin(FRESH_FOR_MS, savedAtMs);
 
 async function refresh() {
   await readLists('directory', 'renamed', 'trains');
   const { directory, trains, main } = stationsStore.getState();
   if (isFresh(directory) && isFresh(trains)) return;
+  if (isWithin(PAUSE_AFTER_TIMEOUT_MS, timedOutAtMs)) return;
 
+  const askedAtMs = Date.now();
   const reply = await askProxy(replySchema, { url: '/v1/directory' }).catch(
     (error: RailError) => error,
   );
   if (reply instanceof Error) {
+    if (!isWithin(REQUEST_TIMEOUT_MS, askedAtMs)) timedOutAtMs = Date.now();
     // The sample provider always has its names, so a proxy that answers without any has left it.
     if (reply.details.code) await forgetSampleLists();
     return;

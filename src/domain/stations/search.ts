@@ -4,7 +4,7 @@ import { typedWords } from './spelling';
 
 export const MAX_HITS = 20;
 /** Longer than any name. */
-export const MAX_QUERY_LENGTH = 80;
+const MAX_QUERY_LENGTH = 80;
 const MIN_NAME_LENGTH = 3;
 
 /**
