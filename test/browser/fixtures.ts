@@ -84,6 +84,7 @@ export const test = base.extend({
       port: 0,
       webRoot: 'build/web',
       env: proxyEnv,
+      writeLog: () => {},
       now,
       sample: { intercept: provider.intercept },
     });
