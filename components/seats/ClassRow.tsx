@@ -99,7 +99,7 @@ const makeStyles = (palette: Palette) =>
   StyleSheet.create({
     heading: { paddingHorizontal: space.sm, rowGap: 0 },
     name: { flexShrink: 1 },
-    cells: { gap: CELL_GAP },
+    cells: { rowGap: CELL_GAP, columnGap: CELL_GAP },
     failure: {
       padding: space.sm,
       paddingLeft: space.md,

@@ -31,4 +31,4 @@ export function DateHeader({ firstDate, today }: { firstDate: string; today: str
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: CELL_GAP, paddingVertical: space.xs } });
+const styles = StyleSheet.create({ header: { columnGap: CELL_GAP, paddingVertical: space.xs } });

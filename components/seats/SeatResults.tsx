@@ -53,6 +53,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
   const today = istDate(nowMs);
   const grid = result.data;
   const train = grid?.train ?? (schedule && findLeg(schedule, journey.from, journey.to)?.train);
+  const isReserved = Boolean(train) && train?.classes?.length !== 0;
   const rows = grid ? seatRows(grid, chosenClass) : [];
   const isLoading = !grid && !result.error && !result.isOffline;
   const hasCells = isLoading || Boolean(grid?.cells.length);
@@ -77,7 +78,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
           <RefreshButton result={result} />
         </>
       }
-      footer={<GridControls journey={journey} today={today} onChange={on.onChange} />}
+      footer={isReserved && <GridControls journey={journey} today={today} onChange={on.onChange} />}
       pullToRefresh={result}
       scrollProps={{ stickyHeaderIndices: [1], contentContainerStyle: styles.content }}
     >

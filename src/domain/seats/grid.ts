@@ -1,5 +1,5 @@
 import type { Availability, FailedClass, Fare, SeatGrid } from '../records/seats';
-import { daysBetween, HOUR_MS, istMoment, MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, daysBetween, HOUR_MS, istMoment, MINUTE_MS, SECOND_MS } from '../time';
 import { confirmProbability } from '../waitlist';
 
 /** Berths and then chairs, each from the cheapest up. */
@@ -69,13 +69,14 @@ export const queueChance = (cell: Availability, today: string) =>
       })
     : null;
 
-/** Gives the railway a moment to open, and the phone's clock room to be slightly fast. */
-const OPENING_GRACE_MS = 3 * SECOND_MS;
+const OPENING_GRACE_MS = 5 * SECOND_MS;
+/** A phone's clock can be this fast, so the first reload may come too soon. */
+const CLOCK_ERROR_MS = 2 * MINUTE_MS;
 
 /** A grid on screen reloads when a booking opens, so nobody watches a stale "opens at 10:00". */
 export function reloadAfterMs(grid: SeatGrid | undefined, nowMs: number): number | false {
   const opening = grid && nextOpening(grid);
-  const waitMs = opening ? Date.parse(opening.opensAt) + OPENING_GRACE_MS - nowMs : Infinity;
-  if (Math.abs(waitMs) > HOUR_MS) return false;
-  return waitMs > 0 ? waitMs : MINUTE_MS;
+  const waitMs = opening ? Date.parse(opening.opensAt) - nowMs : Infinity;
+  if (waitMs > DAY_MS || waitMs < -HOUR_MS) return false;
+  return waitMs < -CLOCK_ERROR_MS ? MINUTE_MS : Math.max(0, waitMs) + OPENING_GRACE_MS;
 }

@@ -1,0 +1,222 @@
+import AxeBuilder from '@axe-core/playwright';
+import { startSampleProvider } from '@/dev/provider/server';
+import { HOUR_MS, MINUTE_MS } from '@/src/domain/time';
+import { NOW_MS, refusal, seatRailway } from '../support/seatRailway';
+import { test as base, expect } from './fixtures';
+
+const test = base.extend({
+  railway: async ({}, provide) => provide(seatRailway()),
+  proxyEnv: async ({ railway }, provide) => {
+    const { url, key, close } = await startSampleProvider({ intercept: railway.intercept });
+    await provide({ RAIL_API_URL: url, RAIL_API_KEY: key, RAIL_API_CALLS_PER_MIN: '1000' });
+    await close();
+  },
+});
+test.use({
+  startsAt: new Date(NOW_MS).toISOString(),
+  permissions: ['clipboard-read', 'clipboard-write'],
+});
+
+const BROKEN = refusal(500, 'SYSTEM:UNKNOWN_ERROR');
+
+const link = (params = {}) =>
+  `/seats?${new URLSearchParams({ train: '16001', from: 'NZM', to: 'TVC', date: '2025-10-08', ...params })}`;
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const cells = (page) => page.getByTestId('seat-cell');
+const labels = (locator) => locator.evaluateAll((all) => all.map((one) => one.ariaLabel));
+
+test('every class has a row, the chosen one first, under dates that stay in view', async ({
+  page,
+}) => {
+  await page.goto(link({ class: '2a' }));
+  await expect(cells(page)).toHaveCount(36);
+  const rows = await labels(page.getByRole('group'));
+  expect(rows.map((name) => name.slice(0, 2))).toEqual(['2A', 'SL', '3A', '1A', 'CC', 'EC']);
+  expect((await labels(cells(page))).slice(6, 12)).toEqual([
+    'SL Sleeper, Wed 8 Oct, REGRET, ₹860',
+    'SL Sleeper, Thu 9 Oct, WL 32, ₹860',
+    'SL Sleeper, Fri 10 Oct, RAC 80, ₹860',
+    'SL Sleeper, Sat 11 Oct, AVAILABLE-42, ₹860',
+    'SL Sleeper, Sun 12 Oct, NOT AVAILABLE, ₹860',
+    'SL Sleeper, Mon 13 Oct, WL 12, ₹860',
+  ]);
+  await expect(button(page, 'Earliest seat Thu 9 Oct 1A · ₹5,590')).toBeVisible();
+  await expect(button(page, 'Cheapest seat ₹860 SL · Sat 11 Oct')).toBeVisible();
+  expect(
+    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
+  ).toEqual([]);
+
+  await page.getByText('Seeti doesn’t sell tickets.').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Earliest seat')).not.toBeInViewport();
+  await expect(page.getByTestId('seat-dates')).toBeInViewport({ ratio: 1 });
+});
+
+test('a tapped cell explains itself, gets its own fare and can be copied', async ({ page }) => {
+  await page.goto(link({ train: '12432', from: 'QLN' }));
+  await expect(page.getByText('Wed 8 Oct: Does not run on this day')).toBeVisible();
+  await expect(page.getByText('Runs Tue, Thu, Fri')).toBeVisible();
+  await expect(button(page, '3A Third AC, Wed 8 Oct, DOES NOT RUN')).toBeVisible();
+
+  const sheet = page.getByRole('dialog');
+  await button(page, '3A Third AC, Thu 9 Oct, WL 32, ₹2,445').click();
+  await expect(sheet).toContainText('joins the waiting list');
+  await expect(sheet).toContainText('Medium · 57%');
+  await button(page, 'Close').click();
+
+  await button(page, '3A Third AC, Fri 10 Oct, RAC 80, about ₹2,445').click();
+  await expect(sheet).toContainText('Dynamic fare₹300Total₹2,545');
+  await expect(sheet.getByRole('button')).toHaveText(['', 'Copy', 'Share']);
+  await expect(page.locator('a[href^="http"]')).toHaveCount(0);
+  await button(page, 'Copy').click();
+  await expect(page.getByText('Copied')).toBeVisible();
+  expect((await page.evaluate(() => navigator.clipboard.readText())).split('\n')).toEqual([
+    '12432 Thiruvananthapuram Rajdhani Express',
+    'Kollam Jn (QLN) → Thiruvananthapuram Central (TVC)',
+    'Fri 10 Oct, departs 00:05',
+    '3A Third AC · General',
+    'RAC 80, ₹2,545',
+    expect.stringMatching(/^Checked at 09:0\d, 7 Oct$/),
+  ]);
+});
+
+test('one tap moves six days, never before today, and reuses what was fetched', async ({
+  page,
+  railway,
+}) => {
+  await page.goto(link());
+  await expect(cells(page)).toHaveCount(36);
+  await button(page, 'Next six days').click();
+  await expect(button(page, 'SL Sleeper, Tue 14 Oct, CANCELLED, ₹860')).toBeVisible();
+  await expect(page).toHaveURL(/date=2025-10-14/);
+  expect(railway.calls).toHaveLength(13);
+
+  await button(page, 'Previous six days').click();
+  await button(page, 'Previous six days').click();
+  await expect(page).toHaveURL(/date=2025-10-07/);
+  await expect(button(page, 'Previous six days')).toBeDisabled();
+});
+
+test('a date 90 days ahead can be picked, and says when booking opens', async ({ page }) => {
+  await page.goto(link());
+  await button(page, 'Choose a date').click();
+  for (let month = 0; month < 3; month++) await button(page, 'Next month').click();
+  await button(page, 'Mon 5 Jan').click();
+  await expect(
+    button(page, 'SL Sleeper, Mon 5 Jan, Booking opens on Thu 6 Nov at 08:00, ₹860'),
+  ).toHaveText('OPENS6 Nov₹860');
+});
+
+test('Tatkal says when it opens, and loads by itself when it does', async ({ page, clock }) => {
+  await page.goto(link());
+  await page.getByRole('radio', { name: 'Tatkal' }).click();
+  await expect(page.getByText('Tatkal opens at 10:00 on Tue 7 Oct')).toBeVisible();
+  await expect(button(page, '1A First AC, Wed 8 Oct, NO TATKAL')).toBeVisible();
+
+  await clock.forward(HOUR_MS + MINUTE_MS);
+  await expect(button(page, '3A Third AC, Wed 8 Oct, AVAILABLE-16, ₹2,545')).toBeVisible();
+  await expect(cells(page).first()).toHaveAccessibleName(/Tatkal opens at 11:00 on Tue 7 Oct/);
+});
+
+test('a failed class has its own Retry, and a failed fare hides no seats', async ({
+  page,
+  railway,
+}) => {
+  railway.answer = ({ kind, classCode }) =>
+    ['seats 3A', 'fare SL'].includes(`${kind} ${classCode}`) && BROKEN;
+  await page.goto(link());
+  await expect(cells(page)).toHaveCount(30);
+  await expect(page.getByRole('group', { name: '3A Third AC' })).toContainText('Couldn’t load');
+  await expect(button(page, 'SL Sleeper, Sat 11 Oct, AVAILABLE-42, Fare not known')).toBeVisible();
+
+  railway.answer = () => undefined;
+  await button(page, 'Retry Third AC').click();
+  await expect(cells(page)).toHaveCount(36);
+  expect(railway.calls).toHaveLength(13 + 2);
+});
+
+test('a provider that is down gives the toast, whose Retry loads the grid', async ({
+  page,
+  railway,
+}) => {
+  railway.answer = () => BROKEN;
+  await page.goto(link());
+  await expect(page.getByText('Couldn’t reach the railway’s data')).toBeVisible();
+  railway.answer = () => undefined;
+  await button(page, 'Retry').click();
+  await expect(cells(page)).toHaveCount(36);
+});
+
+test('offline, the saved grid shows its age and another asks to connect', async ({
+  page,
+  context,
+  clock,
+}) => {
+  await page.goto(link());
+  await expect(cells(page)).toHaveCount(36);
+  await clock.forward(2 * HOUR_MS);
+  await page.route('**/v1/**', (route) => route.abort());
+  await page.reload();
+  await expect(cells(page)).toHaveCount(36);
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline — showing data from 09:0\d$/)).toBeVisible();
+
+  await button(page, 'Next six days').click();
+  await expect(page.getByText('Connect to load')).toBeVisible();
+});
+
+for (const [params, message] of [
+  [{ train: '99999' }, 'Not found'],
+  [{ train: '56001' }, 'This train is unreserved'],
+  [{ train: '16002', class: '3A' }, 'This train has no Third AC'],
+]) {
+  test(`${JSON.stringify(params)} says "${message}"`, async ({ page }) => {
+    await page.goto(link(params));
+    await expect(page.getByText(message, { exact: true })).toBeVisible();
+  });
+}
+
+for (const [params, message] of [
+  [{ to: 'nzm' }, 'From and To must be different stations.'],
+  [{ from: 'QLN', to: 'KOTA' }, 'This train runs the other way.'],
+  [{ from: 'HWH' }, 'This train does not stop here.'],
+  [{ date: '2025-10-06' }, 'Choose a date from today to 120 days ahead.'],
+  [{ date: '2026-02-05' }, 'Choose a date from today to 120 days ahead.'],
+  [{ date: '10-11-2025' }, 'The link’s date is unclear'],
+  [{ train: '1600' }, 'Choose a train, by its name or its 5 digits.'],
+]) {
+  test(`${JSON.stringify(params)} gets an inline error and sends no request`, async ({ page }) => {
+    const requests = [];
+    page.on('request', (request) => requests.push(request.url()));
+    await page.goto(link(params));
+    await expect(page.getByRole('alert')).toContainText(message);
+    await button(page, 'Show seats and fares').click();
+    await expect(page.getByRole('alert')).toContainText(message);
+    expect(requests.filter((url) => url.includes('/availability'))).toEqual([]);
+  });
+}
+
+test('the train narrows the stations and classes, and Home keeps the search', async ({ page }) => {
+  await page.goto('/seats?train=16002');
+  await expect(page.getByRole('radiogroup', { name: 'Class' }).getByRole('radio')).toHaveText([
+    '2S',
+    'CC',
+  ]);
+  const suggestions = page.getByTestId('suggestion');
+  await page.getByRole('button', { name: /From$/ }).click();
+  await expect(suggestions).toHaveText([/NZM/, /KOTA/, /ALLP/, /QLN/]);
+  await suggestions.nth(2).click();
+  await page.getByRole('button', { name: /To$/ }).click();
+  await expect(suggestions).toHaveText([/QLN/, /TVC/]);
+  await suggestions.first().click();
+  await button(page, 'Show seats and fares').click();
+  await expect(cells(page)).toHaveCount(12);
+
+  await button(page, 'Change train or stations').click();
+  await expect(page.getByRole('button', { name: /ALLP From$/ })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(cells(page)).toHaveCount(12);
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: /^(?!Remove).*(16002|Alappuzha)/ }).click();
+  await expect(cells(page)).toHaveCount(12);
+  await expect(page).toHaveURL(/from=ALLP&to=QLN/);
+});
