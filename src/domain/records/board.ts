@@ -6,10 +6,19 @@ const boardEntrySchema = z.object({
   name: z.string(),
   /** The day this run left its origin. */
   startDate: dateSchema,
+  /** The arrival, or the departure of a train that starts here. */
   schTime: instantSchema,
   expTime: instantSchema,
+  /** Null when the train is not being tracked. */
   delayMin: z.int().nullable(),
   platform: z.string().nullable(),
+  state: z.enum(['due', 'atPlatform', 'cancelled']).optional(),
+  startsHere: z.boolean().optional(),
+  /** Null for a train that ends here. */
+  expDep: instantSchema.nullish(),
+  /** The ends of the whole run. */
+  fromCode: z.string().nullish(),
+  toCode: z.string().nullish(),
 });
 export type BoardEntry = z.infer<typeof boardEntrySchema>;
 

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { orNull } from './routeFields';
+
+/** A malformed row costs only itself. A list with no sound row fails, lest it read as "no trains". */
+export const trainRows = <T extends z.ZodType>(row: T) =>
+  z
+    .array(orNull(row))
+    .refine((rows) => rows.length === 0 || rows.some(Boolean), 'No row could be read')
+    .transform((rows) => rows.filter((each) => each !== null));
+
+/** `9:05` and `09:05:00` read as `09:05`. */
+export const clockField = z
+  .string()
+  .transform((clock) => clock.replace(/^\d:/, '0$&').slice(0, 5))
+  .pipe(z.iso.time());
+
+/** Counts from 1, the day that the train leaves its origin. */
+export const optionalDayNumber = orNull(z.int().min(1).max(31));

@@ -1,0 +1,30 @@
+import type { TrainSummary } from '../records/train';
+
+export const DAY_MIN = 24 * 60;
+
+/** From midnight to `HH:mm`. */
+export const clockMinutes = (clock: string) =>
+  Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+
+/** The midnights between boarding and getting off: the 1 of "+1". */
+export const daysOnBoard = ({ departs, arrives, durationMin }: TrainSummary) =>
+  Math.max(0, Math.round((clockMinutes(departs) + durationMin - clockMinutes(arrives)) / DAY_MIN));
+
+export const TRAIN_ORDERS = ['departure', 'duration'] as const;
+export type TrainOrder = (typeof TRAIN_ORDERS)[number];
+
+export const sortedTrains = (trains: readonly TrainSummary[], order: TrainOrder) =>
+  [...trains].sort((a, b) => {
+    const byDeparture = clockMinutes(a.departs) - clockMinutes(b.departs);
+    const byDuration = a.durationMin - b.durationMin;
+    return order === 'departure' ? byDeparture || byDuration : byDuration || byDeparture;
+  });
+
+/** Fills in the unknown classes of `trains` from other records of the same trains. */
+export function withClassesOf(described: readonly TrainSummary[], trains: readonly TrainSummary[]) {
+  const classesByNumber = new Map(described.map(({ number, classes }) => [number, classes]));
+  return trains.map((train) => {
+    const classes = classesByNumber.get(train.number);
+    return classes && train.classes === null ? { ...train, classes } : train;
+  });
+}

@@ -1,0 +1,39 @@
+import type { Board, BoardEntry } from '../records/board';
+import type { Reply } from '../records/reply';
+import { MINUTE_MS } from '../time';
+
+export const BOARD_WINDOW_MIN = 120;
+/** With no word of its leaving, a train stays listed this long past its time. */
+const LINGER_MIN = 10;
+/** How long "at the platform" is believed once the train was expected to leave. */
+const SIGHTING_MIN = 5;
+
+/** Whole minutes, so that the window agrees with the times on show. */
+const minuteOf = (at: string | number) => Math.floor(new Date(at).getTime() / MINUTE_MS);
+
+const leavingMinute = (entry: BoardEntry) => minuteOf(entry.expDep ?? entry.expTime);
+
+/** A tracked train that the provider still lists had not left when the board was fetched. */
+function lastMinuteHere(entry: BoardEntry, fetchedMinute: number) {
+  const isAtPlatform = entry.state === 'atPlatform';
+  const isAwaited = isAtPlatform ? entry.expDep !== null : entry.delayMin !== null;
+  return isAwaited ? Math.max(leavingMinute(entry), fetchedMinute) : leavingMinute(entry);
+}
+
+/** The trains that are at the station or due within two hours of now, however old the board is. */
+export function dueTrains({ entries, fetchedAt }: Reply<Board>, nowMs: number): BoardEntry[] {
+  const [nowMinute, fetchedMinute] = [minuteOf(nowMs), minuteOf(fetchedAt)];
+  return entries.filter(
+    (entry) =>
+      minuteOf(entry.expTime) <= nowMinute + BOARD_WINDOW_MIN &&
+      lastMinuteHere(entry, fetchedMinute) + LINGER_MIN > nowMinute,
+  );
+}
+
+/** Negative once the expected time has gone by. */
+export const minutesUntilDue = (entry: BoardEntry, nowMs: number) =>
+  minuteOf(entry.expTime) - minuteOf(nowMs);
+
+export const isStillAtPlatform = (entry: BoardEntry, fetchedAt: string, nowMs: number) =>
+  entry.state === 'atPlatform' &&
+  minuteOf(nowMs) <= Math.max(leavingMinute(entry), minuteOf(fetchedAt) + SIGHTING_MIN);
