@@ -7,11 +7,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { isTextKey } from '@/constants/i18n';
+import { OSM_LICENCE_URL } from '@/constants/links';
 import { radius } from '@/constants/radius';
 import { useWording } from '@/hooks/useWording';
 import { mapDate, type CityMap } from './cityMaps';
-
-const LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 
 interface Props {
   map: CityMap;
@@ -47,7 +46,7 @@ export function LegendSheet({ map, ...sheet }: Props) {
         role="link"
         title={t('metro_credit')}
         subtitle={[map.alsoCredit, t('metro_licence')].filter(Boolean).join(' · ')}
-        onPress={() => void Linking.openURL(LICENCE_URL)}
+        onPress={() => void Linking.openURL(OSM_LICENCE_URL)}
       />
     </Sheet>
   );

@@ -10,9 +10,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { OSM_LICENCE_URL } from '@/constants/links';
 import { useWording } from '@/hooks/useWording';
-
-const OSM_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 
 export function About() {
   const { t } = useWording();

@@ -46,6 +46,7 @@ export function Text({
     fontVariant: tabular ? ['tabular-nums'] : undefined,
     // In a row, text wraps instead of pushing its neighbours out.
     flexShrink: 1,
+    minWidth: 0,
   };
   return <NativeText {...rest} style={[look, style]} />;
 }
