@@ -1,1 +1,20 @@
-export const board = {};
+export const board = {
+  board_subtitle: 'Trains due in the next 2 hours',
+  board_window: 'Next 2 hours',
+  board_another_station: 'Choose another station',
+  board_error_link: 'The link has no station code. Choose the station here.',
+  board_updated: 'Updated {time}',
+  board_scheduled: 'Scheduled {time}',
+  board_at_platform: 'At the platform',
+  board_arrives_in: 'Expected in {duration}',
+  board_due_in: 'Due in {duration}',
+  board_leaves_in: 'Starts here in {duration}',
+  board_due_now: 'Due now',
+  board_overdue: 'Was due {duration} ago',
+  board_cancelled: 'Cancelled',
+  board_legend: 'Times ahead are forecasts, and platforms can change. Tap a train to follow it.',
+  board_none: 'No trains in the next 2 hours',
+  board_none_hint: 'The board refreshes by itself every minute.',
+  board_outdated: 'This board is out of date',
+  board_outdated_hint: 'It can’t tell which trains are due until it is refreshed.',
+};

@@ -1,1 +1,21 @@
-export const schedule = {};
+export const schedule = {
+  schedule_subtitle: 'Every stop of a train',
+  schedule_show: 'Show schedule',
+  schedule_another_train: 'Choose another train',
+  schedule_stops: '{count} stops',
+  schedule_station: 'Station',
+  schedule_arrives: 'Arrives',
+  schedule_departs: 'Departs',
+  schedule_halt: 'Halt {duration}',
+  schedule_actual: 'Actual',
+  schedule_expected: 'Expected',
+  schedule_skipped: 'This run does not call here',
+  schedule_run: 'Actual times: run of {date}',
+  schedule_run_reported: 'Reported {time}',
+  schedule_run_none: 'No run under way, so no actual times',
+  schedule_run_loading: 'Looking for actual times',
+  schedule_run_failed: 'Actual times couldn’t be loaded',
+  schedule_run_untracked: 'No live report for the run of {date}',
+  schedule_run_not_started: 'The run of {date} is yet to start',
+  schedule_run_cancelled: 'The run of {date} is cancelled',
+};

@@ -1,3 +1,23 @@
 import type { schedule as english } from '../en/schedule';
 
-export const schedule: typeof english = {};
+export const schedule: typeof english = {
+  schedule_subtitle: 'ट्रेन का हर ठहराव',
+  schedule_show: 'समय-सारणी देखें',
+  schedule_another_train: 'दूसरी ट्रेन चुनें',
+  schedule_stops: '{count} ठहराव',
+  schedule_station: 'स्टेशन',
+  schedule_arrives: 'आगमन',
+  schedule_departs: 'प्रस्थान',
+  schedule_halt: 'ठहराव {duration}',
+  schedule_actual: 'वास्तविक',
+  schedule_expected: 'अनुमानित',
+  schedule_skipped: 'इस बार यहाँ नहीं रुकेगी',
+  schedule_run: 'वास्तविक समय: {date} को चली ट्रेन',
+  schedule_run_reported: 'सूचना {time} की',
+  schedule_run_none: 'ट्रेन अभी रास्ते में नहीं, इसलिए वास्तविक समय नहीं',
+  schedule_run_loading: 'वास्तविक समय खोज रहे हैं',
+  schedule_run_failed: 'वास्तविक समय लोड नहीं हो सके',
+  schedule_run_untracked: '{date} को चली ट्रेन की लाइव सूचना नहीं',
+  schedule_run_not_started: '{date} की ट्रेन अभी चली नहीं',
+  schedule_run_cancelled: '{date} की ट्रेन रद्द है',
+};

@@ -2,11 +2,11 @@ import type { Board, BoardEntry } from '../records/board';
 import type { Reply } from '../records/reply';
 import { MINUTE_MS } from '../time';
 
-export const BOARD_WINDOW_MIN = 120;
+const WINDOW_MIN = 120;
 /** With no word of its leaving, a train stays listed this long past its time. */
 const LINGER_MIN = 10;
-/** How long "at the platform" is believed once the train was expected to leave. */
-const SIGHTING_MIN = 5;
+/** An older board cannot say that a train is at the platform, or that none is due. */
+const CURRENT_MIN = 5;
 
 /** Whole minutes, so that the window agrees with the times on show. */
 const minuteOf = (at: string | number) => Math.floor(new Date(at).getTime() / MINUTE_MS);
@@ -25,7 +25,7 @@ export function dueTrains({ entries, fetchedAt }: Reply<Board>, nowMs: number): 
   const [nowMinute, fetchedMinute] = [minuteOf(nowMs), minuteOf(fetchedAt)];
   return entries.filter(
     (entry) =>
-      minuteOf(entry.expTime) <= nowMinute + BOARD_WINDOW_MIN &&
+      minuteOf(entry.expTime) <= nowMinute + WINDOW_MIN &&
       lastMinuteHere(entry, fetchedMinute) + LINGER_MIN > nowMinute,
   );
 }
@@ -34,6 +34,5 @@ export function dueTrains({ entries, fetchedAt }: Reply<Board>, nowMs: number): 
 export const minutesUntilDue = (entry: BoardEntry, nowMs: number) =>
   minuteOf(entry.expTime) - minuteOf(nowMs);
 
-export const isStillAtPlatform = (entry: BoardEntry, fetchedAt: string, nowMs: number) =>
-  entry.state === 'atPlatform' &&
-  minuteOf(nowMs) <= Math.max(leavingMinute(entry), minuteOf(fetchedAt) + SIGHTING_MIN);
+export const isCurrent = ({ fetchedAt }: Reply<Board>, nowMs: number) =>
+  minuteOf(nowMs) - minuteOf(fetchedAt) <= CURRENT_MIN;

@@ -1,0 +1,113 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { delayStatus } from '@/components/shared/DelayBadge';
+import { Text } from '@/components/ui/Text';
+import type { Palette } from '@/constants/colors';
+import type { TextKey } from '@/constants/i18n';
+import { radius } from '@/constants/radius';
+import { space } from '@/constants/spacing';
+import { useStationName } from '@/hooks/useStationName';
+import { useStyles } from '@/hooks/useStyles';
+import { useWording } from '@/hooks/useWording';
+import type { BestTime } from '@/src/domain/live/bestTimes';
+import type { ScheduleRow } from '@/src/domain/schedule/table';
+import { TableLine, tableSlice } from './TableLine';
+
+interface Props {
+  row: ScheduleRow;
+  isLast: boolean;
+}
+
+export const StopRow = memo(function StopRow({ row, isLast }: Props) {
+  const { stop, platform } = row;
+  const styles = useStyles(makeStyles);
+  const { t, clock, duration, km } = useWording();
+  const nameOf = useStationName();
+  const facts = [
+    stop.stationCode,
+    km(stop.distanceKm),
+    stop.haltMin > 0 && t('schedule_halt', { duration: duration(stop.haltMin) }),
+    platform && t('platform_short', { platform }),
+  ];
+  const scheduled = (hhmm: string | null, column: TextKey) =>
+    hhmm === null ? (
+      <Text aria-hidden variant="label" weight="regular" tone="quiet">
+        –
+      </Text>
+    ) : (
+      <View accessible role="group" aria-label={`${t(column)} ${clock(hhmm)}`}>
+        <Text variant="label" tabular>
+          {clock(hhmm)}
+        </Text>
+      </View>
+    );
+
+  return (
+    <>
+      {row.opensDay && (
+        <View style={styles.day}>
+          <Text variant="caption" weight="semibold" tone="quiet">
+            {t('day_number', { day: stop.dayOffset + 1 })}
+          </Text>
+        </View>
+      )}
+      <View testID="schedule-stop" style={[styles.stop, isLast && styles.last]}>
+        <TableLine
+          words={<Text variant="label">{nameOf(stop.stationCode, stop.stationName)}</Text>}
+          arrival={scheduled(stop.schArr, 'schedule_arrives')}
+          departure={scheduled(stop.schDep, 'schedule_departs')}
+        />
+        <RunLine row={row} />
+        <Text variant="caption" tone="quiet">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </>
+  );
+});
+
+/** What the current run did at the stop, under the timetable's times. */
+function RunLine({ row: { arrival, departure, isSkipped } }: Pick<Props, 'row'>) {
+  const { t, time, delay } = useWording();
+  if (isSkipped) {
+    return (
+      <Text variant="caption" weight="semibold" tone="bad">
+        {t('schedule_skipped')}
+      </Text>
+    );
+  }
+  const first = arrival ?? departure;
+  if (!first) return null;
+
+  const inColour = ({ basis, delayMin }: BestTime, words: string) => (
+    <Text
+      variant="caption"
+      weight={basis === 'actual' ? 'semibold' : 'regular'}
+      tone={delayStatus(delayMin)}
+      tabular
+    >
+      {words}
+    </Text>
+  );
+  const cell = (at: BestTime | null) =>
+    at && inColour(at, `${at.basis === 'actual' ? '' : '~'}${time(at.atMs)}`);
+  const basis = t(first.basis === 'actual' ? 'schedule_actual' : 'schedule_expected');
+  return (
+    <TableLine
+      words={inColour(first, `${basis} · ${delay(first.delayMin)}`)}
+      arrival={cell(arrival)}
+      departure={cell(departure)}
+    />
+  );
+}
+
+const makeStyles = (palette: Palette) =>
+  StyleSheet.create({
+    stop: { ...tableSlice(palette), gap: 2, paddingVertical: 10 },
+    last: {
+      paddingBottom: space.lg,
+      borderBottomLeftRadius: radius.xl,
+      borderBottomRightRadius: radius.xl,
+    },
+    day: { ...tableSlice(palette), paddingVertical: space.xs, backgroundColor: palette.well },
+  });

@@ -1,0 +1,140 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useMemo, useState } from 'react';
+import { AnswerList } from '@/components/shared/AnswerList';
+import { DateSheet } from '@/components/shared/DateSheet';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useWording } from '@/hooks/useWording';
+import { filteredTrains, filtersInUse, NO_FILTERS } from '@/src/domain/between/filters';
+import { sortedTrains, type TrainOrder } from '@/src/domain/between/trainList';
+import type { BetweenSearch } from '@/src/domain/records/between';
+import type { TrainSummary } from '@/src/domain/records/train';
+import { FilterSheet } from './FilterSheet';
+import { ListControls } from './ListControls';
+import { SearchHero } from './SearchHero';
+import { TrainCard } from './TrainCard';
+import { trainCount } from './trainCount';
+import { TrainSheet, type TrainLinks } from './TrainSheet';
+import { UnknownClassesNotice } from './UnknownClassesNotice';
+import { useTrainsBetween } from './useTrainsBetween';
+
+interface Props extends TrainLinks {
+  search: BetweenSearch;
+  onChange: (change: Partial<BetweenSearch>) => void;
+  onEdit: () => void;
+  onBack: () => void;
+}
+
+export function TrainResults({ search, onChange, onEdit, onBack, ...links }: Props) {
+  const { t } = useWording();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [order, setOrder] = useState<TrainOrder>('departure');
+  const [sheet, setSheet] = useState<'filters' | 'date' | TrainSummary | null>(null);
+  const closeSheet = () => setSheet(null);
+  const chooseDate = () => setSheet('date');
+
+  const { from, to, date } = search;
+  const { classCode } = filters;
+  const { result, trains, isCheckingClasses } = useTrainsBetween(search, classCode !== null);
+  const shown = useMemo(
+    () => sortedTrains(filteredTrains(trains, filters), order),
+    [trains, filters, order],
+  );
+  const hasTrains = trains.length > 0;
+  const tally =
+    shown.length < trains.length
+      ? t('trains_count_filtered', { count: shown.length, total: trains.length })
+      : trainCount(t, trains.length);
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('title_trains')}
+      subtitle={hasTrains ? tally : undefined}
+      onBack={onBack}
+      actions={<IconButton icon={CalendarDays} label={t('date_choose')} onPress={chooseDate} />}
+      footer={
+        hasTrains && (
+          <ListControls
+            order={order}
+            filterCount={filtersInUse(filters)}
+            onOrder={setOrder}
+            onFilter={() => setSheet('filters')}
+          />
+        )
+      }
+    >
+      <AnswerList
+        // A new order or search is read from its top.
+        key={[from, to, date, order].join()}
+        result={result}
+        rows={shown}
+        keyOf={({ number }) => number}
+        renderRow={(train) => (
+          <TrainCard
+            train={train}
+            from={from}
+            to={to}
+            showsClasses={classCode !== null}
+            onOpen={setSheet}
+          />
+        )}
+        header={
+          <>
+            <SearchHero
+              search={search}
+              onSwap={() => onChange({ from: to, to: from })}
+              onEdit={onEdit}
+            />
+            {classCode !== null && (
+              <UnknownClassesNotice
+                trains={shown}
+                classCode={classCode}
+                isChecking={isCheckingClasses}
+              />
+            )}
+          </>
+        }
+        whenEmpty={
+          hasTrains ? (
+            <EmptyState icon={SlidersHorizontal} title={t('trains_none_match')}>
+              <Button label={t('trains_filters_clear')} onPress={() => setFilters(NO_FILTERS)} />
+            </EmptyState>
+          ) : (
+            <EmptyState icon={SearchX} title={t('trains_none')} hint={t('trains_none_hint')}>
+              <Button label={t('trains_change')} onPress={onEdit} />
+            </EmptyState>
+          )
+        }
+      />
+      <DateSheet
+        visible={sheet === 'date'}
+        value={date}
+        onChange={(picked) => onChange({ date: picked })}
+        onClose={closeSheet}
+      />
+      {sheet === 'filters' && hasTrains && (
+        <FilterSheet
+          trains={trains}
+          matchCount={shown.length}
+          filters={filters}
+          onChange={setFilters}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet !== null && typeof sheet === 'object' && (
+        <TrainSheet
+          {...links}
+          train={sheet}
+          date={date}
+          classCode={classCode}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { useRailQuery } from '@/hooks/useRailQuery';
+import { useRememberSearch } from '@/hooks/useRememberSearch';
+import { betweenClassesQuery, betweenQuery } from '@/src/api/betweenQuery';
+import { withClassesOf } from '@/src/domain/between/trainList';
+import type { BetweenSearch } from '@/src/domain/records/between';
+import { SECOND_MS } from '@/src/domain/time';
+
+/** The proxy's budget is by the minute, so each ask may bring a few more trains' classes. */
+const MORE_CLASSES_MS = 30 * SECOND_MS;
+
+/** Classes cost the provider a call a train, so they are asked for only when needed. */
+export function useTrainsBetween(search: BetweenSearch, needsClasses: boolean) {
+  const result = useRailQuery(betweenQuery(search));
+  useRememberSearch(result.data && { kind: 'trains', params: { ...search } });
+
+  const classed = useRailQuery(needsClasses && result.data ? betweenClassesQuery(search) : null, {
+    isQuiet: true,
+    pollMs: (reply) => (reply?.trains.every(({ classes }) => classes) ? false : MORE_CLASSES_MS),
+  });
+  const trains = useMemo(
+    () => withClassesOf(classed.data?.trains ?? [], result.data?.trains ?? []),
+    [classed.data, result.data],
+  );
+  return { result, trains, isCheckingClasses: classed.isFetching && !classed.data };
+}

@@ -1,0 +1,38 @@
+import type { z } from 'zod';
+import { dateInput } from '../inputs';
+import type { BetweenSearch } from '../records/between';
+import { currentStationInput } from '../stations/currentStationInput';
+import { istDate } from '../time';
+import { isTravelDate } from '../travelDate';
+
+export type SearchProblem = 'noStation' | 'sameStation' | 'unclearDate' | 'dateOutOfRange';
+
+const SHOWN_MAX_CHARS = 24;
+
+const tidied = (input: z.ZodType<string>, text: string) =>
+  input.safeParse(text).data ?? String(text).slice(0, SHOWN_MAX_CHARS);
+
+/** What a link asks for. Anything unreadable is kept, to be shown beside its error. */
+export const readSearch = (link: Partial<BetweenSearch>, nowMs: number): BetweenSearch => ({
+  from: tidied(currentStationInput, link.from ?? ''),
+  to: tidied(currentStationInput, link.to ?? ''),
+  date: tidied(dateInput, link.date || istDate(nowMs)),
+});
+
+export function problemWith(
+  field: keyof BetweenSearch,
+  search: BetweenSearch,
+  nowMs: number,
+): SearchProblem | null {
+  if (field === 'date') {
+    if (!dateInput.safeParse(search.date).success) return 'unclearDate';
+    return isTravelDate(search.date, nowMs) ? null : 'dateOutOfRange';
+  }
+  if (!currentStationInput.safeParse(search[field]).success) return 'noStation';
+  return field === 'to' && search.to === search.from ? 'sameStation' : null;
+}
+
+export const SEARCH_FIELDS = ['from', 'to', 'date'] as const;
+
+export const isSearchable = (search: BetweenSearch, nowMs: number) =>
+  SEARCH_FIELDS.every((field) => problemWith(field, search, nowMs) === null);
