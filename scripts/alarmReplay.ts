@@ -1,8 +1,8 @@
 import { Console } from 'node:console';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parseJourneys, type Journey } from '@/test/journeys/journey';
-import { replayJourney, type Replay } from '@/test/journeys/replay';
+import { parseJourneys } from '@/test/journeys/journey';
+import { replayAll } from '@/test/journeys/replay';
 import { scoreByKind } from '@/test/journeys/score';
 
 async function replayFile(file: string) {
@@ -11,13 +11,7 @@ async function replayFile(file: string) {
   const journeys = parseJourneys(text);
   if (journeys.length === 0) throw new Error('there are no journeys in it');
 
-  const results: [Journey, Replay][] = [];
-  for (const journey of journeys) {
-    const replay = await replayJourney(journey);
-    console.log(JSON.stringify(replay));
-    results.push([journey, replay]);
-  }
-
+  const results = await replayAll(journeys, (replay) => console.log(JSON.stringify(replay)));
   new Console(process.stderr).table(scoreByKind(results));
   const unscored = journeys.filter(
     ({ entersAt, arrivesAt }) => entersAt == null || arrivesAt == null,

@@ -35,19 +35,25 @@ export type PreparedAlarm =
       isPositionUnconfirmed: boolean;
     };
 
-/** The provider's answer, or the saved one when there is no signal. */
-async function ask<T extends Provenance>(query: RailQuery<T>) {
-  try {
-    return { reply: await savedOrFetched(query), refusal: null };
-  } catch (error) {
-    const refusal = error instanceof RailError ? error.kind : null;
-    return { reply: await query.readSaved().catch(() => null), refusal };
-  }
+/** Gives the provider's answer, or the saved one. On a weak signal it waits out one timeout only. */
+function createAsker() {
+  let isUnreachable = false;
+  return async <T extends Provenance>(query: RailQuery<T>) => {
+    try {
+      if (isUnreachable) throw new RailError('unavailable');
+      return { reply: await savedOrFetched(query), refusal: null };
+    } catch (error) {
+      const refusal = error instanceof RailError ? error.kind : null;
+      isUnreachable = refusal === 'unavailable';
+      return { reply: await query.readSaved().catch(() => null), refusal };
+    }
+  };
 }
 
 /** Gathers what an alarm needs, from the network if there is one. It saves nothing. */
 export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm> {
   const { stationCode, trainNumber = null } = request;
+  const ask = createAsker();
   const route = trainNumber ? await ask(routeQuery(trainNumber)) : null;
   const schedule = route?.reply;
   if (!schedule && route?.refusal === 'notFound') return { problem: 'trainNotFound' };

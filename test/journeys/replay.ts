@@ -58,3 +58,13 @@ export async function replayJourney(
   if (phone.alert) await phone.tap('dismiss');
   return { id, rings, fixes: phone.receiver.fixCount };
 }
+
+export async function replayAll(journeys: Journey[], onReplay?: (replay: Replay) => void) {
+  const results: [Journey, Replay][] = [];
+  for (const journey of journeys) {
+    const replay = await replayJourney(journey);
+    onReplay?.(replay);
+    results.push([journey, replay]);
+  }
+  return results;
+}

@@ -52,3 +52,19 @@ export function scoreByKind(results: [Journey, Replay][]): Record<string, Score>
   ]);
   return { ...Object.fromEntries(rows), all: total(results) };
 }
+
+/** Each goal, what was measured, and whether that meets it. */
+export function goalsOf({ all, ...kinds }: ReturnType<typeof scoreByKind>) {
+  const earlyPercent = (100 * all.early) / all.journeys;
+  const mostFixes = Math.max(...Object.values(kinds).map(({ fixesAnHour }) => fixesAnHour));
+  return [
+    { goal: 'no stop missed', measured: `${all.missed}`, isMet: all.missed === 0 },
+    { goal: 'no ring late', measured: `${all.late}`, isMet: all.late === 0 },
+    { goal: 'at most 4% early', measured: `${earlyPercent.toFixed(1)}%`, isMet: earlyPercent <= 4 },
+    {
+      goal: 'at most 24 fixes an hour in each kind',
+      measured: `${mostFixes}`,
+      isMet: mostFixes <= 24,
+    },
+  ];
+}

@@ -6,16 +6,17 @@ import type { Cancel } from './clock';
 import { libraries } from './libraries';
 import type { Phone } from './phone';
 
-/** Rule 4: how long each kind of background task keeps timers running. */
+/** How long each kind of background task keeps timers running. */
 const TIMERS_RUN_MS = { expo: 10 * MINUTE_MS, notifyKit: MINUTE_MS, service: Infinity };
-/** Rule 3. */
+/** Expo destroys a runtime that it started this long after its last task, unless it had a screen. */
 const TASK_RUNTIME_LINGERS_MS = 2 * SECOND_MS;
+/** With neither a service nor a screen. */
 const UNPROTECTED_LIFE_MS = 15 * SECOND_MS;
 
 type TaskKind = keyof typeof TIMERS_RUN_MS;
 type Task = (event: object) => Promise<unknown>;
 
-/** One life of the app. Rule 1: its memory, timers and listeners end with it. */
+/** One life of the app. Its memory, timers and listeners end with it. */
 export class AppProcess {
   readonly app: App;
   readonly tasks = new Map<string, Task>();

@@ -1,4 +1,3 @@
-/** Rule 22. */
 export const DISK_CHARS = 6 * 2 ** 20;
 const READABLE_ROW_CHARS = 2 * 2 ** 20;
 

@@ -17,7 +17,7 @@ export interface Region {
   notifyOnExit?: boolean;
 }
 
-/** Rule 11: events come up to six minutes late, twice or never, and need the network. */
+/** Events come up to six minutes late, twice or never, and need the network. */
 export class Geofences {
   task: { name: string; regions: Region[] } | null = null;
 

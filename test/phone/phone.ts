@@ -10,12 +10,12 @@ import { seededRandom } from './random';
 import { Receiver } from './receiver';
 import { Tray, type Posting } from './tray';
 
-/** Rule 10: how long a geofence event or an exact alarm lets a service start. */
+/** How long a geofence event or an exact alarm lets a service start. */
 const EXEMPTION_MS = 10 * SECOND_MS;
 
 /**
  * An operating system as harsh as the libraries' source and the platforms' documentation say that
- * it can be. The numbered rules are listed in docs/alarm-testing.md.
+ * it can be.
  */
 export class Phone {
   readonly platform;
@@ -96,7 +96,7 @@ export class Phone {
     Object.assign(this.settings, ...answered.map((key) => ({ [key]: this.answers[key] })));
   }
 
-  /** Rule 2: runs the entry file and mounts nothing. */
+  /** Runs the entry file and mounts nothing. */
   launch(): AppProcess {
     if (!this.process) {
       const { callsBeforeKill } = this;
@@ -136,7 +136,6 @@ export class Phone {
       this.process?.endWhenIdle();
       return;
     }
-    // Rule 7.
     throw new Error(`Task '${name}' not found`);
   }
 

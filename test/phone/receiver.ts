@@ -3,16 +3,16 @@ import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import type { Cancel } from './clock';
 import type { Phone } from './phone';
 
-/** Rule 8: what High accuracy falls back to. */
+/** What High accuracy falls back to when a restart loses the interval. */
 const DEFAULT_INTERVAL_MS = 2 * SECOND_MS;
-/** Rule 9. */
+/** Android in the background, without a service. */
 const THROTTLED_INTERVAL_MS = 20 * MINUTE_MS;
-/** Rule 21. A real iPhone reports each second, which would only slow the tests. */
+/** iOS ignores the interval. A real iPhone reports each second, which would only slow the tests. */
 const IOS_INTERVAL_MS = { fine: 5 * SECOND_MS, coarse: MINUTE_MS, relaunch: 5 * MINUTE_MS };
 const IOS_PAUSES_AFTER_MS = 2 * MINUTE_MS;
 const TIME_TO_FIX_MS = 2 * SECOND_MS;
 const GIVES_UP_AFTER_MS = 30 * SECOND_MS;
-/** Rule 12: about 3 km. */
+/** About 3 km. */
 const APPROXIMATE_GRID_DEGREES = 0.03;
 
 export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5 };
@@ -65,7 +65,7 @@ export class Receiver {
     if (this.isWatching) this.planNext();
   }
 
-  /** Rule 13: a test can hand over a batch, or a stale, false or mocked fix. */
+  /** A test can hand over a batch, or a stale, false or mocked fix. */
   deliver(readings: Reading[]) {
     const locations = readings
       .map((reading) => this.toLocation(reading))
@@ -78,7 +78,7 @@ export class Receiver {
 
   async currentPosition(maxAgeMs = DEFAULT_INTERVAL_MS) {
     const { latest, phone } = this;
-    if (latest && phone.nowMs - latest.timestamp < maxAgeMs) return latest;
+    if (latest && Math.abs(phone.nowMs - latest.timestamp) < maxAgeMs) return latest;
     this.fixCount++;
     await phone.clock.sleep(phone.position ? TIME_TO_FIX_MS : GIVES_UP_AFTER_MS);
     if (!phone.position) throw new Error('Current location is unavailable');

@@ -63,6 +63,7 @@ export class TravellersPhone extends Phone {
     return result ?? { outcome: prepared.problem };
   }
 
+  /** Swiping the app away comes to the same: the screen goes and any service stays. */
   lock() {
     this.show(null);
     return this.wait();
@@ -108,7 +109,7 @@ export class TravellersPhone extends Phone {
     return this.wait();
   }
 
-  /** Rule 14. */
+  /** Silences everything, except the notifications that iOS already holds. */
   forceStop() {
     this.kill();
     this.receiver.stop();
@@ -116,7 +117,7 @@ export class TravellersPhone extends Phone {
     if (this.platform === 'android') this.tray.suspend();
   }
 
-  /** Rule 8. The phone is unlocked afterwards, and nobody opens the app. */
+  /** The phone is unlocked afterwards, and nobody opens the app. */
   async reboot(offForMs = 30 * SECOND_MS) {
     this.forceStop();
     this.tray.suspend();
@@ -129,7 +130,7 @@ export class TravellersPhone extends Phone {
     await this.wait();
   }
 
-  /** Rule 13: an event that carries only an error. */
+  /** An event that carries only an error. */
   private failTask({ task, isWatching }: Phone['receiver' | 'geofences']) {
     if (task && isWatching) this.sendTaskEvent(task.name, null, { message: 'Not available' });
   }

@@ -4,7 +4,6 @@ import type { Cancel } from './clock';
 import type { Phone } from './phone';
 
 export const CLIP_MS = 3 * SECOND_MS;
-/** Rule 20. */
 const INEXACT_DELAY_MS = 10 * MINUTE_MS;
 
 export interface Channel {
@@ -37,7 +36,7 @@ export class Tray {
 
   constructor(private phone: Phone) {}
 
-  /** Rules 16 and 21. */
+  /** Silent mode lets only alarm channels through, and iOS has none. */
   get audibleSounds(): string[] {
     const { ringer } = this.phone.settings;
     return [...this.shown.values()].flatMap(({ channelId = '', sound, soundsUntilMs }) => {
@@ -51,15 +50,12 @@ export class Tray {
     const { phone } = this;
     const channel = this.channels.get(posting.channelId ?? '');
     if (!phone.settings.notifications) return;
-    // Rule 19.
     if (posting.library === 'notifyKit') phone.sendNotifyKitEvent('DELIVERED', posting);
-    // Rule 15.
     const isBlocked = !channel || phone.settings.blockedChannel === posting.channelId;
     if (phone.platform === 'android' && isBlocked) return;
 
     const soundsUntilMs = posting.loops ? Infinity : phone.nowMs + CLIP_MS;
     this.shown.set(posting.id, { ...posting, soundsUntilMs });
-    // Rule 18.
     const opensActivity =
       posting.fullScreenActivity === lockScreen.activityClass &&
       channel?.isHighImportance &&

@@ -18,19 +18,22 @@ const STATUS_CHANNEL = 'alarm-status';
 export const ringChannelId = ({ sound, vibrate }: Tone) =>
   `alarm-${sound}-${vibrate ? 'vibrating' : 'still'}`;
 
+/** notify-kit reads its texts as HTML, and a station's name comes from outside. */
+const asHtml = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+
 const notification = (
   id: string,
   { title, body }: Message,
   android: NotificationAndroid,
 ): Notification => ({
   id,
-  title,
-  body,
+  title: asHtml(title),
+  body: asHtml(body),
   android: {
     // The drawable that expo-notifications' config plugin makes.
     smallIcon: 'notification_icon',
     pressAction: { id: 'default', launchActivity: 'default' },
-    style: { type: AndroidStyle.BIGTEXT, text: body },
+    style: { type: AndroidStyle.BIGTEXT, text: asHtml(body) },
     ...android,
   },
 });

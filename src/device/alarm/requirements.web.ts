@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { hasHadFix } from './tracker.web';
 import type { Requirements } from './types';
 
 /** Safari, and a grant for this visit only, go on reporting that the question is still open. */
@@ -9,7 +10,9 @@ export const requirements: Requirements = {
   location: {
     async isMet() {
       const { granted, status } = await Location.getForegroundPermissionsAsync();
-      return granted || (wasAllowed && status !== Location.PermissionStatus.DENIED);
+      return (
+        granted || ((wasAllowed || hasHadFix()) && status !== Location.PermissionStatus.DENIED)
+      );
     },
     async request() {
       const { status } = await Location.requestForegroundPermissionsAsync();

@@ -13,8 +13,8 @@ const CHECK_GRACE_MS = 5 * MINUTE_MS;
 
 const dateTrigger = (atMs: number): Notifications.DateTriggerInput => ({
   type: Notifications.SchedulableTriggerInputTypes.DATE,
-  // The time is cut to whole seconds, and refused unless it is then still to come.
-  date: Math.max(atMs, Date.now() + 2 * SECOND_MS),
+  // Expo would round it down to a whole second, and iOS refuses a time that has gone by.
+  date: Math.ceil(Math.max(atMs, Date.now() + SECOND_MS) / SECOND_MS) * SECOND_MS,
 });
 
 async function ringContent(alert: RingAlert): Promise<Notifications.NotificationContentInput> {

@@ -10,6 +10,8 @@ let stopWatch: (() => void) | null = null;
 let renewal: ReturnType<typeof setInterval> | undefined;
 let lastAtMs = 0;
 
+export const hasHadFix = () => lastAtMs > 0;
+
 /** A watch is silent while nothing moves, but a new one always answers. */
 function renewWatch() {
   stopWatch?.();

@@ -16,10 +16,12 @@ const AT_STATION_KM = 1;
 const PASSED_DETOUR = 1.15;
 /** A second opinion that disagrees does not ask for a third straight away. */
 const ASK_AGAIN_AFTER_MS = 30 * SECOND_MS;
+/** Satellite time and the phone's own differ a little. */
+const CLOCK_SKEW_MS = 10 * SECOND_MS;
 /** While a ride is being simulated, the true position must not pull it back. */
 const MOCK_HOLDS_MS = MINUTE_MS;
 /** iOS reports every second. A fix that is neither due nor this far on is not worth a write. */
-const NEWS_KM = 0.3;
+const NEWS = { leastKm: 0.3, shareOfDistance: 0.02 };
 
 interface Sighting {
   alarm: Alarm;
@@ -37,6 +39,8 @@ function isOutdated({ createdAt, watch: { lastFix } }: Alarm, fix: Fix, nowMs: n
   // Times in the future mean that the phone's clock was set back, and must not block new fixes.
   const isAfterFix = (atMs: number) => atMs > fix.atMs && atMs <= nowMs;
   if (isAfterFix(Date.parse(createdAt)) || (lastFix && isAfterFix(lastFix.atMs))) return true;
+  // A fix from the future is filed as of now, so a repeat of it would pass for a new one.
+  if (lastFix && fix.atMs > nowMs + CLOCK_SKEW_MS && haversineKm(lastFix, fix) === 0) return true;
   return Boolean(lastFix?.isMocked && !fix.isMocked && nowMs - lastFix.atMs < MOCK_HOLDS_MS);
 }
 
@@ -80,7 +84,8 @@ function believe(alarm: Alarm, reported: Fix, nowMs: number): Alarm {
   const isRepeat =
     lastFix !== null &&
     Math.abs(fix.atMs - lastFix.atMs) < fixIntervalMs(alarm) / 2 &&
-    haversineKm(lastFix, fix) < Math.max(NEWS_KM, kmToStation(alarm, fix) / 50);
+    haversineKm(lastFix, fix) <
+      Math.max(NEWS.leastKm, kmToStation(alarm, fix) * NEWS.shareOfDistance);
   if (isRepeat && !changesRing && !doubtedFix) return alarm;
 
   const moved = withWatch(alarm, {

@@ -12,13 +12,15 @@ const APPROACH_FENCE_EXTRA_KM = 15;
 /** A blind phone that may be near keeps trying, at a rate that a long tunnel can afford. */
 const BLIND_INTERVAL_MS = MINUTE_MS;
 const BLIND_CHECK_EVERY_MS = 15 * MINUTE_MS;
-/** Time for a fresh fix and a live report to call off the clock alarm. */
-const LAST_LOOK_AHEAD_MS = 90 * SECOND_MS;
+/** Time for a live report to call off the clock alarm. */
+const LAST_REPORT_AHEAD_MS = 90 * SECOND_MS;
+/** Before ringing by time, try for a fix: the tunnel may just have ended. */
+const LAST_LOOKS_AHEAD_MS = [LAST_REPORT_AHEAD_MS, 12 * SECOND_MS];
 /** The system sounds a ring again this often, in case the app dies or the shade silences it. */
 export const RING_REPEAT_MS = 30 * SECOND_MS;
 
 /** Reports exist to catch a diversion while the phone can see, so they are few. */
-const REPORT_GAP_MS = { least: 30 * MINUTE_MS, most: 4 * HOUR_MS, blind: MINUTE_MS };
+const REPORT_GAP_MS = { least: 30 * MINUTE_MS, most: 4 * HOUR_MS };
 
 export interface Fence extends Position {
   kind: 'trigger' | 'approach';
@@ -55,11 +57,12 @@ function currentIntervalMs(alarm: Alarm, nowMs: number): number {
 }
 
 function nextCheckMs(alarm: Alarm, nowMs: number): number {
-  const lastLookMs = clockAlarmAtMs(alarm) - LAST_LOOK_AHEAD_MS;
+  const ringsAtMs = clockAlarmAtMs(alarm);
+  const lastLooksMs = LAST_LOOKS_AHEAD_MS.map((aheadMs) => ringsAtMs - aheadMs);
   const overdueAtMs = fixOverdueAtMs(alarm);
   return Math.min(
     nextBeatMs(overdueAtMs, BLIND_CHECK_EVERY_MS, nowMs),
-    lastLookMs > Math.max(nowMs, overdueAtMs) ? lastLookMs : Infinity,
+    ...lastLooksMs.filter((atMs) => atMs > Math.max(nowMs, overdueAtMs)),
     expiresAtMs(alarm),
   );
 }
@@ -72,10 +75,10 @@ export function wantsReport(alarm: Alarm, nowMs: number): boolean {
   if (reportAskedAtMs === null) return true;
 
   const isAboutToRingBlind =
-    isBlind(alarm, nowMs) && clockAlarmAtMs(alarm) - nowMs <= LAST_LOOK_AHEAD_MS;
+    isBlind(alarm, nowMs) && clockAlarmAtMs(alarm) - nowMs <= LAST_REPORT_AHEAD_MS;
   const halfOfRestMs = ((likelyArrivalMs(alarm) ?? Infinity) - reportAskedAtMs) / 2;
   const gapMs = isAboutToRingBlind
-    ? REPORT_GAP_MS.blind
+    ? LAST_REPORT_AHEAD_MS
     : clamp(halfOfRestMs, REPORT_GAP_MS.least, REPORT_GAP_MS.most);
   return nowMs - reportAskedAtMs >= gapMs;
 }

@@ -44,7 +44,6 @@ export function expoLocation({ phone }: AppProcess) {
     getCurrentPositionAsync: ({ timeInterval }: UpdateOptions) =>
       receiver.currentPosition(platform === 'android' ? timeInterval : 0),
 
-    // Rules 5 and 6.
     async startLocationUpdatesAsync(name: string, options: UpdateOptions) {
       const wantsService = platform === 'android' && options.foregroundService !== undefined;
       if (settings.location === 'never' || !wantsService) requireAlways();

@@ -41,7 +41,7 @@ export function expoNotifications({ phone, events }: AppProcess) {
       return permission();
     },
 
-    // Rule 15: the first settings stay.
+    // A channel keeps the settings that it was made with.
     async setNotificationChannelAsync(id: string, channel: ChannelInput) {
       if (tray.channels.has(id)) return;
       tray.channels.set(id, {

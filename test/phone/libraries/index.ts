@@ -17,7 +17,6 @@ const SETTING_BY_ACTION: Record<string, keyof SystemSettings> = {
 
 const defaultExport = (value: unknown) => ({ __esModule: true, default: value });
 
-/** Rule 23. */
 function intentLauncher({ phone }: AppProcess) {
   let isOpen = false;
   return {

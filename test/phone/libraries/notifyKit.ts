@@ -9,7 +9,7 @@ const CANCELS = { all: 0, displayed: 1, triggers: 2 };
 
 export type NotifyKitEvent = keyof typeof EVENT_TYPES;
 
-/** Rule 19: to the foreground listener or the background one, never both. */
+/** To the foreground listener or the background one, never both. */
 export function deliverEvent(
   process: AppProcess,
   type: NotifyKitEvent,
@@ -42,7 +42,6 @@ export function notifyKitModule(process: AppProcess) {
   const { phone } = process;
   const { tray, settings } = phone;
 
-  // Rule 10.
   function startService(notification: Notification) {
     if (!phone.mayStartService) throw new Error('ForegroundServiceStartNotAllowedException');
     if (settings.location !== 'always') {

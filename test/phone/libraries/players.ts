@@ -32,7 +32,7 @@ export function reactNativeSound(process: AppProcess) {
       queueMicrotask(() => process.isAlive && onLoad(null));
     }
 
-    // Rules 16 and 17.
+    // Android 17 mutes playback that has neither a screen nor a service.
     isAudible() {
       return phone.isAppProtected && (this.isOnAlarmStream || phone.settings.ringer === 'normal');
     }
@@ -63,7 +63,6 @@ export function expoAudio(process: AppProcess) {
       const player = {
         sound: file,
         loop: false,
-        // Rule 21.
         isAudible: () =>
           (mode.playsInSilentMode || phone.settings.ringer === 'normal') &&
           (phone.screen !== null ||
