@@ -2,7 +2,7 @@
 FROM node:20-slim AS build
 WORKDIR /seeti
 COPY package.json package-lock.json ./
-RUN npm ci --no-audit --no-fund
+RUN npm ci --ignore-scripts --no-audit --no-fund
 COPY . .
 RUN npm run proxy:build
 

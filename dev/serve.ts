@@ -8,9 +8,9 @@ import { sampleExamples } from './provider/examples';
 import { startSampleProvider } from './provider/server';
 
 export interface ServeOptions extends Pick<ServerOptions, 'now' | 'writeLog'> {
-  /** 0 takes a free one. */
-  port: number;
-  /** Loopback unless given. A phone on the same network needs `0.0.0.0`. */
+  /** `PORT` unless given. 0 takes a free one. */
+  port?: number;
+  /** `HOST`, or else loopback. A phone on the same network needs `0.0.0.0`. */
   host?: string;
   /** The folder of the web build. */
   webRoot?: string;
@@ -31,7 +31,7 @@ const isAppLink = ({ method, url }: FastifyRequest) =>
 /** The real proxy and the web build on one port, on the sample provider when there is no key. */
 export async function serve({
   port,
-  host = 'localhost',
+  host,
   webRoot,
   env = {},
   now,
@@ -57,7 +57,7 @@ export async function serve({
   app.addHook('onClose', async () => provider?.close());
   if (webRoot) await app.register(fastifyStatic, { root: path.resolve(webRoot) });
 
-  await app.listen({ port, host });
+  await app.listen({ port: port ?? settings.PORT, host: host ?? given.HOST ?? 'localhost' });
   return {
     url: `http://localhost:${(app.server.address() as AddressInfo).port}`,
     close: () => app.close(),

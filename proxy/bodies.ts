@@ -26,8 +26,7 @@ export function createSharedSender() {
   const etags = new WeakMap<object, string>();
   const bodies = new LRUCache<string, Buffer>({
     maxSize: BODIES_MAX_BYTES,
-    // A small buffer is a view of a larger one, and keeps all of it alive.
-    sizeCalculation: (body) => body.buffer.byteLength + ENTRY_OVERHEAD_BYTES,
+    sizeCalculation: (body) => body.length + ENTRY_OVERHEAD_BYTES,
   });
 
   return (
@@ -49,7 +48,9 @@ export function createSharedSender() {
     const encoding = negotiate(headers['accept-encoding'] ?? '', ENCODINGS) ?? 'identity';
     let body = bodies.get(etag + encoding);
     if (!body) {
-      body = ENCODERS[encoding](json ?? toJson());
+      const encoded = ENCODERS[encoding](json ?? toJson());
+      // A copy, since a small buffer is a view of a larger one and would keep all of it alive.
+      body = Buffer.alloc(encoded.length, encoded);
       bodies.set(etag + encoding, body);
     }
     if (encoding !== 'identity') reply.header('content-encoding', encoding);

@@ -61,7 +61,11 @@ export async function createServer(options: ServerOptions) {
   const log = createLog(key, options.writeLog ?? ((line) => process.stderr.write(line)));
   const app = Fastify({
     bodyLimit: REQUEST_BODY_MAX_BYTES,
-    http: { maxHeaderSize: REQUEST_HEAD_MAX_BYTES },
+    http: {
+      maxHeaderSize: REQUEST_HEAD_MAX_BYTES,
+      headersTimeout: REQUEST_ARRIVES_WITHIN_MS,
+      connectionsCheckingInterval: SECOND_MS,
+    },
     requestTimeout: REQUEST_ARRIVES_WITHIN_MS,
     trustProxy: settings.TRUST_PROXY,
     forceCloseConnections: options.forceCloseConnections,

@@ -4,9 +4,9 @@ import { build } from 'esbuild';
 export const HEAP_FLAG = '--max-old-space-size=256';
 
 /** The proxy and its libraries as one file that needs only Node. Gives the files that went in. */
-export async function bundleProxy(outfile: string): Promise<string[]> {
+export async function bundleProxy(outfile: string, entry = 'proxy/main.ts'): Promise<string[]> {
   const { metafile } = await build({
-    entryPoints: ['proxy/main.ts'],
+    entryPoints: [entry],
     outfile,
     bundle: true,
     platform: 'node',

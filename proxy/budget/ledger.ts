@@ -81,7 +81,7 @@ export function ledgerAt(last: Ledger | undefined, plan: Plan, nowMs: number): L
     mostSaved(ledger, plan),
     callsLeft(ledger, plan).month,
   );
-  return { ...ledger, savedCalls };
+  return { ...ledger, savedCalls: Math.max(savedCalls, 0) };
 }
 
 /** Which limit forbids the call, if any. */
@@ -118,7 +118,7 @@ export function withCall(ledger: Ledger): Ledger {
 
 export function withQuota(ledger: Ledger, plan: Plan, { minute, month }: QuotaLeft): Ledger {
   // Replies overtake each other, so a small rise proves nothing.
-  const isRenewed = (month ?? 0) - (ledger.toldMonth ?? Infinity) > plan.callsPerMonth / 2;
+  const isRenewed = (month ?? 0) > 2 * (ledger.toldMonth ?? Infinity) + plan.callsPerMin;
   return {
     ...ledger,
     savedCalls: isRenewed ? plan.callsPerMonth : ledger.savedCalls,

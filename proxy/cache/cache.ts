@@ -33,16 +33,17 @@ export function createCache(store: Store, version: string, now: () => number) {
     const entry: Entry = JSON.parse(json);
     parsed.set(key, entry, { size: json.length + ENTRY_OVERHEAD_BYTES });
     packedAs.set(entry, packed);
-    return entry;
   }
 
   function unpack(key: string, packed: string) {
     try {
       const json = inflateSync(Buffer.from(packed, 'base64')).toString();
-      return hold(key, json, packed);
+      // A Redis that was away for a while comes back with older copies than this instance has.
+      if (JSON.parse(json).fetchedAtMs >= (parsed.peek(key)?.fetchedAtMs ?? 0))
+        hold(key, json, packed);
     } catch {
       // A damaged entry is a miss, and the next call replaces it.
-      return undefined;
+      return;
     }
   }
 
@@ -54,7 +55,8 @@ export function createCache(store: Store, version: string, now: () => number) {
       if (entry && isFresh(entry)) return entry;
 
       const packed = await store.get(`${version}:${key}`);
-      if (packed && packed !== (entry && packedAs.get(entry))) entry = unpack(key, packed) ?? entry;
+      if (packed && packed !== (entry && packedAs.get(entry))) unpack(key, packed);
+      entry = parsed.get(key);
       return entry && isYoungerThan(entry, keptForMs(entry)) ? entry : undefined;
     },
 

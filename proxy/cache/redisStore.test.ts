@@ -80,6 +80,21 @@ describeWith('Redis')('two instances on Redis', () => {
     for (const key of keys) expect(await client.pttl(key)).toBeGreaterThan(0);
   });
 
+  it('do not go back to an older copy that it has kept', async () => {
+    const { redis, provider, either } = await startPair();
+    await either(0).get(LIVE);
+    const client = inspect(redis);
+    const [key] = await client.keys('*:live:*');
+    const older = await client.get(key);
+    provider.nowMs += MINUTE_MS;
+    const { fetchedAt } = (await either(0).get(LIVE)).data;
+
+    await client.set(key, older);
+    provider.nowMs += MINUTE_MS;
+    provider.answer = (reply) => reply.code(500).send(failure('DB_ERROR'));
+    expect((await either(0).get(LIVE)).data).toMatchObject({ fetchedAt, stale: true });
+  });
+
   it('replace what is damaged there', async () => {
     const { redis, either } = await startPair();
     await either(0).get(LIVE);

@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+import { describeWith } from '@/test/support/describeWith';
+import { recordedReply } from '@/test/support/needs';
+import { refusal } from './refusal';
+
+describeWith('../shared')('recorded refusals', () => {
+  it.each([
+    ['error-train-not-found', 404, 'NOT_FOUND'],
+    ['error-pnr-flushed', 404, 'NOT_FOUND'],
+    ['error-class-not-on-train', 404, 'NOT_FOUND'],
+    ['error-plan-upgrade', 403, 'PLAN_LACKS_CALL'],
+    ['error-validation-date', 400, 'BAD_INPUT'],
+  ])('reads %s, with status %i or 200, as %s', (name, status, code) => {
+    expect([status, 200].map((each) => refusal(each, recordedReply(name), 0).code)).toEqual([
+      code,
+      code,
+    ]);
+  });
+});
+
+it('never takes a reply that it does not understand for "not found"', () => {
+  const error = fc.record({
+    code: fc.jsonValue(),
+    message: fc.jsonValue(),
+    details: fc.jsonValue(),
+  });
+  fc.assert(
+    fc.property(
+      fc.constantFrom(200, 404, 500),
+      fc.oneof(fc.jsonValue(), fc.record({ error })),
+      (status, body) => {
+        expect(refusal(status, body, 0).code).toBe('PROVIDER_FAILED');
+      },
+    ),
+  );
+});

@@ -1,0 +1,41 @@
+import { PNR, startProvider, ticket, TODAY } from '@/test/proxy/harness';
+import { checkProvider } from './checkProvider';
+
+async function check(provider, key = provider.env.RAIL_API_KEY) {
+  const lines = [];
+  const url = provider.env.RAIL_API_URL;
+  const isAllWell = await checkProvider({
+    url,
+    key,
+    today: TODAY,
+    train: '12951',
+    pnr: PNR,
+    print: (line) => lines.push(line),
+  });
+  return { isAllWell, report: lines.join('\n') };
+}
+
+it('makes each of the ten calls once', async () => {
+  const provider = await startProvider();
+  const { isAllWell, report } = await check(provider);
+  expect(report).not.toMatch(/FAILED|skipped/);
+  expect([isAllWell, provider.calls.length, new Set(provider.calls).size]).toEqual([true, 10, 10]);
+});
+
+it('names the fields that differ, and never the PNR', async () => {
+  const provider = await startProvider();
+  const data = { ...ticket.data, charting: { isPrepared: PNR }, passengers: undefined, [PNR]: [] };
+  provider.answer = (reply, { url }) =>
+    url.endsWith(PNR) ? reply.send({ success: true, data }) : undefined;
+  const { isAllWell, report } = await check(provider);
+  expect(isAllWell).toBe(false);
+  expect(report).toMatch(/FAILED +pnr\n +charting.isPrepared is string, not boolean/);
+  expect(report).toMatch(/not sent: .*passengers.*\n +not read: .*pnrNumber/);
+  expect(report).not.toContain(PNR);
+});
+
+it('stops at a refused key', async () => {
+  const provider = await startProvider();
+  expect((await check(provider, 'rr_wrong')).report).toContain('Check RAIL_API_KEY');
+  expect(provider.calls).toHaveLength(1);
+});
