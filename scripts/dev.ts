@@ -7,7 +7,6 @@ import { ensureStations } from './stations/ensureStations';
 runCommand(async () => {
   await ensureStations();
   const proxyUrl = await serveLocally();
-  console.log(`The proxy is running at ${proxyUrl}`);
   const metro = spawn(process.execPath, [EXPO_CLI, 'start', ...process.argv.slice(2)], {
     stdio: 'inherit',
     env: { EXPO_NO_TELEMETRY: '1', ...process.env, PROXY_URL: process.env.PROXY_URL || proxyUrl },

@@ -4,5 +4,5 @@ import { serveLocally } from './serveLocally';
 
 runCommand(async () => {
   await ensureWebBuild();
-  console.log(`Seeti is running at ${await serveLocally(WEB_BUILD)}`);
+  await serveLocally(WEB_BUILD);
 });

@@ -1,0 +1,14 @@
+import { ensureWebBuild } from './build/ensureWebBuild';
+import { bundleProxy } from './bundleProxy';
+import { runCommand } from './runCommand';
+
+// npm runs `prepare` to pack Seeti and to install it from git, but also in a developer's checkout.
+const { npm_command: command = '', INIT_CWD: startedIn = '' } = process.env;
+const isCheckoutInstall =
+  !['pack', 'publish'].includes(command) && startedIn.startsWith(process.cwd());
+
+runCommand(async () => {
+  if (isCheckoutInstall) return;
+  await ensureWebBuild();
+  await bundleProxy('build/package/seeti.cjs', 'scripts/cli.ts');
+});
