@@ -50,6 +50,7 @@ export function ScheduleView({ trainNumber, onOpenLive, onSearch, onBack }: Prop
   const rows = useMemo(() => scheduleRows(schedule?.stops ?? [], run.data), [schedule, run.data]);
   const result = {
     ...timetable,
+    data: schedule && { ...schedule, sample: schedule.sample ?? run.data?.sample },
     isRefreshing: timetable.isRefreshing || run.isRefreshing,
     refresh() {
       timetable.refresh();

@@ -6,7 +6,7 @@ import type { Palette } from '@/constants/colors';
 import { space } from '@/constants/spacing';
 import { settingsStore } from '@/src/stores/settings';
 
-const TIME_COLUMN_PX = { clock24: 54, clock12: 70 };
+const TIME_COLUMN_PX = { clock24: 56, clock12: 76 };
 const WORDS_MIN_PX = 88;
 
 /** The table is one card, drawn in slices so that only the rows in view are mounted. */

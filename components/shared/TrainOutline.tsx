@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +11,7 @@ import { useWording } from '@/hooks/useWording';
 import { daysOnBoard } from '@/src/domain/between/trainList';
 import type { TrainSummary } from '@/src/domain/records/train';
 import { currentStationCode } from '@/src/domain/stations/formerCodes';
+import { settingsStore } from '@/src/stores/settings';
 import { RunDays } from './RunDays';
 import { TRAIN_TYPE_KEYS } from './trainTypeKeys';
 
@@ -24,6 +26,12 @@ interface Props {
 export function TrainOutline({ train, asked, showsClasses }: Props) {
   const styles = useStyles(makeStyles);
   const { t, clock, duration, km } = useWording();
+  const { fontScale } = useWindowDimensions();
+  const clock24 = useStore(settingsStore, (settings) => settings.clock24);
+  // "11:35 pm", or large text, leaves no room for the duration between the times.
+  const areTimesWide = !clock24 || fontScale > 1;
+  const length = duration(train.durationMin);
+  const facts = [areTimesWide && length, train.distanceKm > 0 && km(train.distanceKm)];
   const days = daysOnBoard(train);
   return (
     <Column gap="sm">
@@ -32,17 +40,19 @@ export function TrainOutline({ train, asked, showsClasses }: Props) {
         <Badge label={t(TRAIN_TYPE_KEYS[train.type])} />
       </Row>
       <Column>
-        <Row wrap justify="space-between" style={styles.tight}>
+        <Row gap="xs">
           <Text variant="title" tabular>
             {clock(train.departs)}
           </Text>
-          <Row gap="xs" style={styles.span}>
-            <View style={styles.rail} />
-            <Text variant="caption" tone="quiet">
-              {duration(train.durationMin)}
-            </Text>
-            <View style={styles.rail} />
-          </Row>
+          <View style={styles.rail} />
+          {!areTimesWide && (
+            <>
+              <Text variant="caption" tone="quiet">
+                {length}
+              </Text>
+              <View style={styles.rail} />
+            </>
+          )}
           <Row align="flex-start" style={styles.arrival}>
             <Text variant="title" tabular>
               {clock(train.arrives)}
@@ -57,11 +67,9 @@ export function TrainOutline({ train, asked, showsClasses }: Props) {
       </Column>
       <Row wrap justify="space-between" style={[styles.tight, styles.foot]}>
         <RunDays days={train.runDays} />
-        {train.distanceKm > 0 && (
-          <Text variant="caption" tone="quiet">
-            {km(train.distanceKm)}
-          </Text>
-        )}
+        <Text variant="caption" tone="quiet">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
       </Row>
       {showsClasses && <Classes codes={train.classes} />}
     </Column>
@@ -109,8 +117,7 @@ const makeStyles = (palette: Palette) =>
   StyleSheet.create({
     tight: { rowGap: space.xs },
     name: { flexGrow: 1, flexBasis: 140 },
-    span: { flexGrow: 1 },
     rail: { flex: 1, height: 1, backgroundColor: palette.line },
-    arrival: { columnGap: 2, marginLeft: 'auto' },
+    arrival: { columnGap: 2, flexShrink: 1 },
     foot: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.line },
   });

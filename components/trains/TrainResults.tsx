@@ -54,7 +54,7 @@ export function TrainResults({ search, onChange, onEdit, onBack, ...links }: Pro
     <Screen
       scroll={false}
       title={t('title_trains')}
-      subtitle={hasTrains ? tally : undefined}
+      subtitle={hasTrains ? t(`trains_by_${order}`, { tally }) : undefined}
       onBack={onBack}
       actions={<IconButton icon={CalendarDays} label={t('date_choose')} onPress={chooseDate} />}
       footer={

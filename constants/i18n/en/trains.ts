@@ -10,7 +10,9 @@ export const trains = {
 
   trains_count_one: '1 train',
   trains_count: '{count} trains',
-  trains_count_filtered: '{count} of {total} shown',
+  trains_count_filtered: '{count} of {total}',
+  trains_by_departure: '{tally}, earliest first',
+  trains_by_duration: '{tally}, fastest first',
   trains_sort: 'Sort by',
   trains_sort_departure: 'Departure',
   trains_sort_duration: 'Duration',

@@ -13,6 +13,8 @@ export const trains: typeof english = {
   trains_count_one: '1 ट्रेन',
   trains_count: '{count} ट्रेनें',
   trains_count_filtered: '{total} में से {count}',
+  trains_by_departure: '{tally}, प्रस्थान के क्रम में',
+  trains_by_duration: '{tally}, सबसे तेज़ पहले',
   trains_sort: 'क्रम',
   trains_sort_departure: 'प्रस्थान',
   trains_sort_duration: 'अवधि',

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { istInstant, istMoment, MINUTE_MS } from '../time';
+import { dueTrains } from './dueTrains';
+
+const FETCHED_MS = istMoment('2025-10-08', '23:10');
+const at = (minutes) => istInstant(FETCHED_MS + minutes * MINUTE_MS);
+
+function isListed(dueInMin, fields, ageMin = 0) {
+  const entry = { expTime: at(dueInMin), expDep: at(dueInMin + 2), delayMin: 0, state: 'due' };
+  const board = { fetchedAt: at(0), entries: [{ ...entry, ...fields }] };
+  return dueTrains(board, FETCHED_MS + ageMin * MINUTE_MS).length === 1;
+}
+
+test.each([
+  ['a tracked train that is overdue', -45, {}, true],
+  ['a train held at the platform', -45, { state: 'atPlatform' }, true],
+  ['a train that has just ended its run here', -5, { state: 'atPlatform', expDep: null }, true],
+  ['a train that ended its run here long ago', -45, { state: 'atPlatform', expDep: null }, false],
+  ['an untracked train just past its time', -5, { delayMin: null }, true],
+  ['an untracked train long past its time', -45, { delayMin: null }, false],
+  ['a train in the window’s last minute', 120.9, {}, true],
+  ['a train a minute beyond it', 121, {}, false],
+])('a fresh board and %s', (_, dueInMin, fields, expected) => {
+  expect(isListed(dueInMin, fields)).toBe(expected);
+});
+
+test('a saved board keeps a train through a long halt', () => {
+  expect(isListed(5, { expDep: at(35) }, 30)).toBe(true);
+});
+
+test('a saved board never lists a train that has long gone', () => {
+  const fields = fc.record({
+    state: fc.constantFrom('due', 'atPlatform', 'cancelled'),
+    delayMin: fc.option(fc.integer({ min: -10, max: 600 })),
+  });
+  const minutes = (min, max) => fc.integer({ min, max });
+  fc.assert(
+    fc.property(minutes(-120, 240), fields, minutes(12, 5000), (dueInMin, entry, goneMin) => {
+      expect(isListed(dueInMin, entry, Math.max(0, dueInMin) + goneMin)).toBe(false);
+    }),
+  );
+});
