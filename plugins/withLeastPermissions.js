@@ -6,6 +6,9 @@ const FROM_THE_TEMPLATE = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
+// expo-audio's plugin adds it, though only iOS links that library.
+const FROM_AUDIO = 'android.permission.MODIFY_AUDIO_SETTINGS';
+
 // expo-notifications links libraries for remote push, install referrers and launcher badges.
 const FROM_NOTIFICATIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
@@ -32,5 +35,6 @@ const FROM_NOTIFICATIONS = [
 module.exports = (config) =>
   AndroidConfig.Permissions.withBlockedPermissions(config, [
     ...FROM_THE_TEMPLATE,
+    FROM_AUDIO,
     ...FROM_NOTIFICATIONS,
   ]);
