@@ -23,10 +23,12 @@ export function useRide(path: PathPoint[] | undefined, reportedKm: number | null
   const isListening = ride !== null && path !== undefined && isFocused && isAppActive;
   useEffect(() => {
     if (!isListening) return;
-    return watchPosition(
-      (fix) => takeFix(fix),
-      (found) => setTrouble((known) => known ?? found),
-    );
+    const stopWatching = watchPosition((fix) => takeFix(fix), setTrouble);
+    return () => {
+      stopWatching();
+      // The traveller may be leaving for the settings, to put it right.
+      setTrouble(null);
+    };
   }, [isListening]);
 
   async function start() {

@@ -13,6 +13,8 @@ import type { MapScene } from '@/src/domain/live/mapScene';
 import { fitToFrame, withRoomForLabels, type Frame, type Point } from '@/src/domain/live/sketch';
 import { MARKER_PX, TrainMarker } from './TrainMarker';
 
+/** More would run together and hide the line. */
+const MOST_DOTS = 30;
 const MARGIN_PX = 32;
 const LABEL_LINE_PX = 24;
 const LABEL_GAP_PX = MARKER_PX / 2;
@@ -42,6 +44,7 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }) {
   const stationName = useStationName();
   const project = fitToFrame(scene.inView, frame, MARGIN_PX);
   const places = scene.landmarks.map((place) => ({ ...place, ...project(place) }));
+  const labelled = withRoomForLabels(places, frame, LABEL_LINE_PX);
   const train = scene.train && project(scene.train);
   const line = {
     fill: 'none',
@@ -55,7 +58,7 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }) {
       <Svg width={frame.width} height={frame.height}>
         <Polyline {...line} points={polyline(scene.ahead.map(project))} stroke={palette.accent} />
         <Polyline {...line} points={polyline(scene.covered.map(project))} stroke={palette.text} />
-        {places.map(({ x, y, code, km, isHalt }) => (
+        {(places.length > MOST_DOTS ? labelled : places).map(({ x, y, code, km, isHalt }) => (
           <Circle
             key={`${code} ${km}`}
             cx={x}
@@ -67,7 +70,7 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }) {
           />
         ))}
       </Svg>
-      {withRoomForLabels(places, frame, LABEL_LINE_PX).map(({ x, y, code, km, name, isHalt }) => (
+      {labelled.map(({ x, y, code, km, name, isHalt }) => (
         <View
           key={`${code} ${km}`}
           style={[

@@ -25,8 +25,9 @@ export function RunChooser({ choices, nowMs, ...choice }: Props) {
   const { t, date, dayMonth } = useWording();
   const options = choices.map(({ startDate, state }) => {
     const daysAgo = daysBetween(startDate, istDate(nowMs));
-    // Beside earlier dates, "Day before" is clearer, and shorter, as a date too.
-    const dayKey = choices.length > DAYS_AGO.length && daysAgo > 1 ? undefined : DAYS_AGO[daysAgo];
+    // With a fourth choice, only dates are short enough to fit on one line.
+    const dayKey =
+      choices.length > DAYS_AGO.length && daysAgo !== 0 ? undefined : DAYS_AGO[daysAgo];
     const hintKey = STATE_HINTS[state];
     return {
       value: startDate,

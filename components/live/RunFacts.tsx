@@ -13,7 +13,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { formerPlatform } from '@/src/domain/live/platforms';
-import { runPhase, staleReportMin } from '@/src/domain/live/progress';
+import { isOnItsWay, staleReportMin } from '@/src/domain/live/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { isPlatformExpected } from './stopWords';
 
@@ -38,7 +38,7 @@ export function RunFacts({ run: { speed, notes, result, nowMs }, live, stop }: P
 
   return (
     <Row wrap align="stretch" style={styles.facts}>
-      {['running', 'atStation'].includes(runPhase(live)) && (
+      {isOnItsWay(live) && (
         <View accessible style={styles.fact}>
           <Fact
             label={t('live_speed')}
@@ -116,7 +116,7 @@ function Fact({ label, value, unit, tone, children }: FactProps) {
 
 const makeStyles = (palette: Palette) =>
   StyleSheet.create({
-    facts: { gap: 6, marginTop: 2 },
+    facts: { columnGap: 6, marginTop: 2 },
     fact: {
       flexGrow: 1,
       minWidth: 64,

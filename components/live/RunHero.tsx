@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DelayBadge } from '@/components/shared/DelayBadge';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/spacing';
+import { typeScale } from '@/constants/typography';
 import { useWording } from '@/hooks/useWording';
 import { fractionBetween } from '@/src/domain/live/path';
-import { runPhase, trainKm } from '@/src/domain/live/progress';
+import { isOnItsWay, trainKm } from '@/src/domain/live/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import type { Headline } from './headline';
+
+const LONG_WORD_LETTERS = 14;
+const LETTER_EM = 0.62;
 
 interface Props {
   live: LiveStatus;
@@ -20,9 +24,14 @@ interface Props {
 }
 
 export function RunHero({ live, told, myStop, children }: Props) {
-  const { t } = useWording();
-  const phase = runPhase(live);
+  const { t, time } = useWording();
   const goal = myStop?.progress === 'ahead' ? myStop : live.stops.at(-1);
+
+  // The title wraps between words beside the time, which drops below only if a word needs the room.
+  const { fontScale } = useWindowDimensions();
+  const longestWord = Math.max(...told.title.split(' ').map((word) => word.length));
+  const titleVariant = longestWord > LONG_WORD_LETTERS ? 'heading' : 'title';
+  const longestWordPx = longestWord * LETTER_EM * typeScale[titleVariant].fontSize * fontScale;
 
   return (
     <HeroCard testID="live-header" style={styles.card}>
@@ -39,22 +48,22 @@ export function RunHero({ live, told, myStop, children }: Props) {
           <Text
             role="heading"
             aria-level={2}
-            variant="title"
-            tone={phase === 'cancelled' ? 'bad' : 'text'}
-            style={styles.title}
+            variant={titleVariant}
+            tone={live.runState === 'cancelled' ? 'bad' : 'text'}
+            style={[styles.title, { flexBasis: longestWordPx }]}
           >
             {told.title}
           </Text>
           {told.time && (
-            <Text variant="display" tabular>
-              {told.time.clock}
+            <Text variant="display" tabular style={styles.time}>
+              {time(told.time.atMs)}
             </Text>
           )}
         </Row>
       </Column>
 
       <Column style={styles.progress}>
-        {goal && (phase === 'running' || phase === 'atStation') && (
+        {goal && isOnItsWay(live) && (
           <ProgressBar
             label={t('live_progress')}
             fraction={fractionBetween(0, goal.distanceKm, trainKm(live))}
@@ -83,6 +92,7 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.lg },
   line: { rowGap: 0 },
   lead: { flexGrow: 1, flexBasis: 120 },
-  title: { flexGrow: 1 },
-  progress: { gap: 6 },
+  title: { flexGrow: 1, minWidth: 0 },
+  time: { marginLeft: 'auto' },
+  progress: { rowGap: 6 },
 });

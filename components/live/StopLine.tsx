@@ -134,7 +134,7 @@ const makeStyles = (palette: Palette) =>
     withFold: { minHeight: DOT_CENTRE_PX + DOT_PX + size.touch - space.xs },
     times: { paddingTop: 9 },
     words: { paddingTop: 6, paddingBottom: space.md },
-    name: { paddingTop: 3 },
+    name: { paddingTop: 3, minWidth: 0 },
     marks: { marginTop: space.xs },
     struck: { textDecorationLine: 'line-through' },
     marker: { marginTop: DOT_CENTRE_PX - MARKER_PX / 2 },

@@ -145,7 +145,7 @@ const makeStyles = (palette: Palette) =>
     call: {
       flexGrow: 1,
       minWidth: '45%',
-      gap: space.xs,
+      rowGap: space.xs,
       padding: space.md,
       borderRadius: radius.lg,
       borderWidth: 1,

@@ -24,7 +24,7 @@ export interface Headline {
   delayMin?: number | null;
   label?: string;
   title: string;
-  time?: { caption: string; clock: string };
+  time?: { caption: string; atMs: number };
   notes: string[];
   /** The stop that the title is about. */
   stop?: LiveStop;
@@ -43,14 +43,13 @@ function originLine({ stops: [origin], startDate }: LiveStatus, telling: Telling
     : date(startDate);
 }
 
-function countdown(arrival: BestTime, { wording: { t, duration, time }, nowMs }: Telling) {
-  const inMin = minutesBetween(nowMs, arrival.atMs);
+function countdown({ atMs, basis }: BestTime, { wording: { t, duration }, nowMs }: Telling) {
+  const inMin = minutesBetween(nowMs, atMs);
   const wait = { duration: duration(inMin) };
-  const clock = time(arrival.atMs);
-  if (arrival.basis === 'timetable')
-    return { clock, caption: t(inMin > 0 ? 'live_due_in' : 'live_due', wait) };
-  if (inMin > 0) return { clock, caption: t('live_expected_in', wait) };
-  return { clock, caption: t(inMin > -5 ? 'live_expected_now' : 'live_was_expected') };
+  if (basis === 'timetable')
+    return { atMs, caption: t(inMin > 0 ? 'live_due_in' : 'live_due', wait) };
+  if (inMin > 0) return { atMs, caption: t('live_expected_in', wait) };
+  return { atMs, caption: t(inMin > -5 ? 'live_expected_now' : 'live_was_expected') };
 }
 
 function beforeStart(live: LiveStatus, telling: Telling): Headline {
@@ -134,7 +133,7 @@ function onTheWay(live: LiveStatus, myStop: LiveStop | undefined, telling: Telli
       delayMin: live.delayMin,
       label: t(here === myStop ? 'live_my_stop' : 'live_standing'),
       title: lastSeen(live, telling),
-      time: departure ? { caption: t('live_leaves'), clock: time(departure.atMs) } : undefined,
+      time: departure ? { caption: t('live_leaves'), atMs: departure.atMs } : undefined,
       notes: nextNote,
     };
   }

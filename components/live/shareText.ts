@@ -6,8 +6,9 @@ import { joined, platformWords } from './stopWords';
 
 /** Read later and elsewhere, so it names the run and dates the report. */
 export function shareText(live: LiveStatus, told: Headline, isSample: boolean, wording: Wording) {
-  const { t, date, dayMonth, time, delay } = wording;
+  const { t, date, dayMonth, time, moment, delay } = wording;
   const { updatedAt } = live;
+  const isLeaving = told.stop?.progress === 'here';
   return [
     isSample && `${t('sample_data')}: ${t('sample_data_hint')}`,
     t('live_share_title', {
@@ -18,7 +19,10 @@ export function shareText(live: LiveStatus, told: Headline, isSample: boolean, w
     joined(told.lead, told.delayMin !== undefined && delay(told.delayMin)),
     joined(
       told.label ? `${told.label}: ${told.title}` : told.title,
-      told.time && `~${told.time.clock}`,
+      told.time &&
+        t(isLeaving ? 'live_share_leaves' : 'live_share_arrives', {
+          time: moment(told.time.atMs, Date.now()),
+        }),
       told.stop?.platform && platformWords(live, told.stop, null, wording),
     ),
     updatedAt &&

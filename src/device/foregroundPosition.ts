@@ -10,19 +10,32 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-/** Apart from the watch, because Android's prompt sends the app to the background, which ends it. */
-export async function askForPosition(): Promise<PositionTrouble | null> {
-  const { granted } = await Location.requestForegroundPermissionsAsync();
-  if (!granted) return 'denied';
+async function currentTrouble(): Promise<PositionTrouble | null> {
+  if (!(await Location.getForegroundPermissionsAsync()).granted) return 'denied';
   return (await Location.hasServicesEnabledAsync()) ? null : 'unavailable';
+}
+
+/** Apart from the watch, because Android's prompt sends the app to the background, which ends it. */
+export async function askForPosition() {
+  await Location.requestForegroundPermissionsAsync();
+  return currentTrouble();
 }
 
 export const watchPosition: WatchPosition = (onFix, onTrouble) => {
   const fail = () => onTrouble('unavailable');
-  const watch = Location.watchPositionAsync(
-    WATCH_OPTIONS,
-    (position) => onFix(toPhoneFix(position)),
-    fail,
-  ).catch(fail);
+
+  async function start() {
+    const trouble = await currentTrouble();
+    if (trouble) onTrouble(trouble);
+    // With location switched off the watch still starts, and waits for it to be switched on.
+    if (trouble === 'denied') return;
+    return Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      (position) => onFix(toPhoneFix(position)),
+      fail,
+    );
+  }
+
+  const watch = start().catch(fail);
   return () => void watch.then((subscription) => subscription?.remove());
 };

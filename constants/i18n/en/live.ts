@@ -9,7 +9,7 @@ export const live = {
   live_another_train: 'Look up another train',
   live_route: '{train} · {from} → {to}',
 
-  live_run_running: 'Under way',
+  live_run_running: 'Running',
   live_run_not_started: 'Upcoming',
   live_run_arrived: 'Finished',
   live_run_cancelled: 'Cancelled',
@@ -70,8 +70,8 @@ export const live = {
   live_misses_my_stop: 'This run does not call at your stop, {station}',
   live_railway_notice: 'Railway notice',
 
-  live_stops: '{count} stops',
-  live_earlier_stops: '{count} earlier stops',
+  live_stops: 'Stops ({count})',
+  live_earlier_stops: 'Earlier stops ({count})',
   live_arrived: 'Arrived',
   live_departed: 'Left',
   live_expected: 'Expected',
@@ -120,5 +120,7 @@ export const live = {
   live_map_label: 'Map of the route',
   live_marker: 'The train',
   live_share_title: '{train} {name}, run of {date}',
+  live_share_arrives: 'arrives about {time}',
+  live_share_leaves: 'leaves about {time}',
   live_share_as_of: 'As of {time} IST',
 };

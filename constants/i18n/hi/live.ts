@@ -72,8 +72,8 @@ export const live: typeof english = {
   live_misses_my_stop: 'यह ट्रेन आपके स्टेशन {station} नहीं जाएगी',
   live_railway_notice: 'रेलवे की सूचना',
 
-  live_stops: '{count} ठहराव',
-  live_earlier_stops: 'पिछले {count} ठहराव',
+  live_stops: 'ठहराव ({count})',
+  live_earlier_stops: 'पिछले ठहराव ({count})',
   live_arrived: 'पहुँची',
   live_departed: 'चली',
   live_expected: 'अनुमानित',
@@ -122,5 +122,7 @@ export const live: typeof english = {
   live_map_label: 'मार्ग का नक्शा',
   live_marker: 'ट्रेन',
   live_share_title: '{train} {name}, चलने की तारीख़ {date}',
+  live_share_arrives: 'लगभग {time} पर पहुँचेगी',
+  live_share_leaves: 'लगभग {time} पर चलेगी',
   live_share_as_of: '{time} (भारतीय समय) की स्थिति',
 };

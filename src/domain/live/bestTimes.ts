@@ -22,8 +22,9 @@ function carriedDelayMs({ startDate, runState, delayMin, rescheduledTo, stops: [
 
 function forecastMs(run: Run, stop: LiveStop, scheduledMs: number | null, expected: string | null) {
   const expectedMs = expected === null ? null : Date.parse(expected);
-  // Before the start the provider echoes the timetable as its forecast, even when rescheduled.
-  const isEcho = run.runState === 'notStarted' && expectedMs === scheduledMs;
+  // With nothing to go on, the provider echoes the timetable as its forecast.
+  const hasNoReport = run.runState === 'notStarted' || run.delayMin === null;
+  const isEcho = hasNoReport && expectedMs === scheduledMs;
   if (expectedMs !== null && !isEcho) return expectedMs;
   const isToCome = stop.progress === 'ahead' || stop.progress === 'here';
   const delayMs = isToCome ? carriedDelayMs(run) : null;

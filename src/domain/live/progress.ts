@@ -2,7 +2,7 @@ import type { LiveStatus, LiveStop } from '../records/live';
 import type { ScheduleStop } from '../records/schedule';
 import { minutesBetween } from '../time';
 
-export type RunPhase =
+type RunPhase =
   'cancelled' | 'rescheduled' | 'yetToStart' | 'untracked' | 'arrived' | 'atStation' | 'running';
 
 /** Reports come every few minutes. Past this age the train is likely to be somewhere else. */
@@ -34,6 +34,9 @@ export function runPhase(live: LiveStatus): RunPhase {
   return lastPassedStop(live) ? 'running' : 'untracked';
 }
 
+/** Reported between its origin and its terminus. */
+export const isOnItsWay = (live: LiveStatus) => ['running', 'atStation'].includes(runPhase(live));
+
 /** How far the train has come, held between the halts on either side of it. */
 export function trainKm(live: LiveStatus): number {
   const here = standingStop(live);
@@ -47,7 +50,7 @@ export const kmToGo = (live: LiveStatus, stop: LiveStop) =>
 
 /** The age of the last report of a train on its way, once that is worth a warning. */
 export function staleReportMin(live: LiveStatus, nowMs: number): number | null {
-  if (!live.updatedAt || !['running', 'atStation'].includes(runPhase(live))) return null;
+  if (!live.updatedAt || !isOnItsWay(live)) return null;
   const ageMin = minutesBetween(Date.parse(live.updatedAt), nowMs);
   return ageMin > REPORT_FRESH_MIN ? ageMin : null;
 }

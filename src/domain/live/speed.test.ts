@@ -30,6 +30,7 @@ test.each([
   ['a repeated position', ['12:33', 500]],
   ['reports an hour apart', ['13:30', 580]],
   ['a leap forward', ['12:31', 530]],
+  ['an impossible figure', ['12:30', 500, 900]],
   ['a step back', ['12:33', 498]],
 ])('%s gives no speed', async (_, second) => {
   expect(await speedAfter([['12:30', 500], second])).toBeNull();

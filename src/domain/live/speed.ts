@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { LiveStatus } from '../records/live';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
-import { lastPassedStop, runPhase, staleReportMin } from './progress';
+import { isOnItsWay, lastPassedStop, staleReportMin, standingStop } from './progress';
 
 export const sightingSchema = z.object({ atMs: z.number(), km: z.number() });
 export type Sighting = z.infer<typeof sightingSchema>;
@@ -37,10 +37,11 @@ export function withSighting(sightings: Sighting[], live: LiveStatus): Sighting[
 
 /** The provider's figure; else the average between its last two reports; else none. */
 export function currentSpeed(live: LiveStatus, sightings: Sighting[], nowMs: number): Speed | null {
-  if (staleReportMin(live, nowMs) !== null) return null;
-  if (runPhase(live) === 'atStation') return { kmh: 0, isApproximate: false };
-  if (runPhase(live) !== 'running') return null;
-  if (live.speedKmh !== null) return { kmh: Math.round(live.speedKmh), isApproximate: false };
+  if (!isOnItsWay(live) || staleReportMin(live, nowMs) !== null) return null;
+  if (standingStop(live) || live.isHeld) return { kmh: 0, isApproximate: false };
+  if (live.speedKmh !== null && live.speedKmh >= 0 && live.speedKmh <= TOP_SPEED_KMH) {
+    return { kmh: Math.round(live.speedKmh), isApproximate: false };
+  }
 
   const last = sightings.at(-1);
   if (!last || last.atMs !== Date.parse(live.updatedAt ?? '')) return null;

@@ -99,7 +99,7 @@ export function timelineRows(
 ): TimelineRow[] {
   const passing = passingPlaces(live.stops, path);
   const reachedIndex = reachedStopIndex(live);
-  const isOnItsWay = live.runState !== 'notStarted' && nextStop(live) !== undefined;
+  const isOnALeg = live.runState !== 'notStarted' && nextStop(live) !== undefined;
   let shownDate = live.startDate;
 
   return live.stops.flatMap((stop, index) => {
@@ -128,7 +128,7 @@ export function timelineRows(
       isFirst: index === 0,
       isLast: !following,
     });
-    const hasTrain = isOnItsWay && index === reachedIndex && following;
+    const hasTrain = isOnALeg && index === reachedIndex && following;
     return rows.concat(
       hasTrain
         ? withTrain(live, stop, following, places)
@@ -137,11 +137,9 @@ export function timelineRows(
   });
 }
 
-/** The halts behind the last one reached. A single halt is not worth folding. */
-export function foldableStopCount(live: LiveStatus): number {
-  const behindCount = reachedStopIndex(live) - (nextStop(live) ? 0 : SHOWN_BEFORE_TERMINUS);
-  return behindCount > 1 ? behindCount : 0;
-}
+/** The halts behind the last one reached. */
+export const foldableStopCount = (live: LiveStatus) =>
+  Math.max(0, reachedStopIndex(live) - (nextStop(live) ? 0 : SHOWN_BEFORE_TERMINUS));
 
 export function withoutFirstStops(rows: TimelineRow[], count: number): TimelineRow[] {
   const firstShown = rows.filter((row) => row.kind === 'stop')[count];
