@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DelayBadge } from '@/components/shared/DelayBadge';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/spacing';
-import { typeScale } from '@/constants/typography';
 import { useWording } from '@/hooks/useWording';
 import { fractionBetween } from '@/src/domain/live/path';
 import { isOnItsWay, trainKm } from '@/src/domain/live/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import type { Headline } from './headline';
 
-const LONG_WORD_LETTERS = 14;
-const LETTER_EM = 0.62;
+/** Such as Thiruvananthapuram, which cannot wrap. */
+const LONG_WORD = /\S{15}/;
 
 interface Props {
   live: LiveStatus;
@@ -26,12 +25,7 @@ interface Props {
 export function RunHero({ live, told, myStop, children }: Props) {
   const { t, time } = useWording();
   const goal = myStop?.progress === 'ahead' ? myStop : live.stops.at(-1);
-
-  // The title wraps between words beside the time, which drops below only if a word needs the room.
-  const { fontScale } = useWindowDimensions();
-  const longestWord = Math.max(...told.title.split(' ').map((word) => word.length));
-  const titleVariant = longestWord > LONG_WORD_LETTERS ? 'heading' : 'title';
-  const longestWordPx = longestWord * LETTER_EM * typeScale[titleVariant].fontSize * fontScale;
+  const hasLongWord = LONG_WORD.test(told.title);
 
   return (
     <HeroCard testID="live-header" style={styles.card}>
@@ -48,9 +42,9 @@ export function RunHero({ live, told, myStop, children }: Props) {
           <Text
             role="heading"
             aria-level={2}
-            variant={titleVariant}
+            variant={hasLongWord ? 'heading' : 'title'}
             tone={live.runState === 'cancelled' ? 'bad' : 'text'}
-            style={[styles.title, { flexBasis: longestWordPx }]}
+            style={styles.title}
           >
             {told.title}
           </Text>
@@ -92,7 +86,7 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.lg },
   line: { rowGap: 0 },
   lead: { flexGrow: 1, flexBasis: 120 },
-  title: { flexGrow: 1, minWidth: 0 },
+  title: { flexGrow: 1 },
   time: { marginLeft: 'auto' },
   progress: { rowGap: 6 },
 });

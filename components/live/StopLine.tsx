@@ -1,4 +1,3 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { useStationName } from '@/hooks/useStationName';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import type { StopRow } from '@/src/domain/live/timeline';
+import { AlarmBadge } from './AlarmBadge';
 import { FoldToggle } from './FoldToggle';
 import { joined, markedTime, stopOutcome } from './stopWords';
 import { TIME_TEXT, TimelineLine, Track } from './TimelineLine';
@@ -110,13 +110,7 @@ export const StopLine = memo(function StopLine(props: Props) {
                   />
                 )}
                 {isMyStop && <Badge status="info" icon={Flag} label={t('live_my_stop')} />}
-                {alarmKm && (
-                  <Badge
-                    status="good"
-                    icon={AlarmClock}
-                    label={t('live_alarm_at', { distance: km(alarmKm) })}
-                  />
-                )}
+                <AlarmBadge triggerKm={alarmKm} />
               </Row>
             )}
           </Column>
@@ -134,7 +128,7 @@ const makeStyles = (palette: Palette) =>
     withFold: { minHeight: DOT_CENTRE_PX + DOT_PX + size.touch - space.xs },
     times: { paddingTop: 9 },
     words: { paddingTop: 6, paddingBottom: space.md },
-    name: { paddingTop: 3, minWidth: 0 },
+    name: { paddingTop: 3 },
     marks: { marginTop: space.xs },
     struck: { textDecorationLine: 'line-through' },
     marker: { marginTop: DOT_CENTRE_PX - MARKER_PX / 2 },

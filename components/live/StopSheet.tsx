@@ -22,6 +22,7 @@ import { formerPlatform } from '@/src/domain/live/platforms';
 import { isStillToCall, stopId } from '@/src/domain/live/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { istDate } from '@/src/domain/time';
+import { AlarmBadge } from './AlarmBadge';
 import { joined, markedTime, platformWords } from './stopWords';
 
 interface Props {
@@ -37,7 +38,6 @@ export function StopSheet({ run, live, stop, onSetAlarm, onClose }: Props) {
   const { t, km, duration } = wording;
   const stationName = useStationName();
   const former = formerPlatform(run.notes.platforms, stop);
-  const alarmKm = run.alarmKmAt(stop);
   const isSkipped = stop.progress === 'skipped';
   const isToCome = isStillToCall(live, stop);
   const isMyStop = stop === run.myStop;
@@ -77,13 +77,7 @@ export function StopSheet({ run, live, stop, onSetAlarm, onClose }: Props) {
             label={platformWords(live, stop, former, wording)}
           />
         )}
-        {alarmKm && (
-          <Badge
-            status="good"
-            icon={AlarmClock}
-            label={t('live_alarm_at', { distance: km(alarmKm) })}
-          />
-        )}
+        <AlarmBadge triggerKm={run.alarmKmAt(stop)} />
       </Row>
       {(isToCome || isMyStop) && (
         <SwitchRow

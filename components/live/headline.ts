@@ -10,7 +10,7 @@ import {
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { minutesBetween } from '@/src/domain/time';
 
-export interface Telling {
+interface Telling {
   wording: Wording;
   stationName: (code: string, fallbackName?: string | null) => string;
   nowMs: number;

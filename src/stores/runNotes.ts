@@ -17,7 +17,7 @@ const runNotesSchema = z.object({
   platforms: platformLogSchema.catch({}),
   sightings: z.array(sightingSchema).catch([]),
 });
-export type RunNotes = z.infer<typeof runNotesSchema>;
+type RunNotes = z.infer<typeof runNotesSchema>;
 type Run = Pick<RunNotes, 'trainNumber' | 'startDate'>;
 
 const stored = collection('runNotes', runNotesSchema);

@@ -7,7 +7,7 @@ interface Milestone {
   lng: number | null;
 }
 
-export interface Projection {
+interface Projection {
   /** Along the route, from the origin. */
   km: number;
   /** From the straight line between the two nearest places. */

@@ -7,7 +7,7 @@ export const platformLogSchema = z.record(
   z.string(),
   z.object({ platform: z.string(), changedFrom: z.string().optional() }),
 );
-export type PlatformLog = z.infer<typeof platformLogSchema>;
+type PlatformLog = z.infer<typeof platformLogSchema>;
 
 /** Gives the same log back when nothing is new. A platform that goes missing is not a change. */
 export function withPlatforms(log: PlatformLog, stops: LiveStop[]): PlatformLog {
