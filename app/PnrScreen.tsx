@@ -20,10 +20,17 @@ import { savedPnrsStore, ticketQuery } from '@/src/stores/savedPnrs';
 import { openTicketRun } from './openTicketRun';
 import type { ScreenProps } from './routes';
 
-function seatSearch({ trainNumber, boardingCode, destCode, journeyDate }: Ticket) {
+function seatSearch({ trainNumber, boardingCode, destCode, journeyDate, classCode }: Ticket) {
   const today = istDate(Date.now());
   const date = journeyDate > today ? journeyDate : today;
-  return { train: trainNumber, from: boardingCode, to: destCode, date, quota: 'GN' };
+  return {
+    train: trainNumber,
+    from: boardingCode,
+    to: destCode,
+    date,
+    quota: 'GN',
+    ...(classCode && { class: classCode }),
+  };
 }
 
 export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {

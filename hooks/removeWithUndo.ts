@@ -1,5 +1,5 @@
 import type { TextKey } from '@/constants/i18n';
-import { forgetSearch, restoreSearch, type RecentSearch } from '@/src/stores/recents';
+import { forgetSearch, recentsStore, restoreSearch, type RecentSearch } from '@/src/stores/recents';
 import { removePnr, type SavedPnr } from '@/src/stores/savedPnrs';
 import { showToast } from '@/src/stores/toast';
 import { wordingStore } from '@/src/stores/wording';
@@ -11,8 +11,16 @@ function offerUndo(messageKey: TextKey, undo: () => Promise<void>) {
   showToast({ message: t(messageKey), action });
 }
 
-export const removePnrWithUndo = (saved: SavedPnr) =>
-  removePnr(saved).then((undo) => offerUndo('pnr_removed', undo), reportFailedSave);
+/** Its recent search goes too, or the number would only move further down Home. */
+export function removePnrWithUndo(saved: SavedPnr) {
+  const recent = recentsStore
+    .getState()
+    .recents.find(({ params }) => params.pnr === saved.ticket.pnr);
+  return Promise.all([removePnr(saved), recent && forgetSearch(recent.id)]).then(
+    ([undo]) => offerUndo('pnr_removed', undo),
+    reportFailedSave,
+  );
+}
 
 export const removeSearchWithUndo = (recent: RecentSearch) =>
   forgetSearch(recent.id).then(

@@ -11,7 +11,9 @@ const UNASKED = { isQuiet: true, isAutomatic: true };
 /** Keeps the leading journey up to date. It is the only one that Home spends calls on. */
 export function useJourneyNews(journey: SavedPnr | undefined, nowMs: number) {
   const { pnr = '', trainNumber = '', fetchedAt = '' } = journey?.ticket ?? {};
-  const isDue = journey && !journey.isGone && isRecheckDue(journey, Date.parse(fetchedAt), nowMs);
+  // At a real provider, a sample ticket's number could be a stranger's.
+  const canRecheck = journey && !journey.isGone && !journey.ticket.sample;
+  const isDue = canRecheck && isRecheckDue(journey, Date.parse(fetchedAt), nowMs);
   useRailQuery(isDue ? ticketQuery(pnr) : null, UNASKED);
 
   const isOnline = useIsOnline();

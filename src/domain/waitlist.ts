@@ -1,4 +1,4 @@
-export type ChanceBand = 'high' | 'medium' | 'low';
+type ChanceBand = 'high' | 'medium' | 'low';
 
 interface QueuePlace {
   /** The place on the waiting list, or in RAC. */

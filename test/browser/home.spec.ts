@@ -161,6 +161,7 @@ test('removing a saved PNR drops its route, and Undo brings both back with no si
   await context.setOffline(true);
   await button(page, 'Remove PNR 200 000 0012').click();
   await expect(page.getByText('No saved journeys yet')).toBeVisible();
+  await expect(page.getByTestId('recent-search')).toHaveCount(0);
   await expect.poll(() => storedText(page)).not.toContain('routes/12951');
   await button(page, 'Undo').click();
   await expect(hero(page)).toContainText('WL 12');

@@ -244,3 +244,10 @@ test('without the route, the boarding date is not passed off as the start date',
   await expectLink(page, '/alarm/new', { station: 'TVC', train: '12432' });
   expect(page.url()).not.toContain('2025-10-08');
 });
+
+test('a ticket leads to seats on other days for its own stretch and class', async ({ page }) => {
+  await checkPnr(page, '2000000012');
+  await button(page, 'Seats on other days').click();
+  await expectLink(page, '/seats', { train: '12951', from: 'MMCT', to: 'NDLS', class: '3A' });
+  await expect(page.getByText(/₹\d/).first()).toBeVisible();
+});
