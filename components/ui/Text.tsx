@@ -48,5 +48,7 @@ export function Text({
     flexShrink: 1,
     minWidth: 0,
   };
-  return <NativeText {...rest} style={[look, style]} />;
+  // The web drops `maxFontSizeMultiplier`, so it is kept where a large-text check can read it.
+  const webOnly = { dataSet: { maxTextScale: rest.maxFontSizeMultiplier } };
+  return <NativeText {...rest} {...webOnly} style={[look, style]} />;
 }
