@@ -1,0 +1,1 @@
+export const PULSE = { scale: 0.86, duration: 900 };
