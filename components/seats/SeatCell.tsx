@@ -45,7 +45,7 @@ export function SeatCell({ cell, layout, onPress }: Props) {
     >
       {!layout.hasDateHeader && (
         <Text variant="caption" weight="semibold" align="center">
-          {wording.date(date)}
+          {`${wording.weekday(date)}\n${wording.dayMonth(date)}`}
         </Text>
       )}
       <Column justify="center" style={styles.status}>

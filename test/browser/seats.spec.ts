@@ -2,17 +2,19 @@ import AxeBuilder from '@axe-core/playwright';
 import { startSampleProvider } from '@/dev/provider/server';
 import { HOUR_MS, MINUTE_MS } from '@/src/domain/time';
 import { NOW_MS, refusal, seatRailway } from '../support/seatRailway';
-import { test as base, expect } from './fixtures';
+import { expect, test } from './fixtures';
 
-const test = base.extend({
-  railway: async ({}, provide) => provide(seatRailway()),
-  proxyEnv: async ({ railway }, provide) => {
+const AMPLE_LIMITS = { RAIL_API_CALLS_PER_MIN: '120', CLIENT_REQUESTS_PER_MIN: '6000' };
+
+let railway;
+
+test.use({
+  proxyEnv: async ({ proxyEnv }, provide) => {
+    railway = seatRailway();
     const { url, key, close } = await startSampleProvider({ intercept: railway.intercept });
-    await provide({ RAIL_API_URL: url, RAIL_API_KEY: key, RAIL_API_CALLS_PER_MIN: '1000' });
+    await provide({ ...proxyEnv, RAIL_API_URL: url, RAIL_API_KEY: key, ...AMPLE_LIMITS });
     await close();
   },
-});
-test.use({
   startsAt: new Date(NOW_MS).toISOString(),
   permissions: ['clipboard-read', 'clipboard-write'],
 });
@@ -81,7 +83,6 @@ test('a tapped cell explains itself, gets its own fare and can be copied', async
 
 test('one tap moves six days, never before today, and reuses what was fetched', async ({
   page,
-  railway,
 }) => {
   await page.goto(link());
   await expect(cells(page)).toHaveCount(36);
@@ -117,10 +118,7 @@ test('Tatkal says when it opens, and loads by itself when it does', async ({ pag
   await expect(cells(page).first()).toHaveAccessibleName(/Tatkal opens at 11:00 on Tue 7 Oct/);
 });
 
-test('a failed class has its own Retry, and a failed fare hides no seats', async ({
-  page,
-  railway,
-}) => {
+test('a failed class has its own Retry, and a failed fare hides no seats', async ({ page }) => {
   railway.answer = ({ kind, classCode }) =>
     ['seats 3A', 'fare SL'].includes(`${kind} ${classCode}`) && BROKEN;
   await page.goto(link());
@@ -134,10 +132,7 @@ test('a failed class has its own Retry, and a failed fare hides no seats', async
   expect(railway.calls).toHaveLength(13 + 2);
 });
 
-test('a provider that is down gives the toast, whose Retry loads the grid', async ({
-  page,
-  railway,
-}) => {
+test('a provider that is down gives the toast, whose Retry loads the grid', async ({ page }) => {
   railway.answer = () => BROKEN;
   await page.goto(link());
   await expect(page.getByText('Couldn’t reach the railway’s data')).toBeVisible();

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Source } from '@/proxy/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { Fare, SeatSearch } from '@/src/domain/records/seats';
@@ -30,6 +31,8 @@ async function loadFare(
   if (copy && !copy.stale) return copy;
   const date = fareDate(search, leg, source.now());
   if (!date) return null;
+  // Every class's seats queue first, so a budget that runs out costs fares and not rows.
+  await nextTurn();
 
   // The timetable picks the date, so as not to wait for the seats. It can pick a cancelled run.
   return quoteFare(source, { ...search, date })
