@@ -1,7 +1,8 @@
+import { chmod } from 'node:fs/promises';
 import { build } from 'esbuild';
 
 /** Left to itself on a large machine, V8 lets garbage grow to four times the live heap. */
-export const HEAP_FLAG = '--max-old-space-size=256';
+const HEAP_FLAG = '--max-old-space-size=256';
 
 /** The proxy and its libraries as one file that needs only Node. Gives the files that went in. */
 export async function bundleProxy(outfile: string, entry = 'proxy/main.ts'): Promise<string[]> {
@@ -15,5 +16,6 @@ export async function bundleProxy(outfile: string, entry = 'proxy/main.ts'): Pro
     metafile: true,
     logLevel: 'error',
   });
+  await chmod(outfile, 0o755);
   return Object.keys(metafile.inputs);
 }

@@ -4,7 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { bundleProxy, HEAP_FLAG } from '@/scripts/bundleProxy';
+import { bundleProxy } from '@/scripts/bundleProxy';
 
 /** Starts a server and waits until it prints `readyText`. Rejects with its output if it exits. */
 export async function startProcess(
@@ -60,9 +60,15 @@ export async function startBuiltProxy(env: { RAIL_API_URL: string } & Record<str
   const cwd = await mkdtemp(path.join(tmpdir(), 'seeti-proxy-'));
   try {
     const sources = await bundleProxy(path.join(cwd, 'proxy.cjs'));
-    const proxy = await startProcess(process.execPath, [HEAP_FLAG, 'proxy.cjs'], LOOPBACK_URL, {
+    const proxy = await startProcess(path.join(cwd, 'proxy.cjs'), [], LOOPBACK_URL, {
       cwd,
-      env: { NODE_ENV: 'production', HOST: '127.0.0.1', PORT: '0', ...env },
+      env: {
+        PATH: path.dirname(process.execPath),
+        NODE_ENV: 'production',
+        HOST: '127.0.0.1',
+        PORT: '0',
+        ...env,
+      },
     });
     return { ...proxy, url: proxy.ready, sources };
   } finally {
