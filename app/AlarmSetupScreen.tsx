@@ -14,7 +14,6 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAlarmDraft } from '@/hooks/useAlarmDraft';
 import { useAlarmForm } from '@/hooks/useAlarmForm';
-import { usePhonePosition } from '@/hooks/usePhonePosition';
 import { useWording } from '@/hooks/useWording';
 import { destinationName } from '@/src/alarm/texts';
 import { DEFAULT_TRIGGER_KM, TRIGGER_KMS } from '@/src/domain/alarm/alarm';
@@ -26,7 +25,6 @@ const ESTIMATE_HEIGHT = [140];
 export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'>) {
   const { t, km, language } = useWording();
   const active = useStore(alarmsStore, selectActiveAlarm);
-  const phone = usePhonePosition();
   const form = useAlarmForm(route.params);
   const [triggerKm, setTriggerKm] = useState(DEFAULT_TRIGGER_KM);
   const request = {
@@ -34,7 +32,7 @@ export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'
     trainNumber: form.train.value || null,
     startDate: form.date.value || null,
   };
-  const { prepared, result, ...alarm } = useAlarmDraft(request, triggerKm, {
+  const { prepared, phone, result, ...alarm } = useAlarmDraft(request, triggerKm, {
     isInView: navigation.isFocused,
     onArmed: () => navigation.popTo('Tabs', { screen: 'Alarm' }),
   });

@@ -7,28 +7,26 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { HERO_GRADIENT, heroPalette } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
-import { typefaceFor } from '@/constants/typography';
 import { useNow } from '@/hooks/useNow';
 import { PaletteContext } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
-import { ringText } from '@/src/alarm/texts';
+import { destinationName, ringText } from '@/src/alarm/texts';
 import { offersKeepWatching, type Alarm } from '@/src/domain/alarm/alarm';
 import { clamp, snoozeLengthMs } from '@/src/domain/alarm/clock';
 import { lastStretch } from '@/src/domain/alarm/wayLeft';
 import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import { RingingBell } from './RingingBell';
 import { RingingButtons } from './RingingButtons';
+import { RingingHeadline } from './RingingHeadline';
 import { SoundLockNotice } from './SoundLockNotice';
 
-/** Readable without glasses, so it needs to grow less than other text. */
-const HEADLINE = { fontSize: 34, maxScale: 1.3 };
 /** The bell gets the height that the words and buttons leave. */
 const WORDS_AND_BUTTONS_PX = 510;
 const BELL_PX = { least: 72, most: 232 };
 
 export function RingingView({ alarm }: { alarm: Alarm }) {
   const wording = useWording();
-  const { t, km, duration, time } = wording;
+  const { t, km, duration, time, language } = wording;
   const nowMs = useNow(SECOND_MS);
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
@@ -37,7 +35,6 @@ export function RingingView({ alarm }: { alarm: Alarm }) {
   const isInDoubt = offersKeepWatching(reason);
   const { title, body } = ringText(alarm, reason, wording);
   const left = lastStretch(alarm, nowMs);
-  const { fontSize } = HEADLINE;
 
   return (
     <PaletteContext value={heroPalette}>
@@ -51,12 +48,7 @@ export function RingingView({ alarm }: { alarm: Alarm }) {
           <SoundLockNotice />
           {alarm.isSample && <SampleNotice />}
           <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
-            <Text
-              variant="display"
-              align="center"
-              tabular
-              maxFontSizeMultiplier={HEADLINE.maxScale}
-            >
+            <Text variant="display" align="center" tabular>
               {time(nowMs)}
             </Text>
             <RingingBell
@@ -68,15 +60,7 @@ export function RingingView({ alarm }: { alarm: Alarm }) {
               color={isInDoubt ? heroPalette.status.warning.ink : heroPalette.accent}
             />
             <Column gap="md" role="alert" aria-live="assertive">
-              <Text
-                role="heading"
-                variant="display"
-                align="center"
-                maxFontSizeMultiplier={HEADLINE.maxScale}
-                style={{ fontSize, lineHeight: fontSize * typefaceFor(title).lineHeight }}
-              >
-                {title}
-              </Text>
+              <RingingHeadline title={title} station={destinationName(alarm, language)} />
               <Text tone="quiet" weight={left ? 'semibold' : 'regular'} align="center">
                 {left
                   ? t('alarm_ringing_facts', {

@@ -3,7 +3,10 @@ import type { Alarm } from '@/src/domain/alarm/alarm';
 import { clockAlarmAtMs } from '@/src/domain/alarm/clock';
 import { estimateAlarm } from '@/src/domain/alarm/estimate';
 import { isBlind } from '@/src/domain/alarm/plan';
-import { istDate, SECOND_MS } from '@/src/domain/time';
+import { HOUR_MS, istDate, SECOND_MS } from '@/src/domain/time';
+
+/** A time this near needs no date, even across midnight. */
+const SAME_NIGHT_MS = 12 * HOUR_MS;
 
 export const trainLabel = ({ trainNumber, trainName }: Alarm) =>
   [trainNumber, trainName].filter(Boolean).join(' · ');
@@ -26,7 +29,7 @@ interface ActiveWords {
 export function activeWords(
   alarm: Alarm,
   nowMs: number,
-  { t, km, moment, ago }: Wording,
+  { t, km, time, moment, ago }: Wording,
 ): ActiveWords {
   if (alarm.snoozedUntilMs !== null) {
     return {
@@ -36,7 +39,9 @@ export function activeWords(
   }
   const { lastFix } = alarm.watch;
   const { timing, sleepsUntilMs } = estimateAlarm(alarm, nowMs);
-  const at = (atMs: number) => ({ time: moment(atMs, nowMs) });
+  const at = (atMs: number) => ({
+    time: Math.abs(atMs - nowMs) < SAME_NIGHT_MS ? time(atMs) : moment(atMs, nowMs),
+  });
   const distance = km(alarm.triggerKm);
   const promise = timing
     ? t('alarm_rings_before_at', { distance, ...at(timing.ringsAtMs) })

@@ -50,6 +50,7 @@ export const alarm = {
   alarm_replace_message:
     'Only one alarm can be on at a time. The one for {station} will be cancelled.',
   alarm_replace: 'Replace',
+  alarm_try_again: 'Try again',
   alarm_open_settings: 'Open settings',
   alarm_blocked_location:
     'To wake you with the screen off, Seeti needs your precise location all the time. In settings, open Location, choose “Always” or “Allow all the time”, and switch on precise location.',
@@ -70,7 +71,7 @@ export const alarm = {
   alarm_state_done: 'Done',
   alarm_state_cancelled: 'Cancelled',
   alarm_rings_before: 'Rings {distance} before',
-  alarm_rings_before_at: 'Rings {distance} before, at about {time}',
+  alarm_rings_before_at: 'Rings {distance} before, around {time}',
   alarm_progress: 'The way to your station',
   alarm_searching: 'Finding your location…',
   alarm_checked: 'Location checked {ago}',
