@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { AnswerCard } from '@/components/shared/AnswerCard';
 import { DelayBadge } from '@/components/shared/DelayBadge';
 import { Badge } from '@/components/ui/Badge';
-import { cardSurface } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
-import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
 import type { Wording } from '@/constants/i18n/wording';
@@ -42,7 +41,7 @@ export const BoardRow = memo(function BoardRow(props: Props) {
   const isCancelled = entry.state === 'cancelled';
 
   return (
-    <Tappable testID="board-row" onPress={() => onOpen(entry)} style={styles.card}>
+    <AnswerCard testID="board-row" onPress={() => onOpen(entry)}>
       <Column>
         <Row wrap style={styles.line}>
           <Text variant="title" tabular style={[styles.time, isCancelled && styles.struck]}>
@@ -70,19 +69,12 @@ export const BoardRow = memo(function BoardRow(props: Props) {
           <Text variant="caption" tone="quiet">{`${nameOf(fromCode)} → ${nameOf(toCode)}`}</Text>
         ) : null}
       </Column>
-    </Tappable>
+    </AnswerCard>
   );
 });
 
 const makeStyles = (palette: Palette) =>
   StyleSheet.create({
-    card: {
-      ...cardSurface(palette),
-      gap: space.sm,
-      marginBottom: space.sm,
-      paddingVertical: space.md,
-      paddingHorizontal: space.lg,
-    },
     line: { columnGap: space.xs, rowGap: 0 },
     time: { flexGrow: 1 },
     struck: { textDecorationLine: 'line-through' },

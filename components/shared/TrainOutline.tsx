@@ -15,6 +15,9 @@ import { settingsStore } from '@/src/stores/settings';
 import { RunDays } from './RunDays';
 import { TRAIN_TYPE_KEYS } from './trainTypeKeys';
 
+/** Already large, and two must share a line. */
+const TIME_TEXT = { variant: 'title', tabular: true, maxFontSizeMultiplier: 1.4 } as const;
+
 interface Props {
   train: TrainSummary;
   /** The stations searched for. An end at another one is labelled. */
@@ -41,9 +44,7 @@ export function TrainOutline({ train, asked, showsClasses }: Props) {
       </Row>
       <Column>
         <Row gap="xs">
-          <Text variant="title" tabular>
-            {clock(train.departs)}
-          </Text>
+          <Text {...TIME_TEXT}>{clock(train.departs)}</Text>
           <View style={styles.rail} />
           {!areTimesWide && (
             <>
@@ -54,10 +55,15 @@ export function TrainOutline({ train, asked, showsClasses }: Props) {
             </>
           )}
           <Row align="flex-start" style={styles.arrival}>
-            <Text variant="title" tabular>
-              {clock(train.arrives)}
-            </Text>
-            {days > 0 && <Text variant="caption" weight="semibold" tone="quiet">{`+${days}`}</Text>}
+            <Text {...TIME_TEXT}>{clock(train.arrives)}</Text>
+            {days > 0 && (
+              <Text
+                variant="caption"
+                weight="semibold"
+                tone="quiet"
+                style={styles.days}
+              >{`+${days}`}</Text>
+            )}
           </Row>
         </Row>
         <Row align="flex-start">
@@ -89,7 +95,7 @@ function End({ side, code, name, askedCode }: EndProps) {
   return (
     <Column fill>
       <Text variant="caption" tone="quiet" align={side}>
-        {`${nameOf(code, name)} ·\u00a0${code}`}
+        {`${nameOf(code, name)} (${code})`}
       </Text>
       {askedCode !== undefined && askedCode !== currentStationCode(code) && (
         <Text variant="caption" weight="semibold" tone="info" align={side}>
@@ -119,5 +125,6 @@ const makeStyles = (palette: Palette) =>
     name: { flexGrow: 1, flexBasis: 140 },
     rail: { flex: 1, height: 1, backgroundColor: palette.line },
     arrival: { columnGap: 2, flexShrink: 1 },
+    days: { flexShrink: 0 },
     foot: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.line },
   });

@@ -1,11 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { AnswerCard } from '@/components/shared/AnswerCard';
 import { TrainOutline } from '@/components/shared/TrainOutline';
-import { cardSurface } from '@/components/ui/Card';
-import { Tappable } from '@/components/ui/Tappable';
-import type { Palette } from '@/constants/colors';
-import { space } from '@/constants/spacing';
-import { useStyles } from '@/hooks/useStyles';
 import type { TrainSummary } from '@/src/domain/records/train';
 
 interface Props {
@@ -18,20 +13,9 @@ interface Props {
 }
 
 export const TrainCard = memo(function TrainCard({ train, showsClasses, onOpen, ...asked }: Props) {
-  const styles = useStyles(makeStyles);
   return (
-    <Tappable testID="train" onPress={() => onOpen(train)} style={styles.card}>
+    <AnswerCard testID="train" onPress={() => onOpen(train)}>
       <TrainOutline train={train} asked={asked} showsClasses={showsClasses} />
-    </Tappable>
+    </AnswerCard>
   );
 });
-
-const makeStyles = (palette: Palette) =>
-  StyleSheet.create({
-    card: {
-      ...cardSurface(palette),
-      paddingHorizontal: space.lg,
-      paddingVertical: space.md,
-      marginBottom: space.sm,
-    },
-  });

@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState } from 'react';
 import { AnswerList } from '@/components/shared/AnswerList';
@@ -15,6 +14,7 @@ import type { BetweenSearch } from '@/src/domain/records/between';
 import type { TrainSummary } from '@/src/domain/records/train';
 import { FilterSheet } from './FilterSheet';
 import { ListControls } from './ListControls';
+import { NoTrains } from './NoTrains';
 import { SearchHero } from './SearchHero';
 import { TrainCard } from './TrainCard';
 import { trainCount } from './trainCount';
@@ -105,9 +105,7 @@ export function TrainResults({ search, onChange, onEdit, onBack, ...links }: Pro
               <Button label={t('trains_filters_clear')} onPress={() => setFilters(NO_FILTERS)} />
             </EmptyState>
           ) : (
-            <EmptyState icon={SearchX} title={t('trains_none')} hint={t('trains_none_hint')}>
-              <Button label={t('trains_change')} onPress={onEdit} />
-            </EmptyState>
+            <NoTrains search={search} onEdit={onEdit} />
           )
         }
       />

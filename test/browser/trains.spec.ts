@@ -105,3 +105,8 @@ test('a link with a date that does not exist opens the form, with the cause', as
   await expect(page.getByRole('alert')).toContainText('date is unclear or does not exist');
   await expect(page.getByRole('button', { name: /Mumbai Central · MMCT/ })).toBeVisible();
 });
+
+test('a mistyped code is not taken for a day without trains', async ({ page }) => {
+  await page.goto('/trains?from=NDLS&to=ZZZZZ');
+  await expect(page.getByText('ZZZZZ is not in the station list')).toBeVisible();
+});

@@ -27,6 +27,7 @@ export const trains = {
   trains_classes_pending_hint: 'They may have {class}, so they stay listed.',
   trains_none: 'No direct trains on this day',
   trains_none_hint: 'Try another date, or a larger station nearby.',
+  trains_code_unlisted: '{code} is not in the station list. Check the code.',
   trains_none_match: 'No train matches the filters',
   trains_schedule_hint: 'Every stop, with its times',
 

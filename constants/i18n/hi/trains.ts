@@ -29,6 +29,7 @@ export const trains: typeof english = {
   trains_classes_pending_hint: 'उनमें {class} हो सकती है, इसलिए वे सूची में हैं।',
   trains_none: 'इस दिन कोई सीधी ट्रेन नहीं',
   trains_none_hint: 'दूसरी तारीख़ या पास का कोई बड़ा स्टेशन आज़माएँ।',
+  trains_code_unlisted: '{code} स्टेशन सूची में नहीं है। कोड जाँच लें।',
   trains_none_match: 'फ़िल्टर से कोई ट्रेन नहीं मिली',
   trains_schedule_hint: 'हर ठहराव और उसका समय',
 
