@@ -47,7 +47,7 @@ export function RingingView({ alarm }: { alarm: Alarm }) {
         <Column fill gap="md" style={styles.column}>
           <SoundLockNotice />
           {alarm.isSample && <SampleNotice />}
-          <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
+          <ScrollView tabIndex={0} style={styles.unframed} contentContainerStyle={styles.message}>
             <Text variant="display" align="center" tabular>
               {time(nowMs)}
             </Text>
@@ -84,5 +84,7 @@ export function RingingView({ alarm }: { alarm: Alarm }) {
 const styles = StyleSheet.create({
   night: { flex: 1, alignItems: 'center', backgroundColor: heroPalette.page },
   column: { width: '100%', maxWidth: size.column, padding: space.gutter },
+  // The ring takes the focus by itself, which would frame the whole message.
+  unframed: { outlineWidth: 0, outlineStyle: 'solid' },
   message: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.sm },
 });

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
@@ -10,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Palette } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
+import { usePalette } from '@/hooks/usePalette';
 import { useStyles } from '@/hooks/useStyles';
 import { Column, Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -68,6 +70,7 @@ export function Screen({
       ) : (
         <Column fill>{children}</Column>
       )}
+      {!header.onBack && <TabBarFade />}
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
           <Row wrap align="stretch">
@@ -79,10 +82,23 @@ export function Screen({
   );
 }
 
+/** Content fades out behind the floating tab bar, instead of showing around it. */
+function TabBarFade() {
+  const { page } = usePalette();
+  const height = size.footClearance + useSafeAreaInsets().bottom;
+  return (
+    <LinearGradient
+      colors={[`${page}00`, page, page]}
+      style={[useStyles(makeStyles).fade, { height }]}
+    />
+  );
+}
+
 const makeStyles = (palette: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.page },
     content: { paddingHorizontal: space.gutter, gap: space.md },
+    fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
     footer: {
       paddingHorizontal: space.gutter,
       paddingTop: space.md,
