@@ -11,6 +11,18 @@ config.cacheVersion = JSON.stringify([
   process.env.EXPO_PUBLIC_SAMPLE_TOOLS,
 ]);
 
+// A module runs when it is first used, not when it is imported, so start-up skips most of the app.
+config.transformer.getTransformOptions = async () => ({
+  transform: {
+    experimentalImportSupport: true,
+    // The tracker's imports register tasks that Android may call as soon as the bundle has run.
+    inlineRequires: { blockList: { [require.resolve('./src/device/alarm/tracker.ts')]: true } },
+  },
+});
+
+// Browsers compile a function in brackets as it downloads, off the main thread. Each module is one.
+config.transformer.minifierConfig.output.wrap_func_args = true;
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // Checked here because Gradle's and Xcode's release builds pass through Metro too.
   if (!context.dev && ['android', 'ios'].includes(platform)) requireSecureProxy();

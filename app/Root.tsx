@@ -3,7 +3,6 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SystemTheme } from '@/components/ui/SystemTheme';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -43,14 +42,14 @@ function AppColumn() {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <View style={styles.window}>
       <StatusBar style="auto" />
       <View style={styles.column}>
         {isLoaded && <Navigation />}
         <ToastHost />
         <RingingOverlay />
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,34 +1,25 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 import { cardSurface } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
-import { springs } from '@/constants/motion';
 import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
+import { TabHighlight } from './TabHighlight';
 import { TABS } from './tabList';
 
 export function TabBar({ state: { index: activeIndex }, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(makeStyles);
   const { t } = useWording();
-  const [tabWidth, setTabWidth] = useState(0);
-  const place = useDerivedValue(() => withSpring(activeIndex, springs.highlight));
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: place.get() * tabWidth }] }));
 
   return (
     <View role="navigation" style={[styles.bar, { bottom: insets.bottom + space.md }]}>
-      <View
-        role="tablist"
-        style={styles.tabs}
-        onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / TABS.length)}
-      >
-        <Animated.View style={[styles.highlight, { width: tabWidth }, sliding]} />
+      <View role="tablist" style={styles.tabs}>
+        <TabHighlight activeIndex={activeIndex} />
         {TABS.map(({ name, titleKey, icon }, index) => {
           const tone = index === activeIndex ? 'text' : 'quiet';
           return (
@@ -69,11 +60,4 @@ const makeStyles = (palette: Palette) =>
     },
     tabs: { flexDirection: 'row' },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 50 },
-    highlight: {
-      position: 'absolute',
-      top: 0,
-      bottom: 0,
-      borderRadius: radius.tabBar,
-      backgroundColor: palette.well,
-    },
   });

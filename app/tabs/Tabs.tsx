@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
 import { guardScreen } from '../guardScreen';
 import type { TabParams } from '../routes';
 import { TabBar } from './TabBar';
@@ -14,7 +15,7 @@ export function Tabs() {
       screenLayout={guardScreen}
     >
       {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
+        <Tab.Screen key={name} name={name} component={component as ComponentType} />
       ))}
     </Tab.Navigator>
   );

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Shrink from 'lucide-react-native/icons/shrink';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -40,8 +40,9 @@ export function MapViewer({ map, onShowLegend }: { map: CityMap; onShowLegend: (
     );
   }
 
+  // The app's only gestures are here, so their root is too, and start-up never loads the library.
   return (
-    <>
+    <GestureHandlerRootView>
       <GestureDetector gesture={zoom.gesture}>
         <View
           testID="map-frame"
@@ -91,7 +92,7 @@ export function MapViewer({ map, onShowLegend }: { map: CityMap; onShowLegend: (
           {t('metro_credit')}
         </Text>
       </Column>
-    </>
+    </GestureHandlerRootView>
   );
 }
 

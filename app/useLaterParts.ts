@@ -1,0 +1,4 @@
+import { laterParts, type LaterPartsLoad } from './laterParts';
+
+/** A phone has them from installation. */
+export const useLaterParts = (): LaterPartsLoad => ({ parts: laterParts });
