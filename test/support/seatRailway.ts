@@ -87,6 +87,8 @@ export const refusal = (status, code, details?) => ({
   status,
   body: { success: false, error: { code, message: code, details } },
 });
+export const BROKEN = refusal(500, 'SYSTEM:UNKNOWN_ERROR');
+export const NO_DATA = refusal(404, 'API:DATA_NOT_AVAILABLE');
 export const success = (data) => ({ status: 200, body: { success: true, data } });
 
 /**

@@ -9,9 +9,10 @@ const STATUS_MAX_CHARS = 60;
 const calendarRowSchema = z.object({
   date: dateSchema,
   status: z.string().nullish(),
-  statusCode: z.string().nullish(),
-  availableSeats: z.int().nullish(),
-  waitlistNumber: z.int().nullish(),
+  // These only stand in for an unreadable status, so an odd one must not cost the class its row.
+  statusCode: z.string().nullish().catch(null),
+  availableSeats: z.int().nullish().catch(null),
+  waitlistNumber: z.int().nullish().catch(null),
 });
 const seatsSchema = z.object({ calendar: z.array(calendarRowSchema) });
 

@@ -1,9 +1,14 @@
 import { serve } from '@/dev/serve';
 import { addDays, istMoment, MINUTE_MS } from '@/src/domain/time';
-import { NOW_MS, refusal, seatRailway, success, TODAY } from '@/test/support/seatRailway';
-
-const BROKEN = refusal(500, 'SYSTEM:UNKNOWN_ERROR');
-const NO_DATA = refusal(404, 'API:DATA_NOT_AVAILABLE');
+import {
+  BROKEN,
+  NO_DATA,
+  NOW_MS,
+  refusal,
+  seatRailway,
+  success,
+  TODAY,
+} from '@/test/support/seatRailway';
 
 let nowMs, railway, server;
 
@@ -50,9 +55,27 @@ test('a calendar of four dates is asked for again from the first date it missed'
 
 test('with too few calls left for everything, the seats get them before the fares', async () => {
   await start({}, { RAIL_API_CALLS_PER_MIN: '10' });
-  const { cells, fares } = await ask();
+  const { cells, fares, failedFares } = await ask();
   expect(cells).toHaveLength(36);
-  expect(fares.length).toBeLessThan(6);
+  expect([fares.length, failedFares.length]).toEqual([2, 4]);
+});
+
+test.each([
+  [
+    'today, after the train has left',
+    0,
+    0,
+    'departed, REGRET, WL 32, RAC 80, AVAILABLE 42, closed',
+  ],
+  ['the first date', 1, 1, 'unlisted, WL 32, RAC 80, AVAILABLE 42, closed, WL 12'],
+  ['the fifth date', 5, 1, 'REGRET, WL 32, RAC 80, AVAILABLE 42, unlisted, WL 12'],
+])('a refusal of %s costs no other date', async (_, refusedDay, days, expectedRow) => {
+  await start({ datesPerReply: 4 });
+  railway.answer = ({ journeyDate }) => journeyDate === addDays(TODAY, refusedDay) && NO_DATA;
+  const grid = await ask({ days });
+  expect([row(grid, 'SL'), grid.cells[2].fareInr]).toEqual([expectedRow, 860]);
+  expect((await ask({ days })).calls).toEqual({});
+  expect(row(await ask({ days: 8 }), 'SL')).toBe(USUAL_ROW);
 });
 
 describe('calls', () => {
@@ -148,11 +171,31 @@ describe('answers', () => {
     );
   });
 
-  test('where the timetable names no classes, the refused ones are left out', async () => {
-    railway.answer = ({ classCode }) => classCode && !['SL', '3A'].includes(classCode) && NO_DATA;
-    const grid = await ask({ train: '16004' });
-    expect([classesOf(grid), grid.failedClasses]).toEqual(['SL 3A', []]);
+  test('a train with no more runs is asked about two dates, and only once', async () => {
+    railway.answer = ({ kind }) => kind === 'seats' && success({ calendar: [] });
+    const grid = await ask({ class: 'SL' });
+    expect([grid.calls.seats, row(grid, 'SL')]).toEqual([2, Array(6).fill('unlisted').join(', ')]);
+    expect((await ask({ class: 'SL' })).calls).toEqual({});
   });
+
+  test('a flexi fare that has not risen yet is kept for minutes, not hours', async () => {
+    const rajdhani = { train: '12432', class: '3A' };
+    const breakdown = { baseFare: 2245, totalFare: 2245 };
+    railway.answer = ({ kind }) => kind === 'fare' && success({ breakdown });
+    expect((await ask(rajdhani)).cells[0].fareInr).toBe(2245);
+    railway.answer = () => undefined;
+    nowMs += 6 * MINUTE_MS;
+    expect((await ask(rajdhani)).cells[0].fareInr).toBe(2345);
+  });
+
+  test.each([{}, { quota: 'TQ' }, { days: 90 }])(
+    'with no classes in the timetable, refused ones are left out: %j',
+    async (params) => {
+      railway.answer = ({ classCode }) => classCode && !['SL', '3A'].includes(classCode) && NO_DATA;
+      const grid = await ask({ train: '16004', ...params });
+      expect([classesOf(grid), grid.failedClasses]).toEqual(['SL 3A', []]);
+    },
+  );
 
   test('a dynamic fare is exact only on its date, and each date has its own', async () => {
     const rajdhani = { train: '12432', class: '3A' };
@@ -206,6 +249,19 @@ describe('failures', () => {
     expect(grid.failedClasses).toEqual([{ classCode: '2A', reason: 'unavailable' }]);
     expect(grid.cells).toHaveLength(30);
     expect([row(grid, 'SL'), grid.cells[0].fareInr]).toEqual([USUAL_ROW, null]);
+  });
+
+  test('a fare that failed is named for another try, and one that was refused is not', async () => {
+    railway.answer = ({ kind, classCode }) =>
+      kind === 'fare' && { SL: BROKEN, '3A': NO_DATA }[classCode];
+    const { cells, fares, failedFares } = await ask();
+    expect([cells.length, fares.length, failedFares]).toEqual([36, 4, ['SL']]);
+  });
+
+  test('an odd spare field does not cost a class its row', async () => {
+    const calendar = [{ date: '2025-10-08', status: 'GNWL5/WL3', waitlistNumber: '3' }];
+    railway.answer = ({ kind }) => kind === 'seats' && success({ calendar });
+    expect((await ask({ class: 'SL' })).cells[0]).toMatchObject({ status: 'WL', count: 3 });
   });
 
   test('a fare refused for a cancelled run is asked for the next one', async () => {

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isPlainNo } from '@/proxy/errors';
 import type { Source } from '@/proxy/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { Fare, SeatSearch } from '@/src/domain/records/seats';
@@ -6,13 +7,13 @@ import { fareDate } from '@/src/domain/seats/bookingWindow';
 import { hasDynamicPart, seatCell } from '@/src/domain/seats/cell';
 import { datesFrom, type Leg } from '@/src/domain/seats/journey';
 import { parseSeatStatus } from '@/src/domain/seats/seatStatus';
-import { fareLookup, FIXED_FARE_FRESH_FOR_MS, fixedFareKey, isRefusal } from './lookups';
+import { fareFreshForMs, fareLookup, fixedFareKey } from './lookups';
 import { loadSeatDays, type SeatDays } from './seatDays';
 
-async function quoteFare(source: Source, search: SeatSearch) {
-  const fare = await source.get(fareLookup(search));
+async function quoteFare(source: Source, search: SeatSearch, leg: Leg) {
+  const fare = await source.get(fareLookup(search, leg));
   if (!fare.stale && !hasDynamicPart(fare)) {
-    await source.put(fixedFareKey(search), fare, FIXED_FARE_FRESH_FOR_MS);
+    await source.put(fixedFareKey(search), fare, fareFreshForMs(fare, leg));
   }
   return fare;
 }
@@ -20,7 +21,7 @@ async function quoteFare(source: Source, search: SeatSearch) {
 const firstDateOnSale = (days: SeatDays) =>
   [...days].find(([, { text }]) => parseSeatStatus(text ?? '').status !== 'NA')?.[0];
 
-/** One quote serves the row. It never rejects, since a failed fare must not hide the seats. */
+/** One quote serves the row. Null when no run is on sale to quote for. */
 async function loadFare(
   source: Source,
   search: SeatSearch,
@@ -35,29 +36,34 @@ async function loadFare(
   await nextTurn();
 
   // The timetable picks the date, so as not to wait for the seats. It can pick a cancelled run.
-  return quoteFare(source, { ...search, date })
+  return quoteFare(source, { ...search, date }, leg)
     .catch(async (error: unknown) => {
-      const onSale = isRefusal(error) && firstDateOnSale(await seatDays);
-      return onSale && onSale !== date ? quoteFare(source, { ...search, date: onSale }) : copy;
+      const onSale = isPlainNo(error) && firstDateOnSale(await seatDays);
+      if (!onSale || onSale === date) throw error;
+      return quoteFare(source, { ...search, date: onSale }, leg);
     })
-    .catch(() => copy);
+    .catch((error: unknown) => copy ?? Promise.reject(error));
 }
 
-/** One class's seats and fare, asked for side by side. With an `error` it has no cells. */
+/** One class's seats and fare, side by side. With an `error` it has no cells. */
 export async function loadClassRow(source: Source, search: SeatSearch, leg: Leg) {
-  const { classCode } = search;
   const seatDays = loadSeatDays(source, search, leg);
-  const [[seats], fare] = await Promise.all([
-    Promise.allSettled([seatDays]),
+  const [seats, quote] = await Promise.allSettled([
+    seatDays,
     loadFare(source, search, leg, seatDays),
   ]);
+  const fare = quote.status === 'fulfilled' ? quote.value : null;
+  const hasFareFailed = quote.status === 'rejected' && !isPlainNo(quote.reason);
+  const row = { classCode: search.classCode, fare, hasFareFailed };
   if (seats.status === 'rejected') {
-    return { classCode, fare, cells: [], days: [], error: seats.reason as Error };
+    return { ...row, cells: [], days: [], error: seats.reason as Error };
   }
 
   const nowMs = source.now();
   const cells = datesFrom(search.date).map((date) =>
     seatCell({ ...search, date }, { leg, fare, nowMs, text: seats.value.get(date)?.text ?? null }),
   );
-  return { classCode, fare, cells, days: [...seats.value.values()] };
+  return { ...row, cells, days: [...seats.value.values()], error: null };
 }
+
+export type ClassRow = Awaited<ReturnType<typeof loadClassRow>>;

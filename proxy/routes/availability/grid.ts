@@ -1,16 +1,24 @@
-import { ProxyError } from '@/proxy/errors';
+import { isPlainNo, ProxyError } from '@/proxy/errors';
 import type { Source } from '@/proxy/source';
 import type { Provenance } from '@/src/domain/records/reply';
 import type { SeatGrid, SeatJourney } from '@/src/domain/records/seats';
 import { MAIN_CLASSES } from '@/src/domain/records/train';
 import { sortClasses } from '@/src/domain/seats/grid';
 import { lacksClass, type Leg } from '@/src/domain/seats/journey';
-import { loadClassRow } from './classRow';
-import { isRefusal } from './lookups';
+import { loadClassRow, type ClassRow } from './classRow';
 
 function oldestOf(replies: Provenance[]): Provenance | undefined {
   const [fetchedAt] = replies.map((reply) => reply.fetchedAt).sort();
   return fetchedAt ? { fetchedAt, stale: replies.find(({ stale }) => stale)?.stale } : undefined;
+}
+
+const isProven = ({ fare, days }: ClassRow) => fare || days.some(({ text }) => text !== null);
+
+/** Where the timetable names no classes, the railway's answers tell which ones the train has. */
+function withoutLacking(rows: ClassRow[]) {
+  const mayExist = (row: ClassRow) =>
+    row.error ? !isPlainNo(row.error) : isProven(row) || row.hasFareFailed;
+  return rows.some((row) => !row.error && isProven(row)) ? rows.filter(mayExist) : rows;
 }
 
 /** Every class side by side. `oldest` dates the grid, unless the timetable alone answered it. */
@@ -23,26 +31,24 @@ export async function loadGrid(
   const { train } = leg;
   if (onlyClass && lacksClass(train, onlyClass)) {
     const failedClasses = [{ classCode: onlyClass, reason: 'notOffered' as const }];
-    return { grid: { train, cells: [], fares: [], failedClasses } };
+    return { grid: { train, cells: [], fares: [], failedClasses, failedFares: [] } };
   }
 
   const classCodes = onlyClass ? [onlyClass] : train.classes;
-  const rows = await Promise.all(
+  const tried = await Promise.all(
     sortClasses(classCodes ?? MAIN_CLASSES).map((classCode) =>
       loadClassRow(source, { ...journey, classCode }, leg),
     ),
   );
+  const rows = classCodes ? tried : withoutLacking(tried);
   const days = rows.flatMap((row) => row.days);
   const fares = rows.flatMap(({ fare }) => fare ?? []);
   for (const { error } of rows) {
     // A grid with no news is an error, so that the app keeps showing the copy it has saved.
-    const isFatal = !(error instanceof ProxyError) || (days.length === 0 && !isRefusal(error));
+    const isFatal = !(error instanceof ProxyError) || (days.length === 0 && !isPlainNo(error));
     if (error && isFatal) throw error;
   }
 
-  // Where the timetable names no classes, the refusals are how we learn which the train lacks.
-  const isProbing = classCodes === null && days.length > 0;
-  const failed = rows.filter(({ error }) => error && !(isProbing && isRefusal(error)));
   return {
     // A fixed fare is kept for hours, which says nothing of the seats' age.
     oldest: oldestOf(days) ?? oldestOf(fares),
@@ -50,10 +56,10 @@ export async function loadGrid(
       train,
       fares,
       cells: rows.flatMap(({ cells }) => cells),
-      failedClasses: failed.map(({ classCode, error }) => ({
-        classCode,
-        reason: isRefusal(error) ? 'notOffered' : 'unavailable',
-      })),
+      failedClasses: rows.flatMap(({ classCode, error }) =>
+        error ? { classCode, reason: isPlainNo(error) ? 'notOffered' : 'unavailable' } : [],
+      ),
+      failedFares: rows.filter((row) => row.hasFareFailed).map((row) => row.classCode),
     },
   };
 }

@@ -83,7 +83,7 @@ const fareRoute = defineRoute({
     const { runDays } = leg.train;
     if (lacksClass(leg.train, input.class) || !hasQuota(search)) throw new ProxyError('NOT_FOUND');
     if (!mayRunOn(leg.train, search.date)) throw new ProxyError('DOES_NOT_RUN', { runDays });
-    return source.get(fareLookup(search));
+    return source.get(fareLookup(search, leg));
   },
 });
 

@@ -1,18 +1,14 @@
-import { hasCode } from '@/proxy/errors';
+import { isPlainNo } from '@/proxy/errors';
 import type { Lookup } from '@/proxy/lookups';
 import type { Fare, SeatCalendar, SeatSearch } from '@/src/domain/records/seats';
 import { bookingOpensMs } from '@/src/domain/seats/bookingWindow';
-import { hasDynamicPart } from '@/src/domain/seats/cell';
+import { isFareDynamic } from '@/src/domain/seats/cell';
 import type { Leg } from '@/src/domain/seats/journey';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time';
 
 /** Tatkal sells out within minutes. */
 const SEATS_FRESH_FOR_MS = { GN: 5 * MINUTE_MS, TQ: MINUTE_MS };
-export const FIXED_FARE_FRESH_FOR_MS = 6 * HOUR_MS;
-
-/** The railway's own "no", which asking again will not change. */
-export const isRefusal = (error: unknown) =>
-  hasCode(error, 'NOT_FOUND', 'DOES_NOT_RUN', 'BAD_INPUT');
+const FIXED_FARE_FRESH_FOR_MS = 6 * HOUR_MS;
 
 const classKey = ({ trainNumber, from, to, classCode, quota }: SeatSearch) =>
   [trainNumber, from, to, classCode, quota].join(':');
@@ -38,15 +34,18 @@ export const seatsLookup = (
   key: `seats:${classKey(search)}:${search.date}`,
   ask: (provider) =>
     provider.seats(search).catch((error: unknown) => {
-      if (mayRefuse && isRefusal(error)) return { days: [] };
+      if (mayRefuse && isPlainNo(error)) return { days: [] };
       throw error;
     }),
   freshForMs: (_, nowMs) => seatsFreshForMs(search, leg, nowMs),
 });
 
-export const fareLookup = (search: SeatSearch): Lookup<Fare> => ({
+export const fareFreshForMs = (fare: Fare, { train }: Leg) =>
+  isFareDynamic(fare, train) ? SEATS_FRESH_FOR_MS.GN : FIXED_FARE_FRESH_FOR_MS;
+
+export const fareLookup = (search: SeatSearch, leg: Leg): Lookup<Fare> => ({
   kind: 'fare',
   key: `fare:${classKey(search)}:${search.date}`,
   ask: (provider) => provider.fare(search),
-  freshForMs: (fare) => (hasDynamicPart(fare) ? SEATS_FRESH_FOR_MS.GN : FIXED_FARE_FRESH_FOR_MS),
+  freshForMs: (fare) => fareFreshForMs(fare, leg),
 });

@@ -1,8 +1,8 @@
-import { ProxyError } from '@/proxy/errors';
+import { isPlainNo, ProxyError } from '@/proxy/errors';
 import type { Source } from '@/proxy/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { SeatSearch } from '@/src/domain/records/seats';
-import { bookingOpensMs, datesToAsk } from '@/src/domain/seats/bookingWindow';
+import { bookingOpensMs, datesToAsk, isOnSale } from '@/src/domain/seats/bookingWindow';
 import { datesFrom, mayRunOn, type Leg } from '@/src/domain/seats/journey';
 import { daysBetween } from '@/src/domain/time';
 import { MAX_DAYS_AHEAD } from '@/src/domain/travelDate';
@@ -12,14 +12,15 @@ import { seatDayKey, seatsFreshForMs, seatsLookup } from './lookups';
 type SeatDay = Reply<{ text: string | null }>;
 export type SeatDays = Map<string, SeatDay>;
 
+/** One date without a status can be a cancelled run. After two, more calls would be wasted. */
+const BLANK_DATES_MAX = 2;
+
 /** One call, as the days that it settles. They are cached singly, for any grid that shows them. */
 async function askFrom(source: Source, search: SeatSearch, leg: Leg, mayRefuse: boolean) {
   const { days, ...provenance } = await source.get(seatsLookup(search, leg, mayRefuse));
   const texts = new Map(days.map(({ date, text }) => [date, text]));
-  const lastOffset = Math.max(...days.map(({ date }) => daysBetween(search.date, date)));
-  // A calendar with nothing from this date on has nothing for the rest of the row either.
-  const span = lastOffset < 0 ? undefined : Math.min(lastOffset + 1, MAX_DAYS_AHEAD);
-  const settled = datesFrom(search.date, span)
+  const lastOffset = Math.max(0, ...days.map(({ date }) => daysBetween(search.date, date)));
+  const settled = datesFrom(search.date, Math.min(lastOffset + 1, MAX_DAYS_AHEAD))
     .filter((date) => texts.has(date) || mayRunOn(leg.train, date))
     .map((date): [string, SeatDay] => [date, { ...provenance, text: texts.get(date) ?? null }]);
 
@@ -50,20 +51,25 @@ export async function loadSeatDays(source: Source, search: SeatSearch, leg: Leg)
     dates.map(async (date) => learn(date, await source.peek<SeatDay>(seatDayKey(search, date)))),
   );
 
+  const hasStatus = (date: string) => typeof known.get(date)?.text === 'string';
   let isProviderFailing = false;
-  for (const date of needed) {
+  let refusal: unknown;
+  for (const [index, date] of needed.entries()) {
+    if (index - needed.slice(0, index).findLastIndex(hasStatus) > BLANK_DATES_MAX) continue;
     const copy = known.get(date);
     if (copy && (!copy.stale || isProviderFailing)) continue;
-    // Refusing a date not yet open, or one past a special's last run, says nothing of the class.
-    const mayRefuse = date !== needed[0] || !isOpenAt(date, nowMs);
+    // Refusing a run that has left or is yet to open says nothing of the class.
+    const mayRefuse = !isOnSale({ ...search, date }, leg, nowMs) || dates.some(hasStatus);
     try {
       for (const day of await askFrom(source, { ...search, date }, leg, mayRefuse)) learn(...day);
       // Only a stale copy from before the date opened leaves it unanswered.
       if (!known.has(date)) throw new ProxyError('PROVIDER_UNAVAILABLE');
     } catch (error) {
-      if (!copy) throw error;
+      if (isPlainNo(error)) refusal = error;
+      else if (!copy) throw error;
     }
     isProviderFailing = known.get(date)?.stale === true;
   }
+  if (refusal && !dates.some(hasStatus)) throw refusal;
   return known;
 }

@@ -95,5 +95,7 @@ export const seatGridSchema = z.object({
   /** One for each class whose fare is known. */
   fares: z.array(fareSchema),
   failedClasses: z.array(failedClassSchema),
+  /** The classes whose fare did not load, and that asking again can mend. */
+  failedFares: z.array(z.string()).optional(),
 });
 export type SeatGrid = z.infer<typeof seatGridSchema>;

@@ -17,6 +17,11 @@ export function bookingOpensMs({ date, classCode, quota }: Booking, { dayOffset 
   return istMoment(date, NON_AC_CLASSES.includes(classCode) ? '11:00' : '10:00', -dayOffset - 1);
 }
 
+export const isOnSale = (booking: Booking, leg: Leg, nowMs: number) =>
+  mayRunOn(leg.train, booking.date) &&
+  bookingOpensMs(booking, leg) <= nowMs &&
+  nowMs < istMoment(booking.date, leg.train.departs);
+
 /** In its last day before opening, the railway may already say how many seats will go on sale. */
 export const isFarFromOpening = (booking: Booking, leg: Leg, nowMs: number) =>
   bookingOpensMs(booking, leg) > nowMs + DAY_MS;
@@ -38,13 +43,10 @@ export function datesToAsk(booking: Booking, leg: Leg, nowMs: number): string[] 
  */
 export function fareDate(booking: Booking, leg: Leg, nowMs: number): string | undefined {
   if (!hasQuota(booking)) return undefined;
-  const isOnSale = (date: string) =>
-    mayRunOn(leg.train, date) &&
-    istMoment(date, leg.train.departs) > nowMs &&
-    bookingOpensMs({ ...booking, date, quota: 'GN' }, leg) <= nowMs;
+  const isQuoted = (date: string) => isOnSale({ ...booking, date, quota: 'GN' }, leg, nowMs);
   const lastWeekOnSale = addDays(istDate(nowMs), BOOKING_OPENS_DAYS_AHEAD - 7);
   return (
-    datesFrom(booking.date, 8).find(isOnSale) ??
-    datesFrom(lastWeekOnSale, 8).reverse().find(isOnSale)
+    datesFrom(booking.date, 8).find(isQuoted) ??
+    datesFrom(lastWeekOnSale, 8).reverse().find(isQuoted)
   );
 }

@@ -12,7 +12,7 @@ const FIXED_FARE_CLASSES = ['1A', 'EC', 'EA', 'EV'];
 export const hasDynamicPart = (fare: Fare) => fare.parts.some(({ kind }) => kind === 'dynamic');
 
 /** A flexi-fare train adds nothing until a tenth is sold, so one plain quote proves little. */
-const isFareDynamic = (fare: Fare, train: TrainSummary) =>
+export const isFareDynamic = (fare: Fare, train: TrainSummary) =>
   hasDynamicPart(fare) ||
   (FLEXI_FARE_TRAINS.includes(train.type) && !FIXED_FARE_CLASSES.includes(fare.classCode));
 

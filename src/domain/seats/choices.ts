@@ -1,14 +1,8 @@
 import type { z } from 'zod';
-import {
-  classCodeInput,
-  dateInput,
-  quotaInput,
-  stationCodeInput,
-  trainNumberInput,
-} from '../inputs';
+import { classCodeInput, dateInput, quotaInput, trainNumberInput } from '../inputs';
 import type { ScheduleStop } from '../records/schedule';
 import type { SeatJourney } from '../records/seats';
-import { currentStationCode } from '../stations/formerCodes';
+import { currentStationInput } from '../stations/currentStationInput';
 import { journeyProblems, type JourneyProblem } from './journey';
 
 export const SEAT_FIELDS = ['train', 'from', 'to', 'date', 'quota', 'class'] as const;
@@ -21,8 +15,8 @@ export type ChoiceProblems = Partial<Record<SeatField, JourneyProblem | 'unreada
 
 const INPUTS: Record<SeatField, z.ZodType<string>> = {
   train: trainNumberInput,
-  from: stationCodeInput.overwrite(currentStationCode),
-  to: stationCodeInput.overwrite(currentStationCode),
+  from: currentStationInput,
+  to: currentStationInput,
   date: dateInput,
   quota: quotaInput,
   class: classCodeInput,
