@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { SeatForm } from '@/components/seats/SeatForm';
 import { SeatResults } from '@/components/seats/SeatResults';
+import { useSeatGrid } from '@/components/seats/useSeatGrid';
 import { useNow } from '@/hooks/useNow';
-import { useRailQuery } from '@/hooks/useRailQuery';
 import { useRememberSearch } from '@/hooks/useRememberSearch';
 import { useSchedule } from '@/hooks/useSchedule';
-import { seatGridQuery } from '@/src/api/seatQueries';
 import { chosenJourney, readChoices, type SeatChoices } from '@/src/domain/seats/choices';
-import { reloadAfterMs } from '@/src/domain/seats/grid';
 import { istDate } from '@/src/domain/time';
 import type { ScreenProps } from './routes';
 
@@ -15,7 +13,11 @@ export function SeatsScreen({ navigation, route }: ScreenProps<'Seats'>) {
   const nowMs = useNow();
   const [isEditing, setIsEditing] = useState(false);
   const today = istDate(nowMs);
-  const choices = readChoices(route.params, today);
+  const [openedOn] = useState(today);
+  const linked = readChoices(route.params, today);
+  // A grid that is open at midnight moves on with the day, where a link to the past gets an error.
+  const isOvertaken = linked.date >= openedOn && linked.date < today;
+  const choices = isOvertaken ? { ...linked, date: today } : linked;
   const asked = route.params?.date ? chosenJourney(choices, today) : null;
 
   // The stops are checked before seats are asked for, so until they come their state is the
@@ -26,9 +28,7 @@ export function SeatsScreen({ navigation, route }: ScreenProps<'Seats'>) {
   const awaited = useSchedule(isAwaitingStops ? trainNumber : null);
 
   const journey = asked && chosenJourney(choices, today, schedule.data?.stops);
-  const grid = useRailQuery(journey && !isAwaitingStops ? seatGridQuery(journey) : null, {
-    pollMs: (shown) => reloadAfterMs(shown, Date.now()),
-  });
+  const grid = useSeatGrid(isAwaitingStops ? null : journey);
   useRememberSearch(grid.data && { kind: 'seats', params: choices }, grid.data?.train.name);
 
   function choose(change: Partial<SeatChoices>) {
@@ -52,7 +52,7 @@ export function SeatsScreen({ navigation, route }: ScreenProps<'Seats'>) {
       journey={journey}
       chosenClass={choices.class}
       schedule={schedule.data}
-      result={isAwaitingStops ? { ...awaited, data: null } : grid}
+      result={isAwaitingStops ? { ...awaited, data: null, isMending: false } : grid}
       nowMs={nowMs}
       onChange={choose}
       onEdit={() => setIsEditing(true)}

@@ -25,7 +25,6 @@ export function BestSeats({ grid, nowMs, onOpen }: Props) {
 
   const { t, date } = wording;
   const { earliest, cheapest } = bestSeats(grid, nowMs);
-  const missing = grid.failedClasses.filter(({ reason }) => reason === 'unavailable');
   const tile = (cell: Availability, label: string, answer: string, detail: string) => (
     <Tappable onPress={() => onOpen(cell)} style={[styles.tile, styles.half]}>
       <Text variant="caption" tone="quiet">
@@ -38,25 +37,16 @@ export function BestSeats({ grid, nowMs, onOpen }: Props) {
     </Tappable>
   );
 
-  return (
-    <>
-      {earliest ? (
-        <Row wrap align="stretch">
-          {tile(earliest, t('seats_earliest'), date(earliest.date), fareFigure(wording, earliest))}
-          {cheapest &&
-            tile(cheapest, t('seats_cheapest'), fareFigure(wording, cheapest), date(cheapest.date))}
-        </Row>
-      ) : (
-        <Column style={styles.tile}>
-          <NoOpenSeat grid={grid} />
-        </Column>
-      )}
-      {missing.length > 0 && (
-        <Text variant="caption" tone="warning" align="center">
-          {t('seats_not_counted', { classes: missing.map((row) => row.classCode).join(', ') })}
-        </Text>
-      )}
-    </>
+  return earliest ? (
+    <Row wrap align="stretch">
+      {tile(earliest, t('seats_earliest'), date(earliest.date), fareFigure(wording, earliest))}
+      {cheapest &&
+        tile(cheapest, t('seats_cheapest'), fareFigure(wording, cheapest), date(cheapest.date))}
+    </Row>
+  ) : (
+    <Column style={styles.tile}>
+      <NoOpenSeat grid={grid} />
+    </Column>
   );
 }
 

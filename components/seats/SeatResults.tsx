@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DataNotices } from '@/components/shared/DataNotices';
 import { DateSheet } from '@/components/shared/DateSheet';
-import { NoAnswer } from '@/components/shared/QueryView';
 import { RefreshButton } from '@/components/shared/RefreshButton';
 import { SampleNotice } from '@/components/shared/SampleNotice';
 import { Button } from '@/components/ui/Button';
@@ -13,11 +12,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/spacing';
-import type { RailResult } from '@/hooks/useRailQuery';
 import { useWording } from '@/hooks/useWording';
 import type { Reply } from '@/src/domain/records/reply';
 import type { Schedule } from '@/src/domain/records/schedule';
-import type { Availability, SeatGrid, SeatJourney } from '@/src/domain/records/seats';
+import type { Availability, SeatJourney } from '@/src/domain/records/seats';
 import type { SeatChoices } from '@/src/domain/seats/choices';
 import { seatRows } from '@/src/domain/seats/grid';
 import { findLeg } from '@/src/domain/seats/journey';
@@ -27,17 +25,21 @@ import { ClassRow } from './ClassRow';
 import { DateHeader } from './DateHeader';
 import { Footnotes } from './Footnotes';
 import { GridControls } from './GridControls';
+import { GridGaps } from './GridGaps';
 import { GRID_EDGE, gridLayout } from './gridLayout';
 import { JourneyHero } from './JourneyHero';
 import { JourneyNotices } from './JourneyNotices';
+import { NoGrid } from './NoGrid';
 import { SeatSheet } from './SeatSheet';
+import { TextScaleGauge } from './TextScaleGauge';
+import type { SeatGridResult } from './useSeatGrid';
 
 interface Props {
   journey: SeatJourney;
   chosenClass: string;
   /** Names the journey while its grid is loading. */
   schedule: Reply<Schedule> | null;
-  result: RailResult<Reply<SeatGrid>>;
+  result: SeatGridResult;
   nowMs: number;
   onChange: (change: Partial<SeatChoices>) => void;
   onEdit: () => void;
@@ -46,7 +48,9 @@ interface Props {
 
 export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...on }: Props) {
   const { t, moment } = useWording();
-  const layout = gridLayout(useWindowDimensions());
+  const { width, fontScale } = useWindowDimensions();
+  const [drawnScale, setDrawnScale] = useState(1);
+  const layout = gridLayout({ width, fontScale: Math.max(fontScale, drawnScale) });
   const [tapped, setTapped] = useState<Availability | null>(null);
   const [isPickingDate, setIsPickingDate] = useState(false);
 
@@ -87,6 +91,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
         {train && (
           <JourneyHero train={train} onEdit={on.onEdit}>
             {hasCells && <BestSeats grid={grid} nowMs={nowMs} onOpen={setTapped} />}
+            <GridGaps result={result} />
           </JourneyHero>
         )}
         {train && hasCells && (
@@ -95,6 +100,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
       </Column>
       <Column>{hasDateHeader && <DateHeader firstDate={journey.date} today={today} />}</Column>
       <Column gap="sm">
+        <TextScaleGauge onMeasure={setDrawnScale} />
         {rows.map((row) => (
           <ClassRow
             key={row.classCode}
@@ -105,7 +111,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
           />
         ))}
         <Column gap="sm" style={[styles.gutters, styles.foot]}>
-          {!grid && <NoAnswer result={result} skeletonHeights={[82, 82, 82, 82]} />}
+          {!grid && <NoGrid result={result} />}
           {!train && !isLoading && (
             <Button variant="secondary" label={t('seats_change')} onPress={on.onEdit} />
           )}

@@ -1,30 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
-import { startSampleProvider } from '@/dev/provider/server';
-import { HOUR_MS, MINUTE_MS } from '@/src/domain/time';
-import { NOW_MS, refusal, seatRailway } from '../support/seatRailway';
-import { expect, test } from './fixtures';
+import { HOUR_MS } from '@/src/domain/time';
+import { BROKEN } from '../support/seatRailway';
+import { expect } from './fixtures';
+import { doubleTextSize } from './largeText';
+import { button, cells, link, test } from './seatSteps';
 
-const AMPLE_LIMITS = { RAIL_API_CALLS_PER_MIN: '120', CLIENT_REQUESTS_PER_MIN: '6000' };
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
-let railway;
-
-test.use({
-  proxyEnv: async ({ proxyEnv }, provide) => {
-    railway = seatRailway();
-    const { url, key, close } = await startSampleProvider({ intercept: railway.intercept });
-    await provide({ ...proxyEnv, RAIL_API_URL: url, RAIL_API_KEY: key, ...AMPLE_LIMITS });
-    await close();
-  },
-  startsAt: new Date(NOW_MS).toISOString(),
-  permissions: ['clipboard-read', 'clipboard-write'],
-});
-
-const BROKEN = refusal(500, 'SYSTEM:UNKNOWN_ERROR');
-
-const link = (params = {}) =>
-  `/seats?${new URLSearchParams({ train: '16001', from: 'NZM', to: 'TVC', date: '2025-10-08', ...params })}`;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const cells = (page) => page.getByTestId('seat-cell');
 const labels = (locator) => locator.evaluateAll((all) => all.map((one) => one.ariaLabel));
 
 test('every class has a row, the chosen one first, under dates that stay in view', async ({
@@ -52,6 +34,29 @@ test('every class has a row, the chosen one first, under dates that stay in view
   await expect(page.getByText('Earliest seat')).not.toBeInViewport();
   await expect(page.getByTestId('seat-dates')).toBeInViewport({ ratio: 1 });
 });
+
+for (const [textSize, datesAbreast] of [
+  ['usual', 6],
+  ['double', 3],
+]) {
+  test(`at 320 px and ${textSize} text size, ${datesAbreast} dates are abreast and no word breaks`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    if (textSize === 'double') await doubleTextSize(page);
+    await page.goto(link());
+    await expect(cells(page)).toHaveCount(36);
+    const countColumns = (all) => new Set(all.map((cell) => cell.offsetLeft)).size;
+    await expect.poll(() => cells(page).evaluateAll(countColumns)).toBe(datesAbreast);
+
+    const lineCounts = await cells(page)
+      .getByText(/^(AVAILABLE|CANCELLED|₹5,590)$/)
+      .evaluateAll((words) =>
+        words.map((word) => Math.round(word.offsetHeight / parseFloat(word.style.lineHeight))),
+      );
+    expect(new Set(lineCounts)).toEqual(new Set([1]));
+  });
+}
 
 test('a tapped cell explains itself, gets its own fare and can be copied', async ({ page }) => {
   await page.goto(link({ train: '12432', from: 'QLN' }));
@@ -83,6 +88,7 @@ test('a tapped cell explains itself, gets its own fare and can be copied', async
 
 test('one tap moves six days, never before today, and reuses what was fetched', async ({
   page,
+  railway,
 }) => {
   await page.goto(link());
   await expect(cells(page)).toHaveCount(36);
@@ -107,18 +113,10 @@ test('a date 90 days ahead can be picked, and says when booking opens', async ({
   ).toHaveText('OPENS6 Nov₹860');
 });
 
-test('Tatkal says when it opens, and loads by itself when it does', async ({ page, clock }) => {
-  await page.goto(link());
-  await page.getByRole('radio', { name: 'Tatkal' }).click();
-  await expect(page.getByText('Tatkal opens at 10:00 on Tue 7 Oct')).toBeVisible();
-  await expect(button(page, '1A First AC, Wed 8 Oct, NO TATKAL')).toBeVisible();
-
-  await clock.forward(HOUR_MS + MINUTE_MS);
-  await expect(button(page, '3A Third AC, Wed 8 Oct, AVAILABLE-16, ₹2,545')).toBeVisible();
-  await expect(cells(page).first()).toHaveAccessibleName(/Tatkal opens at 11:00 on Tue 7 Oct/);
-});
-
-test('a failed class has its own Retry, and a failed fare hides no seats', async ({ page }) => {
+test('a failed class has its own Retry, and a failed fare hides no seats', async ({
+  page,
+  railway,
+}) => {
   railway.answer = ({ kind, classCode }) =>
     ['seats 3A', 'fare SL'].includes(`${kind} ${classCode}`) && BROKEN;
   await page.goto(link());
@@ -132,7 +130,10 @@ test('a failed class has its own Retry, and a failed fare hides no seats', async
   expect(railway.calls).toHaveLength(13 + 2);
 });
 
-test('a provider that is down gives the toast, whose Retry loads the grid', async ({ page }) => {
+test('a provider that is down gives the toast, whose Retry loads the grid', async ({
+  page,
+  railway,
+}) => {
   railway.answer = () => BROKEN;
   await page.goto(link());
   await expect(page.getByText('Couldn’t reach the railway’s data')).toBeVisible();

@@ -65,7 +65,7 @@ test.each([
   ['09:10', 605_000],
   ['08:59', 5000],
   ['08:50', 60_000],
-  ['07:00', false],
+  ['07:00', Infinity],
 ])('at 09:00, a grid that opens at %s reloads after %s ms', (clock, waitMs) => {
   const grid = gridOf([cell('SL', 1, 860, { opensAt: `${TODAY}T${clock}:00+05:30` })]);
   expect(reloadAfterMs(grid, NOW_MS)).toBe(waitMs);

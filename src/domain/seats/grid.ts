@@ -31,6 +31,13 @@ export const seatRows = (grid: SeatGrid, chosenClass?: string): SeatRow[] =>
     };
   });
 
+export const unloadedClasses = ({ failedClasses }: SeatGrid) =>
+  failedClasses.filter(({ reason }) => reason === 'unavailable').map(({ classCode }) => classCode);
+
+/** A class or a fare did not load, and may on another try. */
+export const hasGaps = (grid: SeatGrid) =>
+  unloadedClasses(grid).length > 0 || Boolean(grid.failedFares?.length);
+
 const UNKNOWN_FARE_LAST = Number.MAX_SAFE_INTEGER;
 const byDate = (a: Availability, b: Availability) => Date.parse(a.date) - Date.parse(b.date);
 const byFare = (a: Availability, b: Availability) =>
@@ -74,9 +81,9 @@ const OPENING_GRACE_MS = 5 * SECOND_MS;
 const CLOCK_ERROR_MS = 2 * MINUTE_MS;
 
 /** A grid on screen reloads when a booking opens, so nobody watches a stale "opens at 10:00". */
-export function reloadAfterMs(grid: SeatGrid | undefined, nowMs: number): number | false {
+export function reloadAfterMs(grid: SeatGrid | null, nowMs: number): number {
   const opening = grid && nextOpening(grid);
   const waitMs = opening ? Date.parse(opening.opensAt) - nowMs : Infinity;
-  if (waitMs > DAY_MS || waitMs < -HOUR_MS) return false;
+  if (waitMs > DAY_MS || waitMs < -HOUR_MS) return Infinity;
   return waitMs < -CLOCK_ERROR_MS ? MINUTE_MS : Math.max(0, waitMs) + OPENING_GRACE_MS;
 }
