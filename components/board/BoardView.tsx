@@ -6,7 +6,9 @@ import { RefreshButton } from '@/components/shared/RefreshButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/spacing';
 import { useNow } from '@/hooks/useNow';
@@ -15,7 +17,7 @@ import { useRememberSearch } from '@/hooks/useRememberSearch';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import { boardQuery } from '@/src/api/boardQuery';
-import { dueTrains, isCurrent } from '@/src/domain/board/dueTrains';
+import { boardAt, isCurrent } from '@/src/domain/board/dueTrains';
 import type { BoardEntry } from '@/src/domain/records/board';
 import { MINUTE_MS } from '@/src/domain/time';
 import { BoardRow } from './BoardRow';
@@ -35,6 +37,7 @@ export function BoardView({ stationCode, onOpenRun, onSearch, onBack }: Props) {
   const board = result.data;
   useRememberSearch(board && { kind: 'board', params: { station: stationCode } });
 
+  const { entries = [], unreported = [] } = board ? boardAt(board, nowMs) : {};
   const isBoardCurrent = board !== null && isCurrent(board, nowMs);
   const emptyKey = isBoardCurrent ? 'board_none' : 'board_outdated';
 
@@ -53,15 +56,25 @@ export function BoardView({ stationCode, onOpenRun, onSearch, onBack }: Props) {
     >
       <AnswerList
         result={result}
-        rows={board ? dueTrains(board, nowMs) : []}
+        rows={[...entries, ...unreported]}
         keyOf={({ trainNumber, schTime }) => `${trainNumber} ${schTime}`}
         renderRow={(entry) => (
-          <BoardRow
-            entry={entry}
-            nowMs={nowMs}
-            isBoardCurrent={isBoardCurrent}
-            onOpen={onOpenRun}
-          />
+          <>
+            {entry === unreported[0] && (
+              <Column gap="xs" style={styles.unreported}>
+                <SectionTitle>{t('board_unreported')}</SectionTitle>
+                <Text variant="caption" tone="quiet">
+                  {t('board_unreported_hint')}
+                </Text>
+              </Column>
+            )}
+            <BoardRow
+              entry={entry}
+              nowMs={nowMs}
+              isBoardCurrent={isBoardCurrent}
+              onOpen={onOpenRun}
+            />
+          </>
         )}
         header={
           board && (
@@ -72,6 +85,11 @@ export function BoardView({ stationCode, onOpenRun, onSearch, onBack }: Props) {
               <Text role="heading" aria-level={2} variant="title">
                 {nameOf(stationCode, board.station.name)}
               </Text>
+              {entries.length > 0 && unreported.length > 0 && (
+                <Text variant="caption" tone="quiet">
+                  {t('board_unreported_count', { count: unreported.length })}
+                </Text>
+              )}
             </HeroCard>
           )
         }
@@ -88,5 +106,6 @@ export function BoardView({ stationCode, onOpenRun, onSearch, onBack }: Props) {
 
 const styles = StyleSheet.create({
   hero: { gap: 2, paddingVertical: space.lg },
+  unreported: { marginVertical: space.sm },
   legend: { marginTop: space.xs },
 });

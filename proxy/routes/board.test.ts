@@ -38,3 +38,20 @@ test('a former code is changed before the call, and shares the current one’s c
   await listed('MMCT');
   expect(provider.calls).toEqual(['/v1/stations/MMCT/live?hours=4']);
 });
+
+test('an untracked train past its time is kept apart from those that are due', async () => {
+  const { provider, proxy } = await startBoth();
+  const untracked = (number, clock, type = 'not-started') =>
+    wireBoardRow(number, istMoment(TODAY, clock), { live: { type } });
+  const rows = [
+    untracked('64001', '23:05'),
+    untracked('64002', '23:50'),
+    untracked('64003', '23:30', 'departed'),
+  ];
+  provider.nowMs = istMoment(TODAY, '00:20', 1);
+  provider.answer = (reply) => reply.send(wireTrainList(rows));
+  expect((await proxy.get('/v1/stations/NDLS/board')).data).toMatchObject({
+    entries: [],
+    unreported: [{ trainNumber: '64002' }, { trainNumber: '64001' }],
+  });
+});

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dueTrains } from '@/src/domain/board/dueTrains';
+import { boardAt } from '@/src/domain/board/dueTrains';
 import { boardSchema, type Board } from '@/src/domain/records/board';
 import { replyOf, type Reply } from '@/src/domain/records/reply';
 import { currentStationInput } from '@/src/domain/stations/currentStationInput';
@@ -14,7 +14,7 @@ function cutToWindow(board: Reply<Board>, nowMs: number) {
   const minute = Math.floor(nowMs / MINUTE_MS);
   const latest = latestCuts.get(board);
   if (latest?.minute === minute) return latest.reply;
-  const reply = { ...board, entries: dueTrains(board, nowMs) };
+  const reply = { ...board, ...boardAt(board, nowMs) };
   latestCuts.set(board, { minute, reply });
   return reply;
 }

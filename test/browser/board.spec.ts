@@ -42,6 +42,33 @@ test('it refreshes every minute, and a late train stays until it leaves', async 
   await expect(page.getByText('No trains in the next 2 hours')).toBeVisible();
 });
 
+test('an untracked train moves to the end once overdue, and stays until it has left', async ({
+  page,
+  provider,
+  clock,
+}) => {
+  const report = (type) =>
+    provider.answer(
+      BOARD_CALL,
+      wireTrainList([
+        wireBoardRow('64002', today('13:15'), { live: { type } }),
+        wireBoardRow('12138', today('14:30')),
+      ]),
+    );
+  report('not-started');
+  await page.goto('/board/NDLS');
+  await expect(rows(page)).toHaveText([/64002/, /12138/]);
+
+  await clock.forward(45 * MINUTE_MS);
+  await expect(rows(page)).toHaveText([/12138/, /No live report.*Was due 40 min ago.*64002/]);
+  await expect(page.getByText('1 overdue with no report, listed last')).toBeVisible();
+  await expect(page.getByText('These may be late, or may have left.')).toBeVisible();
+
+  report('departed');
+  await clock.forward(MINUTE_MS);
+  await expect(rows(page)).toHaveText([/12138/]);
+});
+
 test('offline, trains drop off as their time passes, and it never claims that none is due', async ({
   page,
   context,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { dueTrains } from '@/src/domain/board/dueTrains';
+import { boardAt } from '@/src/domain/board/dueTrains';
 import { boardSchema } from '@/src/domain/records/board';
 import { wireBoardRow } from '@/test/builders/wireLists';
 import { describeWith } from '@/test/support/describeWith';
@@ -77,7 +77,7 @@ describeWith('../shared')('the recorded board of Chennai Egmore', () => {
       lat: 13.07855,
       lng: 80.26119,
     });
-    expect(dueTrains(board, Date.parse(meta.timestamp))).toMatchObject([
+    expect(boardAt(board, Date.parse(meta.timestamp)).entries).toMatchObject([
       { trainNumber: '40040', delayMin: null, platform: '11' },
       { trainNumber: '12635', delayMin: null, startsHere: true },
       {

@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 import { istInstant, istMoment, MINUTE_MS } from '../time';
-import { dueTrains } from './dueTrains';
+import { boardAt } from './dueTrains';
 
 const FETCHED_MS = istMoment('2025-10-08', '23:10');
 const at = (minutes) => istInstant(FETCHED_MS + minutes * MINUTE_MS);
 
-function isListed(dueInMin, fields, ageMin = 0) {
+function boardWith(dueInMin, fields, ageMin = 0) {
   const entry = { expTime: at(dueInMin), expDep: at(dueInMin + 2), delayMin: 0, state: 'due' };
   const board = { fetchedAt: at(0), entries: [{ ...entry, ...fields }] };
-  return dueTrains(board, FETCHED_MS + ageMin * MINUTE_MS).length === 1;
+  return boardAt(board, FETCHED_MS + ageMin * MINUTE_MS);
 }
+
+const isListed = (...train) => boardWith(...train).entries.length === 1;
 
 test.each([
   ['a tracked train that is overdue', -45, {}, true],
@@ -22,6 +24,18 @@ test.each([
   ['a train a minute beyond it', 121, {}, false],
 ])('a fresh board and %s', (_, dueInMin, fields, expected) => {
   expect(isListed(dueInMin, fields)).toBe(expected);
+});
+
+test.each([
+  ['an untracked train 45 minutes past its time', -45, {}, 0, true],
+  ['one that passes its time between two refreshes', -11, {}, 1, true],
+  ['one that still counts as due', -11, {}, 0, false],
+  ['one over two hours past its time', -121, {}, 0, false],
+  ['a cancelled one', -45, { state: 'cancelled' }, 0, false],
+  ['one on a board too old to know that it has left', -45, {}, 10, false],
+])('whether %s may only be late', (_, dueInMin, fields, ageMin, expected) => {
+  const { unreported } = boardWith(dueInMin, { delayMin: null, ...fields }, ageMin);
+  expect(unreported).toHaveLength(Number(expected));
 });
 
 test('a saved board keeps a train through a long halt', () => {

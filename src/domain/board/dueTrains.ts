@@ -3,7 +3,7 @@ import type { Reply } from '../records/reply';
 import { MINUTE_MS } from '../time';
 
 const WINDOW_MIN = 120;
-/** With no word of its leaving, a train stays listed this long past its time. */
+/** With no word of its leaving, a train counts as due this long past its time. */
 const LINGER_MIN = 10;
 /** An older board cannot say that a train is at the platform, or that none is due. */
 const CURRENT_MIN = 5;
@@ -20,14 +20,26 @@ function lastMinuteHere(entry: BoardEntry, fetchedMinute: number) {
   return isAwaited ? Math.max(leavingMinute(entry), fetchedMinute) : leavingMinute(entry);
 }
 
-/** The trains that are at the station or due within two hours of now, however old the board is. */
-export function dueTrains({ entries, fetchedAt }: Reply<Board>, nowMs: number): BoardEntry[] {
+/**
+ * The board as it stands now, however old it is. `entries` are at the station or due within two
+ * hours. `unreported` were due in the last two, latest first, and nothing says that they have left.
+ */
+export function boardAt({ entries, unreported = [], fetchedAt }: Reply<Board>, nowMs: number) {
   const [nowMinute, fetchedMinute] = [minuteOf(nowMs), minuteOf(fetchedAt)];
-  return entries.filter(
-    (entry) =>
-      minuteOf(entry.expTime) <= nowMinute + WINDOW_MIN &&
-      lastMinuteHere(entry, fetchedMinute) + LINGER_MIN > nowMinute,
-  );
+  const isPast = (minute: number) => minute + LINGER_MIN <= nowMinute;
+  const isDue = (entry: BoardEntry) =>
+    minutesUntilDue(entry, nowMs) <= WINDOW_MIN && !isPast(lastMinuteHere(entry, fetchedMinute));
+  const mayBeLate = (entry: BoardEntry) =>
+    entry.state === 'due' &&
+    entry.delayMin === null &&
+    isPast(leavingMinute(entry)) &&
+    !isPast(fetchedMinute) &&
+    minutesUntilDue(entry, nowMs) >= -WINDOW_MIN;
+
+  return {
+    entries: entries.filter(isDue),
+    unreported: [...entries].reverse().concat(unreported).filter(mayBeLate),
+  };
 }
 
 /** Negative once the expected time has gone by. */

@@ -30,5 +30,7 @@ export const boardSchema = z.object({
     lng: z.number().nullable(),
   }),
   entries: z.array(boardEntrySchema),
+  /** Untracked trains past their time, which may be late or may have left. */
+  unreported: z.array(boardEntrySchema).optional(),
 });
 export type Board = z.infer<typeof boardSchema>;
