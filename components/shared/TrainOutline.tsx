@@ -17,6 +17,7 @@ import { TRAIN_TYPE_KEYS } from './trainTypeKeys';
 
 /** Already large, and two must share a line. */
 const TIME_TEXT = { variant: 'title', tabular: true, maxFontSizeMultiplier: 1.4 } as const;
+const NAME_MIN_PX = 140;
 
 interface Props {
   train: TrainSummary;
@@ -39,7 +40,10 @@ export function TrainOutline({ train, asked, showsClasses }: Props) {
   return (
     <Column gap="sm">
       <Row wrap justify="space-between" style={styles.tight}>
-        <Text variant="label" style={styles.name}>{`${train.number} · ${train.name}`}</Text>
+        <Text
+          variant="label"
+          style={{ flexGrow: 1, flexBasis: NAME_MIN_PX * fontScale }}
+        >{`${train.number} · ${train.name}`}</Text>
         <Badge label={t(TRAIN_TYPE_KEYS[train.type])} />
       </Row>
       <Column>
@@ -93,7 +97,7 @@ function End({ side, code, name, askedCode }: EndProps) {
   const { t } = useWording();
   const nameOf = useStationName();
   return (
-    <Column fill>
+    <Column style={useStyles(makeStyles).end}>
       <Text variant="caption" tone="quiet" align={side}>
         {`${nameOf(code, name)} (${code})`}
       </Text>
@@ -122,9 +126,9 @@ function Classes({ codes }: { codes: TrainSummary['classes'] }) {
 const makeStyles = (palette: Palette) =>
   StyleSheet.create({
     tight: { rowGap: space.xs },
-    name: { flexGrow: 1, flexBasis: 140 },
     rail: { flex: 1, height: 1, backgroundColor: palette.line },
     arrival: { columnGap: 2, flexShrink: 1 },
+    end: { flexGrow: 1, flexShrink: 1 },
     days: { flexShrink: 0 },
     foot: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.line },
   });

@@ -10,6 +10,9 @@ import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { BetweenSearch } from '@/src/domain/records/between';
 
+/** Any larger, and the question would push the trains off the screen. */
+const NAME_TEXT = { variant: 'heading', maxFontSizeMultiplier: 1.4 } as const;
+
 interface Props {
   search: BetweenSearch;
   onSwap: () => void;
@@ -27,8 +30,8 @@ export function SearchHero({ search: { from, to, date }, onSwap, onEdit }: Props
           {`${wording.date(date)} · ${from} → ${to}`}
         </Text>
         <Row wrap style={styles.names}>
-          <Text variant="heading">{`${nameOf(from)} →`}</Text>
-          <Text variant="heading">{nameOf(to)}</Text>
+          <Text {...NAME_TEXT}>{`${nameOf(from)} →`}</Text>
+          <Text {...NAME_TEXT}>{nameOf(to)}</Text>
         </Row>
       </Column>
       <IconButton icon={ArrowUpDown} variant="bare" label={t('trains_swap')} onPress={onSwap} />

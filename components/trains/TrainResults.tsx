@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { AnswerList } from '@/components/shared/AnswerList';
 import { DateSheet } from '@/components/shared/DateSheet';
 import { Button } from '@/components/ui/Button';
@@ -8,8 +8,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useWording } from '@/hooks/useWording';
-import { filteredTrains, filtersInUse, NO_FILTERS } from '@/src/domain/between/filters';
-import { sortedTrains, type TrainOrder } from '@/src/domain/between/trainList';
+import {
+  filtersInUse,
+  NO_FILTERS,
+  type TrainFilters,
+  type TrainView,
+} from '@/src/domain/between/filters';
 import type { BetweenSearch } from '@/src/domain/records/between';
 import type { TrainSummary } from '@/src/domain/records/train';
 import { FilterSheet } from './FilterSheet';
@@ -24,26 +28,24 @@ import { useTrainsBetween } from './useTrainsBetween';
 
 interface Props extends TrainLinks {
   search: BetweenSearch;
+  view: TrainView;
   onChange: (change: Partial<BetweenSearch>) => void;
+  onView: (change: Partial<TrainView>) => void;
   onEdit: () => void;
   onBack: () => void;
 }
 
-export function TrainResults({ search, onChange, onEdit, onBack, ...links }: Props) {
+export function TrainResults({ search, view, onChange, onView, onEdit, onBack, ...links }: Props) {
   const { t } = useWording();
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const [order, setOrder] = useState<TrainOrder>('departure');
+  const { filters, order } = view;
+  const setFilters = (chosen: TrainFilters) => onView({ filters: chosen });
   const [sheet, setSheet] = useState<'filters' | 'date' | TrainSummary | null>(null);
   const closeSheet = () => setSheet(null);
   const chooseDate = () => setSheet('date');
 
   const { from, to, date } = search;
   const { classCode } = filters;
-  const { result, trains, isCheckingClasses } = useTrainsBetween(search, classCode !== null);
-  const shown = useMemo(
-    () => sortedTrains(filteredTrains(trains, filters), order),
-    [trains, filters, order],
-  );
+  const { result, trains, shown, isCheckingClasses } = useTrainsBetween(search, view);
   const hasTrains = trains.length > 0;
   const tally =
     shown.length < trains.length
@@ -62,15 +64,15 @@ export function TrainResults({ search, onChange, onEdit, onBack, ...links }: Pro
           <ListControls
             order={order}
             filterCount={filtersInUse(filters)}
-            onOrder={setOrder}
+            onOrder={(chosen) => onView({ order: chosen })}
             onFilter={() => setSheet('filters')}
           />
         )
       }
     >
       <AnswerList
-        // A new order or search is read from its top.
-        key={[from, to, date, order].join()}
+        // A new search, order or filter is read from its top.
+        key={[from, to, date, order, filters.types, classCode, filtersInUse(filters)].join()}
         result={result}
         rows={shown}
         keyOf={({ number }) => number}

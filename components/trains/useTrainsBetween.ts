@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useRailQuery } from '@/hooks/useRailQuery';
 import { useRememberSearch } from '@/hooks/useRememberSearch';
 import { betweenClassesQuery, betweenQuery } from '@/src/api/betweenQuery';
+import { trainsInView, type TrainView } from '@/src/domain/between/filters';
 import { withClassesOf } from '@/src/domain/between/trainList';
 import type { BetweenSearch } from '@/src/domain/records/between';
 import { SECOND_MS } from '@/src/domain/time';
@@ -10,17 +11,29 @@ import { SECOND_MS } from '@/src/domain/time';
 const MORE_CLASSES_MS = 30 * SECOND_MS;
 
 /** Classes cost the provider a call a train, so they are asked for only when needed. */
-export function useTrainsBetween(search: BetweenSearch, needsClasses: boolean) {
+export function useTrainsBetween(search: BetweenSearch, view: TrainView) {
   const result = useRailQuery(betweenQuery(search));
+  const found = result.data?.trains;
   useRememberSearch(result.data && { kind: 'trains', params: { ...search } });
 
-  const classed = useRailQuery(needsClasses && result.data ? betweenClassesQuery(search) : null, {
-    isQuiet: true,
-    pollMs: (reply) => (reply?.trains.every(({ classes }) => classes) ? false : MORE_CLASSES_MS),
-  });
-  const trains = useMemo(
-    () => withClassesOf(classed.data?.trains ?? [], result.data?.trains ?? []),
-    [classed.data, result.data],
+  const classed = useRailQuery(
+    found && view.filters.classCode ? betweenClassesQuery(search, trainsInView(found, view)) : null,
+    {
+      isQuiet: true,
+      pollMs: (reply) =>
+        reply && trainsInView(reply.trains, view).every(({ classes }) => classes)
+          ? false
+          : MORE_CLASSES_MS,
+    },
   );
-  return { result, trains, isCheckingClasses: classed.isFetching && !classed.data };
+  const trains = useMemo(
+    () => withClassesOf(classed.data?.trains ?? [], found ?? []),
+    [classed.data, found],
+  );
+  return {
+    result,
+    trains,
+    shown: trainsInView(trains, view),
+    isCheckingClasses: classed.isFetching && !classed.data,
+  };
 }

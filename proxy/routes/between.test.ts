@@ -45,6 +45,18 @@ test('classes come a few a minute, and leave the budget open to first looks', as
   expect(provider.calls).toHaveLength(length + 2);
 });
 
+test('the few lookups of a minute go to the trains that are wanted first', async () => {
+  const { proxy } = await startBoth();
+  const lastTwo = (await proxy.get(SEARCH)).data.trains.slice(-2).map(({ number }) => number);
+  const reply = await proxy.get(`${SEARCH}&classes=1&first=${lastTwo},99999`);
+  expect(classed(reply).length).toBeLessThan(reply.data.trains.length);
+  expect(
+    classed(reply)
+      .slice(-2)
+      .map(({ number }) => number),
+  ).toEqual(lastTwo);
+});
+
 test('one request starts at most 24 calls, and their failure hides no train', async () => {
   const { provider, proxy } = await startBoth({
     RAIL_API_CALLS_PER_MIN: '10000',

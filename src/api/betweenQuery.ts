@@ -1,6 +1,13 @@
-import { trainsBetweenSchema, type BetweenSearch } from '@/src/domain/records/between';
+import {
+  MAX_CLASS_LOOKUPS,
+  trainsBetweenSchema,
+  type BetweenSearch,
+} from '@/src/domain/records/between';
 import { replyOf } from '@/src/domain/records/reply';
-import { cachedQuery } from './query';
+import type { TrainSummary } from '@/src/domain/records/train';
+import { askProxy } from './client';
+import { automaticParam, cachedQuery, type FetchOptions } from './query';
+import { cacheResponse } from './responseCache';
 
 const betweenReplySchema = replyOf(trainsBetweenSchema);
 const url = '/v1/trains';
@@ -8,6 +15,25 @@ const url = '/v1/trains';
 export const betweenQuery = (search: BetweenSearch) =>
   cachedQuery(betweenReplySchema, { url, params: { ...search } });
 
-/** The same trains, with as many classes as the proxy's budget lets it look up just now. */
-export const betweenClassesQuery = (search: BetweenSearch) =>
-  cachedQuery(betweenReplySchema, { url, params: { ...search, classes: '1' } });
+/**
+ * The same trains, with as many classes as the proxy's budget lets it look up just now, those of
+ * `wanted` first. The reply becomes the search's saved copy, so its classes serve offline too.
+ */
+export function betweenClassesQuery(search: BetweenSearch, wanted: readonly TrainSummary[]) {
+  const { key } = betweenQuery(search);
+  const first = wanted
+    .slice(0, MAX_CLASS_LOOKUPS)
+    .map(({ number }) => number)
+    .join();
+  return {
+    key: `${key} classes`,
+    freshForMs: 0,
+    readSaved: async () => null,
+    async fetch({ isAutomatic }: FetchOptions = {}) {
+      const params = { ...search, classes: '1', first, ...automaticParam(isAutomatic) };
+      const reply = await askProxy(betweenReplySchema, { url, params });
+      void cacheResponse(key, reply);
+      return reply;
+    },
+  };
+}

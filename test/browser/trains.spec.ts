@@ -88,6 +88,41 @@ test('classes are fetched only for the filter, and a train stays until they are 
   await expect(card(page, '12904')).toContainText('SL');
 });
 
+test.describe('on the entry plan', () => {
+  test.use({ proxyEnv: { RAIL_API_CALLS_PER_MIN: '30', CLIENT_REQUESTS_PER_MIN: '600' } });
+
+  test('the trains on show get their classes first, and the filters outlast every way back', async ({
+    page,
+  }) => {
+    const expectOnlyDuronto = () => expect(page.getByTestId('train')).toHaveText([/Duronto.*3A/]);
+    await page.goto('/');
+    await press(page, /^Trains Between/);
+    await press(page, 'Delhi to Mumbai');
+    await press(page, 'Filters');
+    await page.getByRole('checkbox', { name: 'Duronto' }).click();
+    await page.getByRole('checkbox', { name: '3A' }).click();
+    await press(page, 'Show 1 train');
+    await expectOnlyDuronto();
+
+    await card(page, 'Duronto').click();
+    await press(page, /^Seat & Fare/);
+    await expect(page.getByText(/₹/).first()).toBeVisible();
+    await press(page, 'Back');
+    await expectOnlyDuronto();
+
+    for (const leaveForm of [
+      () => press(page, 'Back'),
+      () => page.goBack(),
+      () => press(page, 'Find trains'),
+    ]) {
+      await press(page, 'Change the search');
+      await leaveForm();
+      await expectOnlyDuronto();
+      await expect(page).toHaveURL(/\/trains\?/);
+    }
+  });
+});
+
 test('a failure offers Retry, and a day without trains says what to try', async ({
   page,
   provider,

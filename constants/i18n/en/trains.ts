@@ -24,7 +24,7 @@ export const trains = {
   trains_classes_unknown: 'Classes not known yet',
   trains_classes_checking: 'Checking which trains have {class}',
   trains_classes_pending: 'Classes not known yet for {count} of these',
-  trains_classes_pending_hint: 'They may have {class}, so they stay listed.',
+  trains_classes_pending_hint: 'They may have {class}, so they stay listed until checked.',
   trains_none: 'No direct trains on this day',
   trains_none_hint: 'Try another date, or a larger station nearby.',
   trains_code_unlisted: '{code} is not in the station list. Check the code.',

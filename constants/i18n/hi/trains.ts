@@ -26,7 +26,7 @@ export const trains: typeof english = {
   trains_classes_unknown: 'श्रेणियाँ अभी पता नहीं',
   trains_classes_checking: 'देख रहे हैं कि किन ट्रेनों में {class} है',
   trains_classes_pending: 'इनमें से {count} की श्रेणियाँ अभी पता नहीं',
-  trains_classes_pending_hint: 'उनमें {class} हो सकती है, इसलिए वे सूची में हैं।',
+  trains_classes_pending_hint: 'उनमें {class} हो सकती है, इसलिए जाँच होने तक वे सूची में रहेंगी।',
   trains_none: 'इस दिन कोई सीधी ट्रेन नहीं',
   trains_none_hint: 'दूसरी तारीख़ या पास का कोई बड़ा स्टेशन आज़माएँ।',
   trains_code_unlisted: '{code} स्टेशन सूची में नहीं है। कोड जाँच लें।',

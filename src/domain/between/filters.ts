@@ -1,4 +1,5 @@
 import { MAIN_CLASSES, TRAIN_TYPES, type TrainSummary, type TrainType } from '../records/train';
+import { sortedTrains, type TrainOrder } from './trainList';
 
 export interface TrainFilters {
   /** Empty for every type. */
@@ -20,6 +21,15 @@ export const filteredTrains = (trains: readonly TrainSummary[], filters: TrainFi
       (filters.classCode === null || (classes?.includes(filters.classCode) ?? true)) &&
       durationMin <= (filters.maxDurationMin ?? Infinity),
   );
+
+/** How the traveller wants the list, whatever the search. */
+export interface TrainView {
+  filters: TrainFilters;
+  order: TrainOrder;
+}
+
+export const trainsInView = (trains: readonly TrainSummary[], { filters, order }: TrainView) =>
+  sortedTrains(filteredTrains(trains, filters), order);
 
 /** Those among the trains, and any still chosen from an earlier search. */
 export const offeredTypes = (trains: readonly TrainSummary[], { types }: TrainFilters) =>
