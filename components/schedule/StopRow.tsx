@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { delayStatus } from '@/components/shared/DelayBadge';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
 import type { TextKey } from '@/constants/i18n';
@@ -94,12 +95,20 @@ function RunLine({ row: { arrival, departure, isSkipped } }: Pick<Props, 'row'>)
   const basis = t(first.basis === 'actual' ? 'schedule_actual' : 'schedule_expected');
   return (
     <TableLine
-      words={inColour(first, `${basis} · ${delay(first.delayMin)}`)}
+      words={
+        <Row wrap style={verdictStyle}>
+          {inColour(first, `${basis} ·`)}
+          {inColour(first, delay(first.delayMin))}
+        </Row>
+      }
       arrival={cell(arrival)}
       departure={cell(departure)}
     />
   );
 }
+
+/** In a narrow column the delay moves down whole. */
+const verdictStyle = { columnGap: space.xs, rowGap: 0 };
 
 const makeStyles = (palette: Palette) =>
   StyleSheet.create({

@@ -34,7 +34,9 @@ test.describe('12432 running late', () => {
       { useInnerText: true },
     );
     await expect(page.getByText('11:07')).toBeInViewport({ ratio: 1 });
-    await expect(stops(page).nth(2)).toContainText(/Expected · 12 min late~17:42~17:52/);
+    await expect(stops(page).nth(2)).toContainText('Expected · 12 min late ~17:42 ~17:52', {
+      useInnerText: true,
+    });
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   });
 });
