@@ -6,10 +6,12 @@ import { describeMap, METRO_ASSETS } from './describe';
 import { drawCity } from './draw';
 import { papers } from './inks';
 import { SHEET_CORNER } from './layout';
+import { buildNetwork } from './network';
 import { imageFile, rasterise, renderMap } from './render';
 
 const PX_PER_UNIT = 8;
 const CLEARANCE = 0.4;
+const LETTER_WIDTH = 0.55;
 
 /**
  * The grid points where a label comes near other ink or the sheet's edge. The network and each
@@ -42,6 +44,20 @@ async function collisions(city) {
 describe.each(cities)('$cityId', (city) => {
   test('no label touches another label, a line, a marker or the edge', async () => {
     expect(await collisions(city)).toEqual([]);
+  });
+
+  test('no name set at a corner is centred on the next station of a level line', () => {
+    const { stations } = buildNetwork(city);
+    const misleading = stations.filter(({ at: [x, y], side: [east, south], labelRows }) => {
+      const halfWidth = (LETTER_WIDTH * Math.max(...labelRows.map((row) => row.length))) / 2;
+      const middle = x + east * (1 + halfWidth);
+      return (
+        east &&
+        south &&
+        stations.some(({ at }) => at[1] === y && Math.abs(at[0] - middle) < halfWidth / 2)
+      );
+    });
+    expect(misleading.map(({ name }) => name)).toEqual([]);
   });
 
   test.each([

@@ -22,7 +22,7 @@ export const bengaluru: CityLayout = {
         Halasuru @61,43 >n/s; Trinity; Mahatma|Gandhi|Road; Cubbon|Park @49.3,43
         Dr. B. R.|Ambedkar Station,|Vidhana Soudha @45,43
         Sir M. Visvesvaraya|Stn., Central College @37,43
-        Nadaprabhu|Kempegowda|Station, Majestic @30,43 >ne
+        Nadaprabhu|Kempegowda|Station,|Majestic @30,43 >ne
         Krantivira|Sangolli Rayanna|Railway Station @24,43 >s; Magadi|Road @19,43 >n; @16,43
         Sri Balagangadharanatha|Swamiji Stn., Hosahalli @14,45 >nw; Vijayanagar; Attiguppe
         Deepanjali Nagar >se; Mysuru Road @4.5,54.5; @2,57; Pantharapalya - Nayandahalli @2,59 >e

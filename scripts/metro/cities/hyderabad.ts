@@ -32,9 +32,9 @@ export const hyderabad: CityLayout = {
       colour: lineColours.blue,
       tags: '3,16.3 70,52.2',
       routes: [
-        `Raidurg @2,18.5 >e; HITEC City @2,21; @2,23; Durgam Cheruvu @3.5,24.5 >ne; Madhapur
-        Peddamma|Gudi @7.5,28.5 >sw; @10,31; Jubilee Hills|Checkpost @12.5,31 >s
-        Road No 5|Jubilee Hills @16,31 >n; Yusufguda @19.5,31 >s; Madhura|Nagar @25.3,31; Ameerpet
+        `Raidurg @2,18.5 >e; HITEC City @2,21; @2,23; Durgam Cheruvu @3.3,24.3 >ne; Madhapur
+        Peddamma Gudi; Jubilee Hills|Checkpost @8.7,29.7 >sw; @10,31
+        Road No 5|Jubilee Hills @13,31 >s/n; Yusufguda; Madhura|Nagar @21,31; Ameerpet
         Begumpet @32.8,31 >s/n; Prakash|Nagar; Rasoolpura; Paradise @43,31
         Parade|Grounds @47,31 >s; Secunderabad|East @56,31 >n; @60,31; Mettuguda @62,33 >ne; Tarnaka
         Habsiguda; NGRI @68.5,39.5; @70,41; Stadium @70,44 >e; Uppal; Nagole @70,50`,
