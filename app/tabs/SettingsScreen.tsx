@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { About } from '@/components/settings/About';
 import { ClearDataRow } from '@/components/settings/ClearDataRow';
@@ -13,6 +14,7 @@ import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
 import { changeSettings, settingsStore, type Settings } from '@/src/stores/settings';
 import { showToast } from '@/src/stores/toast';
 import { clearSavedData } from '../savedData';
+import type { TabProps } from '../routes';
 
 function applyChange(change: Partial<Settings>) {
   changeSettings(change).catch(reportFailedSave);
@@ -20,15 +22,25 @@ function applyChange(change: Partial<Settings>) {
 }
 
 export function SettingsScreen() {
+  const navigation = useNavigation<TabProps<'Settings'>['navigation']>();
   const { t, language } = useWording();
   const settings = useStore(settingsStore);
   const alarm = useStore(alarmsStore, selectActiveAlarm);
 
-  const clear = () =>
-    clearSavedData().then(
-      () => showToast({ message: t('settings_cleared') }),
-      () => showToast({ message: t('settings_clear_failed') }),
-    );
+  async function clear() {
+    // Takes the place of any toast whose Undo would bring a record back.
+    showToast({ message: t('settings_clearing') });
+    try {
+      await clearSavedData();
+      // New screens, without what was typed or shown on the old ones.
+      navigation
+        .getParent()
+        ?.reset({ routes: [{ name: 'Tabs', state: { routes: [{ name: 'Settings' }] } }] });
+      showToast({ message: t('settings_cleared') });
+    } catch {
+      showToast({ message: t('settings_clear_failed') });
+    }
+  }
 
   return (
     <Screen title={t('title_settings')}>

@@ -67,6 +67,22 @@ test('clearing asks first, names the armed alarm, and then leaves nothing', asyn
   await expect(page.getByText('No saved journeys yet')).toBeVisible();
 });
 
+async function clearEverything(page, alarm) {
+  await openTab(page, 'Settings');
+  await alarm.tap(/^Clear saved data/);
+  await alarm.tap('Clear everything');
+  await expect(page.getByTestId('toast')).toHaveText('Saved data cleared');
+}
+
+test('a PNR left in the search box is cleared too', async ({ page, alarm }) => {
+  await page.goto('/');
+  await page.getByRole('textbox').fill('2000000012');
+  await clearEverything(page, alarm);
+  await expect(page).toHaveURL('/settings');
+  await openTab(page, 'Home');
+  await expect(page.getByRole('textbox')).toHaveValue('');
+});
+
 test('About gives the version, what leaves the phone and the credits', async ({ page, alarm }) => {
   await page.goto('/settings');
   await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();

@@ -16,6 +16,7 @@ export const settings = {
   settings_clear_alarm_warning:
     'Your alarm for {station} is on. It will be cancelled and will not ring.',
   settings_clear_confirm: 'Clear everything',
+  settings_clearing: 'Clearing…',
   settings_cleared: 'Saved data cleared',
   settings_clear_failed: 'Couldn’t clear everything. Please try again.',
   settings_privacy: 'What leaves this phone',

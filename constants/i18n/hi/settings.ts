@@ -5,7 +5,7 @@ export const settings: typeof english = {
   settings_sound: 'अलार्म की आवाज़',
   settings_sound_hint: 'सुनने के लिए किसी आवाज़ पर टैप करें।',
   settings_vibrate: 'वाइब्रेशन',
-  settings_vibrate_hint: 'अलार्म बजने पर फ़ोन वाइब्रेट करे',
+  settings_vibrate_hint: 'अलार्म बजने पर',
   settings_clock24: '24 घंटे का समय',
   settings_clock24_hint: 'जैसे {time}, हमेशा भारतीय समय में',
 
@@ -17,6 +17,7 @@ export const settings: typeof english = {
     'इससे आपके सहेजे PNR, हाल की खोजें, अलार्म, ऑफ़लाइन कॉपी और सेटिंग इस फ़ोन से मिट जाएँगी। इन्हें वापस नहीं लाया जा सकता।',
   settings_clear_alarm_warning: '{station} का आपका अलार्म चालू है। वह रद्द हो जाएगा और नहीं बजेगा।',
   settings_clear_confirm: 'सब मिटाएँ',
+  settings_clearing: 'मिटा रहे हैं…',
   settings_cleared: 'सहेजा डेटा मिट गया',
   settings_clear_failed: 'सब कुछ नहीं मिट सका। फिर कोशिश करें।',
   settings_privacy: 'फ़ोन से बाहर क्या जाता है',
