@@ -21,6 +21,14 @@ export interface RailRadarOptions {
 
 const successSchema = z.object({ success: z.literal(true), data: z.unknown() });
 
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+/** Reading a long route is most of a call's work, and a compiled schema is several times as fast. */
+function compiled<T>(schema: z.ZodType<T>) {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema) as z.ZodType<T>;
+}
+
 const headerCount = (header: unknown) =>
   /^\d+$/.test(String(header)) ? Number(header) : undefined;
 
@@ -59,7 +67,7 @@ export function railRadarCall({
 
     const envelope = successSchema.safeParse(data);
     if (status !== 200 || !envelope.success) throw refusal(status, data, now());
-    const parsed = schema.safeParse(envelope.data.data);
+    const parsed = compiled(schema).safeParse(envelope.data.data);
     if (!parsed.success) throw mismatch(parsed.error);
     return parsed.data;
   };
