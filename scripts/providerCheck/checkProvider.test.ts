@@ -34,6 +34,14 @@ it('names the fields that differ, and never the PNR', async () => {
   expect(report).not.toContain(PNR);
 });
 
+it('passes a number sent as text, where the adapter reads it so', async () => {
+  const provider = await startProvider();
+  const passengers = [{ ...ticket.data.passengers[0], coachPosition: '7' }];
+  provider.answer = (reply, { url }) =>
+    url.endsWith(PNR) ? reply.send({ ...ticket, data: { ...ticket.data, passengers } }) : undefined;
+  expect((await check(provider)).report).toMatch(/ok +pnr/);
+});
+
 it('stops at a refused key', async () => {
   const provider = await startProvider();
   expect((await check(provider, 'rr_wrong')).report).toContain('Check RAIL_API_KEY');

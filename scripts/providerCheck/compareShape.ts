@@ -38,7 +38,15 @@ const parentOf = (path: string) => path.replace(/\.[^.]*$/, '');
  */
 export function compareShape(schema: z.ZodType, data: unknown) {
   const expected = expectedShape(
-    z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }),
+    z.toJSONSchema(schema, {
+      io: 'input',
+      unrepresentable: 'any',
+      override({ zodSchema, jsonSchema }) {
+        // The adapter reads such a number from text too.
+        if (zodSchema instanceof z.ZodNumber && zodSchema.def.coerce)
+          jsonSchema.anyOf = [{ type: 'string' }];
+      },
+    }),
     'data',
     new Map(),
   );
