@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { NO_LIMITS } from '@/dev/serve';
 import {
   afterTest,
@@ -29,6 +31,15 @@ describe('the built proxy', () => {
     provider.answer = () => void (stopping = built.stop());
     expect((await proxy.get(LIVE)).data.trainNumber).toBe('12951');
     expect(await stopping).toBe(0);
+  });
+
+  it('stops cleanly though a connection has yet to ask anything', async () => {
+    const { built, proxy } = await startBuilt();
+    const socket = connect(Number(new URL(built.url).port), '127.0.0.1');
+    afterTest(() => socket.destroy());
+    await once(socket, 'connect');
+    await proxy.get('/health');
+    expect(await built.stop()).toBe(0);
   });
 
   it('exits without a key, naming the variable', async () => {

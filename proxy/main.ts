@@ -9,12 +9,18 @@ async function main() {
   config({ quiet: true });
   const settings = readSettings(process.env);
   const app = await createServer({ settings });
+  const { server } = app;
+  let requestsUnderWay = 0;
+  server.on('request', (_, response) => {
+    requestsUnderWay += 1;
+    response.on('close', () => (requestsUnderWay -= 1));
+  });
   const address = await app.listen({ port: settings.PORT, host: settings.HOST });
 
   closeWithGrace(async ({ err }) => {
     if (err) console.error(explain(asProxyError(err, 'INTERNAL')));
-    // A kept-alive connection would hold the server open after its last answer.
-    setInterval(() => app.server.closeIdleConnections(), 100);
+    // A connection that is kept alive, or has yet to ask anything, would hold the server open.
+    setInterval(() => requestsUnderWay === 0 && server.closeAllConnections(), 100);
     await app.close();
   });
   console.log(`Seeti's proxy is listening at ${address}`);
