@@ -1,16 +1,11 @@
 import { createBackoff, type CallName } from './backoff';
 import type { Budget } from './budget/budget';
-import type { ClientLimits } from './budget/clients';
-import type { Priority } from './budget/priority';
+import type { Asker, ClientLimits } from './budget/clients';
 import { asProxyError, hasCode, isPlainNo } from './errors';
 import { explain, type Log } from './log';
 import type { Metrics } from './metrics';
+import { createOutageWatch } from './outage';
 import type { RailProvider } from './providers/provider';
-
-export interface Asker {
-  address: string;
-  priority: Priority;
-}
 
 interface CallerParts {
   provider: RailProvider;
@@ -24,13 +19,17 @@ interface CallerParts {
 /** The one way to the provider: `admit`, then `call`. */
 export function createCaller({ provider, budget, clients, metrics, log, now }: CallerParts) {
   const backoff = createBackoff(now);
+  const outage = createOutageWatch(now);
 
   return {
+    isProviderDown: outage.isDown,
+
     /** Pays for a call, or rejects with the reason why it cannot be made now. */
-    async admit(name: CallName, { address, priority }: Asker, lifetimesOld = Infinity) {
+    async admit(name: CallName, asker: Asker, lifetimesOld = Infinity) {
+      const { priority } = asker;
       backoff.check(name);
       try {
-        await clients.countCall(address, priority, (isHeavyClient) =>
+        await clients.countCall(asker, (isHeavyClient) =>
           budget.spend({ priority, lifetimesOld, isHeavyClient }),
         );
       } catch (error) {
@@ -40,17 +39,21 @@ export function createCaller({ provider, budget, clients, metrics, log, now }: C
     },
 
     async call<T>(name: CallName, ask: (provider: RailProvider) => Promise<T>): Promise<T> {
+      const attempt = outage.begin(name);
       try {
         const record = await ask(provider);
         metrics.calls.inc({ kind: name.kind, outcome: 'OK' });
         backoff.succeeded(name);
+        attempt.answered();
         return record;
       } catch (thrown) {
         const error = asProxyError(thrown, 'PROVIDER_FAILED');
         metrics.calls.inc({ kind: name.kind, outcome: error.code });
         if (isPlainNo(error)) {
           backoff.succeeded(name);
+          attempt.answered();
         } else {
+          attempt.failed();
           backoff.failed(name, error);
           log(`The ${name.kind} call failed. ${explain(error)}`);
         }

@@ -5,10 +5,12 @@ import type { ErrorReply } from '@/src/domain/records/reply';
 const FAILURES = {
   BAD_INPUT: [400, 'The request is not valid.'],
   NOT_FOUND: [404, 'Not found.'],
+  TOO_SLOW: [408, 'The request took too long to arrive.'],
   TOO_LARGE: [413, 'The request is too large.'],
   DOES_NOT_RUN: [422, 'The train does not run on this day.'],
   TOO_MANY_REQUESTS: [429, 'Too many requests from this address. Try again shortly.'],
   BUDGET_SPENT: [429, 'The allowance of rail data calls is used up for now. Try again later.'],
+  HEADERS_TOO_LARGE: [431, 'The URL and headers are too large.'],
   INTERNAL: [500, 'The proxy failed.'],
   PROVIDER_FAILED: [502, 'The rail data provider failed.'],
   KEY_REFUSED: [502, 'The rail data provider refused the key of this proxy.'],

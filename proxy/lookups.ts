@@ -4,6 +4,7 @@ import type { LiveStatus } from '@/src/domain/records/live';
 import type { Schedule } from '@/src/domain/records/schedule';
 import { scheduledDepartureMs } from '@/src/domain/stopTimes';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time';
+import { hasCode, ProxyError } from './errors';
 import type { CallKind, RailProvider, TrainEnds } from './providers/provider';
 
 /** One provider call whose answer everybody may share. */
@@ -12,7 +13,7 @@ export interface Lookup<T extends object> {
   /** Names the answer in the cache, among those of every kind. */
   key: string;
   /** Calls the provider's method `kind`, once. The result must survive JSON. */
-  ask(provider: RailProvider): Promise<T>;
+  ask(provider: RailProvider, hasCopy: boolean): Promise<T>;
   freshForMs(record: T, nowMs: number): number;
   /** How long past its lifetime a copy is still better than an error. A day unless given. */
   usableStaleForMs?: number;
@@ -43,7 +44,12 @@ function liveFreshForMs(live: LiveStatus, nowMs: number): number {
 export const liveLookup = (trainNumber: string, startDate: string): Lookup<LiveStatus> => ({
   kind: 'live',
   key: `live:${trainNumber}:${startDate}`,
-  ask: (provider) => provider.live(trainNumber, startDate),
+  ask: (provider, hasCopy) =>
+    provider.live(trainNumber, startDate).catch((error: unknown) => {
+      // A run does not cease to exist, and those on board must keep its last report.
+      if (!hasCopy || !hasCode(error, 'NOT_FOUND')) throw error;
+      throw new ProxyError('PROVIDER_FAILED', { note: 'It has lost a run that it reported' });
+    }),
   freshForMs: liveFreshForMs,
 });
 
@@ -80,10 +86,9 @@ export const namesLookup = (
   freshForMs: () => DAY_MS,
 });
 
-/** The directory can do without these, so a failure is kept too, to save asking at every request. */
 export const trainEndsLookup: Lookup<{ ends?: TrainEnds }> = {
   kind: 'trainEnds',
   key: 'trainEnds',
-  ask: async (provider) => ({ ends: await provider.trainEnds().catch(() => undefined) }),
-  freshForMs: ({ ends }) => (ends ? DAY_MS : HOUR_MS),
+  ask: async (provider) => ({ ends: await provider.trainEnds() }),
+  freshForMs: () => DAY_MS,
 };

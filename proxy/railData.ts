@@ -1,9 +1,9 @@
 import { createBudget } from './budget/budget';
-import { createClientLimits } from './budget/clients';
+import { createClientLimits, type Asker } from './budget/clients';
 import { createCache } from './cache/cache';
 import { createRefresher } from './cache/refresher';
 import type { Store } from './cache/store';
-import { createCaller, type Asker } from './caller';
+import { createCaller } from './caller';
 import type { Log } from './log';
 import { createMetrics } from './metrics';
 import type { QuotaLeft, RailProvider } from './providers/provider';
@@ -55,9 +55,9 @@ export function createRailData({
   return {
     metrics,
     /** Rejects when the asker is over its limit of requests. */
-    async sourceFor(asker: Asker) {
-      await clients.countRequest(asker.address);
-      return openSource(parts, asker);
+    async sourceFor({ address, priority }: Omit<Asker, 'request'>) {
+      await clients.countRequest(address);
+      return openSource(parts, { address, priority, request: { calls: 0 } });
     },
   };
 }

@@ -1,3 +1,5 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import zlib from 'node:zlib';
 import { failure, inTurn, LIVE, PNR, startBoth, TODAY } from '@/test/proxy/harness';
 import { railRoutes } from './routes';
@@ -18,7 +20,12 @@ describe('routes', () => {
 
   it('takes every spelling of a train and a date as the same question', async () => {
     const { proxy, provider } = await startBoth();
-    for (const path of [LIVE, '/v1/trains/१२९५१/live?date=7 Jan 2027', '/v1/trains/12 951/live']) {
+    for (const path of [
+      LIVE,
+      '/v1/trains/१२९५१/live?date=7 Jan 2027',
+      '/v1/trains/12 951/live',
+      '/v1/trains/12951/live/?date=',
+    ]) {
       expect((await proxy.get(encodeURI(path))).data.startDate).toBe(TODAY);
     }
     expect(provider.calls).toHaveLength(1);
@@ -53,6 +60,26 @@ describe('routes', () => {
     provider.answer = (reply, { url }) =>
       url.endsWith('/compressed') ? reply.send({ success: true, data }) : undefined;
     expect((await proxy.get('/v1/directory')).data.trainEnds).toEqual({ 12675: ['MAS', 'CBE'] });
+  });
+
+  it('does without a broken list of directions, says so, and does not keep asking', async () => {
+    const { proxy, provider } = await startBoth();
+    provider.answer = (reply, { url }) =>
+      url.endsWith('/compressed') ? reply.code(500).send(failure('INTERNAL_ERROR')) : undefined;
+    const [, { status }] = await inTurn(2, () => proxy.get('/v1/directory'));
+    expect([status, provider.calls.length]).toEqual([200, 3]);
+    expect(proxy.log).toEqual([expect.stringContaining('The trainEnds call failed')]);
+  });
+
+  it('has the directions again as soon as an outage ends', async () => {
+    const { proxy, provider } = await startBoth();
+    provider.answer = (reply, { url }) =>
+      url.endsWith('/compressed')
+        ? reply.code(503).send(failure('SERVICE_UNAVAILABLE'))
+        : undefined;
+    await proxy.get('/v1/directory');
+    provider.answer = undefined;
+    expect((await proxy.get('/v1/directory')).data.trainEnds[12951]).toEqual(['MMCT', 'NDLS']);
   });
 
   it('leaves unusable rows out of the directory', async () => {
@@ -92,7 +119,11 @@ describe('bad requests', () => {
     const cases = [
       [400, /number: .*5 digits/, proxy.get('/v1/trains/1295/live')],
       [400, /date: .*swapped/, proxy.get('/v1/trains/12951/live?date=09-01-2027')],
-      [400, /date/, proxy.get(`${LIVE}&date=${TODAY}`)],
+      [400, /^from: It is missing.$/, proxy.get('/v1/trains?from=&to=NDLS')],
+      [400, /pnr: .*as text/, proxy.checkPnr(Number(PNR))],
+      [400, /body: .*application.json/, post(PNR, 'text/plain')],
+      [431, /too large/, proxy.get(`${LIVE}&${PNR.repeat(2000)}`)],
+      [400, /date: Give it once/, proxy.get(`${LIVE}&date=${TODAY}`)],
       [400, /malformed/, proxy.get(`/v1/trains/%E0${PNR}/live`)],
       [400, /10 digits/, proxy.checkPnr(`${PNR}1`)],
       [400, /not JSON/, post(`{"pnr":"${PNR}"`, 'application/json')],
@@ -109,6 +140,18 @@ describe('bad requests', () => {
       expect(JSON.stringify(reply.data)).not.toContain(PNR);
     }
     expect(provider.calls).toEqual([]);
+  });
+
+  it.each([
+    ['never ends', 'GET /health HTTP/1.1\r\n', 408, 'TOO_SLOW'],
+    ['is not HTTP', 'Hello\r\n\r\n', 400, 'BAD_INPUT'],
+  ])('uses that format for one that %s', async (_, sent, status, code) => {
+    const { proxy } = await startBoth();
+    const socket = connect(Number(new URL(proxy.url).port), 'localhost');
+    socket.write(sent);
+    const [head, body] = (await text(socket)).split('\r\n\r\n');
+    expect(head).toContain(`HTTP/1.1 ${status} `);
+    expect(JSON.parse(body)).toEqual({ error: { code, message: expect.any(String) } });
   });
 });
 

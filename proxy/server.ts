@@ -5,7 +5,7 @@ import { SECOND_MS } from '@/src/domain/time';
 import { createSharedSender, JSON_TYPE } from './bodies';
 import { redisStore } from './cache/redisStore';
 import { memoryStore } from './cache/store';
-import { asProxyError, mismatch, ProxyError } from './errors';
+import { mismatch, ProxyError } from './errors';
 import {
   REQUEST_ARRIVES_WITHIN_MS,
   REQUEST_BODY_MAX_BYTES,
@@ -16,6 +16,7 @@ import { openApiDocument } from './openapi';
 import { railRadar } from './providers/railradar';
 import { railRadarCall } from './providers/railradar/call';
 import { createRailData } from './railData';
+import { readInput, refuseUnreadable, requestFailure, type RailRequest } from './requests';
 import { railRoutes } from './routes';
 import { examplesRoute, type ListExamples } from './routes/examples';
 import type { Route } from './routes/route';
@@ -33,27 +34,8 @@ export interface ServerOptions {
   forceCloseConnections?: boolean;
 }
 
-type Parameters = Record<string, unknown>;
-type RailRequest = FastifyRequest<{ Params: Parameters; Querystring: Parameters }>;
-
 const digest = (text: string) => hash('sha256', text, 'buffer');
 const fingerprint = (text: string) => digest(text).toString('hex', 0, 4);
-
-/** Fastify's own messages are not passed on: they quote the request. */
-function requestFailure(error: FastifyError) {
-  if (error.statusCode === 413 || error.statusCode === 414) return new ProxyError('TOO_LARGE');
-  if ((error.statusCode ?? 500) >= 500) return asProxyError(error, 'INTERNAL');
-  return new ProxyError('BAD_INPUT', { message: 'The URL is malformed, or the body is not JSON.' });
-}
-
-function readInput({ method, input }: Route, { body, query, params }: RailRequest) {
-  const { data, error } = input.safeParse(method === 'POST' ? body : { ...query, ...params });
-  if (!error) return data;
-  const causes = error.issues.map(
-    ({ path, message }) => `${path.join('.') || 'request'}: ${message}`,
-  );
-  throw new ProxyError('BAD_INPUT', { message: causes.join(' ') });
-}
 
 export async function createServer(options: ServerOptions) {
   const { settings, now = Date.now, sampleExamples, fallback } = options;
@@ -69,7 +51,10 @@ export async function createServer(options: ServerOptions) {
     requestTimeout: REQUEST_ARRIVES_WITHIN_MS,
     trustProxy: settings.TRUST_PROXY,
     forceCloseConnections: options.forceCloseConnections,
+    return503OnClosing: false,
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
   });
 
   const routes: Route[] = [...railRoutes, examplesRoute(sampleExamples)];

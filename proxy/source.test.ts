@@ -5,6 +5,7 @@ import {
   atOnce,
   failure,
   firstLook,
+  GRID,
   inTurn,
   LIVE,
   PNR,
@@ -120,6 +121,42 @@ describe('a failing provider', () => {
     expect((await proxy.get(LIVE)).status).toBe(503);
   });
 
+  it('that loses a run it has reported gives the last copy, not "not found"', async () => {
+    const { proxy, provider } = await startBoth();
+    const good = (await proxy.get(LIVE)).data;
+    provider.nowMs += MINUTE_MS;
+    provider.answer = (reply) => reply.code(404).send(failure('TRAIN_NOT_FOUND'));
+    expect((await proxy.get(LIVE)).data).toEqual({ ...good, stale: true });
+    provider.answer = undefined;
+    expect((await proxy.get(LIVE)).data.fetchedAt).toBe(`${TODAY}T23:01:00+05:30`);
+  });
+
+  it('costs one call for each Retry of a grid, which leaves enough for its recovery', async () => {
+    const { proxy, provider } = await startBoth();
+    const openGrid = () =>
+      proxy.get('/v1/trains/12951/availability?from=MMCT&to=NDLS&date=2027-01-20', {
+        from: '10.9.9.9',
+      });
+    provider.answer = (reply, { url }) => (/seats|fare/.test(url) ? unavailable(reply) : undefined);
+    await openGrid();
+    const callsBefore = provider.calls.length;
+    expect(statusesOf(await inTurn(2, openGrid))).toEqual([503]);
+    expect(provider.calls).toHaveLength(callsBefore + 2);
+
+    provider.answer = undefined;
+    provider.nowMs += 2 * SECOND_MS;
+    const { cells, fares } = (await openGrid()).data;
+    expect([cells.length, fares.length]).toEqual([18, 3]);
+  });
+
+  it('for some classes only is not taken to be down', async () => {
+    const { proxy, provider } = await startBoth();
+    provider.answer = (reply, { url }) =>
+      /classCode=(?!3A)/.test(url) ? unavailable(reply) : undefined;
+    await proxy.get(GRID);
+    expect((await proxy.get(GRID.replace('01-20', '02-20'))).data.cells).toHaveLength(6);
+  });
+
   it('is tried again at once for a first Retry', async () => {
     const { proxy, provider } = await startBoth();
     provider.answer = unavailable;
@@ -164,7 +201,10 @@ describe('a failing provider', () => {
 
   it.each([
     ['the time it gives', { retryAfter: '2027-01-07T19:00:00Z' }, '00:30'],
+    ['a time without an offset, in IST', { retryAfter: '2027-01-08T00:30:00' }, '00:30'],
     ['the usual time', undefined, '00:20'],
+    ['the usual time, if it gives a past one', { retryAfter: '2027-01-06T19:00:00Z' }, '00:20'],
+    ['the usual time, if it gives no instant', { retryAfter: '1800' }, '00:20'],
   ])('that is closed for the night is left alone until %s', async (_, details, clock) => {
     const { proxy, provider } = await startBoth();
     provider.nowMs = istMoment(TODAY, '23:50');

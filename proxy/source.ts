@@ -1,8 +1,9 @@
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import type { Reply } from '@/src/domain/records/reply';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
+import type { Asker } from './budget/clients';
 import type { Cache, Entry } from './cache/cache';
-import type { Asker, Caller } from './caller';
+import type { Caller } from './caller';
 import { hasCode, ProxyError } from './errors';
 import { ANSWER_WITHIN_MS } from './limits';
 import type { Lookup } from './lookups';
@@ -67,6 +68,14 @@ export function openSource(
         .finally(() => clearTimeout(timer));
     });
 
+  let scout: Promise<Entry> | undefined;
+  /** In an outage one call goes ahead, so that a Retry of a grid does not waste a dozen. */
+  function refreshBehindScout(lookup: Lookup<object>, priority: Asker['priority']) {
+    const start = () => refresh(lookup, { ...asker, priority });
+    if (!caller.isProviderDown()) return start();
+    return scout ? scout.then(start) : (scout = start());
+  }
+
   async function get<T extends object>(
     lookup: Lookup<T>,
     priority = asker.priority,
@@ -76,7 +85,7 @@ export function openSource(
     metrics.lookups.inc({ result: isHit ? 'hit' : 'miss' });
     if (isHit) return replyIn(copy);
 
-    return inTime(() => refresh(lookup, { ...asker, priority })).then(replyIn<T>, (error) => {
+    return inTime(() => refreshBehindScout(lookup, priority)).then(replyIn<T>, (error) => {
       if (!copy) throw error;
       metrics.lookups.inc({ result: 'old_copy' });
       const isSlowed =

@@ -3,6 +3,7 @@ import {
   atOnce,
   failure,
   firstLook,
+  GRID,
   inTurn,
   LIVE,
   PNR,
@@ -10,7 +11,6 @@ import {
   statusesOf,
 } from '@/test/proxy/harness';
 
-const GRID = '/v1/trains/04002/availability?from=NDLS&to=MMCT&date=2027-01-20';
 const from = '10.9.9.9';
 
 describe("the plan's limits", () => {
@@ -112,6 +112,13 @@ describe('one client', () => {
     expect(replies.at(-1).data.error.code).toBe('BUDGET_SPENT');
     expect((await proxy.get(`${LIVE}&auto=1`)).status).toBe(200);
     expect((await proxy.get(GRID)).data.cells).toHaveLength(36);
+  });
+
+  it('gets a whole grid as its first request, however low its limit, and then no more', async () => {
+    const { proxy } = await startBoth({ CLIENT_REQUESTS_PER_MIN: '60' });
+    const { cells, fares } = (await proxy.get(GRID, { from })).data;
+    expect([cells.length, fares.length]).toEqual([36, 6]);
+    expect((await proxy.get(LIVE, { from })).data.error.code).toBe('TOO_MANY_REQUESTS');
   });
 
   it('is limited in cached answers too, until its minute is over', async () => {

@@ -7,6 +7,13 @@ import { ProxyError } from '../errors';
 import { USUAL_CLIENT_REQUESTS_PER_MIN, type Settings } from '../settings';
 import { minuteAllowance, type Priority } from './priority';
 
+export interface Asker {
+  address: string;
+  priority: Priority;
+  /** Shared by all the lookups of one request. */
+  request: { calls: number };
+}
+
 /** A phone on IPv6 owns a whole /64, and could take a new address for each request. */
 function networkOf(address: string) {
   if (!address.includes(':') || !ipaddr.isValid(address)) return address;
@@ -16,7 +23,10 @@ function networkOf(address: string) {
 /** Many people can be behind one address, so answers are limited loosely and calls tightly. */
 export function createClientLimits(settings: Settings, store: Store, now: () => number) {
   const scale = settings.CLIENT_REQUESTS_PER_MIN / USUAL_CLIENT_REQUESTS_PER_MIN;
-  const callsPerMin = Math.floor(scale * Math.min(25, (settings.RAIL_API_CALLS_PER_MIN * 5) / 6));
+  const usualCallsPerMin = Math.min(25, (settings.RAIL_API_CALLS_PER_MIN * 5) / 6);
+  const callsPerMin = Math.floor(scale * usualCallsPerMin);
+  // However low the limit is set, a minute's first request may finish: half a grid is no answer.
+  const firstRequestCalls = Math.max(callsPerMin, Math.floor(usualCallsPerMin));
   const callsPerDay = Math.max(
     callsPerMin,
     Math.ceil((scale * settings.RAIL_API_CALLS_PER_MONTH) / 100),
@@ -41,16 +51,18 @@ export function createClientLimits(settings: Settings, store: Store, now: () => 
 
     /** Charges the client for a call, unless its own limit or `spend` refuses it. */
     async countCall(
-      address: string,
-      priority: Priority,
+      { address, priority, request }: Asker,
       spend: (isHeavyClient: boolean) => Promise<void>,
     ) {
       const tag = tagOf(address);
-      const charge = (calls: number) =>
-        Promise.all([countMinuteCalls(tag, calls), countDayCalls(tag, calls)]);
+      const charge = (calls: number) => {
+        request.calls += calls;
+        return Promise.all([countMinuteCalls(tag, calls), countDayCalls(tag, calls)]);
+      };
       const [minute, day] = await charge(1);
       try {
-        if (minute.total > minuteAllowance(callsPerMin, priority)) throw refusal(minute);
+        const limit = minute.total <= request.calls ? firstRequestCalls : callsPerMin;
+        if (minute.total > minuteAllowance(limit, priority)) throw refusal(minute);
         await spend(day.total > callsPerDay);
       } catch (error) {
         await charge(-1);

@@ -33,14 +33,16 @@ export async function redisStore(
     connectTimeout: 2 * SECOND_MS,
     socketTimeout: SECOND_MS,
   });
-  const report = (error: Error) =>
+  const reportLoss = (error: Error) =>
     log(`Redis failed, so this instance is working from its own memory. (${error})`);
+  // Once the connection is lost every command fails, which is no news.
+  const report = (error: Error) => redis.status === 'ready' && reportLoss(error);
   const orElse = <T>(command: Promise<T>, fallback: T) =>
     command.catch((error: Error) => {
       report(error);
       return fallback;
     });
-  redis.on('error', report).on('ready', () => log('Connected to Redis.'));
+  redis.on('error', reportLoss).on('ready', () => log('Connected to Redis.'));
   await redis.connect().catch(report);
 
   let lastLedger: string | null = null;

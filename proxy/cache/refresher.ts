@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
-import type { Asker, Caller } from '../caller';
+import type { Asker } from '../budget/clients';
+import type { Caller } from '../caller';
 import { isPlainNo, ProxyError } from '../errors';
 import { ANSWER_WITHIN_MS } from '../limits';
 import type { Lookup } from '../lookups';
@@ -16,9 +17,9 @@ type Outcome = { entry: Entry } | { turnedAway: Asker; reason: unknown };
 export function createRefresher(cache: Cache, store: Store, caller: Caller, now: () => number) {
   const underWay = new Map<string, Promise<Outcome>>();
 
-  async function fetchEntry(lookup: Lookup<object>): Promise<Entry> {
+  async function fetchEntry(lookup: Lookup<object>, hasCopy: boolean): Promise<Entry> {
     try {
-      const record = await caller.call(lookup, lookup.ask);
+      const record = await caller.call(lookup, (provider) => lookup.ask(provider, hasCopy));
       const fetchedAtMs = now();
       return {
         reply: { ...record, fetchedAt: istInstant(fetchedAtMs) },
@@ -56,7 +57,7 @@ export function createRefresher(cache: Cache, store: Store, caller: Caller, now:
       } catch (reason) {
         return { turnedAway: asker, reason };
       }
-      const entry = await fetchEntry(lookup);
+      const entry = await fetchEntry(lookup, copy !== undefined && 'reply' in copy);
       await cache.write(lookup.key, entry);
       return { entry };
     } finally {

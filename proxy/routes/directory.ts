@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { directorySchema, type Directory } from '@/src/domain/records/directory';
 import { replyOf, type Reply } from '@/src/domain/records/reply';
+import { HOUR_MS, istInstant } from '@/src/domain/time';
+import { hasCode } from '../errors';
 import { namesLookup, trainEndsLookup } from '../lookups';
+import type { Source } from '../source';
 import { defineRoute } from './route';
 
 /** The same object while its lists last, so that its megabyte is checked and packed once. */
@@ -9,6 +12,14 @@ const joined = new WeakMap<
   object,
   { trains: object; ends: object | null; reply: Reply<Directory> }
 >();
+
+/** The directory can do without these, so a list that is broken is asked for once an hour. */
+const trainEndsOrNull = (source: Source) =>
+  source.get(trainEndsLookup).catch(async (error: unknown) => {
+    if (hasCode(error, 'PROVIDER_FAILED', 'PLAN_LACKS_CALL', 'NOT_FOUND'))
+      await source.put(trainEndsLookup.key, { fetchedAt: istInstant(source.now()) }, HOUR_MS);
+    return null;
+  });
 
 export const directoryRoute = defineRoute({
   path: '/v1/directory',
@@ -19,7 +30,7 @@ export const directoryRoute = defineRoute({
     const [stations, trains, ends] = await Promise.all([
       source.get(namesLookup('stationNames')),
       source.get(namesLookup('trainNames')),
-      source.get(trainEndsLookup).catch(() => null),
+      trainEndsOrNull(source),
     ]);
     const last = joined.get(stations);
     if (last?.trains === trains && last.ends === ends) return last.reply;

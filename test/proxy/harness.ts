@@ -6,6 +6,8 @@ import { istMoment } from '@/src/domain/time';
 /** A Thursday night, with 12951 under way. */
 export const TODAY = '2027-01-07';
 export const LIVE = `/v1/trains/12951/live?date=${TODAY}`;
+/** Six classes: the costliest grid. */
+export const GRID = '/v1/trains/04002/availability?from=NDLS&to=MMCT&date=2027-01-20';
 export const PNR = '4123456789';
 
 /** A request that no cache can answer, and that costs one call. */
@@ -80,7 +82,7 @@ export async function startProxy(provider, env = {}) {
     writeLog: (line) => log.push(line),
   });
   afterTest(close);
-  return { ...clientOf(url), log };
+  return { ...clientOf(url), url, log };
 }
 
 export async function startBoth(env = {}, providerOptions = {}) {

@@ -34,3 +34,16 @@ it('never takes a reply that it does not understand for "not found"', () => {
     ),
   );
 });
+
+it('promises no reopening once a closure has outrun its time', () => {
+  const error = { code: 'PRS:MAINTENANCE', details: { retryAfter: '2027-01-08T00:20:00+05:30' } };
+  const { code, details } = refusal(503, { error }, Date.parse('2027-01-08T00:25:00+05:30'));
+  expect([code, details.reopensAt]).toEqual(['PROVIDER_UNAVAILABLE', undefined]);
+});
+
+it('says why a run of long ago is refused', () => {
+  expect(refusal(403, { error: { code: 'HISTORICAL_NOT_INCLUDED' } }, 0)).toMatchObject({
+    status: 400,
+    message: 'date: The run is too old to look up.',
+  });
+});

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ProxyError, type ErrorCode } from '@/proxy/errors';
 import { istClock, istDate, istInstant, istMoment } from '@/src/domain/time';
+import { optionalMoment } from './liveReply';
 import { originRunDays } from './train';
 
 const failureSchema = z.object({
@@ -14,7 +15,7 @@ const failureSchema = z.object({
     details: z
       .object({
         runDays: z.array(z.string()).optional().catch(undefined),
-        retryAfter: z.string().optional().catch(undefined),
+        retryAfter: optionalMoment.optional(),
       })
       .catch({}),
   }),
@@ -29,7 +30,6 @@ const BY_CODE: Record<string, ErrorCode> = {
   'PRS:INVALID_PNR': 'NOT_FOUND',
   'API:DATA_NOT_AVAILABLE': 'NOT_FOUND',
   TRAIN_NOT_RUNNING: 'DOES_NOT_RUN',
-  HISTORICAL_NOT_INCLUDED: 'BAD_INPUT',
   VALIDATION_ERROR: 'BAD_INPUT',
   PLAN_UPGRADE_REQUIRED: 'PLAN_LACKS_CALL',
   UNAUTHORIZED: 'KEY_REFUSED',
@@ -59,8 +59,9 @@ function usualReopeningMs(nowMs: number) {
   return istMoment(istDate(nowMs), REOPENS_AT, clock < REOPENS_AT ? 0 : 1);
 }
 
-function closed({ retryAfter = '' }: Failure['details'], nowMs: number) {
-  const retryAtMs = Date.parse(retryAfter) || usualReopeningMs(nowMs);
+/** A closure that has outrun its time has no known end. */
+function closed({ retryAfter }: Failure['details'], nowMs: number) {
+  const retryAtMs = retryAfter && retryAfter > nowMs ? retryAfter : usualReopeningMs(nowMs);
   if (!retryAtMs) return new ProxyError('PROVIDER_UNAVAILABLE', { note: 'PRS:MAINTENANCE' });
   return new ProxyError('RESERVATIONS_CLOSED', { retryAtMs, reopensAt: istInstant(retryAtMs) });
 }
@@ -72,6 +73,9 @@ export function refusal(status: number, body: unknown, nowMs: number): ProxyErro
   if (!failure) return new ProxyError(BY_STATUS[status] ?? 'PROVIDER_FAILED', { note });
   if (failure.code === 'NOT_FOUND' && /^route\b/i.test(failure.message)) {
     return new ProxyError('PROVIDER_FAILED', { note: 'No such route: check RAIL_API_URL' });
+  }
+  if (failure.code === 'HISTORICAL_NOT_INCLUDED') {
+    return new ProxyError('BAD_INPUT', { message: 'date: The run is too old to look up.', note });
   }
 
   const code = BY_CODE[failure.code] ?? (status === 400 ? 'BAD_INPUT' : BY_STATUS[status]);

@@ -1,0 +1,29 @@
+import { MINUTE_MS } from '@/src/domain/time';
+import type { CallName } from './backoff';
+
+/** More than the seats and fare of one class, which can fail while all the others work. */
+const FAILED_LOOKUPS_OF_OUTAGE = 4;
+
+/** The provider is down when several lookups, all begun since its last answer, have just failed. */
+export function createOutageWatch(now: () => number) {
+  let sinceAnswer: { failures: { name: string; atMs: number }[] } = { failures: [] };
+
+  return {
+    isDown: () =>
+      sinceAnswer.failures.filter(({ atMs }) => now() - atMs < MINUTE_MS).length ===
+      FAILED_LOOKUPS_OF_OUTAGE,
+
+    begin({ kind, key: name = kind }: CallName) {
+      const spell = sinceAnswer;
+      return {
+        answered() {
+          sinceAnswer = { failures: [] };
+        },
+        failed() {
+          const others = spell.failures.filter((failure) => failure.name !== name);
+          spell.failures = [...others, { name, atMs: now() }].slice(-FAILED_LOOKUPS_OF_OUTAGE);
+        },
+      };
+    },
+  };
+}
