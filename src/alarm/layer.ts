@@ -1,7 +1,7 @@
 /** A layer that fails must not stop the others, and nobody is there to see an error. */
 export const logFailure = (error: unknown) => console.warn('Alarm:', error);
 
-export interface Layer {
+interface Layer {
   /** Applies what is wanted now, unless it is already in place. Never rejects. */
   sync(): Promise<void>;
   /** Makes the next `sync` apply it again, for when the system may have dropped it. */

@@ -26,7 +26,7 @@ export interface AlarmRequest {
 /** `notOnRoute`: the train does not arrive at that station, or only starts there. */
 export type AlarmProblem = 'noPosition' | 'trainNotFound' | 'notOnRoute' | 'doesNotRun';
 
-export type PreparedAlarm =
+type PreparedAlarm =
   | { problem: AlarmProblem }
   | {
       problem: null;

@@ -12,7 +12,7 @@ const activeSlot = collection('activeAlarm', alarmSchema);
 const SLOT = 'current';
 const pastAlarms = collection('pastAlarms', alarmSchema);
 
-export interface AlarmsState {
+interface AlarmsState {
   isLoaded: boolean;
   /** Armed, Ringing or Snoozed. */
   active: Alarm | null;

@@ -2,7 +2,6 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import {
   approaching,
   armedPhone,
-  buttonsOf,
   FOR_KOTA,
   kmOut,
   KOTA,

@@ -9,6 +9,20 @@ const time = z.number().min(-LONGEST_JOURNEY_S).max(LONGEST_JOURNEY_S);
 const lat = z.number().min(-90).max(90);
 const lng = z.number().min(-180).max(180);
 const code = z.string().trim().toUpperCase().min(1);
+const instant = z
+  .string()
+  .trim()
+  .overwrite((text) =>
+    text
+      .replace(/^(\d{4})[-/.](\d\d)[-/.](\d\d)[T ]/, '$1-$2-$3T')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'Expected an instant with its offset, such as 2027-01-04T14:00:00+05:30',
+    }),
+  );
 const spans = z
   .array(z.tuple([time, time]).refine(([from, to]) => from <= to, 'It ends before it starts'))
   .default([]);
@@ -16,10 +30,7 @@ const spans = z
 const journeySchema = z.object({
   id: z.union([z.string(), z.number()]),
   kind: z.string().optional(),
-  startsAt: z.iso.datetime({
-    offset: true,
-    error: 'Expected an instant with its offset, such as 2027-01-04T14:00:00+05:30',
-  }),
+  startsAt: instant,
   alarm: z.object({
     destCode: code,
     destLat: lat,

@@ -65,6 +65,13 @@ describe('a journey file', () => {
     expect([status, JSON.parse(stdout)]).toEqual([0, await replayJourney(journey)]);
   });
 
+  test('may spell its instant with slashes, a space or a bare offset', () => {
+    const [read] = parseJourneys(
+      JSON.stringify({ ...journey, startsAt: '2027/01/04 14:00:00+0530' }),
+    );
+    expect(read.startsAt).toBe('2027-01-04T14:00:00+05:30');
+  });
+
   test('with a bad line is refused whole, naming the line and the field', () => {
     const bad = { ...journey, alarm: { ...journey.alarm, triggerKm: '5' } };
     expect(command(fileOf(journey, '', bad))).toMatchObject({

@@ -6,7 +6,7 @@ const LAST_USEFUL_S = 60;
 const LATE_S = 15;
 const CLEAR_VIEW_S = 10 * 60;
 
-export interface Score {
+interface Score {
   journeys: number;
   missed: number;
   late: number;

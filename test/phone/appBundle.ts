@@ -5,7 +5,7 @@ import type { Platform } from './options';
 
 export type App = typeof entry;
 
-export interface AppGlobals {
+interface AppGlobals {
   require(name: string): unknown;
   Date: DateConstructor;
   setTimeout(run: () => void, delayMs: number): unknown;

@@ -6,7 +6,7 @@ import type { Phone } from './phone';
 export const CLIP_MS = 3 * SECOND_MS;
 const INEXACT_DELAY_MS = 10 * MINUTE_MS;
 
-export interface Channel {
+interface Channel {
   isHighImportance: boolean;
   isAlarm: boolean;
   sound: string | null;

@@ -8,7 +8,7 @@ const WINDING_EXTRA_KM = 5;
 const SAMPLING_SLACK_KM = 1;
 
 /** What is left along the line; null without a route, or when the phone is not on it. */
-export function routeKmLeft({ run }: Pick<Alarm, 'run'>, fix: Fix): number | null {
+function routeKmLeft({ run }: Pick<Alarm, 'run'>, fix: Fix): number | null {
   if (!run || run.stopKm === null) return null;
   // Where the line doubles back, take the furthest pass that the timetable allows.
   const due = run.approach.findLast(({ dueAtMs }) => dueAtMs !== null && dueAtMs <= fix.atMs);
