@@ -17,8 +17,8 @@ import type { Ticket } from '@/src/api/pnrQuery';
 import { istDate } from '@/src/domain/time';
 import { openPnrStore } from '@/src/stores/openPnr';
 import { savedPnrsStore, ticketQuery } from '@/src/stores/savedPnrs';
-import { openTicketRun } from './openTicketRun';
 import type { ScreenProps } from './routes';
+import { useTicketRun } from './useTicketRun';
 
 function seatSearch({ trainNumber, boardingCode, destCode, journeyDate, classCode }: Ticket) {
   const today = istDate(Date.now());
@@ -39,9 +39,10 @@ export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {
   useEffect(() => openPnrStore.setState({ pnr: null }), []);
 
   const result = useRailQuery(pnr === null ? null : ticketQuery(pnr));
-  const isSaved = useStore(savedPnrsStore, ({ saved }) => saved.has(pnr ?? ''));
-  const isUnknown = result.error?.kind === 'notFound' && !isSaved;
-  const ticket = isUnknown ? null : result.data;
+  const saved = useStore(savedPnrsStore, (state) => state.saved.get(pnr ?? ''));
+  const isUnknown = result.error?.kind === 'notFound' && !saved;
+  const ticket = isUnknown ? null : (result.data ?? saved?.ticket ?? null);
+  const { openRun, runQuestion } = useTicketRun(navigation);
   useRememberSearch(
     ticket && { kind: 'pnr', params: { pnr: ticket.pnr } },
     ticket?.trainName ?? undefined,
@@ -56,15 +57,19 @@ export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {
 
   if (ticket) {
     return (
-      <TicketView
-        ticket={ticket}
-        result={result}
-        onBack={navigation.goBack}
-        onOpenRun={(screen, leg) => openTicketRun(navigation, screen, { ticket, leg })}
-        onOpenSchedule={() => navigation.push('Schedule', { train: ticket.trainNumber })}
-        onOpenSeats={() => navigation.push('Seats', seatSearch(ticket))}
-        onCheckAnother={() => form.change('')}
-      />
+      <>
+        <TicketView
+          ticket={ticket}
+          saved={saved}
+          result={result}
+          onBack={navigation.goBack}
+          onOpenRun={(screen, leg) => openRun(screen, { ticket, leg })}
+          onOpenSchedule={() => navigation.navigate('Schedule', { train: ticket.trainNumber })}
+          onOpenSeats={() => navigation.navigate('Seats', seatSearch(ticket))}
+          onCheckAnother={() => form.change('')}
+        />
+        {runQuestion}
+      </>
     );
   }
 

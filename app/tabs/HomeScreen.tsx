@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Ticket from 'lucide-react-native/icons/ticket';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Examples } from '@/components/home/Examples';
 import { JourneyHero } from '@/components/home/JourneyHero';
-import { RecentSearches } from '@/components/home/RecentSearches';
-import { SavedJourneys } from '@/components/home/SavedJourneys';
+import { SavedAndRecent } from '@/components/home/SavedAndRecent';
 import { SearchBox } from '@/components/home/SearchBox';
 import { SEARCH_SCREENS } from '@/components/home/searchScreens';
 import { Tiles } from '@/components/home/Tiles';
 import { useJourneyNews } from '@/components/home/useJourneyNews';
 import { Badge } from '@/components/ui/Badge';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Logo } from '@/components/ui/Logo';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -26,8 +23,8 @@ import type { Search } from '@/src/domain/records/search';
 import { openPnrStore } from '@/src/stores/openPnr';
 import { recentsStore } from '@/src/stores/recents';
 import { savedPnrsStore } from '@/src/stores/savedPnrs';
-import { openTicketRun } from '../openTicketRun';
 import type { TabProps } from '../routes';
+import { useTicketRun } from '../useTicketRun';
 
 export function HomeScreen() {
   const navigation = useNavigation<TabProps<'Home'>['navigation']>();
@@ -37,6 +34,7 @@ export function HomeScreen() {
   const examples = useExamples();
   const { saved } = useStore(savedPnrsStore);
   const { recents } = useStore(recentsStore);
+  const { openRun, runQuestion } = useTicketRun(navigation);
 
   const journeys = sortJourneys([...saved.values()], nowMs);
   const leading = leadingJourney(journeys, nowMs);
@@ -80,23 +78,22 @@ export function HomeScreen() {
             live={live}
             nowMs={nowMs}
             onOpenTicket={() => openPnr(leading.ticket.pnr)}
-            onOpenRun={(screen) => openTicketRun(navigation, screen, leading)}
+            onOpenRun={(screen) => openRun(screen, leading)}
             onOpenAlarm={() => navigation.navigate('Alarm')}
           />
         )}
-        <Tiles onOpen={(screen) => navigation.navigate(screen)} />
-        {journeys.length > 0 ? (
-          <SavedJourneys journeys={journeys} nowMs={nowMs} onOpen={openPnr} />
-        ) : (
-          <EmptyState icon={Ticket} title={t('home_empty')} hint={t('home_empty_hint')} />
-        )}
-        <RecentSearches
+        <Tiles
+          onOpen={(screen) => (screen === 'Pnr' ? openPnr(null) : navigation.navigate(screen))}
+        />
+        <SavedAndRecent
+          journeys={journeys}
           recents={recents.filter(({ params }) => !saved.has(params.pnr ?? ''))}
           nowMs={nowMs}
           onOpen={open}
         />
         <Examples examples={examples} onOpen={open} />
       </SearchBox>
+      {runQuestion}
     </Screen>
   );
 }

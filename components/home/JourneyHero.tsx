@@ -71,12 +71,12 @@ export function JourneyHero({ journey, live, nowMs, onOpenTicket, onOpenRun, onO
           </Text>
         )}
         {chance !== null && (
-          <>
+          <Row wrap style={styles.chance}>
             <Text variant="caption" tone="quiet">
               {t('home_estimate')}
             </Text>
             <ChanceBadge probability={chance} />
-          </>
+          </Row>
         )}
         {remark ? (
           <Text variant="caption" tone={oldReportAt ? 'warning' : 'quiet'} style={styles.words}>
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   main: { gap: space.sm, paddingBottom: space.md },
   rule: { height: 1, backgroundColor: heroPalette.line },
   foot: { minHeight: size.touch, marginTop: space.xs, rowGap: 0, alignContent: 'center' },
-  words: { flexGrow: 1, flexBasis: 96, paddingVertical: space.xs },
+  words: { flexGrow: 1, flexBasis: 112, paddingVertical: space.xs },
+  chance: { maxWidth: '100%', rowGap: 0, paddingVertical: space.sm },
   alarm: { justifyContent: 'center', maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -13,6 +13,9 @@ import type { Outlook } from '@/src/domain/pnr/outlook';
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import { DAY_MS, daysBetween, istDate, minutesBetween } from '@/src/domain/time';
 
+/** Any larger, and "Thiruvananthapuram" breaks in two. */
+const NAME_MAX_SCALE = 1.2;
+
 function countdown({ t, duration }: Wording, day: string, atMs: number | undefined, nowMs: number) {
   if (atMs !== undefined && atMs - nowMs < DAY_MS) {
     const leftMin = minutesBetween(nowMs, atMs);
@@ -50,7 +53,13 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
   return (
     <>
       <Row wrap style={styles.row}>
-        <Text variant="caption" weight="semibold" tone="quiet" style={styles.lead}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone="quiet"
+          numberOfLines={2}
+          style={styles.train}
+        >
           {dotted(ticket.trainNumber, ticket.trainName)}
         </Text>
         {wait ? <Badge label={wait} /> : null}
@@ -63,17 +72,21 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
           </Text>
         )}
         <Row wrap align="flex-end" style={styles.row}>
-          <Text variant={setback ? 'label' : 'title'} style={styles.lead}>
+          <Text
+            variant={setback ? 'label' : 'title'}
+            maxFontSizeMultiplier={setback ? undefined : NAME_MAX_SCALE}
+            style={styles.lead}
+          >
             {stationName(outlook.stationCode, outlook.stationName)}
           </Text>
           {time && !setback && (
-            <Text variant="display" tabular>
+            <Text variant="display" tabular maxFontSizeMultiplier={1.4} style={styles.trail}>
               {wording.time(time.atMs)}
             </Text>
           )}
         </Row>
-        <Row wrap align="flex-start" style={styles.row}>
-          <Text variant="caption" tone="quiet" style={[styles.lead, styles.details]}>
+        <Row style={styles.details}>
+          <Text variant="caption" tone="quiet" style={styles.lead}>
             {dotted(
               isAboard
                 ? ticketSummary(t, ticket)
@@ -82,7 +95,7 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
               platform && !setback && !isAboard && t('home_platform', { platform }),
             )}
           </Text>
-          <Text variant="caption" tone="quiet">
+          <Text variant="caption" tone="quiet" style={styles.trail}>
             {dotted(
               time?.basis === 'forecast' && t('home_expected'),
               time?.basis === 'timetable' && isAboard && t('home_scheduled'),
@@ -98,5 +111,8 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
 const styles = StyleSheet.create({
   row: { rowGap: space.xs },
   lead: { flexGrow: 1 },
-  details: { flexBasis: 140 },
+  trail: { marginLeft: 'auto' },
+  train: { flexGrow: 1, flexBasis: 140 },
+  // When the line is too long, the day stays under its time.
+  details: { flexWrap: 'wrap-reverse', rowGap: space.xs },
 });

@@ -5,11 +5,9 @@ import { PasteButton } from '@/components/shared/PasteButton';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
-import { pnrsIn, readPnr, withoutMessage } from '@/src/domain/pnr/readPnr';
+import { pnrsIn, readPnr, TRAIN_DIGITS, withoutMessage } from '@/src/domain/pnr/readPnr';
 import type { Search } from '@/src/domain/records/search';
 import { NameResults, PnrResults } from './SearchResults';
-
-const TRAIN_DIGITS = 5;
 
 interface Props {
   onOpen: (search: Search) => void;

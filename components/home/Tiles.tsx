@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Map from 'lucide-react-native/icons/map';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { cardSurface } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
+import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
@@ -22,28 +23,33 @@ const OTHERS = [
   { screen: 'Metro', titleKey: 'title_metro', icon: Map },
 ] as const;
 
-/** The narrowest a tile gets. It grows with the text, so that large text wraps the rows. */
-const TILE_MIN_PX = 60;
+/** A tile is never narrower than its label, so large text wraps the row and splits no word. */
+const onTwoLines = (label: string) => label.replace(/ (?=\S+$)/, '\n');
 
 type Tile = (typeof MAIN | typeof OTHERS)[number];
 
 export function Tiles({ onOpen }: { onOpen: (screen: Tile['screen']) => void }) {
   const styles = useStyles(makeStyles);
   const { t } = useWording();
-  const flexBasis = TILE_MIN_PX * useWindowDimensions().fontScale;
 
   const row = (tiles: readonly Tile[], isMain: boolean) => (
     <Row wrap align="stretch">
       {tiles.map(({ screen, titleKey, icon }) => (
-        <Tappable
-          key={screen}
-          testID="tile"
-          onPress={() => onOpen(screen)}
-          style={[styles.tile, { flexBasis }]}
-        >
-          {isMain ? <IconTile icon={icon} fill="text" /> : <Icon glyph={icon} size={22} />}
-          <Text variant={isMain ? 'label' : 'caption'} weight="semibold" align="center">
-            {t(titleKey)}
+        <Tappable key={screen} testID="tile" onPress={() => onOpen(screen)} style={styles.tile}>
+          {isMain ? (
+            <IconTile icon={icon} fill="text" />
+          ) : (
+            <View style={styles.well}>
+              <Icon glyph={icon} size={18} />
+            </View>
+          )}
+          <Text
+            variant={isMain ? 'label' : 'caption'}
+            weight="semibold"
+            align="center"
+            style={isMain ? styles.mainLabel : styles.otherLabel}
+          >
+            {isMain ? t(titleKey) : onTwoLines(t(titleKey))}
           </Text>
         </Tappable>
       ))}
@@ -64,8 +70,13 @@ const makeStyles = (palette: Palette) =>
       ...cardSurface(palette),
       flexGrow: 1,
       alignItems: 'center',
-      gap: 6,
-      paddingHorizontal: space.xs,
-      paddingVertical: space.md,
+      gap: space.xs,
+      paddingHorizontal: 2,
+      paddingVertical: 10,
+      borderRadius: 20,
     },
+    // Wider than any label at its usual size, which keeps a row's tiles equal. It fits 320 px.
+    mainLabel: { minWidth: 81 },
+    otherLabel: { minWidth: 57 },
+    well: { padding: 9, borderRadius: radius.md, backgroundColor: palette.well },
   });

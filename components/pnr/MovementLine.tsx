@@ -28,16 +28,19 @@ export function MovementLine({ ticket, before, now, checkedAt }: Props) {
   const { t } = useWording();
   const movement = before && movementBetween(before, now);
   if (!movement) return null;
-  const { icon, tone } = LOOKS[movement.kind];
+  const { kind } = movement;
+  const facts = { ...movement, status: placeOrStatus(t, before, ticket), time: checkedAt ?? '' };
+  // The booking status is always on show, so only a move along the queue needs spelling out.
+  const words = checkedAt
+    ? t(`pnr_${kind}_since_check`, facts)
+    : kind !== 'changed' && t(`pnr_${kind}_since_booking`, facts);
+  if (!words) return null;
+  const { icon, tone } = LOOKS[kind];
   return (
     <Row gap="xs">
       <Icon glyph={icon} size={14} tone={tone} />
       <Text variant="caption" weight="semibold" tone={tone}>
-        {t(`pnr_${movement.kind}_since_${checkedAt ? 'check' : 'booking'}`, {
-          ...movement,
-          status: placeOrStatus(t, before, ticket),
-          time: checkedAt ?? '',
-        })}
+        {words}
       </Text>
     </Row>
   );

@@ -5,8 +5,15 @@ import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { TextKey } from '@/constants/i18n';
-import { codeInWords, dotted, placeOrStatus, shortStatus } from '@/constants/i18n/ticketWording';
+import {
+  codeInWords,
+  dotted,
+  placeOrStatus,
+  shortStatus,
+  statusAsItCame,
+} from '@/constants/i18n/ticketWording';
 import { radius } from '@/constants/radius';
+import { space } from '@/constants/spacing';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 import { standingThen } from '@/src/domain/pnr/movement';
@@ -43,8 +50,10 @@ export function PassengerRow({ ticket, passenger, earlier, nowMs }: Props) {
   const booked = parseStatus(bookingStatus);
   const tone = TONE_BY_KIND[now.kind];
   const chance = chanceOf(ticket, passenger, nowMs);
-  const meaning = meaningKey(now, ticket);
-  const headline = now.kind === 'unknown' ? currentStatus : placeOrStatus(t, now, ticket);
+  const meaning = currentStatus ? meaningKey(now, ticket) : null;
+  const headline =
+    now.kind === 'unknown' ? statusAsItCame(t, passenger) : placeOrStatus(t, now, ticket);
+  const isCodeInHeadline = currentStatus.replace('/', ' ') === headline;
   const bookedInWords = booked.kind !== 'unknown' && t(`pnr_kind_${booked.kind}`);
 
   return (
@@ -64,13 +73,15 @@ export function PassengerRow({ ticket, passenger, earlier, nowMs }: Props) {
           {dotted(
             meaning && t(meaning),
             codeInWords(t, 'berth', now.berthType),
-            currentStatus !== headline && currentStatus,
+            !isCodeInHeadline && currentStatus,
           )}
         </Text>
-        <Text variant="caption" tone="quiet">
-          {t('pnr_booked', { status: dotted(bookedInWords, bookingStatus) })}
-        </Text>
-        {!isCancelled(now.kind) && <MovementLine ticket={ticket} before={booked} now={now} />}
+        {bookingStatus ? (
+          <Text variant="caption" tone="quiet">
+            {t('pnr_booked', { status: dotted(bookedInWords, bookingStatus) })}
+          </Text>
+        ) : null}
+        <MovementLine ticket={ticket} before={booked} now={now} />
         {earlier && (
           <MovementLine
             ticket={ticket}
@@ -92,5 +103,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.sm,
   },
-  lines: { rowGap: 2, columnGap: 2 },
+  lines: { rowGap: 2, columnGap: space.xs },
 });

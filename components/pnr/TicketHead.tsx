@@ -10,12 +10,17 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text, type Tone } from '@/components/ui/Text';
 import type { Translate } from '@/constants/i18n';
 import { codeInWords, dotted, shortStatus } from '@/constants/i18n/ticketWording';
+import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { Leg } from '@/src/domain/pnr/journey';
 import { berthSeekers, setbackOf } from '@/src/domain/pnr/notes';
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import { istDate, minutesBetween } from '@/src/domain/time';
+
+/** Any larger, and "Confirmed" breaks in two. */
+const LARGE_TYPE_MAX_SCALE = 1.4;
+const ONE_LINE_CHARS = 14;
 
 /** The whole ticket's answer, in a few words. */
 function verdictOn(t: Translate, ticket: PnrRecord): { text: string; tone: Tone } | null {
@@ -33,8 +38,11 @@ function verdictOn(t: Translate, ticket: PnrRecord): { text: string; tone: Tone 
       : shortStatus(t, { ...first, wlNumber });
     return { text, tone: TONE_BY_KIND[first.kind] };
   }
-  const confirmed = seekers.filter(({ kind }) => kind === 'confirmed').length;
-  return { text: t('pnr_some_confirmed', { confirmed, count: seekers.length }), tone: 'warning' };
+  const counts = (['confirmed', 'released', 'rac', 'waitlisted'] as const).flatMap((counted) => {
+    const count = seekers.filter(({ kind }) => kind === counted).length;
+    return count > 0 ? t(`pnr_count_${counted}`, { count }) : [];
+  });
+  return { text: counts.join(', '), tone: 'text' };
 }
 
 export function TicketHead({ ticket, leg }: { ticket: PnrRecord; leg: Leg | null }) {
@@ -53,8 +61,9 @@ export function TicketHead({ ticket, leg }: { ticket: PnrRecord; leg: Leg | null
           <Text
             role="heading"
             aria-level={2}
-            variant={verdict.tone === 'bad' ? 'title' : 'display'}
+            variant={verdict.text.length > ONE_LINE_CHARS ? 'title' : 'display'}
             tone={verdict.tone}
+            maxFontSizeMultiplier={LARGE_TYPE_MAX_SCALE}
           >
             {verdict.text}
           </Text>
@@ -70,16 +79,17 @@ export function TicketHead({ ticket, leg }: { ticket: PnrRecord; leg: Leg | null
           )}
         </Row>
       </Column>
-      <Row align="flex-start" gap="xs">
+      {/* Long names put one end below the other, since half the width would split their words. */}
+      <Row wrap align="flex-start">
+        <Column align="center" style={styles.train}>
+          <Icon glyph={TrainFront} />
+        </Column>
         <End
           side="left"
           code={ticket.boardingCode}
           name={stationName(ticket.boardingCode, ticket.boardingName)}
           when={leg ? when(leg.departsAtMs) : date(ticket.journeyDate)}
         />
-        <Column style={styles.train}>
-          <Icon glyph={TrainFront} />
-        </Column>
         <End
           side="right"
           code={ticket.destCode}
@@ -107,11 +117,11 @@ interface EndProps {
 
 function End({ side, code, name, when }: EndProps) {
   return (
-    <Column fill>
-      <Text variant="title" align={side} maxFontSizeMultiplier={1.4}>
+    <Column style={styles.end}>
+      <Text variant="title" align={side} maxFontSizeMultiplier={LARGE_TYPE_MAX_SCALE}>
         {code}
       </Text>
-      <Text variant="label" weight="regular" align={side}>
+      <Text variant="label" weight="regular" align={side} maxFontSizeMultiplier={1.7}>
         {name}
       </Text>
       {when ? (
@@ -125,5 +135,6 @@ function End({ side, code, name, when }: EndProps) {
 
 const styles = StyleSheet.create({
   head: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  train: { height: 29, justifyContent: 'center' },
+  train: { position: 'absolute', top: space.xs, left: 0, right: 0 },
+  end: { flexGrow: 1, maxWidth: '100%' },
 });

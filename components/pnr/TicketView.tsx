@@ -5,7 +5,6 @@ import Info from 'lucide-react-native/icons/info';
 import Route from 'lucide-react-native/icons/route';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { useStore } from 'zustand';
 import { DataNotices } from '@/components/shared/DataNotices';
 import { RefreshButton } from '@/components/shared/RefreshButton';
 import { Button } from '@/components/ui/Button';
@@ -13,21 +12,23 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { pnrTitle } from '@/constants/i18n/ticketWording';
+import { dotted, pnrTitle } from '@/constants/i18n/ticketWording';
 import { useNow } from '@/hooks/useNow';
 import type { RailResult } from '@/hooks/useRailQuery';
 import { useSchedule } from '@/hooks/useSchedule';
+import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { Ticket } from '@/src/api/pnrQuery';
 import { legOf, type Leg } from '@/src/domain/pnr/journey';
 import { mayTravel } from '@/src/domain/pnr/standing';
-import { savedPnrsStore } from '@/src/stores/savedPnrs';
+import type { SavedPnr } from '@/src/stores/savedPnrs';
 import { CoachCard } from './CoachCard';
 import { SaveToggle } from './SaveToggle';
 import { TicketCard } from './TicketCard';
 
 interface Props {
   ticket: Ticket;
+  saved?: SavedPnr;
   result: RailResult<Ticket>;
   onBack: () => void;
   onOpenRun: (screen: 'Live' | 'AlarmSetup', leg: Leg | null) => void;
@@ -36,10 +37,10 @@ interface Props {
   onCheckAnother: () => void;
 }
 
-export function TicketView({ ticket, result, onOpenRun, ...on }: Props) {
-  const { t, moment } = useWording();
+export function TicketView({ ticket, saved, result, onOpenRun, ...on }: Props) {
+  const { t, km, moment } = useWording();
+  const stationName = useStationName();
   const nowMs = useNow();
-  const saved = useStore(savedPnrsStore, (state) => state.saved.get(ticket.pnr));
   const route = useSchedule(ticket.trainNumber, { isQuiet: true });
   const leg = (route.data && legOf(ticket, route.data.stops)) ?? saved?.leg ?? null;
   // Only the route tells which day's run the ticket is for.
@@ -87,8 +88,25 @@ export function TicketView({ ticket, result, onOpenRun, ...on }: Props) {
       )}
       <CoachCard ticket={ticket} route={route.data} />
       <Card padding="list">
-        <ListRow icon={Route} title={t('pnr_route')} onPress={on.onOpenSchedule} />
-        <ListRow icon={Armchair} title={t('pnr_other_days')} onPress={on.onOpenSeats} />
+        <ListRow
+          icon={Route}
+          title={t('pnr_route')}
+          subtitle={
+            route.data
+              ? dotted(
+                  t('schedule_stops', { count: route.data.stops.length }),
+                  km(route.data.train.distanceKm),
+                )
+              : undefined
+          }
+          onPress={on.onOpenSchedule}
+        />
+        <ListRow
+          icon={Armchair}
+          title={t('pnr_other_days')}
+          subtitle={`${stationName(ticket.boardingCode, ticket.boardingName)} → ${stationName(ticket.destCode, ticket.destName)}`}
+          onPress={on.onOpenSeats}
+        />
         <ListRow icon={TicketIcon} title={t('pnr_another')} onPress={on.onCheckAnother} />
       </Card>
     </Screen>

@@ -1,7 +1,7 @@
 import { groupPnr, type PnrReading } from '@/src/domain/pnr/readPnr';
 import { standingOf, worstPlaced } from '@/src/domain/pnr/standing';
 import { isQueued, type Status } from '@/src/domain/pnr/status';
-import type { PnrRecord } from '@/src/domain/records/pnr';
+import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
 import { isTextKey, type Translate } from '.';
 
 const SEATED_CLASSES = ['CC', 'EC', '2S', 'EV', 'EA', 'VS', 'VC', 'CH'];
@@ -17,6 +17,10 @@ export function codeInWords(t: Translate, kind: 'quota' | 'berth', code: string 
   const key = `pnr_${kind}_${code?.toLowerCase()}`;
   return isTextKey(key) ? t(key) : code;
 }
+
+/** For a status that Seeti cannot read. */
+export const statusAsItCame = (t: Translate, { currentStatus }: Passenger) =>
+  currentStatus || t('pnr_no_status');
 
 /** `WL 12`, `RAC 6` or `Confirmed`. */
 export function shortStatus(t: Translate, { kind, wlNumber }: Status) {
@@ -37,7 +41,7 @@ export function ticketSummary(t: Translate, ticket: PnrRecord) {
   const passenger = worstPlaced(ticket);
   if (!passenger) return '';
   const worst = standingOf(passenger);
-  if (worst.kind === 'unknown') return passenger.currentStatus;
+  if (worst.kind === 'unknown') return statusAsItCame(t, passenger);
 
   const placed = ticket.passengers.map(standingOf).filter(({ coach }) => coach);
   // Until the chart, the news is whoever still waits. After it, where everyone sits.

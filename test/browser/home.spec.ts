@@ -178,6 +178,7 @@ test('a recent search is listed once, can be removed and restored, and reopens w
   await button(page, 'Back').click();
   const recents = page.getByTestId('recent-search');
   await expect(recents).toHaveText([/0003/, /0012/]);
+  await expect(page.getByText('No saved journeys yet')).toBeHidden();
   await button(page, 'Remove PNR 200 000 0003').click();
   await expect(recents).toHaveText([/0012/]);
   await button(page, 'Undo').click();

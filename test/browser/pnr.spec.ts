@@ -74,7 +74,7 @@ test.describe('what a ticket says', () => {
   const cases = {
     'RAC with no coach': {
       reply: aWireTicket([['GNWL 24', 'RAC 9']]),
-      says: ['RAC 9', 'May board, shares a berth', 'Was WL 24 at booking', 'High · 84%'],
+      says: ['RAC 9', 'May board, shares a berth', 'Booked: Waiting list · GNWL 24', 'High · 84%'],
       never: /Coach/,
     },
     'a remote location waitlist': {
@@ -91,6 +91,18 @@ test.describe('what a ticket says', () => {
       reply: aWireTicket([['GNWL/9', 'Xyz/7 <b>']]),
       says: ['Xyz/7 <b>', 'In the railway’s words'],
       never: /%/,
+    },
+    'a passenger whose status is left out': {
+      reply: aWireTicket([], {
+        passengers: [{ booking: null }, { current: { formatted: 'CNF/B2/17' } }],
+      }),
+      says: ['Status not given', 'Coach B2 · Berth 17'],
+      never: /Booked|^Confirmed/,
+    },
+    'a ticket that may only have been changed': {
+      reply: aWireTicket([['CNF/B2/17', 'CAN/MOD']]),
+      says: [/^Ticket cancelled or changed/],
+      never: /Berth 17/,
     },
     'First AC before the chart': {
       reply: aWireTicket([['CNF', 'CNF']], { train: { journeyClass: '1A' } }),
@@ -143,7 +155,7 @@ test.describe('what a ticket says', () => {
     );
     await button(page, 'Refresh').click();
     await expect(passengers(page)).toContainText(['Side lower', 'May not board']);
-    await expect(ticket(page)).toContainText(/^1 of 2 confirmed/);
+    await expect(ticket(page)).toContainText(/^1\sconfirmed, 1\swaiting/);
   });
 
   test('the recorded replies', async ({ page, provider }) => {
@@ -189,7 +201,7 @@ test.describe('what a ticket says', () => {
         'बिना बर्थ',
         'रद्द',
       ]);
-      await expect(page.getByText(/B4 इंजन से/)).toBeVisible();
+      await expect(page.getByText(/इंजन से B4/)).toBeVisible();
       expect(await ticket(page).evaluate((card) => card.scrollWidth - card.clientWidth)).toBe(0);
       const { violations } = await new AxeBuilder({ page })
         .withTags(['wcag2a', 'wcag2aa'])
@@ -197,6 +209,20 @@ test.describe('what a ticket says', () => {
       expect(violations).toEqual([]);
     });
   });
+});
+
+test('the longest word in a station’s name stays whole at 320 px', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await checkPnr(page, PNR);
+  const lineCount = await ticket(page)
+    .getByText('Thiruvananthapuram Central')
+    .evaluate(({ firstChild }) => {
+      const word = new Range();
+      word.setStart(firstChild, 0);
+      word.setEnd(firstChild, 'Thiruvananthapuram'.length);
+      return word.getClientRects().length;
+    });
+  expect(lineCount).toBe(1);
 });
 
 test('says when the reservation system reopens', async ({ page }) => {
@@ -233,21 +259,52 @@ test('a saved PNR that is no longer found keeps its last copy, marked as such', 
   await expect(page.getByTestId('saved-journey')).toContainText('Last copy');
 });
 
-test('without the route, the boarding date is not passed off as the start date', async ({
-  page,
-  provider,
-}) => {
-  provider.answer(/trains\/12432/, '<h1>Bad gateway</h1>', 502);
-  await checkPnr(page, PNR);
-  await button(page, 'Set alarm').click();
-  await expect(page.getByText('Couldn’t tell which day your train starts')).toBeVisible();
-  await expectLink(page, '/alarm/new', { station: 'TVC', train: '12432' });
-  expect(page.url()).not.toContain('2025-10-08');
+test.describe('when the train’s route will not load', () => {
+  const question = (page) => page.getByRole('dialog', { name: 'Which day does your train start?' });
+  test.beforeEach(({ provider }) => provider.answer(/trains\/12432/, '<h1>Bad gateway</h1>', 502));
+
+  test('no run is picked, and the right one opens once the route comes', async ({
+    page,
+    provider,
+  }) => {
+    await checkPnr(page, PNR);
+    await button(page, 'Set alarm').click();
+    await expect(button(question(page), 'Load the route again')).toBeEnabled();
+    await expect(page).toHaveURL('/pnr');
+    provider.restore();
+    await button(page, 'Load the route again').click();
+    await expectLink(page, '/alarm/new', { station: 'TVC', train: '12432', date: '2025-10-07' });
+    await expect(question(page)).toBeHidden();
+  });
+
+  test('the traveller can name the run, or set the alarm with no train', async ({ page }) => {
+    await checkPnr(page, PNR);
+    await page.getByRole('switch').click();
+    await button(page, 'Live Status').click();
+    await button(question(page), 'Tue 7 Oct').click();
+    await expectLink(page, '/live/12432', { date: '2025-10-07' });
+
+    await page.goto('/');
+    await button(page, 'Set alarm').click();
+    await question(page).getByRole('button', { name: 'I’m not sure' }).click();
+    await expect(page).toHaveURL('/alarm/new?station=TVC');
+  });
+
+  test('an alarm that would lapse before the journey is not offered', async ({
+    page,
+    provider,
+  }) => {
+    provider.answer(/pnr/, aWireTicket([['CNF', 'CNF']], { train: { journeyDate: '2025-10-15' } }));
+    await checkPnr(page, PNR);
+    await button(page, 'Set alarm').click();
+    await expect(question(page)).toContainText('Tue 14 Oct');
+    await expect(question(page)).not.toContainText('not sure');
+  });
 });
 
 test('a ticket leads to seats on other days for its own stretch and class', async ({ page }) => {
   await checkPnr(page, '2000000012');
-  await button(page, 'Seats on other days').click();
+  await page.getByRole('button', { name: 'Seats on other days' }).click();
   await expectLink(page, '/seats', { train: '12951', from: 'MMCT', to: 'NDLS', class: '3A' });
   await expect(page.getByText(/₹\d/).first()).toBeVisible();
 });

@@ -11,9 +11,8 @@ export const home = {
   home_empty: 'No saved journeys yet',
   home_empty_hint:
     'Paste your ticket SMS above and save it. It then opens here, even with no signal.',
-  home_saved: 'Saved journeys',
-  home_recent: 'Recent searches',
-  home_show_all: 'Show all {count}',
+  home_saved_and_recent: 'Saved and recent',
+  home_show_all: 'Show all {count} journeys',
   home_remove: 'Remove {name}',
   home_search_removed: 'Search removed',
   home_finished: 'Finished',

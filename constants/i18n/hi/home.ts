@@ -12,9 +12,8 @@ export const home: typeof english = {
 
   home_empty: 'अभी कोई यात्रा सहेजी नहीं गई',
   home_empty_hint: 'ऊपर टिकट का SMS पेस्ट करके सहेजें। फिर वह यहाँ बिना सिग्नल भी खुलेगा।',
-  home_saved: 'सहेजी गई यात्राएँ',
-  home_recent: 'हाल की खोजें',
-  home_show_all: 'सभी {count} दिखाएँ',
+  home_saved_and_recent: 'सहेजी यात्राएँ और हाल की खोजें',
+  home_show_all: 'सभी {count} यात्राएँ दिखाएँ',
   home_remove: '{name} हटाएँ',
   home_search_removed: 'खोज हटाई गई',
   home_finished: 'पूरी हुई',
@@ -33,5 +32,5 @@ export const home: typeof english = {
   home_reported: '{ago} की सूचना',
   home_skips: 'यहाँ नहीं रुकेगी',
   home_progress: 'तय हुई यात्रा',
-  home_alarm_at: '{distance} पर अलार्म',
+  home_alarm_at: '{distance} पहले अलार्म',
 };

@@ -27,10 +27,13 @@ const statusSchema = z.object({
   berthCode: optionalText,
 });
 
+/** One passenger's missing status must not hide the others. */
+const optionalStatus = z.preprocess((status) => status ?? {}, statusSchema);
+
 const passengerSchema = z.object({
   serialNumber: optionalCount,
-  booking: statusSchema,
-  current: statusSchema,
+  booking: optionalStatus,
+  current: optionalStatus,
   isCancelled: z.boolean().nullish(),
   berthCode: optionalText,
   coachPosition: optionalCount,

@@ -2,6 +2,7 @@ import { aTicket, stopsOf12432 } from '@/test/builders/pnr';
 import { isAlarmFor, leadingJourney, legOf, phaseOf, sortJourneys, ticketStops } from './journey';
 
 const at = (moment) => Date.parse(`2025-10-${moment}+05:30`);
+const ALARM = { destCode: 'TVC', state: 'Armed', createdAt: '2025-10-08T09:00:00+05:30' };
 
 function aJourney(more = {}, passengers = undefined) {
   const ticket = aTicket(passengers, more);
@@ -68,8 +69,18 @@ test.each([
   [{ trainNumber: '12432', run: { startDate: '2025-10-07' } }, true],
   [{ trainNumber: null, run: null }, true],
   [{ trainNumber: '12432', run: { startDate: '2025-10-08' } }, false],
+  [{ trainNumber: null, run: null, createdAt: '2025-10-07T22:00:00+05:30' }, false],
   [{ trainNumber: '16345', run: null }, false],
   [{ trainNumber: null, run: null, destCode: 'QLN' }, false],
 ])('the alarm %j is for this journey: %s', (alarm, isFor) => {
-  expect(isAlarmFor(aJourney(), { destCode: 'TVC', ...alarm })).toBe(isFor);
+  expect(isAlarmFor(aJourney(), { ...ALARM, ...alarm })).toBe(isFor);
+});
+
+test.each([
+  ['2025-10-07', true],
+  ['2025-10-01', false],
+  ['2025-10-09', false],
+])('with no route, an alarm on the run of %s can be for this journey: %s', (startDate, isFor) => {
+  const alarm = { ...ALARM, trainNumber: '12432', run: { startDate } };
+  expect(isAlarmFor({ ...aJourney(), leg: null }, alarm)).toBe(isFor);
 });

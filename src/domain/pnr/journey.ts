@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import type { Alarm } from '../alarm/alarm';
+import { expiresAtMs } from '../alarm/expiry';
 import type { PnrRecord } from '../records/pnr';
 import { dateSchema } from '../records/reply';
 import type { ScheduleStop } from '../records/schedule';
 import { currentStationCode } from '../stations/formerCodes';
 import { runStartDate, scheduledArrivalMs, scheduledDepartureMs } from '../stopTimes';
-import { HOUR_MS, istMoment } from '../time';
+import { addDays, HOUR_MS, istMoment } from '../time';
 import { isTicketCancelled, mayTravel } from './standing';
 
 /** The ticket's part of one run, by the timetable. */
@@ -56,6 +57,10 @@ export function legOf(ticket: PnrRecord, stops: readonly ScheduleStop[]): Leg | 
   return { startDate, departsAtMs, arrivesAtMs };
 }
 
+/** The days on which the ticket's train can have left its origin, the boarding day first. */
+export const possibleStartDates = ({ journeyDate }: PnrRecord) =>
+  Array.from({ length: LONGEST_RUN_DAYS }, (_, daysBefore) => addDays(journeyDate, -daysBefore));
+
 /** With no timetable, the start of the boarding day. */
 export const startMs = ({ ticket, leg }: Journey) =>
   leg?.departsAtMs ?? istMoment(ticket.journeyDate);
@@ -72,11 +77,14 @@ export function phaseOf(journey: Journey, nowMs: number): JourneyPhase {
   return nowMs < endMs(journey) ? 'underWay' : 'finished';
 }
 
-/** An alarm linked to another train or another day's run will not wake this traveller. */
-export const isAlarmFor = ({ ticket, leg }: Journey, { destCode, trainNumber, run }: Alarm) =>
-  currentStationCode(destCode) === currentStationCode(ticket.destCode) &&
-  (trainNumber === null || trainNumber === ticket.trainNumber) &&
-  (!run || !leg || run.startDate === leg.startDate);
+/** An alarm for another run, or one that lapses before boarding, will not wake this traveller. */
+export function isAlarmFor(journey: Journey, alarm: Alarm): boolean {
+  const { ticket, leg } = journey;
+  if (currentStationCode(alarm.destCode) !== currentStationCode(ticket.destCode)) return false;
+  if (alarm.trainNumber !== null && alarm.trainNumber !== ticket.trainNumber) return false;
+  if (!alarm.run) return startMs(journey) < expiresAtMs(alarm);
+  return (leg ? [leg.startDate] : possibleStartDates(ticket)).includes(alarm.run.startDate);
+}
 
 /** Under way, then upcoming with the soonest first, then finished with the latest first. */
 export function sortJourneys<T extends Journey>(journeys: readonly T[], nowMs: number): T[] {

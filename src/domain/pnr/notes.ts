@@ -5,8 +5,9 @@ import { isCancelled, type WaitingList } from './status';
 /** Why nobody travels on the ticket. Null while somebody may. */
 export function setbackOf(ticket: PnrRecord) {
   if (ticket.trainCancelled) return 'train_cancelled';
-  if (isTicketCancelled(ticket)) return 'ticket_cancelled';
-  return mayTravel(ticket) ? null : 'not_cleared';
+  if (!isTicketCancelled(ticket)) return mayTravel(ticket) ? null : 'not_cleared';
+  const isCertain = ticket.passengers.every((each) => standingOf(each).kind === 'cancelled');
+  return isCertain ? 'ticket_cancelled' : 'ticket_modified';
 }
 
 /** Those who need a berth of their own. */

@@ -6,6 +6,7 @@ test.each([
   ' 400-0000001 ',
   '400 000 0001',
   '40 00 00 00 01',
+  'PNR: 4000 000 001',
   '४००००००००१',
   '\u202a400–0000001\u202c',
   'PNR:4000000001,TRN:12432,DOJ:08-10-25,3A,ALLP-TVC,DP:22:30,Boarding at ALLP only,\nA TRAVELLER+1,B2 17,B2 20,Fare:8400',
@@ -27,6 +28,7 @@ test.each([
   ['400 000 0001 2', 11],
   ['PNR:40000000012,TRN:12432', 11],
   ['PNR:400-00000012', 11],
+  ['PNR 400 000 0001 2', 11],
   ['PNR 400000000, sent by 9876543210', 9],
 ])('%j has %i digits, and is never cut or replaced', (text, digitCount) => {
   expect(readPnr(text)).toEqual({ kind: 'wrongLength', digitCount });

@@ -3,6 +3,7 @@ import { plainText } from '../typedText';
 /** Room for a booking e-mail. Anything longer is refused unread. */
 const PASTE_MAX_CHARS = 5000;
 const PNR_DIGITS = 10;
+export const TRAIN_DIGITS = 5;
 
 export type PnrReading =
   | { kind: 'found'; pnr: string }
@@ -29,6 +30,14 @@ function numbersIn(text: string) {
   }));
 }
 
+/** Digits in any grouping. After a label, enough of them may be a PNR and a train's number. */
+function isOneNumber(text: string) {
+  const numberAt = text.search(/\d/);
+  const isLabelled = PNR_LABEL.test(text.slice(0, numberAt).slice(-LABEL_MAX_CHARS));
+  const isShort = digitsOf(text).length < PNR_DIGITS + TRAIN_DIGITS;
+  return ONLY_DIGITS.test(isLabelled && isShort ? text.slice(numberAt) : text);
+}
+
 function asPnr(digits: string): PnrReading {
   if (digits.length === PNR_DIGITS) return { kind: 'found', pnr: digits };
   return digits ? { kind: 'wrongLength', digitCount: digits.length } : { kind: 'missing' };
@@ -46,7 +55,7 @@ export function readPnr(typed: string): PnrReading {
 
   const candidates = [...new Set(fitting.map(({ digits }) => digits))];
   if (candidates.length > 1) return { kind: 'ambiguous', candidates };
-  if (ONLY_DIGITS.test(text)) return asPnr(digitsOf(text));
+  if (isOneNumber(text)) return asPnr(digitsOf(text));
   // A phone number must not be sent off as a PNR, least of all in place of a mistyped one.
   const best = fitting.find(({ label }) => !OTHER_LABEL.test(label)) ?? labelled[0];
   return asPnr(best?.digits ?? '');

@@ -1,17 +1,11 @@
-import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TONE_BY_KIND } from '@/components/shared/ticketTone';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
-import { pnrTitle, shortStatus } from '@/constants/i18n/ticketWording';
+import { pnrTitle, shortStatus, statusAsItCame } from '@/constants/i18n/ticketWording';
 import { radius } from '@/constants/radius';
 import { size, space } from '@/constants/spacing';
 import { removePnrWithUndo } from '@/hooks/removeWithUndo';
@@ -21,41 +15,17 @@ import { useWording } from '@/hooks/useWording';
 import { phaseOf } from '@/src/domain/pnr/journey';
 import { setbackOf } from '@/src/domain/pnr/notes';
 import { standingOf, worstPlaced } from '@/src/domain/pnr/standing';
+import type { Search } from '@/src/domain/records/search';
 import type { SavedPnr } from '@/src/stores/savedPnrs';
-
-/** The rest wait for a tap, so that start-up takes no longer with many tickets than with few. */
-const SHOWN_AT_FIRST = 5;
+import { RemoveButton } from './RemoveButton';
 
 interface Props {
-  journeys: SavedPnr[];
+  journey: SavedPnr;
   nowMs: number;
-  onOpen: (pnr: string) => void;
+  onOpen: (search: Search) => void;
 }
 
-export function SavedJourneys({ journeys, ...row }: Props) {
-  const { t } = useWording();
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? journeys : journeys.slice(0, SHOWN_AT_FIRST);
-  return (
-    <>
-      <SectionTitle>{t('home_saved')}</SectionTitle>
-      <Card padding="list">
-        {shown.map((journey) => (
-          <JourneyRow key={journey.ticket.pnr} journey={journey} {...row} />
-        ))}
-      </Card>
-      {shown.length < journeys.length && (
-        <Button
-          variant="secondary"
-          label={t('home_show_all', { count: journeys.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
-    </>
-  );
-}
-
-function JourneyRow({ journey, nowMs, onOpen }: Omit<Props, 'journeys'> & { journey: SavedPnr }) {
+export function JourneyRow({ journey, nowMs, onOpen }: Props) {
   const styles = useStyles(makeStyles);
   const { t, dayMonth, moment } = useWording();
   const stationName = useStationName();
@@ -66,8 +36,12 @@ function JourneyRow({ journey, nowMs, onOpen }: Omit<Props, 'journeys'> & { jour
   const number = pnrTitle(t, ticket.pnr);
 
   return (
-    <Row style={styles.row}>
-      <Tappable testID="saved-journey" onPress={() => onOpen(ticket.pnr)} style={styles.opener}>
+    <Row gap="xs">
+      <Tappable
+        testID="saved-journey"
+        onPress={() => onOpen({ kind: 'pnr', params: { pnr: ticket.pnr } })}
+        style={styles.opener}
+      >
         <Column align="center" justify="center" style={styles.date}>
           <Text weight="bold" tone={tone}>
             {day}
@@ -77,9 +51,15 @@ function JourneyRow({ journey, nowMs, onOpen }: Omit<Props, 'journeys'> & { jour
           </Text>
         </Column>
         <Column fill>
-          <Text variant="label" tone={tone}>
-            {`${stationName(ticket.boardingCode, ticket.boardingName)} → ${stationName(ticket.destCode, ticket.destName)}`}
-          </Text>
+          {/* In two parts, so that a long line breaks between the stations. */}
+          <Row wrap style={styles.stations}>
+            <Text variant="label" tone={tone}>
+              {`${stationName(ticket.boardingCode, ticket.boardingName)}\u00a0→`}
+            </Text>
+            <Text variant="label" tone={tone}>
+              {stationName(ticket.destCode, ticket.destName)}
+            </Text>
+          </Row>
           <Row wrap gap="xs" justify="space-between" style={styles.details}>
             <Text variant="caption" tone="quiet">
               {`${number}\n${t('pnr_checked', { time: moment(ticket.fetchedAt, nowMs) })}`}
@@ -88,12 +68,7 @@ function JourneyRow({ journey, nowMs, onOpen }: Omit<Props, 'journeys'> & { jour
           </Row>
         </Column>
       </Tappable>
-      <IconButton
-        icon={X}
-        variant="bare"
-        label={t('home_remove', { name: number })}
-        onPress={() => removePnrWithUndo(journey)}
-      />
+      <RemoveButton name={number} onPress={() => removePnrWithUndo(journey)} />
     </Row>
   );
 }
@@ -105,13 +80,12 @@ function TicketBadge({ ticket, isGone }: SavedPnr) {
   if (isGone) return <Badge status="warning" label={t('home_last_copy')} />;
   if (setback || !worst) return setback && <Badge status="bad" label={t(`pnr_${setback}`)} />;
   const standing = standingOf(worst);
-  const label = standing.kind === 'unknown' ? worst.currentStatus : shortStatus(t, standing);
+  const label = standing.kind === 'unknown' ? statusAsItCame(t, worst) : shortStatus(t, standing);
   return <Badge status={TONE_BY_KIND[standing.kind]} label={label} />;
 }
 
 const makeStyles = (palette: Palette) =>
   StyleSheet.create({
-    row: { columnGap: 0, marginRight: -space.md },
     opener: {
       flex: 1,
       flexDirection: 'row',
@@ -125,5 +99,6 @@ const makeStyles = (palette: Palette) =>
       borderRadius: radius.lg,
       backgroundColor: palette.well,
     },
+    stations: { columnGap: space.xs, rowGap: 0 },
     details: { marginTop: 2 },
   });
