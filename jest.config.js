@@ -4,17 +4,20 @@ process.env.TZ = 'America/Los_Angeles';
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/build'];
 
+const node = {
+  displayName: 'node',
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  setupFiles: ['<rootDir>/test/support/setup.ts'],
+  moduleNameMapper: alias,
+  modulePathIgnorePatterns,
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: 'node',
-      testMatch: ['**/*.test.ts'],
-      transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-      setupFiles: ['<rootDir>/test/support/setup.ts'],
-      moduleNameMapper: alias,
-      modulePathIgnorePatterns,
-    },
+    { ...node, testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/release/'] },
+    { ...node, displayName: 'release', testMatch: ['<rootDir>/test/release/*.test.ts'] },
     {
       displayName: 'native',
       preset: 'jest-expo',
