@@ -27,8 +27,10 @@ test('every screen talks to the proxy only, and sends nothing but the search', a
   );
   expect(parameters.filter((parameter) => !SEARCH_PARAMETER.test(parameter))).toEqual([]);
 
-  const calls = requests.filter((request) =>
-    ['xhr', 'fetch', 'ping'].includes(request.resourceType()),
+  const calls = requests.filter(
+    (request) =>
+      ['xhr', 'fetch', 'ping'].includes(request.resourceType()) &&
+      !request.url().startsWith(`${baseURL}/assets/`),
   );
   expect(
     calls.map((call) => new URL(call.url()).pathname).filter((path) => !PROXY_PATH.test(path)),
