@@ -6,6 +6,15 @@ import { VIBRATION_PATTERN } from './vibration';
 
 const PATTERN_MS = VIBRATION_PATTERN.reduce((sum, stepMs) => sum + stepMs);
 
+/** Each sound is copied into memory as the page opens: by the ring there may be no signal. */
+const copyUrls = new Map<string, string>();
+for (const [sound, file] of Object.entries(SOUND_FILES)) {
+  fetch(Asset.fromModule(file).uri, { priority: 'low' })
+    .then(async (reply) => reply.ok && copyUrls.set(sound, URL.createObjectURL(await reply.blob())))
+    // The ring then asks for the file itself.
+    .catch(() => null);
+}
+
 let current: HTMLAudioElement | null = null;
 let buzzing: ReturnType<typeof setInterval> | undefined;
 
@@ -22,7 +31,7 @@ export const player: Player = {
     if (!tone) return;
 
     if (tone.vibrate) buzzing = setInterval(() => Vibration.vibrate(VIBRATION_PATTERN), PATTERN_MS);
-    current = new Audio(Asset.fromModule(SOUND_FILES[tone.sound]).uri);
+    current = new Audio(copyUrls.get(tone.sound) ?? Asset.fromModule(SOUND_FILES[tone.sound]).uri);
     current.loop = true;
     start();
   },
