@@ -38,6 +38,7 @@ export function AnswerList<Row>({ result, rows, keyOf, renderRow, ...parts }: Pr
       renderSectionHeader={() => parts.columnHeads ?? null}
       stickySectionHeadersEnabled={Boolean(parts.columnHeads)}
       initialNumToRender={8}
+      maxToRenderPerBatch={3}
       windowSize={9}
       refreshing={result.isRefreshing}
       onRefresh={result.refresh}
