@@ -1,6 +1,8 @@
 import { queryClient } from '@/hooks/queryClient';
 import { stopAllAlarms } from '@/src/alarm/actions';
 import { loadActiveAlarm } from '@/src/alarm/dispatch';
+import { abandonRequests } from '@/src/api/client';
+import { forgetCacheLedger } from '@/src/api/responseCache';
 import { eraseStorage } from '@/src/device/storage';
 import { loadRecents } from '@/src/stores/recents';
 import { loadRunNotes } from '@/src/stores/runNotes';
@@ -21,6 +23,8 @@ export const loadSavedData = () =>
 
 export async function clearSavedData() {
   await stopAllAlarms();
+  abandonRequests();
+  await forgetCacheLedger();
   await eraseStorage();
   await loadSavedData();
   await queryClient.resetQueries();

@@ -55,11 +55,19 @@ export function setRailClient(chosen: RailClient) {
   client = chosen;
 }
 
+const awaited = new Set<RailRequest>();
+
+/** Makes every request under way fail, so that nothing of its reply is kept. */
+export const abandonRequests = () => awaited.clear();
+
 /** Rejects with a `RailError` only: the client's own error would carry the request, PNR and all. */
 export async function askProxy<T>(schema: z.ZodType<T>, request: RailRequest): Promise<T> {
-  const { status, data } = await client.request(request).catch(() => {
-    throw new RailError('unavailable');
-  });
+  const sent = { ...request };
+  awaited.add(sent);
+  const response = await client.request(sent).catch(() => null);
+  const isAwaited = awaited.delete(sent);
+  if (!response || !isAwaited) throw new RailError('unavailable');
+  const { status, data } = response;
   if (status !== 200) throw refusal(status, data);
   const parsed = schema.safeParse(data);
   if (!parsed.success) throw new RailError('unavailable');

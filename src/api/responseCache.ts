@@ -43,6 +43,12 @@ export function cacheResponse(key: string, reply: unknown): Promise<boolean> {
   return save;
 }
 
+/** Await it before erasing storage. Queued saves finish, and the ledger's keys, PNRs too, go. */
+export async function forgetCacheLedger() {
+  await lastSave;
+  ledger = undefined;
+}
+
 export async function readCachedResponse<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
   const entry = await entries.read(key);
   return entry && (schema.safeParse(entry.reply).data ?? null);

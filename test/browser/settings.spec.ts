@@ -1,5 +1,5 @@
 import { expect, test } from './alarmFixtures';
-import { savePnr } from './pnrSteps';
+import { checkPnr, pnrCalls, savePnr, storedText } from './pnrSteps';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -81,6 +81,27 @@ test('a PNR left in the search box is cleared too', async ({ page, alarm }) => {
   await expect(page).toHaveURL('/settings');
   await openTab(page, 'Home');
   await expect(page.getByRole('textbox')).toHaveValue('');
+});
+
+test('replies that were on their way during clearing are not kept', async ({
+  page,
+  alarm,
+  provider,
+}) => {
+  const release = provider.hang(/pnr|lookup/);
+  await checkPnr(page, '2000000012');
+  await expect.poll(() => pnrCalls(provider)).toHaveLength(1);
+  await alarm.tap('Back');
+  await page.getByRole('textbox').fill('rajdhani');
+  await expect.poll(() => provider.calls.join()).toContain('lookup');
+  await clearEverything(page, alarm);
+
+  const replies = [/v1\/pnr/, /v1\/directory/].map((url) => page.waitForResponse(url));
+  release();
+  for (const reply of replies) await (await reply).finished();
+  await openTab(page, 'Home');
+  await expect(page.getByText('No saved journeys yet')).toBeVisible();
+  expect(await storedText(page)).not.toMatch(/cache\/pnr|stationLists/);
 });
 
 test('About gives the version, what leaves the phone and the credits', async ({ page, alarm }) => {
