@@ -62,8 +62,10 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
         >
           {dotted(ticket.trainNumber, ticket.trainName)}
         </Text>
-        {wait ? <Badge label={wait} /> : null}
-        {(isAboard || delayMin !== null) && <DelayBadge delayMin={delayMin} />}
+        <Row wrap style={styles.badges}>
+          {wait ? <Badge label={wait} /> : null}
+          {(isAboard || delayMin !== null) && <DelayBadge delayMin={delayMin} />}
+        </Row>
       </Row>
       <Column>
         {setback && (
@@ -111,6 +113,7 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
 const styles = StyleSheet.create({
   row: { rowGap: space.xs },
   lead: { flexGrow: 1 },
+  badges: { maxWidth: '100%', rowGap: space.xs },
   trail: { marginLeft: 'auto' },
   train: { flexGrow: 1, flexBasis: 140 },
   // When the line is too long, the day stays under its time.

@@ -69,19 +69,21 @@ export function PassengerRow({ ticket, passenger, earlier, nowMs }: Props) {
           {chance !== null && <ChanceBadge probability={chance} />}
           {now.coach !== null && <Badge label={shortStatus(t, now)} status={tone} />}
         </Row>
-        <Text variant="caption">
-          {dotted(
-            meaning && t(meaning),
-            codeInWords(t, 'berth', now.berthType),
-            !isCodeInHeadline && currentStatus,
-          )}
-        </Text>
+        <Row wrap style={styles.lines}>
+          <Text variant="caption">
+            {dotted(
+              meaning && t(meaning),
+              codeInWords(t, 'berth', now.berthType),
+              !isCodeInHeadline && currentStatus,
+            )}
+          </Text>
+          <MovementLine ticket={ticket} before={booked} now={now} />
+        </Row>
         {bookingStatus ? (
           <Text variant="caption" tone="quiet">
             {t('pnr_booked', { status: dotted(bookedInWords, bookingStatus) })}
           </Text>
         ) : null}
-        <MovementLine ticket={ticket} before={booked} now={now} />
         {earlier && (
           <MovementLine
             ticket={ticket}
