@@ -66,6 +66,22 @@ export function respelled(words: TypedWord[]): Matcher | null {
   return text === words[0]?.text ? null : withTypos([{ text, spellings: [text], isFiller: false }]);
 }
 
+/** Letters that stand for one sound when an Indian name is spelled by ear. */
+const ALIKE = ['bvw', 'ckq', 'jz', 'fp'];
+const FEWEST_CONSONANTS = 4;
+
+/** A whole word with the same consonants, whatever its vowels: `bhuvneshwar`, `sikandrabad`. */
+export function byConsonants(words: TypedWord[]): Matcher | null {
+  const text = closedUp(words);
+  const sounds = (text.match(/[^aeiouyh]/g) ?? [])
+    .map((letter) => `[${ALIKE.find((letters) => letters.includes(letter)) ?? letter}]`)
+    .filter((sound, at, all) => sound !== all[at - 1]);
+  if (sounds.length < FEWEST_CONSONANTS || /[^a-z]/.test(text)) return null;
+  const start = /^[aeiouyh]/.test(text) ? '[aeiouyh]+' : '';
+  const phrase = start + sounds.map((sound) => `(?:${sound}[aeiouyh]*)+`).join('');
+  return { entriesIn: (list) => list.matching(` ${phrase}(?![a-z])`), phrase };
+}
+
 /** Hindi against English names. No train has a Hindi name, and few small stations do. */
 export function bySound(words: TypedWord[]): Matcher | null {
   const pattern = ({ spellings }: TypedWord) => anyOf(spellings.map(soundPattern));

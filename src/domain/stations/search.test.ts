@@ -36,6 +36,12 @@ describe('stations', () => {
     ['agra cantonment', 'AGC'],
     ['K.R. Puram', 'KJM'],
     ['kanpoor', 'CNB'],
+    ['bhuvneshwar', 'BBS'],
+    ['sikandrabad', 'SC'],
+    ['tiruvanantapuram', 'TVC'],
+    ['jaipur city', 'JP'],
+    ['anand vihar', 'ANVT'],
+    ['ooty', 'UAM'],
     ['मुम्बई सेन्ट्रल', 'MMCT'],
     ['झांसी', 'VGLJ'],
     ['गाजियाबाद', 'GZB'],
@@ -145,6 +151,8 @@ describe('trains', () => {
     ['bombay rajdani', ['12951']],
     ['rajdhani express', ['12302', '12951']],
     ['मुंबई राजधानी एक्सप्रेस', ['12951']],
+    ['mumbai to delhi rajdhani', ['12951']],
+    ['howrah rajdhani superfast live status', ['12302']],
     ['summer special', ['04543']],
   ])('%s finds %j', (text, numbers) => expect(searchLists([list], text)).toEqual(numbers));
 

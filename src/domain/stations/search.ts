@@ -1,4 +1,4 @@
-import { asTyped, bySound, respelled, withTypos, type Matcher } from './matchers';
+import { asTyped, byConsonants, bySound, respelled, withTypos, type Matcher } from './matchers';
 import { entryId, type NameList } from './nameList';
 import { typedWords } from './spelling';
 
@@ -50,6 +50,7 @@ export function searchLists(
     collect(bySound(core)),
   ].includes(true);
   if (!isSettled && !collect(withTypos(core))) collect(respelled(core));
+  if (hits.size === 0) collect(byConsonants(core));
   return Array.from(hits);
 }
 

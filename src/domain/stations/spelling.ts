@@ -40,7 +40,8 @@ vadodara baroda
 thiruvananthapuram trivandrum`;
 
 /** Words that people add to a name which may not have them. */
-const FILLERS = 'junction jn railway rly station stn train express जंक्शन रेलवे स्टेशन ट्रेन एक्सप्रेस';
+const FILLERS = `junction jn railway rly station stn city train express superfast mail live running status
+to se जंक्शन रेलवे स्टेशन ट्रेन एक्सप्रेस से`;
 
 let vocabulary: { synonyms: string[][]; fillers: string[] } | undefined;
 
