@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { ProxyError } from '@/proxy/errors';
-import { clockSchema } from '@/src/domain/records/reply';
 import type { Schedule } from '@/src/domain/records/schedule';
 import type { RailRadarCall } from './call';
+import { clockField } from './listFields';
 import {
   indexCoachOrders,
   optionalNumber,
@@ -16,12 +16,7 @@ import { originRunDays, trainType } from './train';
 const DAY_MIN = 24 * 60;
 const UNRESERVED_COACHES = ['GEN', 'PWD', 'LDS'];
 
-const optionalClock = orNull(
-  z
-    .string()
-    .transform((clock) => clock.replace(/^\d:/, '0$&').slice(0, 5))
-    .pipe(clockSchema),
-);
+const optionalClock = orNull(clockField);
 const optionalTexts = orNull(z.array(z.string()));
 
 const rowSchema = z.object({
