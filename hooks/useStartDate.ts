@@ -1,15 +1,20 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { likeliestStartDate } from '@/src/domain/live/runs';
+import { useStore } from 'zustand';
+import { liveQuery } from '@/src/api/trainQueries';
+import { isOnItsWay } from '@/src/domain/live/progress';
+import { likeliestStartDate, overdueStartDate } from '@/src/domain/live/runs';
 import type { Schedule } from '@/src/domain/records/schedule';
 import { istDate, SECOND_MS } from '@/src/domain/time';
+import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
 import { markedStartDates } from '@/src/stores/runNotes';
-import type { RailResult } from './useRailQuery';
+import { useRailQuery, type RailResult } from './useRailQuery';
 
 const SCHEDULE_WAIT_MS = 1.5 * SECOND_MS;
 
 /**
- * The run to show. With none chosen the timetable picks one, which is then made the choice so that
- * it cannot change under the traveller. Today's stands in when the timetable is slow or fails.
+ * The run to show. With none chosen, one is picked by the timetable and the report of any overdue
+ * run, then made the choice so that it cannot change under the traveller. The best guess so
+ * far stands in when an answer is slow or fails.
  */
 export function useStartDate(
   chosenDate: string | null,
@@ -25,15 +30,28 @@ export function useStartDate(
   }, [chosenDate]);
 
   const train = chosenDate ? undefined : schedule.data?.train;
-  const pickedDate = train && likeliestStartDate(train, nowMs, markedStartDates(train.number));
+  const alarm = useStore(alarmsStore, selectActiveAlarm);
+  const alarmDates = alarm?.run && alarm.trainNumber === train?.number ? [alarm.run.startDate] : [];
+  const marked = train ? [...markedStartDates(train.number), ...alarmDates] : [];
+
+  const overdueDate = train && overdueStartDate(train, nowMs, marked);
+  const overdue = useRailQuery(overdueDate ? liveQuery(train.number, overdueDate) : null, {
+    isQuiet: true,
+  });
+  const isAsking = overdue.isRestoring || overdue.isFetching;
+  const likeliestDate =
+    overdue.data && isOnItsWay(overdue.data)
+      ? overdueDate
+      : train && likeliestStartDate(train, nowMs, marked);
+
+  const pickedDate = isAsking ? null : likeliestDate;
   const choose = useEffectEvent(onChoose);
   useEffect(() => {
     if (pickedDate) choose(pickedDate);
   }, [pickedDate]);
 
-  const settledDate = chosenDate ?? pickedDate;
   return {
-    startDate: settledDate ?? istDate(nowMs),
-    isDeciding: !settledDate && !hasWaited && !schedule.error,
+    startDate: chosenDate ?? likeliestDate ?? istDate(nowMs),
+    isDeciding: !chosenDate && !pickedDate && !hasWaited && !schedule.error,
   };
 }

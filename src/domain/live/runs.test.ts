@@ -1,4 +1,10 @@
-import { latestStartDate, likeliestStartDate, runChoices, withShownRun } from './runs';
+import {
+  latestStartDate,
+  likeliestStartDate,
+  overdueStartDate,
+  runChoices,
+  withShownRun,
+} from './runs';
 
 const DAILY = Array(7).fill(true);
 const vivek = { departs: '19:35', durationMin: 74 * 60 + 20, runDays: DAILY };
@@ -67,4 +73,19 @@ test('of several runs under way, the one with a marked stop opens, or else the n
   expect(likeliestStartDate(vivek, on9Oct('12:00'), ['2025-10-02', '2025-10-06'])).toBe(
     '2025-10-06',
   );
+});
+
+test('a run past its time is not called finished while it may only be late', () => {
+  expect(summary(runChoices(overnight, on9Oct('12:00')))[1]).toBe('08 unknown');
+  expect(summary(runChoices(overnight, on9Oct('21:00')))[1]).toBe('08 arrived');
+});
+
+test.each([
+  ['03:00', [], null],
+  ['14:00', [], '2025-10-08'],
+  ['18:00', [], null],
+  ['18:00', ['2025-10-08'], '2025-10-08'],
+  ['21:00', ['2025-10-08'], null],
+])('at %s, with %j marked, the overdue run to ask about is %s', (clock, marked, startDate) => {
+  expect(overdueStartDate(overnight, on9Oct(clock), marked)).toBe(startDate);
 });

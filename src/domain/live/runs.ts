@@ -12,8 +12,7 @@ export interface RunChoice {
 
 /** Today, yesterday and the day before are always offered. */
 const USUAL_DAYS = 3;
-/** A run stays on offer this long after it was due in, as it may be late. */
-const LATE_RUNNING_MS = 6 * HOUR_MS;
+const LATE_RUNNING_MS = 12 * HOUR_MS;
 const JUST_DUE_IN_MS = 2 * HOUR_MS;
 
 const daysUpTo = (date: string, count: number) =>
@@ -23,8 +22,15 @@ const dueOutMs = (train: Timetable, startDate: string) => istMoment(startDate, t
 const dueInMs = (train: Timetable, startDate: string) =>
   dueOutMs(train, startDate) + train.durationMin * MINUTE_MS;
 
+/** Past its time, but not by so much that it must have arrived. Short runs lose less. */
+function mayBeOverdue(train: Timetable, startDate: string, nowMs: number) {
+  const overdueMs = nowMs - dueInMs(train, startDate);
+  const mostMs = Math.min(LATE_RUNNING_MS, train.durationMin * MINUTE_MS);
+  return runsOn(train.runDays, startDate) && overdueMs >= 0 && overdueMs < mostMs;
+}
+
 function timetabledState(train: Timetable, startDate: string, nowMs: number): RunChoice['state'] {
-  if (!train.runDays.includes(true)) return 'unknown';
+  if (!train.runDays.includes(true) || mayBeOverdue(train, startDate, nowMs)) return 'unknown';
   if (!runsOn(train.runDays, startDate)) return 'noRun';
   if (nowMs < dueOutMs(train, startDate)) return 'notStarted';
   return nowMs < dueInMs(train, startDate) ? 'running' : 'arrived';
@@ -36,13 +42,13 @@ export function runChoices(train: Timetable | null, nowMs: number): RunChoice[] 
   const usualDates = daysUpTo(today, USUAL_DAYS);
   if (!train) return usualDates.map((startDate) => ({ startDate, state: 'unknown' }));
 
-  const oldestDueInMs = Math.min(istMoment(today), nowMs - LATE_RUNNING_MS);
   return daysUpTo(today, USUAL_DAYS + Math.ceil((train.durationMin * MINUTE_MS) / DAY_MS))
     .map((startDate) => ({ startDate, state: timetabledState(train, startDate, nowMs) }))
     .filter(
       ({ startDate, state }) =>
         usualDates.includes(startDate) ||
-        (state !== 'noRun' && dueInMs(train, startDate) >= oldestDueInMs),
+        mayBeOverdue(train, startDate, nowMs) ||
+        (state !== 'noRun' && dueInMs(train, startDate) >= istMoment(today)),
     );
 }
 
@@ -77,9 +83,20 @@ export function likeliestStartDate(train: Timetable, nowMs: number, markedDates:
     ) ??
     choices.findLast(({ state }) => state === 'running') ??
     choices.findLast(
-      ({ state, startDate }) => state === 'arrived' && nowMs - dueInMs(train, startDate) < graceMs,
+      ({ startDate }) =>
+        mayBeOverdue(train, startDate, nowMs) && nowMs - dueInMs(train, startDate) < graceMs,
     );
   return likeliest?.startDate ?? today;
+}
+
+/** A run that should have arrived, and that comes before the likeliest if it is still on its way. */
+export function overdueStartDate(train: Timetable, nowMs: number, markedDates: string[] = []) {
+  const mayBeOut = runChoices(train, nowMs).filter(
+    ({ state, startDate }) => state === 'running' || mayBeOverdue(train, startDate, nowMs),
+  );
+  const run =
+    mayBeOut.findLast(({ startDate }) => markedDates.includes(startDate)) ?? mayBeOut.at(-1);
+  return run && run.state !== 'running' ? run.startDate : null;
 }
 
 /** The last run day up to today, other than the date that was just refused. */
