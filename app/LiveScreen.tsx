@@ -25,6 +25,7 @@ export function LiveScreen({ navigation, route: { params = {} } }: ScreenProps<'
       date={date}
       onChooseDate={(startDate) => navigation.setParams({ date: startDate })}
       onSetAlarm={(alarm) => navigation.navigate('AlarmSetup', alarm)}
+      onOpenAlarm={() => navigation.popTo('Tabs', { screen: 'Alarm' })}
       onOpenSchedule={() => navigation.navigate('Schedule', { train })}
       onSearch={() => navigation.push('Live')}
       onBack={navigation.goBack}

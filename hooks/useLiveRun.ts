@@ -2,13 +2,14 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { liveQuery } from '@/src/api/trainQueries';
 import { hasPosition } from '@/src/domain/geo';
+import { pathOfHalts } from '@/src/domain/live/mapScene';
 import { riddenStartDate, statusOnBoard } from '@/src/domain/live/onBoard';
-import { hasEnded, stopId } from '@/src/domain/live/progress';
+import { hasEnded, isOutdated, isSeenNow, isStillToCall, stopId } from '@/src/domain/live/progress';
 import { leadingReading, readingSpeed } from '@/src/domain/live/ride';
 import { runChoices, withShownRun } from '@/src/domain/live/runs';
 import { currentSpeed } from '@/src/domain/live/speed';
 import type { LiveStop } from '@/src/domain/records/live';
-import type { Schedule } from '@/src/domain/records/schedule';
+import type { PathPoint } from '@/src/domain/records/schedule';
 import { currentStationCode } from '@/src/domain/stations/formerCodes';
 import { MINUTE_MS } from '@/src/domain/time';
 import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
@@ -24,13 +25,11 @@ import { useStartDate } from './useStartDate';
 import { useWording } from './useWording';
 
 /** Some schedules come without positions. The station list has most of them. */
-const withListedPositions = <T extends Schedule>(schedule: T): T => ({
-  ...schedule,
-  path: schedule.path.map((place) => {
+const withListedPositions = (path: PathPoint[]) =>
+  path.map((place) => {
     const station = hasPosition(place) ? null : findStation(place.code);
     return station ? { ...place, lat: station.lat, lng: station.lng } : place;
-  }),
-});
+  });
 
 /** The active alarm, unless it is tied to another train or day. */
 function useAlarmOnRun(trainNumber: string, startDate: string) {
@@ -55,15 +54,22 @@ export function useLiveRun(
     pollMs: (route) => (route ? false : MINUTE_MS),
   });
   const schedule = useMemo(
-    () => timetable.data && withListedPositions(timetable.data),
+    () => timetable.data && { ...timetable.data, path: withListedPositions(timetable.data.path) },
     [timetable.data],
   );
 
-  const { startDate, isDeciding } = useStartDate(chosenDate, timetable, nowMs, onChooseDate);
-  const result = useRailQuery(isDeciding ? null : liveQuery(trainNumber, startDate), {
+  const { startDate: askedDate, isDeciding } = useStartDate(
+    chosenDate,
+    timetable,
+    nowMs,
+    onChooseDate,
+  );
+  const result = useRailQuery(isDeciding ? null : liveQuery(trainNumber, askedDate), {
     pollMs: (latest) => (latest && hasEnded(latest) ? false : MINUTE_MS),
   });
   const report = result.data;
+  // Should the provider answer with another day's run, that run is named as what it is.
+  const startDate = report?.startDate ?? askedDate;
   const { notes, setMyStop } = useRunNotes(trainNumber, startDate, report);
   useRememberSearch(
     report && { kind: 'live', params: { train: trainNumber, date: startDate } },
@@ -77,6 +83,11 @@ export function useLiveRun(
     [schedule, startDate, reading, report],
   );
 
+  const mapPath = useMemo(
+    () => schedule?.path ?? withListedPositions(pathOfHalts(report?.stops ?? [])),
+    [schedule, report],
+  );
+
   const shownRun = { startDate, delayMin: report?.delayMin ?? null };
   const riddenDate = schedule && reading ? riddenStartDate(schedule, shownRun, reading) : startDate;
   const switchRun = useEffectEvent((date: string) => {
@@ -88,8 +99,14 @@ export function useLiveRun(
   }, [riddenDate, startDate]);
 
   const alarm = useAlarmOnRun(trainNumber, startDate);
+  const alarmStop = live?.stops.find(
+    (stop) =>
+      (stop.progress === 'here' || isStillToCall(live, stop)) &&
+      alarm?.destCode === currentStationCode(stop.stationCode),
+  );
   const isRefused = result.error?.kind === 'doesNotRun';
-  const reportedState = live?.runState ?? (isRefused ? 'noRun' : undefined);
+  const reportedState =
+    live && !isOutdated(live, nowMs) ? live.runState : isRefused ? 'noRun' : undefined;
 
   return {
     nowMs,
@@ -97,8 +114,10 @@ export function useLiveRun(
     isDeciding,
     choices: withShownRun(runChoices(schedule?.train ?? null, nowMs), startDate, reportedState),
     schedule,
+    mapPath,
     result,
     live,
+    isSeenNow: live !== null && isSeenNow(live, nowMs),
     speed: reading
       ? readingSpeed(reading, nowMs)
       : live && currentSpeed(live, notes.sightings, nowMs),
@@ -107,8 +126,8 @@ export function useLiveRun(
     notes,
     isSample: Boolean((report ?? schedule)?.sample),
     myStop: live?.stops.find((stop) => stopId(stop) === notes.myStopId),
-    alarmKmAt: (stop: LiveStop) =>
-      alarm?.destCode === currentStationCode(stop.stationCode) ? alarm.triggerKm : null,
+    alarmStop,
+    alarmKmAt: (stop: LiveStop) => (alarm && stop === alarmStop ? alarm.triggerKm : null),
     setMyStop,
   };
 }

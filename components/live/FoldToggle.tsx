@@ -1,4 +1,7 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
@@ -27,8 +30,9 @@ export function FoldToggle({ row: { passingCount, isUnfolded }, stationName, onP
     >
       <View style={styles.pill}>
         <Text {...TIME_TEXT} variant="caption" tone="quiet" align="center">
-          {isUnfolded ? '−' : `+${passingCount}`}
+          {passingCount}
         </Text>
+        <Icon glyph={isUnfolded ? ChevronUp : ChevronDown} size={12} tone="quiet" />
       </View>
     </Tappable>
   );
@@ -44,8 +48,10 @@ const makeStyles = (palette: Palette) =>
     overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
     target: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 9 },
     pill: {
-      minWidth: 26,
-      paddingHorizontal: 5,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: 6,
+      paddingRight: 3,
       borderRadius: radius.round,
       borderWidth: 1,
       borderColor: palette.line,

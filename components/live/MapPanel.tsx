@@ -4,16 +4,22 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Segmented } from '@/components/ui/Segmented';
+import type { LiveRun } from '@/hooks/useLiveRun';
 import { useWording } from '@/hooks/useWording';
 import { mapScene, type MapZoom } from '@/src/domain/live/mapScene';
 import type { LiveStatus } from '@/src/domain/records/live';
-import type { PathPoint } from '@/src/domain/records/schedule';
 import { TrainMap } from './TrainMap';
 
-export function MapPanel({ live, path }: { live: LiveStatus; path?: PathPoint[] }) {
+export function MapPanel({
+  live,
+  run: { mapPath, isSeenNow },
+}: {
+  live: LiveStatus;
+  run: LiveRun;
+}) {
   const { t } = useWording();
   const [zoom, setZoom] = useState<MapZoom>('whole');
-  const scene = useMemo(() => mapScene(live, path ?? [], zoom), [live, path, zoom]);
+  const scene = useMemo(() => mapScene(live, mapPath, zoom), [live, mapPath, zoom]);
   if (!scene)
     return (
       <EmptyState
@@ -26,7 +32,7 @@ export function MapPanel({ live, path }: { live: LiveStatus; path?: PathPoint[] 
   return (
     <>
       <Card padding="none" style={styles.map}>
-        <TrainMap key={zoom} scene={scene} />
+        <TrainMap key={zoom} scene={scene} isSeenNow={isSeenNow} />
       </Card>
       {scene.train && (
         <Segmented

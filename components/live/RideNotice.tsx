@@ -27,6 +27,7 @@ export function RideNotice({
   run: {
     onBoard: { ride, trouble },
     isFromPhone,
+    isSeenNow,
   },
 }: {
   run: LiveRun;
@@ -35,7 +36,7 @@ export function RideNotice({
   if (!ride) return null;
 
   const obstacle = trouble ?? (ride.status === 'onRoute' ? 'searching' : ride.status);
-  const state = isFromPhone ? 'onRoute' : obstacle;
+  const state = isFromPhone && isSeenNow ? 'onRoute' : obstacle;
   const [status, title, hint] = MESSAGES[state];
   const offset = ride.status === 'offRoute' ? { distance: km(ride.offsetKm) } : undefined;
   return (

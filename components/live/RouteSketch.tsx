@@ -21,8 +21,13 @@ const LABEL_GAP_PX = MARKER_PX / 2;
 
 const polyline = (points: Point[]) => points.map(({ x, y }) => `${x},${y}`).join(' ');
 
+export interface MapProps {
+  scene: MapScene;
+  isSeenNow: boolean;
+}
+
 /** The route drawn from its coordinates alone: no tiles, key or network. */
-export function RouteSketch({ scene }: { scene: MapScene }) {
+export function RouteSketch(map: MapProps) {
   const { t } = useWording();
   const [frame, setFrame] = useState<Frame | null>(null);
   return (
@@ -33,12 +38,12 @@ export function RouteSketch({ scene }: { scene: MapScene }) {
       onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       style={StyleSheet.absoluteFill}
     >
-      {frame && <Drawing scene={scene} frame={frame} />}
+      {frame && <Drawing {...map} frame={frame} />}
     </View>
   );
 }
 
-function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }) {
+function Drawing({ scene, isSeenNow, frame }: MapProps & { frame: Frame }) {
   const styles = useStyles(makeStyles);
   const palette = usePalette();
   const stationName = useStationName();
@@ -98,7 +103,7 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }) {
       ))}
       {train && (
         <TrainMarker
-          isTracked
+          isSeenNow={isSeenNow}
           style={[styles.train, { left: train.x - MARKER_PX / 2, top: train.y - MARKER_PX / 2 }]}
         />
       )}

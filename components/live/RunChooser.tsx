@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function RunChooser({ choices, nowMs, ...choice }: Props) {
-  const { t, date, dayMonth } = useWording();
+  const { t, date, dayMonth, weekday } = useWording();
   const options = choices.map(({ startDate, state }) => {
     const daysAgo = daysBetween(startDate, istDate(nowMs));
     // With a fourth choice, only dates are short enough to fit on one line.
@@ -32,7 +32,7 @@ export function RunChooser({ choices, nowMs, ...choice }: Props) {
     return {
       value: startDate,
       label: dayKey ? t(dayKey) : dayMonth(startDate),
-      hint: hintKey ? t(hintKey) : date(startDate),
+      hint: hintKey ? t(hintKey) : (dayKey ? date : weekday)(startDate),
     };
   });
   return <Segmented label={t('live_start_date')} options={options} {...choice} />;

@@ -42,7 +42,7 @@ export function RunFacts({ run: { speed, notes, result, nowMs }, live, stop }: P
         <View accessible style={styles.fact}>
           <Fact
             label={t('live_speed')}
-            value={speed ? `${speed.isApproximate ? '~' : ''}${speed.kmh}` : UNKNOWN}
+            value={speed ? `${speed.isApproximate ? '≈' : ''}${speed.kmh}` : UNKNOWN}
             unit={speed && t('live_kmh')}
           />
         </View>
@@ -120,8 +120,7 @@ const makeStyles = (palette: Palette) =>
     fact: {
       flexGrow: 1,
       minWidth: 64,
-      paddingHorizontal: 10,
-      paddingVertical: space.sm,
+      padding: space.sm,
       borderRadius: radius.md,
       backgroundColor: palette.well,
     },

@@ -1,4 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import Check from 'lucide-react-native/icons/check';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { Button } from '@/components/ui/Button';
@@ -6,11 +7,13 @@ import type { LiveRun } from '@/hooks/useLiveRun';
 import { useWording } from '@/hooks/useWording';
 
 interface Props {
-  onBoard: LiveRun['onBoard'];
+  run: LiveRun;
+  onOpenAlarm: () => void;
   onSetAlarm: () => void;
 }
 
-export function RunFooter({ onBoard: { ride, start, stop }, onSetAlarm }: Props) {
+export function RunFooter({ run: { onBoard, alarmStop }, onOpenAlarm, onSetAlarm }: Props) {
+  const { ride, start, stop } = onBoard;
   const { t } = useWording();
   return (
     <>
@@ -32,7 +35,16 @@ export function RunFooter({ onBoard: { ride, start, stop }, onSetAlarm }: Props)
           onPress={start}
         />
       )}
-      <Button fill icon={AlarmClock} label={t('live_set_alarm')} onPress={onSetAlarm} />
+      {alarmStop ? (
+        <Button
+          fill
+          icon={AlarmClockCheck}
+          label={t('live_alarm_on')}
+          onPress={onOpenAlarm}
+        />
+      ) : (
+        <Button fill icon={AlarmClock} label={t('live_set_alarm')} onPress={onSetAlarm} />
+      )}
     </>
   );
 }

@@ -14,6 +14,7 @@ import type { Headline } from './headline';
 
 /** Such as Thiruvananthapuram, which cannot wrap. */
 const LONG_WORD = /\S{15}/;
+const TITLE_MAX_SCALE = 1.5;
 
 interface Props {
   live: LiveStatus;
@@ -29,8 +30,8 @@ export function RunHero({ live, told, myStop, children }: Props) {
 
   return (
     <HeroCard testID="live-header" style={styles.card}>
-      <Row wrap justify="space-between" style={styles.line}>
-        <Text variant="caption" weight="semibold" tone="quiet" style={styles.lead}>
+      <Row wrap justify="flex-end" style={styles.line}>
+        <Text variant="caption" weight="semibold" tone="quiet" style={styles.fill}>
           {told.lead}
         </Text>
         {told.delayMin !== undefined && <DelayBadge delayMin={told.delayMin} />}
@@ -44,12 +45,18 @@ export function RunHero({ live, told, myStop, children }: Props) {
             aria-level={2}
             variant={hasLongWord ? 'heading' : 'title'}
             tone={live.runState === 'cancelled' ? 'bad' : 'text'}
-            style={styles.title}
+            maxFontSizeMultiplier={TITLE_MAX_SCALE}
+            style={styles.fill}
           >
             {told.title}
           </Text>
           {told.time && (
-            <Text variant="display" tabular style={styles.time}>
+            <Text
+              variant="display"
+              tabular
+              maxFontSizeMultiplier={TITLE_MAX_SCALE}
+              style={styles.time}
+            >
               {time(told.time.atMs)}
             </Text>
           )}
@@ -85,8 +92,7 @@ function Captions({ texts }: { texts: (string | undefined)[] }) {
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.lg },
   line: { rowGap: 0 },
-  lead: { flexGrow: 1, flexBasis: 120 },
-  title: { flexGrow: 1 },
+  fill: { flexGrow: 1 },
   time: { marginLeft: 'auto' },
   progress: { rowGap: 6 },
 });

@@ -7,6 +7,7 @@ import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import { staleReportMin } from '@/src/domain/live/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+import { longDuration } from './stopWords';
 
 const MOST_STOPS_NAMED = 4;
 
@@ -18,7 +19,8 @@ interface Props {
 
 /** What is out of the ordinary about a run. Draws nothing for a normal one. */
 export function RunNotices({ live, myStop, nowMs }: Props) {
-  const { t, duration } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const stationName = useStationName();
   const nameOf = (stop: LiveStop) => stationName(stop.stationCode, stop.stationName);
   const reportAgeMin = staleReportMin(live, nowMs);
@@ -42,7 +44,7 @@ export function RunNotices({ live, myStop, nowMs }: Props) {
         <Notice
           icon={Clock}
           status="warning"
-          title={t('live_report_old', { duration: duration(reportAgeMin) })}
+          title={t('live_report_old', { duration: longDuration(reportAgeMin, wording) })}
           detail={t('live_report_old_hint')}
         />
       )}

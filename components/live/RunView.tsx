@@ -34,6 +34,7 @@ interface Props {
   date: string | null;
   onChooseDate: (startDate: string) => void;
   onSetAlarm: (params: { station?: string; train?: string; date?: string }) => void;
+  onOpenAlarm: () => void;
   onOpenSchedule: () => void;
   onSearch: () => void;
   onBack: () => void;
@@ -82,7 +83,8 @@ export function RunView({ trainNumber, date, ...go }: Props) {
     pullToRefresh: result,
     footer: (onBoard.ride || canBeRidden) && (
       <RunFooter
-        onBoard={onBoard}
+        run={run}
+        onOpenAlarm={go.onOpenAlarm}
         onSetAlarm={() => setAlarm(myStop?.progress === 'ahead' ? myStop : undefined)}
       />
     ),
@@ -140,7 +142,7 @@ export function RunView({ trainNumber, date, ...go }: Props) {
       {showsMap ? (
         <>
           {summary}
-          <MapPanel live={live} path={run.schedule?.path} />
+          <MapPanel live={live} run={run} />
         </>
       ) : (
         <Timeline

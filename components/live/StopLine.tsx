@@ -15,8 +15,8 @@ import { useWording } from '@/hooks/useWording';
 import type { StopRow } from '@/src/domain/live/timeline';
 import { AlarmBadge } from './AlarmBadge';
 import { FoldToggle } from './FoldToggle';
-import { joined, markedTime, stopOutcome } from './stopWords';
-import { TIME_TEXT, TimelineLine, Track } from './TimelineLine';
+import { joined, stopOutcome } from './stopWords';
+import { ROW_TEXT, TIME_TEXT, TimelineLine, Track } from './TimelineLine';
 import { MARKER_PX, TrainMarker } from './TrainMarker';
 
 const DOT_PX = 14;
@@ -25,6 +25,7 @@ const DOT_CENTRE_PX = 18;
 interface Props {
   row: StopRow;
   isTracked: boolean;
+  isSeenNow: boolean;
   isMyStop: boolean;
   formerPlatform: string | null;
   alarmKm: number | null;
@@ -48,10 +49,11 @@ export const StopLine = memo(function StopLine(props: Props) {
       <Text
         {...TIME_TEXT}
         variant="label"
+        weight={time.basis === 'actual' ? 'bold' : 'regular'}
         tone={delayStatus(time.delayMin)}
         style={isSkipped && styles.struck}
       >
-        {markedTime(time, wording)}
+        {wording.time(time.atMs)}
       </Text>
       {scheduled && time.basis !== 'timetable' && (
         <Text {...TIME_TEXT} variant="caption" tone="quiet">
@@ -67,7 +69,7 @@ export const StopLine = memo(function StopLine(props: Props) {
         <Track isCovered={row.isReached && stop.progress !== 'here'} top={DOT_CENTRE_PX} />
       )}
       {stop.progress === 'here' ? (
-        <TrainMarker isTracked={isTracked} style={styles.marker} />
+        <TrainMarker isSeenNow={props.isSeenNow} style={styles.marker} />
       ) : (
         <View
           style={[
@@ -89,14 +91,16 @@ export const StopLine = memo(function StopLine(props: Props) {
       >
         <TimelineLine times={times} rail={rail}>
           <Column style={styles.words}>
-            <Row justify="space-between" align="flex-start" gap="xs">
-              <Text variant="label" tone={isSkipped ? 'quiet' : 'text'} style={styles.name}>
-                {name}{' '}
+            <Row wrap gap="xs" style={styles.title}>
+              <Text {...ROW_TEXT} variant="label" tone={isSkipped ? 'quiet' : 'text'}>
+                {name}
+              </Text>
+              <Row justify="space-between" gap="xs" style={styles.afterName}>
                 <Text variant="caption" tone="quiet">
                   {stop.stationCode}
                 </Text>
-              </Text>
-              {platform && !former && <Badge label={t('platform_short', { platform })} />}
+                {platform && !former && <Badge label={t('platform_short', { platform })} />}
+              </Row>
             </Row>
             <Text variant="caption" tone="quiet">
               {joined(km(stop.distanceKm), stopOutcome(row, isTracked, wording))}
@@ -128,7 +132,8 @@ const makeStyles = (palette: Palette) =>
     withFold: { minHeight: DOT_CENTRE_PX + DOT_PX + size.touch - space.xs },
     times: { paddingTop: 9 },
     words: { paddingTop: 6, paddingBottom: space.md },
-    name: { paddingTop: 3 },
+    title: { minHeight: 24, rowGap: 0, alignContent: 'center' },
+    afterName: { flexGrow: 1 },
     marks: { marginTop: space.xs },
     struck: { textDecorationLine: 'line-through' },
     marker: { marginTop: DOT_CENTRE_PX - MARKER_PX / 2 },

@@ -23,7 +23,7 @@ import { isStillToCall, stopId } from '@/src/domain/live/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { istDate } from '@/src/domain/time';
 import { AlarmBadge } from './AlarmBadge';
-import { joined, markedTime, platformWords } from './stopWords';
+import { joined, platformWords } from './stopWords';
 
 interface Props {
   run: LiveRun;
@@ -121,7 +121,7 @@ function CallTime({
         {t(HEADINGS[time.basis][isDeparture ? 1 : 0])}
       </Text>
       <Text variant="title" tabular>
-        {markedTime(time, wording)}
+        {wording.time(time.atMs)}
       </Text>
       <Text variant="caption" tone="quiet">
         {date(istDate(time.atMs))}

@@ -60,11 +60,13 @@ export function Timeline({ run, live, header, footer, onOpenStop, ...links }: Pr
   function lineFor(row: TimelineRow) {
     if (row.kind === 'day') return <DayLine row={row} />;
     if (row.kind === 'place') return <PlaceLine row={row} />;
-    if (row.kind === 'train') return <TrainLine live={live} fraction={row.fraction} />;
+    if (row.kind === 'train')
+      return <TrainLine live={live} fraction={row.fraction} isSeenNow={run.isSeenNow} />;
     return (
       <StopLine
         row={row}
         isTracked={live.isTracked}
+        isSeenNow={run.isSeenNow}
         isMyStop={row.stop === run.myStop}
         formerPlatform={formerPlatform(run.notes.platforms, row.stop)}
         alarmKm={run.alarmKmAt(row.stop)}

@@ -6,7 +6,9 @@ import { useWording } from '@/hooks/useWording';
 
 /** The time column is fixed, to keep the track straight, so its text grows only so far. */
 export const TIME_TEXT = { maxFontSizeMultiplier: 1.3, tabular: true, align: 'right' } as const;
-const TIME_CHARACTER_PX = 8.6;
+/** Any larger, and the column beside it would break a name like Secunderabad in two. */
+export const ROW_TEXT = { maxFontSizeMultiplier: 1.7 } as const;
+const TIME_CHARACTER_PX = 9.2;
 const TRACK_PX = 2;
 
 interface Props {
@@ -19,10 +21,10 @@ interface Props {
 /** The three columns of every timeline row. */
 export function TimelineLine({ times, rail, children }: Props) {
   const textScale = Math.min(useWindowDimensions().fontScale, TIME_TEXT.maxFontSizeMultiplier);
-  const longestTime = `~${useWording().clock('22:22')}`;
+  const longestTime = useWording().clock('22:22');
   return (
     <View style={styles.line}>
-      <View style={{ width: Math.ceil(longestTime.length * TIME_CHARACTER_PX * textScale) }}>
+      <View style={{ minWidth: Math.ceil(longestTime.length * TIME_CHARACTER_PX * textScale) }}>
         {times}
       </View>
       <View style={styles.rail}>{rail}</View>

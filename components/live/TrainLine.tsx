@@ -6,14 +6,21 @@ import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import { kmToGo, nextStop } from '@/src/domain/live/progress';
 import type { LiveStatus } from '@/src/domain/records/live';
-import { TimelineLine, Track } from './TimelineLine';
+import { ROW_TEXT, TimelineLine, Track } from './TimelineLine';
 import { MARKER_PX, TrainMarker } from './TrainMarker';
 
 const TRAVEL_PX = 28;
 const GLIDE_MS = 600;
 
-/** The leg that the train is on. `fraction` is null while it stands at the halt above. */
-export function TrainLine({ live, fraction }: { live: LiveStatus; fraction: number | null }) {
+interface Props {
+  live: LiveStatus;
+  /** Null while the train stands at the halt above. */
+  fraction: number | null;
+  isSeenNow: boolean;
+}
+
+/** The leg that the train is on. */
+export function TrainLine({ live, fraction, isSeenNow }: Props) {
   const { t, km } = useWording();
   const stationName = useStationName();
   const next = nextStop(live);
@@ -31,7 +38,7 @@ export function TrainLine({ live, fraction }: { live: LiveStatus; fraction: numb
         <>
           <Track isCovered height={offsetPx + MARKER_PX / 2} />
           <Animated.View style={gliding}>
-            <TrainMarker isTracked={live.isTracked} position={Math.round(offsetPx)} />
+            <TrainMarker isSeenNow={isSeenNow} position={Math.round(offsetPx)} />
           </Animated.View>
         </>
       )}
@@ -42,8 +49,9 @@ export function TrainLine({ live, fraction }: { live: LiveStatus; fraction: numb
       <Animated.View style={[styles.label, gliding]}>
         <Text
           variant="label"
-          tone={isMoving && live.isTracked ? 'good' : 'quiet'}
+          tone={isMoving && isSeenNow ? 'good' : 'quiet'}
           numberOfLines={2}
+          {...ROW_TEXT}
         >
           {next && (live.isTracked || !isMoving)
             ? t('live_km_to', {

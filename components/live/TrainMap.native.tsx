@@ -5,9 +5,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 import type { Position } from '@/src/domain/geo';
-import type { MapScene } from '@/src/domain/live/mapScene';
 import { boundsOf } from '@/src/domain/live/sketch';
-import { RouteSketch } from './RouteSketch';
+import { RouteSketch, type MapProps } from './RouteSketch';
 
 const MARGIN_FACTOR = 1.3;
 const HALT_RADIUS_M = 600;
@@ -15,12 +14,13 @@ const HALT_RADIUS_M = 600;
 const toLatLng = ({ lat, lng }: Position) => ({ latitude: lat, longitude: lng });
 
 /** Tiles need a network, and on Android a Maps key. iOS without a key uses Apple's. */
-export function TrainMap({ scene }: { scene: MapScene }) {
+export function TrainMap({ scene, isSeenNow }: MapProps) {
   const palette = usePalette();
   const { t } = useWording();
   const isOnline = useIsOnline();
   const hasMapsKey = Constants.expoConfig?.extra?.hasMapsKey === true;
-  if (!isOnline || (Platform.OS === 'android' && !hasMapsKey)) return <RouteSketch scene={scene} />;
+  if (!isOnline || (Platform.OS === 'android' && !hasMapsKey))
+    return <RouteSketch scene={scene} isSeenNow={isSeenNow} />;
 
   const { lat, lng } = boundsOf(scene.inView);
   return (
@@ -64,6 +64,7 @@ export function TrainMap({ scene }: { scene: MapScene }) {
           coordinate={toLatLng(scene.train)}
           title={t('live_marker')}
           pinColor={palette.accent}
+          opacity={isSeenNow ? 1 : 0.5}
         />
       )}
     </MapView>

@@ -19,14 +19,14 @@ const BREATH_MS = 700;
 const BREATHS = 6;
 
 interface Props {
-  /** Otherwise its place is only the timetable's, and it is drawn grey. */
-  isTracked: boolean;
+  /** Otherwise its place is an old report's or the timetable's, and it is drawn grey. */
+  isSeenNow: boolean;
   /** It pulses again whenever this changes. */
   position?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function TrainMarker({ isTracked, position, style }: Props) {
+export function TrainMarker({ isSeenNow, position, style }: Props) {
   const styles = useStyles(makeStyles);
   const { t } = useWording();
   const scale = useSharedValue(1);
@@ -43,9 +43,9 @@ export function TrainMarker({ isTracked, position, style }: Props) {
       aria-label={t('live_marker')}
       style={[styles.marker, style]}
     >
-      {isTracked && <Animated.View style={[styles.halo, pulsing]} />}
-      <View style={[styles.disc, !isTracked && styles.untracked]}>
-        <Icon glyph={TrainFront} size={16} tone={isTracked ? 'onAccent' : 'inverse'} />
+      {isSeenNow && <Animated.View style={[styles.halo, pulsing]} />}
+      <View style={[styles.disc, !isSeenNow && styles.unseen]}>
+        <Icon glyph={TrainFront} size={16} tone={isSeenNow ? 'onAccent' : 'inverse'} />
       </View>
     </View>
   );
@@ -68,5 +68,5 @@ const makeStyles = (palette: Palette) =>
       borderRadius: radius.round,
       backgroundColor: palette.accent,
     },
-    untracked: { backgroundColor: palette.quiet },
+    unseen: { backgroundColor: palette.quiet },
   });

@@ -1,6 +1,9 @@
+import type { TextKey } from '@/constants/i18n';
 import type { Wording } from '@/constants/i18n/wording';
 import { bestArrival, bestDeparture, type BestTime } from '@/src/domain/live/bestTimes';
 import {
+  isOutdated,
+  isSeenNow,
   kmToGo,
   lastPassedStop,
   nextStop,
@@ -9,6 +12,9 @@ import {
 } from '@/src/domain/live/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { minutesBetween } from '@/src/domain/time';
+import { longDuration } from './stopWords';
+
+const ANY_MOMENT_MIN = 5;
 
 interface Telling {
   wording: Wording;
@@ -43,17 +49,20 @@ function originLine({ stops: [origin], startDate }: LiveStatus, telling: Telling
     : date(startDate);
 }
 
-function countdown({ atMs, basis }: BestTime, { wording: { t, duration }, nowMs }: Telling) {
+function countdown(live: LiveStatus, { atMs, basis }: BestTime, { wording, nowMs }: Telling) {
   const inMin = minutesBetween(nowMs, atMs);
-  const wait = { duration: duration(inMin) };
-  if (basis === 'timetable')
-    return { atMs, caption: t(inMin > 0 ? 'live_due_in' : 'live_due', wait) };
-  if (inMin > 0) return { atMs, caption: t('live_expected_in', wait) };
-  return { atMs, caption: t(inMin > -5 ? 'live_expected_now' : 'live_was_expected') };
+  const told = (key: TextKey) => ({
+    atMs,
+    caption: wording.t(key, { duration: longDuration(inMin, wording) }),
+  });
+  if (basis === 'timetable') return told(inMin > 0 ? 'live_due_in' : 'live_due');
+  if (inMin <= -ANY_MOMENT_MIN) return told('live_was_expected');
+  if (isOutdated(live, nowMs)) return told('live_last_forecast');
+  return told(inMin > 0 ? 'live_expected_in' : 'live_expected_now');
 }
 
 function beforeStart(live: LiveStatus, telling: Telling): Headline {
-  const { t, clock, moment, duration } = telling.wording;
+  const { t, clock, moment } = telling.wording;
   const stop = standingStop(live);
   const dueOut = stop?.schDep ? { time: clock(stop.schDep) } : undefined;
   const newTime = live.rescheduledTo
@@ -62,7 +71,9 @@ function beforeStart(live: LiveStatus, telling: Telling): Headline {
   const departure = stop && bestDeparture(live, stop);
   const inMin = departure ? minutesBetween(telling.nowMs, departure.atMs) : 0;
   const wait =
-    inMin > 0 ? t('live_leaves_in', { duration: duration(inMin) }) : t('live_departure_unreported');
+    inMin > 0
+      ? t('live_leaves_in', { duration: longDuration(inMin, telling.wording) })
+      : t('live_departure_unreported');
   // The provider reports no delay for every train that has not left, so only a real one is shown.
   const shared = {
     stop,
@@ -125,15 +136,18 @@ function onTheWay(live: LiveStatus, myStop: LiveStop | undefined, telling: Telli
 
   if (here && myStop?.progress !== 'ahead') {
     const departure = bestDeparture(live, here);
+    const isCurrent = isSeenNow(live, telling.nowMs);
+    const standing = here === myStop ? 'live_my_stop' : 'live_standing';
+    const caption = t(isCurrent ? 'live_leaves' : 'live_was_to_leave');
     return {
       stop: here,
       lead: here.actArr
         ? t('live_reached_at', { time: time(here.actArr) })
         : originLine(live, telling),
       delayMin: live.delayMin,
-      label: t(here === myStop ? 'live_my_stop' : 'live_standing'),
+      label: t(isCurrent ? standing : 'live_last_seen'),
       title: lastSeen(live, telling),
-      time: departure ? { caption: t('live_leaves'), atMs: departure.atMs } : undefined,
+      time: departure ? { caption, atMs: departure.atMs } : undefined,
       notes: nextNote,
     };
   }
@@ -145,7 +159,10 @@ function onTheWay(live: LiveStatus, myStop: LiveStop | undefined, telling: Telli
   if (!stop) return { lead: originLine(live, telling), delayMin, title: lead, notes: [] };
 
   const arrival = bestArrival(live, stop) ?? bestDeparture(live, stop);
-  const nextLabel = isTracked ? 'live_next_station' : 'live_next_by_timetable';
+  const reportedNext = isOutdated(live, telling.nowMs)
+    ? 'live_next_when_seen'
+    : 'live_next_station';
+  const nextLabel = isTracked ? reportedNext : 'live_next_by_timetable';
   const distance = isTracked
     ? t('live_km_to_go', { distance: km(kmToGo(live, stop)) })
     : t('live_untracked_hint');
@@ -155,7 +172,7 @@ function onTheWay(live: LiveStatus, myStop: LiveStop | undefined, telling: Telli
     delayMin,
     label: t(stop === myStop ? 'live_my_stop' : nextLabel),
     title: nameOf(stop, telling),
-    time: arrival ? countdown(arrival, telling) : undefined,
+    time: arrival ? countdown(live, arrival, telling) : undefined,
     notes: stop === next ? [distance] : [distance, ...nextNote],
   };
 }

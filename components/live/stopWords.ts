@@ -1,14 +1,16 @@
 import type { Wording } from '@/constants/i18n/wording';
-import type { BestTime } from '@/src/domain/live/bestTimes';
 import type { StopRow } from '@/src/domain/live/timeline';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+import { DAY_MS, MINUTE_MS } from '@/src/domain/time';
 
 export const joined = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
-/** A forecast is marked, so that it is never read as what happened. */
-export const markedTime = ({ atMs, basis }: BestTime, { time }: Wording) =>
-  `${basis === 'forecast' ? '~' : ''}${time(atMs)}`;
+/** Nobody counts in hours beyond a few days. */
+export function longDuration(totalMin: number, { t, duration }: Wording) {
+  const days = (totalMin * MINUTE_MS) / DAY_MS;
+  return days < 3 ? duration(totalMin) : t('live_days', { days: Math.round(days) });
+}
 
 /** A platform is certain only once the train has been reported at it. */
 export const isPlatformExpected = (live: LiveStatus, stop: LiveStop) =>
@@ -34,12 +36,11 @@ export function stopOutcome(
   { t, delay, duration }: Wording,
 ) {
   if (stop.progress === 'skipped') return t('live_skipped');
-  if (time && time.delayMin !== null) {
+  if (time && time.basis !== 'timetable') {
     const happened = isDeparture ? 'live_departed' : 'live_arrived';
-    return t('live_outcome', {
-      event: t(time.basis === 'actual' ? happened : 'live_expected'),
-      delay: delay(time.delayMin).toLowerCase(),
-    });
+    const event = t(time.basis === 'actual' ? happened : 'live_expected');
+    if (time.delayMin === null) return event;
+    return t('live_outcome', { event, delay: delay(time.delayMin).toLowerCase() });
   }
   if (stop.progress === 'passed' && isTracked) return t('live_unreported');
   return stop.haltMin > 0 && t('live_halts', { duration: duration(stop.haltMin) });

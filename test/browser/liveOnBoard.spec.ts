@@ -32,7 +32,7 @@ test('works offline from the saved route alone, and keeps the position to itself
 
   await clock.forward(60_000);
   await context.setGeolocation(FURTHER_ON);
-  await expect(live.header).toContainText(/Speed~\d\d km\/h/);
+  await expect(live.header).toContainText(/Speed≈\d\d km\/h/);
   const stored = await page.evaluate(() => JSON.stringify(localStorage));
   expect(sent.join() + stored).not.toMatch(/23\.7[56]|74\.5[23]/);
 });
@@ -47,6 +47,16 @@ test('notices a phone that is not on the route, and shows the provider’s repor
   await context.setGeolocation(KOLKATA);
   await expect(live.notice('You are not on this train’s route')).toBeVisible();
   await expect(live.header.getByText('5 min late', { exact: true })).toBeVisible();
+});
+
+test('says so when the phone has long lost its position', async ({ live, context, clock }) => {
+  await live.open();
+  await context.setOffline(true);
+  await live.button('I’m on board').click();
+  await expect(live.notice('From your phone’s position')).toBeVisible();
+  await context.setGeolocation(null);
+  await clock.forward(15 * 60_000);
+  await expect(live.notice('The phone can’t tell where it is')).toBeVisible();
 });
 
 test('moves to the run that fits the phone’s place', async ({ live, page }) => {

@@ -6,7 +6,7 @@ test.skip(!has('../shared'), 'The recorded replies are missing.');
 const LIVE_SCREENS = {
   'live-running': {
     header: /Passed Lokur6 min late.*Salem Jn11:13.*Platform4 expected.*Updated10:42/,
-    stops: { MAP: /^10:0709:59.*Arrived 8 min late/, SA: /^~11:1311:02.*Expected 11 min late/ },
+    stops: { MAP: /^10:0709:59.*Arrived 8 min late/, SA: /^11:1311:02.*Expected 11 min late/ },
   },
   'live-not-started': {
     header: /Yet to start, scheduled 13:15Leaves in 1 h 3\d min/,
@@ -65,5 +65,21 @@ for (const [name, now, latitude, longitude, header] of RIDES) {
     await page.goto(`/live/${reply.data.train.number}`);
     await live.button('I’m on board').click();
     await expect(live.header).toContainText(header);
+  });
+}
+
+for (const name of ['live-running', 'live-not-started']) {
+  test(`${name}, sent months later, does not pass for today’s run`, async ({
+    live,
+    page,
+    provider,
+    clock,
+  }) => {
+    const reply = recordedReply(name);
+    await clock.set('2027-01-07T13:00+05:30');
+    provider.answer(/\/live/, reply);
+    await page.goto(`/live/${reply.data.trainNumber}`);
+    await expect(live.notice('The last report is 97 days old')).toBeInViewport();
+    await expect(live.day(/^2 Oct Fri$/)).toBeChecked();
   });
 }

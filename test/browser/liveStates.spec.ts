@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { HOUR_MS } from '@/src/domain/time';
 import { expect, test } from '../live/livePage';
 
 const RED_ON_HEADER = 'rgb(255, 138, 138)';
@@ -26,6 +27,44 @@ test('a report that was just fetched still shows its age', async ({ live }) => {
   await live.open({ at: '2025-10-07T12:30:20+05:30' });
   await expect(live.notice('The last report is 40 min old')).toBeInViewport();
   await expect(live.header).toContainText('Updated12:30');
+});
+
+test('hours offline, neither the place nor the forecast passes for current', async ({
+  live,
+  page,
+  context,
+  clock,
+}) => {
+  await clock.set('2025-10-07T11:00+05:30');
+  await live.open({ lateMin: 12 });
+  await expect(live.header).toContainText(/Standing now.*Speed0/);
+  await context.setOffline(true);
+  await clock.forward(5 * HOUR_MS);
+  await expect(live.header).toContainText(/Last seenwas to leave at.*Speed–/);
+  await live.stop('PNVL').click();
+  await page.getByRole('switch', { name: 'My stop' }).click();
+  await expect(live.header).toContainText('My stoplast forecastPanvel00:07');
+});
+
+for (const [lateMin, date] of [
+  [300, '2025-10-08'],
+  [0, '2025-10-10'],
+]) {
+  test(`with no date, 4 h after a run ${lateMin} min late was due in, ${date} opens`, async ({
+    live,
+    page,
+    clock,
+  }) => {
+    await clock.set('2025-10-10T05:50+05:30');
+    live.report({ startDate: '2025-10-08', lateMin });
+    await page.goto('/live/12432');
+    await expect(page).toHaveURL(`/live/12432?date=${date}`);
+  });
+}
+
+test('a run weeks ahead is counted in days', async ({ live, page }) => {
+  await page.goto('/live/12951?date=2025-11-20');
+  await expect(live.header).toContainText('Leaves in 44 days');
 });
 
 test('a platform ahead is expected, and a new one stays marked as changed', async ({
@@ -85,7 +124,7 @@ test('a speed appears with the second report, marked as approximate', async ({ l
   await expect(live.header).toContainText('Speed–');
   live.report({ at: '2025-10-07T13:11:30+05:30' });
   await live.nextPoll();
-  await expect(live.header).toContainText('Speed~80 km/h');
+  await expect(live.header).toContainText('Speed≈80 km/h');
 });
 
 test('a train held where it has no halt is at that place, not past it', async ({ live, clock }) => {

@@ -1,4 +1,5 @@
 import { createAlarm } from '@/src/domain/alarm/alarm';
+import { doubleTextSize } from './largeText';
 import { expect, test } from '../live/livePage';
 
 test('the timeline opens at the train, and earlier stops and passed places unfold', async ({
@@ -39,7 +40,7 @@ test('"My stop" makes the header count down to it, also after reopening', async 
   await live.open({ lateMin: 10 });
   await live.stop('PNVL').click();
   const sheet = page.getByRole('dialog');
-  await expect(sheet).toContainText(/Expected arrival~00:05Wed 8 Oct\sScheduled 23:55/);
+  await expect(sheet).toContainText(/Expected arrival00:05Wed 8 Oct\sScheduled 23:55/);
   await expect(sheet).toContainText('Platform 7, expected');
   await expect(sheet.getByRole('img', { name: /^Coach order: Engine, LPR, B1/ })).toBeVisible();
   await sheet.getByRole('switch', { name: 'My stop' }).click();
@@ -62,7 +63,13 @@ test('a stop leads to Alarm Setup with its station, train and date', async ({ li
   await expect(page).toHaveURL('/alarm/new?station=BRC&train=12432&date=2025-10-07');
 });
 
-test('an armed alarm shows on its stop', async ({ live, page, context, seedStorage, clock }) => {
+test('an armed alarm shows on its stop and in the footer', async ({
+  live,
+  page,
+  context,
+  seedStorage,
+  clock,
+}) => {
   const station = {
     destCode: 'BRC',
     destNames: {},
@@ -76,6 +83,8 @@ test('an armed alarm shows on its stop', async ({ live, page, context, seedStora
   await live.open();
   await expect(live.stop('BRC')).toContainText('Alarm at 5 km');
   await expect(page.getByTestId('timeline').getByText('Alarm at 5 km')).toHaveCount(1);
+  await live.button('Alarm on').click();
+  await expect(page).toHaveURL('/alarm');
 });
 
 test('the map draws the route and the train with no network', async ({ live, page, context }) => {
@@ -110,4 +119,28 @@ test('a train that loaded becomes a recent search', async ({ live, page }) => {
   await live.open();
   await page.goto('/live');
   await expect(page.getByTestId('suggestion')).toContainText('Trivandrum Rajdhani');
+});
+
+test('the map is drawn through the halts when the schedule is not found', async ({
+  live,
+  page,
+  provider,
+}) => {
+  live.report();
+  provider.answer(/12432$/, { success: false, error: { code: 'TRAIN_NOT_FOUND' } }, 404);
+  await page.goto('/live/12432');
+  await live.button('Map').click();
+  await expect(page.getByRole('img', { name: 'Map of the route' })).toContainText('Madgaon');
+});
+
+test('at 200% text no name or time is broken in two', async ({ live, page }) => {
+  await doubleTextSize(page);
+  await live.open({ lateMin: 12 });
+  for (const text of ['Alappuzha', '22:40']) {
+    const lines = await live
+      .stop('ALLP')
+      .getByText(text)
+      .evaluate((node) => node.clientHeight / parseFloat(node.style.lineHeight));
+    expect(lines).toBeCloseTo(1, 0);
+  }
 });

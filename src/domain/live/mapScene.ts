@@ -1,5 +1,5 @@
 import { hasPosition, type Position } from '../geo';
-import type { LiveStatus } from '../records/live';
+import type { LiveStatus, LiveStop } from '../records/live';
 import type { PathPoint } from '../records/schedule';
 import { locatedPlaces, positionAtKm } from './path';
 import { runPhase, trainKm } from './progress';
@@ -18,6 +18,18 @@ export interface MapScene {
 }
 
 const NEAR_KM = 40;
+
+/** Stands in for the timetable's path when only the live report has come. */
+export const pathOfHalts = (stops: LiveStop[]): PathPoint[] =>
+  stops.map(({ stationCode: code, stationName: name, distanceKm: km }) => ({
+    code,
+    name,
+    km,
+    lat: null,
+    lng: null,
+    isHalt: true,
+    elapsedMin: null,
+  }));
 
 /** Null when too little of the route has a position to draw it. */
 export function mapScene(live: LiveStatus, path: PathPoint[], zoom: MapZoom): MapScene | null {

@@ -1,9 +1,10 @@
 import { adaptSchedule, liveAt, stopOf } from '@/test/live/adapted';
+import { rajdhani, wireSchedule } from '@/test/live/wireTrain';
 import { istClock } from '../time';
 import { bestArrival } from './bestTimes';
 import { riddenStartDate, statusOnBoard } from './onBoard';
 import { positionAtKm } from './path';
-import { runPhase } from './progress';
+import { kmToGo, runPhase } from './progress';
 import { NEW_RIDE, withFix } from './ride';
 
 let schedule;
@@ -101,4 +102,32 @@ test.each([
 ])('the run on screen %s', (_, startDate, delayMin, km, expected) => {
   const { reading } = rideOf(fixAt('08T09:40', km));
   expect(riddenStartDate(schedule, { startDate, delayMin }, reading)).toBe(expected);
+});
+
+describe('a local that goes out and back', () => {
+  const places = [
+    ['AAA', 'A', 0, 20, 80, null, '08:00', 1, '1'],
+    ['BBB', 'B', 20, 20.18, 80, '08:20', '08:21', 1, '1'],
+    ['CCC', 'C', 21, 20.189, 80, '08:35', '08:40', 1, '1'],
+    ['AAA', 'A', 42, 20, 80, '09:10', null, 1, '1'],
+  ];
+  const local = () => adaptSchedule(wireSchedule({ ...rajdhani, places }));
+  const fixAtLat = (when, lat) => fixAt(when, 0, { lat, lng: 80 });
+
+  test('is timed against the nearer of two close halts', async () => {
+    const route = await local();
+    const { reading } = withFix(NEW_RIDE, fixAtLat('07T08:36', 20.188), route.path, 20);
+    expect(statusOnBoard(route, '2025-10-07', reading, null).delayMin).toBe(0);
+  });
+
+  test('is on its way back when it was reported so while the phone slept', async () => {
+    const { path } = await local();
+    const outward = withFix(NEW_RIDE, fixAtLat('07T08:05', 20.045), path);
+    expect(withFix(outward, fixAtLat('07T08:55', 20.09), path, 30).reading.km).toBeCloseTo(32);
+  });
+});
+
+test('a halt not yet reached is never 0 km away', () => {
+  const live = statusAt(fixAt('07T10:44', 457.7, { speedKmh: 30 }));
+  expect(kmToGo(live, stopOf(live, 'KOTA'))).toBe(1);
 });

@@ -27,7 +27,10 @@ function dueBetweenMin({ path, stops }: Schedule, reading: RideReading) {
   const leavesMin = (point: (typeof timed)[number]) =>
     point.elapsedMin + (stops[halts.indexOf(point)]?.haltMin ?? 0);
 
-  const halt = timed.find((point) => point.isHalt && isStandingAt(point.km, reading));
+  const halt = nearest(
+    timed.filter((point) => point.isHalt && isStandingAt(point.km, reading)),
+    (point) => point.km - reading.km,
+  );
   if (halt) return { fromMin: halt.elapsedMin, toMin: leavesMin(halt) };
   const leg = legAtKm(timed, reading.km);
   const passesMin = leg ? interpolate(leavesMin(leg.from), leg.to.elapsedMin, leg.fraction) : 0;

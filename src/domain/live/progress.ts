@@ -1,12 +1,14 @@
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { ScheduleStop } from '../records/schedule';
 import { minutesBetween } from '../time';
+import { bestDeparture } from './bestTimes';
 
 type RunPhase =
   'cancelled' | 'rescheduled' | 'yetToStart' | 'untracked' | 'arrived' | 'atStation' | 'running';
 
 /** Reports come every few minutes. Past this age the train is likely to be somewhere else. */
 const REPORT_FRESH_MIN = 10;
+const FORECAST_USABLE_MIN = 60;
 
 /** Names a stop across replies, which `seq` cannot, and tells two calls at one station apart. */
 export const stopId = (stop: ScheduleStop) => `${stop.stationCode} ${stop.schArr ?? stop.schDep}`;
@@ -45,15 +47,30 @@ export function trainKm(live: LiveStatus): number {
   return Math.min(Math.max(fromKm, live.positionKm ?? 0), nextStop(live)?.distanceKm ?? Infinity);
 }
 
+/** Distances are whole kilometres, so a stop not yet reached is at least one away. */
 export const kmToGo = (live: LiveStatus, stop: LiveStop) =>
-  Math.max(0, Math.round(stop.distanceKm - trainKm(live)));
+  Math.max(stop.progress === 'ahead' ? 1 : 0, Math.round(stop.distanceKm - trainKm(live)));
 
-/** The age of the last report of a train on its way, once that is worth a warning. */
+function mayHaveMoved(live: LiveStatus, nowMs: number) {
+  if (live.runState !== 'notStarted') return isOnItsWay(live);
+  const origin = standingStop(live);
+  return nowMs > ((origin && bestDeparture(live, origin))?.atMs ?? Infinity);
+}
+
+/** The age of the last report, once the train may well be somewhere else. */
 export function staleReportMin(live: LiveStatus, nowMs: number): number | null {
-  if (!live.updatedAt || !isOnItsWay(live)) return null;
+  if (!live.updatedAt || !mayHaveMoved(live, nowMs)) return null;
   const ageMin = minutesBetween(Date.parse(live.updatedAt), nowMs);
   return ageMin > REPORT_FRESH_MIN ? ageMin : null;
 }
+
+/** Too old to count down from, or to say whether the run is still on. */
+export const isOutdated = (live: LiveStatus, nowMs: number) =>
+  (staleReportMin(live, nowMs) ?? 0) > FORECAST_USABLE_MIN;
+
+/** The train's place is a real and recent one. */
+export const isSeenNow = (live: LiveStatus, nowMs: number) =>
+  live.isTracked && staleReportMin(live, nowMs) === null;
 
 /** An untracked run may be late, so no stop of it is known to be behind. */
 export const isStillToCall = (live: LiveStatus, { progress }: LiveStop) =>

@@ -37,7 +37,7 @@ function speedOf(fix: PhoneFix, since: Sighting | undefined, now: Sighting): Spe
   return approximately(Math.max(0, averageKmh(since, now)));
 }
 
-/** `reportedKm`, where the provider last saw the train, places the first fix on a doubled track. */
+/** `reportedKm`, where the provider last saw the train, picks the pass of a doubled track after a gap. */
 export function withFix(
   ride: Ride,
   fix: PhoneFix,
@@ -49,9 +49,10 @@ export function withFix(
     return recent.length > 0 ? ride : { status: 'weakSignal', trail: ride.trail };
   }
 
-  const furthestKm =
-    ride.trail.length > 0 ? Math.max(...ride.trail.map(({ km }) => km)) : reportedKm;
-  const place = projectOnPath(path, fix, furthestKm);
+  const seenKms = ride.trail
+    .map(({ km }) => km)
+    .concat(recent.length > 0 ? [] : (reportedKm ?? []));
+  const place = projectOnPath(path, fix, seenKms.length > 0 ? Math.max(...seenKms) : null);
   if (!place) return { status: 'noPath', trail: [] };
   if (!place.isOnRoute) return { status: 'offRoute', offsetKm: place.offsetKm, trail: ride.trail };
 
