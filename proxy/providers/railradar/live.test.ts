@@ -8,6 +8,12 @@ import { recordedReply } from '@/test/support/needs';
 const BEFORE_START = '2025-10-07T05:00+05:30';
 const PAST_KOTA = '2025-10-07T12:30+05:30';
 
+test('a reply without its route is a failure, unless the run is cancelled', async () => {
+  const bare = { ...wireLive({ at: PAST_KOTA }), route: undefined };
+  await expect(adaptLive(bare)).rejects.toMatchObject({ code: 'PROVIDER_FAILED' });
+  expect((await adaptLive({ ...bare, status: 'cancelled' })).runState).toBe('cancelled');
+});
+
 test('a train standing at a halt has arrived there but not left', async () => {
   const live = await liveAt('2025-10-07T10:58+05:30', { lateMin: 8 });
   expect(live).toMatchObject({ currentStationCode: 'KOTA', nextStationCode: 'BRC', platform: '2' });

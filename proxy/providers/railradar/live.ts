@@ -1,3 +1,4 @@
+import { ProxyError } from '@/proxy/errors';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { RailRadarCall } from './call';
 import { rescheduling, routeAsRun, type RunRow } from './liveExceptions';
@@ -78,5 +79,9 @@ function toLiveStatus(reply: WireLive): LiveStatus {
 
 export async function fetchLive(call: RailRadarCall, trainNumber: string, startDate: string) {
   const params = { date: startDate, includeCoordinates: true };
-  return toLiveStatus(await call(`/trains/${trainNumber}/live`, liveReplySchema, params));
+  const live = toLiveStatus(await call(`/trains/${trainNumber}/live`, liveReplySchema, params));
+  // As a success, it would replace the last good copy with an empty timeline.
+  if (live.stops.length === 0 && live.runState !== 'cancelled')
+    throw new ProxyError('PROVIDER_FAILED', { note: 'The run has no halts' });
+  return live;
 }

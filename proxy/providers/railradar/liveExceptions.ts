@@ -27,7 +27,8 @@ export function routeAsRun({ route, exceptions }: WireLive): RunRow[] {
       row.status === 'cancelled' ||
       missed.includes(row.stationCode) ||
       (row.status === 'diverted' && !added.includes(row.stationCode));
-    return { ...row, sequence, isSkipped };
+    // The new field comes first: V8 is several times slower to add one after a spread.
+    return { isSkipped, ...row, sequence };
   });
 }
 

@@ -17,6 +17,7 @@ export const optionalMoment = orNull(
 const keyword = z
   .string()
   .overwrite((text) => text.toLowerCase().replace(/[\s_]/g, '-'))
+  .default('')
   .catch('');
 
 /** A list that loses only its malformed items. */

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { hasPosition } from '@/src/domain/geo';
 
 /** A field that a reply can do without: missing, null and malformed all read as null. */
-export const orNull = <T extends z.ZodType>(schema: T) => schema.nullable().catch(null);
+export const orNull = <T extends z.ZodType>(schema: T) =>
+  // Without the default, each missing field would build an error only to have it caught.
+  schema.nullable().default(null).catch(null);
 
 export const optionalText = orNull(z.string().trim().min(1));
 /** No distance, delay or speed comes near a million. */
