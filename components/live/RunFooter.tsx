@@ -36,12 +36,7 @@ export function RunFooter({ run: { onBoard, alarmStop }, onOpenAlarm, onSetAlarm
         />
       )}
       {alarmStop ? (
-        <Button
-          fill
-          icon={AlarmClockCheck}
-          label={t('live_alarm_on')}
-          onPress={onOpenAlarm}
-        />
+        <Button fill icon={AlarmClockCheck} label={t('live_alarm_on')} onPress={onOpenAlarm} />
       ) : (
         <Button fill icon={AlarmClock} label={t('live_set_alarm')} onPress={onSetAlarm} />
       )}
