@@ -76,7 +76,7 @@ export function ClassRow({ row, layout, retry, onOpen }: Props) {
 function FareLine({ fare, cells }: SeatRow) {
   const { t, rupees, dayMonth } = useWording();
   const note = fare
-    ? cells.some((cell) => cell.isFareApproximate) &&
+    ? cells.some((cell) => cell.isFareApproximate || cell.fareInr !== fare.totalInr) &&
       t('seats_fare_on', { date: dayMonth(fare.date) })
     : cells.some(isOffered) && t('seats_fare_unknown');
   return (

@@ -10,6 +10,9 @@ import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { TrainSummary } from '@/src/domain/records/train';
 
+/** These lines repeat what was chosen, and must not push the answer off the screen. */
+const RECAP = { maxFontSizeMultiplier: 1.35 };
+
 interface Props {
   train: TrainSummary;
   onEdit: () => void;
@@ -24,18 +27,20 @@ export function JourneyHero({ train, onEdit, children }: Props) {
     <HeroCard style={styles.card}>
       <Row gap="xs" style={styles.journey}>
         <Column fill style={styles.lines}>
-          <Text variant="caption" weight="semibold" tone="quiet">
+          <Text {...RECAP} variant="caption" weight="semibold" tone="quiet">
             {`${train.number} · ${train.name}`}
           </Text>
           <Row wrap style={styles.phrases}>
-            <Text weight="semibold">{`${nameOf(fromCode, train.fromName)} →`}</Text>
-            <Text weight="semibold">{nameOf(toCode, train.toName)}</Text>
+            <Text {...RECAP} weight="semibold">{`${nameOf(fromCode, train.fromName)} →`}</Text>
+            <Text {...RECAP} weight="semibold">
+              {nameOf(toCode, train.toName)}
+            </Text>
           </Row>
           <Row wrap style={styles.phrases}>
-            <Text variant="caption" tone="quiet">
+            <Text {...RECAP} variant="caption" tone="quiet">
               {`${fromCode} ${clock(train.departs)} → ${toCode} ${clock(train.arrives)}`}
             </Text>
-            <Text variant="caption" tone="quiet">
+            <Text {...RECAP} variant="caption" tone="quiet">
               {`(${duration(train.durationMin)})`}
             </Text>
           </Row>

@@ -11,6 +11,9 @@ import { BOOKING_OPENS_DAYS_AHEAD } from '@/src/domain/seats/bookingWindow';
 import { queueChance } from '@/src/domain/seats/grid';
 import { seatLook, statusText } from './seatWording';
 
+/** Any larger and AVAILABLE-66 wraps, leaving a line that reads as minus 66. */
+const STATUS_MAX_SCALE = 1.35;
+
 interface Props {
   cell: Availability;
   runDays: boolean[];
@@ -34,7 +37,11 @@ export function SeatMeaning({ cell, runDays, today }: Props) {
   return (
     <>
       <Column gap="xs" style={[styles.status, { backgroundColor: usePalette().status[tone].fill }]}>
-        <Text variant={opensAt ? 'heading' : 'title'} tone={tone === 'neutral' ? 'text' : tone}>
+        <Text
+          maxFontSizeMultiplier={STATUS_MAX_SCALE}
+          variant={opensAt ? 'heading' : 'title'}
+          tone={tone === 'neutral' ? 'text' : tone}
+        >
           {statusText(wording, cell)}
         </Text>
         {sentences.map((sentence, index) => (

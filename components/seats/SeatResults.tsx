@@ -17,7 +17,7 @@ import type { Reply } from '@/src/domain/records/reply';
 import type { Schedule } from '@/src/domain/records/schedule';
 import type { Availability, SeatJourney } from '@/src/domain/records/seats';
 import type { SeatChoices } from '@/src/domain/seats/choices';
-import { seatRows } from '@/src/domain/seats/grid';
+import { findCell, seatRows } from '@/src/domain/seats/grid';
 import { findLeg } from '@/src/domain/seats/journey';
 import { istDate } from '@/src/domain/time';
 import { BestSeats } from './BestSeats';
@@ -32,6 +32,7 @@ import { JourneyNotices } from './JourneyNotices';
 import { NoGrid } from './NoGrid';
 import { SeatSheet } from './SeatSheet';
 import { TextScaleGauge } from './TextScaleGauge';
+import { useCheckedFares } from './useCheckedFares';
 import type { SeatGridResult } from './useSeatGrid';
 
 interface Props {
@@ -58,14 +59,18 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
   const grid = result.data;
   const train = grid?.train ?? (schedule && findLeg(schedule, journey.from, journey.to)?.train);
   const isReserved = Boolean(train) && train?.classes?.length !== 0;
-  const rows = grid ? seatRows(grid, chosenClass) : [];
+  const { priced, keepFare } = useCheckedFares(grid);
+  const rows = priced ? seatRows(priced, chosenClass) : [];
   const isLoading = !grid && !result.error && !result.isOffline;
   const hasCells = isLoading || Boolean(grid?.cells.length);
-  const hasDateHeader = hasCells && layout.hasDateHeader;
+  const hasDateHeader = layout.hasDateHeader && (hasCells || isReserved);
   // Looked up afresh, so that a reload reaches the open sheet.
-  const openCell = grid?.cells.find(
-    ({ classCode, date }) => classCode === tapped?.classCode && date === tapped.date,
-  );
+  const openCell = grid && tapped && findCell(grid.cells, tapped);
+
+  function closeSheet(shown: Availability) {
+    keepFare(shown);
+    setTapped(null);
+  }
 
   return (
     <Screen
@@ -90,7 +95,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
         {grid ? <DataNotices result={result} /> : schedule?.sample && <SampleNotice />}
         {train && (
           <JourneyHero train={train} onEdit={on.onEdit}>
-            {hasCells && <BestSeats grid={grid} nowMs={nowMs} onOpen={setTapped} />}
+            {hasCells && <BestSeats grid={priced} nowMs={nowMs} onOpen={setTapped} />}
             <GridGaps result={result} />
           </JourneyHero>
         )}
@@ -126,7 +131,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
         </Column>
       </Column>
       {grid && openCell && (
-        <SeatSheet cell={openCell} grid={grid} today={today} onClose={() => setTapped(null)} />
+        <SeatSheet cell={openCell} grid={grid} today={today} onClose={closeSheet} />
       )}
       <DateSheet
         visible={isPickingDate}

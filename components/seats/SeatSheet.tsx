@@ -21,7 +21,8 @@ interface Props {
   cell: Availability;
   grid: Reply<SeatGrid>;
   today: string;
-  onClose: () => void;
+  /** Hands the cell back with the fare that the sheet showed. */
+  onClose: (shown: Availability) => void;
 }
 
 export function SeatSheet({ cell, grid, today, onClose }: Props) {
@@ -38,6 +39,8 @@ export function SeatSheet({ cell, grid, today, onClose }: Props) {
   const isFareApproximate = own.data
     ? own.isFetching || own.error !== null || own.data.stale === true
     : cell.isFareApproximate;
+  const shown = { ...cell, fareInr: fare?.totalInr ?? null, isFareApproximate };
+  const close = () => onClose(shown);
 
   const title = `${classTitle(wording, classCode)} · ${quotaName(wording, quota)}`;
   const departure = t('seats_departs', {
@@ -53,12 +56,12 @@ export function SeatSheet({ cell, grid, today, onClose }: Props) {
       `${station(train.fromCode, train.fromName)} → ${station(train.toCode, train.toName)}`,
       departure,
       title,
-      offerText(wording, { ...cell, fareInr: fare?.totalInr ?? null, isFareApproximate }),
+      offerText(wording, shown),
       t('seats_checked_at', { time: `${wording.time(fetchedAt)}, ${checkedOn}` }),
       ...(grid.sample ? [`${t('sample_data')}: ${t('sample_data_hint')}`] : []),
     ];
     // iOS dismisses a share sheet along with the modal that presented it, so this one waits.
-    void deliver(lines.join('\n')).finally(onClose);
+    void deliver(lines.join('\n')).finally(close);
   }
 
   const footer = (
@@ -67,7 +70,7 @@ export function SeatSheet({ cell, grid, today, onClose }: Props) {
         <Button fill variant="secondary" icon={Copy} label={t('copy')} onPress={() => send(copy)} />
         <Button fill icon={Share2} label={t('share')} onPress={() => send(share)} />
       </Row>
-      <Text variant="caption" tone="quiet" align="center">
+      <Text variant="caption" tone="quiet" align="center" maxFontSizeMultiplier={1.5}>
         {t('seats_no_tickets')}
       </Text>
     </>
@@ -79,7 +82,7 @@ export function SeatSheet({ cell, grid, today, onClose }: Props) {
       title={title}
       subtitle={departure}
       footer={isOffered(cell) && footer}
-      onClose={onClose}
+      onClose={close}
     >
       <SeatMeaning cell={cell} runDays={train.runDays} today={today} />
       {isOffered(cell) && (

@@ -84,6 +84,7 @@ test('a tapped cell explains itself, gets its own fare and can be copied', async
     'RAC 80, ₹2,545',
     expect.stringMatching(/^Checked at 09:0\d, 7 Oct$/),
   ]);
+  await expect(button(page, '3A Third AC, Fri 10 Oct, RAC 80, ₹2,545')).toBeVisible();
 });
 
 test('one tap moves six days, never before today, and reuses what was fetched', async ({

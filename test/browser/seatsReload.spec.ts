@@ -18,10 +18,10 @@ test.describe('with four dates a reply', () => {
     await expect(cells(page)).toHaveCount(36);
     await chooseQuota(page, 'Tatkal');
     await expect(
-      page.getByText('Not counting EC, which did not load. Trying again…'),
+      page.getByText('Not counting EC, which did not load. Retrying soon.'),
     ).toBeVisible();
     await button(page, 'Next six days').click();
-    await expect(page.getByText('Some fares did not load. Trying again…')).toBeVisible();
+    await expect(page.getByText('Some fares did not load. Retrying soon.')).toBeVisible();
 
     await clock.forward(MINUTE_MS);
     await expect(cells(page).first()).toHaveAccessibleName(/₹1,160$/);
@@ -48,8 +48,8 @@ test('a class that keeps failing is tried five more times, and then left to Retr
   clock,
   railway,
 }) => {
-  let requests = 0;
-  page.on('request', (request) => (requests += Number(request.url().includes('/availability'))));
+  let replies = 0;
+  page.on('response', (reply) => (replies += Number(reply.url().includes('/availability'))));
   railway.answer = ({ classCode }) => classCode === '3A' && BROKEN;
   await page.goto(link());
   await expect(cells(page)).toHaveCount(30);
@@ -59,11 +59,12 @@ test('a class that keeps failing is tried five more times, and then left to Retr
     await clock.forward(7 * SECOND_MS);
     expect(await note.textContent()).toBe('Not counting 3A, which did not load.');
   }).toPass({ intervals: [100] });
-  await clock.forward(5 * MINUTE_MS);
+  await expect.poll(() => replies).toBe(1 + 5);
+  await clock.forward(2 * MINUTE_MS);
   railway.answer = () => undefined;
   await button(page, 'Retry Third AC').click();
   await expect(cells(page)).toHaveCount(36);
-  expect(requests).toBe(1 + 5 + 1);
+  expect(replies).toBe(1 + 5 + 1);
 });
 
 test('fares that the railway refuses are unknown, and promise no other try', async ({
@@ -73,7 +74,7 @@ test('fares that the railway refuses are unknown, and promise no other try', asy
   railway.answer = ({ kind }) => kind === 'fare' && NO_DATA;
   await page.goto(link());
   await expect(page.getByText('Fare not known')).toHaveCount(6);
-  await expect(page.getByText(/Trying again|Cheapest/)).toHaveCount(0);
+  await expect(page.getByText(/Retrying|Cheapest/)).toHaveCount(0);
 });
 
 test.describe('just before Tatkal opens', () => {

@@ -32,7 +32,7 @@ export const seats = {
   seats_not_open: 'Not on sale yet',
   seats_not_counted: 'Not counting {classes}, which did not load.',
   seats_fares_missing: 'Some fares did not load.',
-  seats_trying_again: 'Trying again…',
+  seats_trying_again: 'Retrying soon.',
   seats_busy: 'Too many checks just now',
   seats_busy_hint: 'These dates will load by themselves, usually within a minute.',
   seats_unreserved: 'This train is unreserved',
@@ -60,7 +60,7 @@ export const seats = {
   seats_opens_gn: 'Booking opens on {date} at {time}',
   seats_opens_tq: 'Tatkal opens at {time} on {date}',
 
-  seats_means_available: 'Seats are free. A ticket booked now is confirmed.',
+  seats_means_available: 'There are empty seats. A ticket booked now is confirmed.',
   seats_means_rac: 'You may board, and share a berth until a cancellation frees a whole one.',
   seats_means_wl:
     'A ticket booked now joins the waiting list. You may not board while it is waitlisted.',

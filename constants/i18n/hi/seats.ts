@@ -34,7 +34,7 @@ export const seats: typeof english = {
   seats_not_open: 'बुकिंग अभी नहीं खुली',
   seats_not_counted: '{classes} लोड नहीं हुई, इसलिए शामिल नहीं।',
   seats_fares_missing: 'कुछ किराए लोड नहीं हुए।',
-  seats_trying_again: 'फिर कोशिश कर रहे हैं…',
+  seats_trying_again: 'दोबारा कोशिश जारी है।',
   seats_busy: 'सेवा अभी व्यस्त है',
   seats_busy_hint: 'ये तारीख़ें अपने आप लोड हो जाएँगी, आम तौर पर एक मिनट में।',
   seats_unreserved: 'यह ट्रेन अनारक्षित है',
@@ -43,7 +43,7 @@ export const seats: typeof english = {
   seats_row_failed: 'यह श्रेणी लोड नहीं हुई।',
   seats_row_not_offered: 'इस सफ़र के लिए रेलवे ने इस श्रेणी की जानकारी नहीं दी।',
   seats_row_retry: '{name} दोबारा लोड करें',
-  seats_approximate_note: '≈ वाला किराया उस दिन अलग हो सकता है। जाँचने के लिए उसे दबाएँ।',
+  seats_approximate_note: '≈ किराया अनुमानित है। सही किराए के लिए उसे दबाएँ।',
   seats_no_tickets: 'सीटी टिकट नहीं बेचती।',
   seats_no_tickets_hint: 'कॉपी या शेयर करने के लिए सीट दबाएँ।',
 

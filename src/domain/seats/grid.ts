@@ -31,6 +31,9 @@ export const seatRows = (grid: SeatGrid, chosenClass?: string): SeatRow[] =>
     };
   });
 
+export const findCell = (cells: Availability[], { classCode, date }: Availability) =>
+  cells.find((cell) => cell.classCode === classCode && cell.date === date);
+
 export const unloadedClasses = ({ failedClasses }: SeatGrid) =>
   failedClasses.filter(({ reason }) => reason === 'unavailable').map(({ classCode }) => classCode);
 
