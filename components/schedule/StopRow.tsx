@@ -58,7 +58,7 @@ export const StopRow = memo(function StopRow({ row, isLast }: Props) {
           arrival={scheduled(stop.schArr, 'schedule_arrives')}
           departure={scheduled(stop.schDep, 'schedule_departs')}
         />
-        <RunLine row={row} />
+        <RunLines row={row} />
         <Text variant="caption" tone="quiet">
           {facts.filter(Boolean).join(' · ')}
         </Text>
@@ -67,8 +67,11 @@ export const StopRow = memo(function StopRow({ row, isLast }: Props) {
   );
 });
 
+const kindOf = ({ basis }: BestTime) =>
+  basis === 'actual' ? 'schedule_actual' : 'schedule_expected';
+
 /** What the current run did at the stop, under the timetable's times. */
-function RunLine({ row: { arrival, departure, isSkipped } }: Pick<Props, 'row'>) {
+function RunLines({ row: { arrival, departure, isSkipped } }: Pick<Props, 'row'>) {
   const { t, time, delay } = useWording();
   if (isSkipped) {
     return (
@@ -77,8 +80,6 @@ function RunLine({ row: { arrival, departure, isSkipped } }: Pick<Props, 'row'>)
       </Text>
     );
   }
-  const first = arrival ?? departure;
-  if (!first) return null;
 
   const inColour = ({ basis, delayMin }: BestTime, words: string) => (
     <Text
@@ -90,21 +91,22 @@ function RunLine({ row: { arrival, departure, isSkipped } }: Pick<Props, 'row'>)
       {words}
     </Text>
   );
-  const cell = (at: BestTime | null) =>
-    at && inColour(at, `${at.basis === 'actual' ? '' : '~'}${time(at.atMs)}`);
-  const basis = t(first.basis === 'actual' ? 'schedule_actual' : 'schedule_expected');
-  return (
-    <TableLine
-      words={
-        <Row wrap style={verdictStyle}>
-          {inColour(first, `${basis} ·`)}
-          {inColour(first, delay(first.delayMin))}
-        </Row>
-      }
-      arrival={cell(arrival)}
-      departure={cell(departure)}
-    />
-  );
+  const cell = (at?: BestTime) => at && inColour(at, time(at.atMs));
+  // A train at the platform has a line of each kind.
+  return (['schedule_actual', 'schedule_expected'] as const).map((kind) => {
+    const [arrives, departs] = [arrival, departure].map((at) =>
+      at && kindOf(at) === kind ? at : undefined,
+    );
+    const first = arrives ?? departs;
+    if (!first) return null;
+    const words = (
+      <Row wrap style={verdictStyle}>
+        {inColour(first, `${t(kind)} ·`)}
+        {inColour(first, delay(first.delayMin))}
+      </Row>
+    );
+    return <TableLine key={kind} words={words} arrival={cell(arrives)} departure={cell(departs)} />;
+  });
 }
 
 /** In a narrow column the delay moves down whole. */

@@ -34,10 +34,26 @@ test.describe('12432 running late', () => {
       { useInnerText: true },
     );
     await expect(page.getByText('11:07')).toBeInViewport({ ratio: 1 });
-    await expect(stops(page).nth(2)).toContainText('Expected · 12 min late ~17:42 ~17:52', {
+    await expect(stops(page).nth(2)).toContainText('Expected · 12 min late 17:42 17:52', {
       useInnerText: true,
     });
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  });
+
+  test('at the platform, the arrival is actual and the departure expected', async ({
+    page,
+    provider,
+    clock,
+  }) => {
+    const standing = '2025-10-07T11:00:00+05:30';
+    await clock.set(standing);
+    provider.answer(/12432$/, { success: true, data: wireSchedule() });
+    provider.answer(/12432\/live/, {
+      success: true,
+      data: wireLive({ at: standing, lateMin: 12 }),
+    });
+    await page.goto('/schedule/12432');
+    await expect(stops(page).nth(1)).toContainText(/Actual.*10:57Expected.*11:07/);
   });
 });
 
