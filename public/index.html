@@ -31,6 +31,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
     </style>
   </head>
   <body>

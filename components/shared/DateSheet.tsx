@@ -63,7 +63,7 @@ function Months({ value, onChange }: Pick<Props, 'value' | 'onChange'>) {
           disabled={month <= today}
           onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
         />
-        <Text weight="semibold" aria-live="polite">
+        <Text weight="semibold" align="center" aria-live="polite">
           {`${t('months_long').split(' ')[Number(month.slice(5, 7)) - 1]} ${month.slice(0, 4)}`}
         </Text>
         <IconButton

@@ -18,6 +18,7 @@ export function fontStyle(content: string, variant: TextVariant, weight?: FontWe
     fontSize,
     fontFamily: Platform.select<string>(typeface[weight ?? usualWeight]),
     lineHeight: Math.round(fontSize * typeface.lineHeight),
+    top: Math.round(fontSize * typeface.drop),
   };
 }
 
@@ -37,6 +38,7 @@ export function Text({
   align,
   tabular,
   style,
+  maxFontSizeMultiplier = typeScale[variant].maxScale,
   ...rest
 }: Props) {
   const look: TextStyle = {
@@ -49,6 +51,6 @@ export function Text({
     minWidth: 0,
   };
   // The web drops `maxFontSizeMultiplier`, so it is kept where a large-text check can read it.
-  const webOnly = { dataSet: { maxTextScale: rest.maxFontSizeMultiplier } };
-  return <NativeText {...rest} {...webOnly} style={[look, style]} />;
+  const scaling = { maxFontSizeMultiplier, dataSet: { maxTextScale: maxFontSizeMultiplier } };
+  return <NativeText {...rest} {...scaling} style={[look, style]} />;
 }
