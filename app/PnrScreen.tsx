@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { PnrForm } from '@/components/pnr/PnrForm';
 import { TicketView } from '@/components/pnr/TicketView';
 import { usePnrForm } from '@/components/pnr/usePnrForm';
-import { NoAnswer } from '@/components/shared/QueryView';
+import { NoAnswer } from '@/components/shared/NoAnswer';
 import { SampleExamples } from '@/components/shared/SampleExamples';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

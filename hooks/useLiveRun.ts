@@ -19,7 +19,7 @@ import { showToast } from '@/src/stores/toast';
 import { useNow } from './useNow';
 import { useRailQuery } from './useRailQuery';
 import { useRememberSearch } from './useRememberSearch';
-import { useRide } from './useRide';
+import { useOnBoard } from './useOnBoard';
 import { useRunNotes } from './useRunNotes';
 import { useStartDate } from './useStartDate';
 import { useWording } from './useWording';
@@ -76,7 +76,7 @@ export function useLiveRun(
     report?.trainName,
   );
 
-  const onBoard = useRide(schedule?.path, report?.positionKm ?? null);
+  const onBoard = useOnBoard(schedule?.path, report?.positionKm ?? null);
   const reading = leadingReading(onBoard.ride, report);
   const live = useMemo(
     () => (schedule && reading ? statusOnBoard(schedule, startDate, reading, report) : report),

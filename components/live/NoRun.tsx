@@ -1,5 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { NoAnswer } from '@/components/shared/QueryView';
+import { NoAnswer } from '@/components/shared/NoAnswer';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';

@@ -1,5 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { NoAnswer } from '@/components/shared/QueryView';
+import { NoAnswer } from '@/components/shared/NoAnswer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useWording } from '@/hooks/useWording';
 import type { SeatGridResult } from './useSeatGrid';

@@ -6,7 +6,7 @@ import { space } from '@/constants/spacing';
 import type { RailResult } from '@/hooks/useRailQuery';
 import type { Provenance } from '@/src/domain/records/reply';
 import { DataNotices } from './DataNotices';
-import { NoAnswer } from './QueryView';
+import { NoAnswer } from './NoAnswer';
 
 const LOADING_ROWS = [112, 112, 112];
 

@@ -2,7 +2,7 @@ import { eraseStorage } from '@/src/device/storage';
 import {
   forgetSearch,
   loadRecents,
-  MAX_RECENTS,
+  KEPT_SEARCHES,
   recentsStore,
   rememberSearch,
   restoreSearch,
@@ -35,7 +35,7 @@ test('the same train on another day replaces its earlier search', async () => {
 test('only the newest searches are kept', async () => {
   for (let train = 12001; train <= 12025; train++) await follow(String(train));
   const recents = await reopened();
-  expect(recents).toHaveLength(MAX_RECENTS);
+  expect(recents).toHaveLength(KEPT_SEARCHES);
   expect(recents.at(-1).params.train).toBe('12016');
 });
 

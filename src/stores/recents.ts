@@ -5,7 +5,7 @@ import { collection } from '@/src/device/storage';
 import { instantSchema } from '@/src/domain/records/reply';
 import { searchSchema, type Search } from '@/src/domain/records/search';
 
-export const MAX_RECENTS = 10;
+export const KEPT_SEARCHES = 10;
 
 const recentSearchSchema = searchSchema.extend({
   id: z.string(),
@@ -35,7 +35,7 @@ export async function loadRecents() {
 export async function restoreSearch(recent: RecentSearch) {
   const before = recentsStore.getState().recents;
   const others = before.filter((other) => subjectOf(other) !== subjectOf(recent));
-  const recents = newestFirst([recent, ...others.slice(0, MAX_RECENTS - 1)]);
+  const recents = newestFirst([recent, ...others.slice(0, KEPT_SEARCHES - 1)]);
   recentsStore.setState({ recents });
   await stored.write(recent.id, recent);
   await Promise.all(

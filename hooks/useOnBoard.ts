@@ -9,7 +9,7 @@ import { useIsAppActive } from './useIsAppActive';
 const WITHOUT_PATH: Ride = { status: 'noPath', trail: [] };
 
 /** "I'm on board". It listens only while the screen is in view, and keeps fixes only in memory. */
-export function useRide(path: PathPoint[] | undefined, reportedKm: number | null) {
+export function useOnBoard(path: PathPoint[] | undefined, reportedKm: number | null) {
   const [ride, setRide] = useState<Ride | null>(null);
   const [trouble, setTrouble] = useState<PositionTrouble | null>(null);
   const isFocused = useIsFocused();

@@ -3,37 +3,19 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Moon from 'lucide-react-native/icons/moon';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { RailResult } from '@/hooks/useRailQuery';
 import { useWording } from '@/hooks/useWording';
-import type { Provenance } from '@/src/domain/records/reply';
-import { DataNotices } from './DataNotices';
 
-interface Props<T> {
-  result: RailResult<T>;
+interface Props {
+  result: RailResult<unknown>;
   skeletonHeights?: readonly number[];
 }
 
-/** A query's answer under its notices, or else the reason why there is none. */
-export function QueryView<T extends Provenance>({
-  children,
-  ...props
-}: Props<T> & { children: (data: T) => ReactNode }) {
-  const { data } = props.result;
-  if (!data) return <NoAnswer {...props} />;
-  return (
-    <>
-      <DataNotices result={props.result} />
-      {children(data)}
-    </>
-  );
-}
-
-/** For a screen whose own list cannot sit inside `QueryView`. */
-export function NoAnswer({ result, skeletonHeights }: Props<unknown>) {
+/** Stands in for a query's answer, and says why there is none. */
+export function NoAnswer({ result, skeletonHeights }: Props) {
   const { t, time, runDays } = useWording();
   const { error, isOffline, isRestoring, isRefreshing, refresh } = result;
 
