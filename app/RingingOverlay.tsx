@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AppState, Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { RingingView } from '@/components/alarm/RingingView';
 import { useRingingAlarm } from '@/hooks/useRingingAlarm';
@@ -17,6 +17,16 @@ export function RingingOverlay() {
     if (isRinging) Keyboard.dismiss();
   }, [isRinging]);
 
+  // On Android a modal belongs to the activity that was in front, which may have been the lock
+  // screen's, and ends with it. So each return to the app gets a new one.
+  const [returns, setReturns] = useState(0);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') setReturns((count) => count + 1);
+    });
+    return () => subscription.remove();
+  }, []);
+
   if (!alarm) return null;
   const view = <RingingView alarm={alarm} />;
   // iOS would refuse a second modal while a sheet is open.
@@ -24,6 +34,7 @@ export function RingingOverlay() {
     <FullWindowOverlay>{view}</FullWindowOverlay>
   ) : (
     <Modal
+      key={returns}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t('alarm_any_train')}

@@ -8,6 +8,8 @@ const className = packageParts.pop();
 
 const kotlinSource = (appPackage) => `package ${packageParts.join('.')}
 
+import android.app.Notification
+import android.app.NotificationManager
 import android.os.Build
 import android.os.Bundle
 import android.view.WindowManager
@@ -47,6 +49,21 @@ class ${className} : ReactActivity() {
   // BackHandler.exitApp() ends here, which is how the Ringing screen closes itself.
   override fun invokeDefaultOnBackPressed() {
     finishAndRemoveTask()
+  }
+
+  // exitApp() reaches only the activity in front, so this one must not linger behind another.
+  override fun onUserLeaveHint() {
+    super.onUserLeaveHint()
+    finishAndRemoveTask()
+  }
+
+  // Nor does it reach one whose screen is off, as when the ring is answered from a watch.
+  override fun onRestart() {
+    super.onRestart()
+    val shown = getSystemService(NotificationManager::class.java)?.activeNotifications.orEmpty()
+    if (shown.none { it.notification.category == Notification.CATEGORY_ALARM }) {
+      finishAndRemoveTask()
+    }
   }
 }
 `;
