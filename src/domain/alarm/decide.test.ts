@@ -45,10 +45,25 @@ test.each([
   expect(clockAfter(doubtful)).toBe(clockAfter());
 });
 
-test('a geofence rings a blind phone that could be there, and a good fix removes the doubt', () => {
+test('a geofence rings a blind phone that could be there, and good fixes remove the doubt', () => {
   const entry = [fix(25, 0), event('fenceEntry', 5 * MINUTE_MS)];
   expect(after(entry, 20).alarm.ringReason).toBe('roughlyNear');
-  expect(after([...entry, fix(19, 6 * MINUTE_MS)], 20).alarm.ringReason).toBe('near');
+  const fixes = [fix(19, 6 * MINUTE_MS), fix(19, 6.1 * MINUTE_MS)];
+  expect(after([...entry, ...fixes], 20).alarm.ringReason).toBe('near');
+});
+
+test('a lone fix in the circle after a blind spell offers "Keep watching" until one agrees', () => {
+  const glimpse = [fix(30, 0), fix(1, 8 * MINUTE_MS)];
+  expect(after(glimpse)).toMatchObject({
+    alarm: { ringReason: 'roughlyNear' },
+    wantsFreshFix: true,
+  });
+  expect(after([...glimpse, fix(1, 8.1 * MINUTE_MS)]).alarm.ringReason).toBe('near');
+});
+
+test.each([20, 3000])('a lone fix far back, accurate to %i m, postpones no ring', (accuracyM) => {
+  const clockAfter = (...events) => clockAlarmAtMs(after([fix(30, 0), ...events]).alarm);
+  expect(clockAfter(fix(60, 9 * MINUTE_MS, accuracyM))).toBe(clockAfter());
 });
 
 test('setting the phone’s clock back does not block new fixes', () => {

@@ -3,13 +3,15 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { ring, withWatch, type Alarm, type Fix, type RingReason } from './alarm';
 import { isPassingBy } from './approach';
 import { errorKm, fastestRunMs, kmToStation, leastKmToStation } from './reach';
-import { DENSEST_INTERVAL_MS, fixIntervalMs } from './sampling';
+import { DENSEST_INTERVAL_MS, fixIntervalMs, OVERDUE_INTERVALS } from './sampling';
 import { extendTrail } from './trail';
 
 /** Well above any train, so that jitter in time or place is not taken for a jump. */
 const IMPOSSIBLE_SPEED_KMH = 250;
 /** A fix with a larger error comes from a mast, or from an approximate grant. */
 const GOOD_ERROR_KM = 1;
+/** The first fix after a blind spell is the likeliest to be false. Beyond this it needs a second. */
+const LEAP_KM = 5;
 /** Coming this close rings a snoozed alarm at once. */
 const AT_STATION_KM = 1;
 /** The station lies between two fixes when going by way of it is at most this much longer. */
@@ -42,6 +44,14 @@ function isOutdated({ createdAt, watch: { lastFix } }: Alarm, fix: Fix, nowMs: n
   // A fix from the future is filed as of now, so a repeat of it would pass for a new one.
   if (lastFix && fix.atMs > nowMs + CLOCK_SKEW_MS && haversineKm(lastFix, fix) === 0) return true;
   return Boolean(lastFix?.isMocked && !fix.isMocked && nowMs - lastFix.atMs < MOCK_HOLDS_MS);
+}
+
+/** A leap that would, if false, end the alarm early or put off its ring by time. */
+function isRiskyLeap(alarm: Alarm, fix: Fix): boolean {
+  const { lastFix } = alarm.watch;
+  if (!lastFix || fix.atMs - lastFix.atMs < fixIntervalMs(alarm) * OVERDUE_INTERVALS) return false;
+  const [fromKm, toKm] = [kmToStation(alarm, lastFix), kmToStation(alarm, fix)];
+  return (toKm <= alarm.triggerKm ? fromKm - toKm : toKm - fromKm) > LEAP_KM;
 }
 
 function hasPassed(alarm: Alarm, from: Fix, to: Fix): boolean {
@@ -106,15 +116,21 @@ function applyFix(alarm: Alarm, fix: Fix, nowMs: number): Sighting {
   const isPossible = !lastFix || canFollow(lastFix, fix);
   const isSecondOpinion =
     doubtedFix !== null && fix.atMs > doubtedFix.atMs && canFollow(doubtedFix, fix);
-  const doubt = (): Sighting => ({
-    alarm: withWatch(alarm, { doubtedFix: fix }),
+  const doubt = (doubter = alarm): Sighting => ({
+    alarm: withWatch(doubter, { doubtedFix: fix }),
     wantsFreshFix: !doubtedFix || fix.atMs - doubtedFix.atMs > ASK_AGAIN_AFTER_MS,
   });
 
+  const isInside = kmToStation(alarm, fix) <= alarm.triggerKm;
+  if (isPossible && !isSecondOpinion && isRiskyLeap(alarm, fix)) {
+    // It may be the only glimpse of the station, so it rings, but offers "Keep watching".
+    const rings = isInside && isGood(fix) && alarm.state === 'Armed';
+    return doubt(rings ? ring(alarm, 'roughlyNear', nowMs) : alarm);
+  }
   if (isGood(fix)) {
     return isPossible || isSecondOpinion ? { alarm: believe(alarm, fix, nowMs) } : doubt();
   }
-  if (kmToStation(alarm, fix) <= alarm.triggerKm) {
+  if (isInside) {
     return isPossible && isSecondOpinion ? { alarm: ringRoughly(alarm, nowMs) } : doubt();
   }
   // A coarse fix helps only when it clears the circle and rules out more than the last one does.
