@@ -77,6 +77,7 @@ export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'
             phone={phone}
             triggerKm={triggerKm}
             onChangeTrigger={setTriggerKm}
+            onTravellingNow={() => navigation.setParams({ date: undefined })}
           />
         )}
         {problem && <DraftProblem problem={problem} request={request} />}

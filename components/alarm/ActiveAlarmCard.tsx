@@ -29,7 +29,7 @@ export function ActiveAlarmCard({ alarm }: { alarm: Alarm }) {
   );
   const station = destinationName(alarm, language);
   const way = wayCovered(alarm);
-  const { promise, status, blindness } = activeWords(alarm, nowMs, wording);
+  const { promise, status, caution } = activeWords(alarm, nowMs, wording);
 
   return (
     <HeroCard testID="active-alarm">
@@ -48,7 +48,7 @@ export function ActiveAlarmCard({ alarm }: { alarm: Alarm }) {
             <Text
               testID="alarm-distance"
               variant="display"
-              tone={blindness ? 'quiet' : 'text'}
+              tone={caution ? 'quiet' : 'text'}
               tabular
             >
               {km(way.leftKm)}
@@ -63,9 +63,9 @@ export function ActiveAlarmCard({ alarm }: { alarm: Alarm }) {
       {isAtRisk && <Notice icon={TriangleAlert} status="bad" title={t('alarm_at_risk')} />}
       <Row wrap>
         <Column style={styles.beside}>
-          {blindness ? (
+          {caution ? (
             <Text variant="caption" weight="semibold" tone="warning">
-              {blindness}
+              {caution}
             </Text>
           ) : null}
           <Text variant="caption" tone="quiet">

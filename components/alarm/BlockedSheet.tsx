@@ -37,7 +37,7 @@ export function BlockedSheet({ item, onRetry, onClose }: Props) {
       )}
       <Button
         variant={hasSettings ? 'secondary' : 'primary'}
-        label={t('alarm_try_again')}
+        label={t('try_again')}
         onPress={onRetry}
       />
     </>

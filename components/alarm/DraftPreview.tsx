@@ -1,4 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Moon from 'lucide-react-native/icons/moon';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -17,6 +18,7 @@ interface Props {
   phone: Position | null;
   triggerKm: number;
   onChangeTrigger: (triggerKm: number) => void;
+  onTravellingNow: () => void;
 }
 
 /** What saving would lead to: when it rings, after anything that is out of the ordinary. */
@@ -26,11 +28,12 @@ export function DraftPreview({
   phone,
   triggerKm,
   onChangeTrigger,
+  onTravellingNow,
 }: Props) {
-  const { t, km, language } = useWording();
+  const { t, km, moment, language } = useWording();
   const nowMs = useNow();
   const estimate = estimateRing(draft, triggerKm, phone, nowMs);
-  const { distanceKm, shorterTriggerKm } = estimate;
+  const { distanceKm, shorterTriggerKm, sleepsUntilMs } = estimate;
   const { report } = draft;
   const station = destinationName(draft, language);
   const warning = (title: TextKey, detail: TextKey) => (
@@ -44,6 +47,16 @@ export function DraftPreview({
 
   return (
     <>
+      {sleepsUntilMs !== null && (
+        <Notice
+          icon={Moon}
+          status="warning"
+          title={t('alarm_sleeps_title', { time: moment(sleepsUntilMs, nowMs) })}
+          detail={t('alarm_sleeps_detail')}
+        >
+          <Button variant="secondary" label={t('alarm_sleeps_fix')} onPress={onTravellingNow} />
+        </Notice>
+      )}
       {report?.change &&
         warning(
           'alarm_changed_title',

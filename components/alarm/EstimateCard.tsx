@@ -33,12 +33,9 @@ function headline({ estimate, nowMs }: Props, { t, date, time, duration, km }: W
 
 export function EstimateCard(props: Props) {
   const wording = useWording();
-  const { t, moment } = wording;
+  const { t } = wording;
   const { lead, figure, aside } = headline(props, wording);
-  const { timing, sleepsUntilMs } = props.estimate;
-  const reassurance = sleepsUntilMs
-    ? t('alarm_sleeps_until', { time: moment(sleepsUntilMs, props.nowMs) })
-    : t('alarm_estimate_fallback');
+  const { timing } = props.estimate;
 
   return (
     <HeroCard testID="alarm-estimate" aria-live="polite">
@@ -54,7 +51,7 @@ export function EstimateCard(props: Props) {
         </Row>
       </Column>
       <Text variant="caption" tone="quiet">
-        {`${t(`alarm_estimate_${timing?.basis ?? 'pace'}`)} ${reassurance}`}
+        {`${t(`alarm_estimate_${timing?.basis ?? 'pace'}`)} ${t('alarm_estimate_fallback')}`}
       </Text>
     </HeroCard>
   );

@@ -22,8 +22,8 @@ interface ActiveWords {
   promise: string;
   /** What it is doing meanwhile. */
   status: string;
-  /** Set when the phone has lost its location. */
-  blindness?: string;
+  /** Set when it is asleep, or the phone has lost its location. */
+  caution?: string;
 }
 
 export function activeWords(
@@ -47,11 +47,17 @@ export function activeWords(
     ? t('alarm_rings_before_at', { distance, ...at(timing.ringsAtMs) })
     : t('alarm_rings_before', { distance });
 
-  if (sleepsUntilMs) return { promise, status: t('alarm_sleeps_until', at(sleepsUntilMs)) };
+  if (sleepsUntilMs) {
+    return {
+      promise,
+      caution: t('alarm_sleeps_title', at(sleepsUntilMs)),
+      status: t('alarm_sleeps_detail'),
+    };
+  }
   if (isBlind(alarm, nowMs)) {
     return {
       promise,
-      blindness: lastFix ? t('alarm_blind_since', at(lastFix.atMs)) : t('alarm_blind_ever'),
+      caution: lastFix ? t('alarm_blind_since', at(lastFix.atMs)) : t('alarm_blind_ever'),
       status: t('alarm_blind_detail', at(clockAlarmAtMs(alarm))),
     };
   }

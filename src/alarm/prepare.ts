@@ -5,13 +5,16 @@ import { savedOrFetched, type RailQuery } from '@/src/api/query';
 import { liveQuery } from '@/src/api/trainQueries';
 import type { AlarmDraft } from '@/src/domain/alarm/alarm';
 import {
+  arrivalsAt,
   chooseStop,
   choosePositions,
   isRestDay,
-  likelyStartDate,
+  possibleStartDates,
+  stopSeenAhead,
 } from '@/src/domain/alarm/destination';
-import { linkRun, readReport, runWithoutRoute, sleepsUntilMs } from '@/src/domain/alarm/run';
+import { isNearlyDue, linkRun, readReport, runWithoutRoute } from '@/src/domain/alarm/run';
 import type { Provenance } from '@/src/domain/records/reply';
+import type { Schedule, ScheduleStop } from '@/src/domain/records/schedule';
 import { networkPosition } from '@/src/domain/stations/packedRows';
 import { routeQuery } from '@/src/stores/savedRoutes';
 import { findStation, stationName } from '@/src/stores/stations';
@@ -50,6 +53,19 @@ function createAsker() {
   };
 }
 
+/** Null when a very late run cannot be ruled out: the next one's timetable would delay the ring. */
+async function guessStartDate(
+  schedule: Schedule,
+  stop: ScheduleStop,
+  ask: ReturnType<typeof createAsker>,
+) {
+  const { likely, ifVeryLate } = possibleStartDates(schedule, stop, Date.now());
+  if (!ifVeryLate || ifVeryLate === likely) return likely;
+  const { reply, refusal } = await ask(liveQuery(schedule.train.number, ifVeryLate));
+  if (stopSeenAhead(schedule, stop.stationCode, reply)) return ifVeryLate;
+  return !reply && refusal === 'unavailable' ? null : likely;
+}
+
 /** Gathers what an alarm needs, from the network if there is one. It saves nothing. */
 export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm> {
   const { stationCode, trainNumber = null } = request;
@@ -58,9 +74,7 @@ export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm
   const schedule = route?.reply;
   if (!schedule && route?.refusal === 'notFound') return { problem: 'trainNotFound' };
 
-  const startDate =
-    request.startDate ?? (schedule && likelyStartDate(schedule, stationCode, Date.now()));
-  const stop = schedule && chooseStop(schedule, stationCode, startDate ?? null, Date.now());
+  const stop = schedule && arrivalsAt(schedule, stationCode)[0];
   if (schedule && !stop) return { problem: 'notOnRoute' };
 
   const station = findStation(stationCode);
@@ -90,14 +104,21 @@ export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm
     destLng: position.lng,
     otherPosition,
   };
+  const startDate = request.startDate ?? (stop && (await guessStartDate(schedule, stop, ask)));
   if (trainNumber && startDate) {
-    draft.run = stop ? linkRun(schedule, stop, startDate, position) : runWithoutRoute(startDate);
-    if (sleepsUntilMs(draft, Date.now())) {
-      if (schedule && isRestDay(schedule, startDate)) return { problem: 'doesNotRun' };
-    } else {
+    const runTo = (call?: ScheduleStop | null) =>
+      schedule && call
+        ? linkRun(schedule, call, startDate, position, Date.now())
+        : runWithoutRoute(startDate, Date.now());
+    draft.run = runTo(schedule && chooseStop(schedule, destCode, startDate, Date.now()));
+    if (isNearlyDue(draft.run, Date.now())) {
       const live = await ask(liveQuery(trainNumber, startDate));
       if (live.refusal === 'doesNotRun') return { problem: 'doesNotRun' };
+      const nextCall = schedule && stopSeenAhead(schedule, destCode, live.reply);
+      if (nextCall) draft.run = runTo(nextCall);
       draft.report = live.reply && readReport(live.reply, draft, Date.now());
+    } else if (schedule && isRestDay(schedule, startDate)) {
+      return { problem: 'doesNotRun' };
     }
   }
   const isPositionUnconfirmed = !providerPosition && Boolean(station?.isPositionDoubtful);

@@ -28,7 +28,10 @@ describe('preparing an alarm', () => {
     const { draft } = await prepare(phone, onRajdhani('KOTA'));
     await phone.wait(78 * HOUR_MS);
     phone.world.hasNetwork = () => false;
-    expect((await prepare(phone, onRajdhani('KOTA'))).draft).toEqual(draft);
+    expect((await prepare(phone, onRajdhani('KOTA'))).draft).toEqual({
+      ...draft,
+      run: { ...draft.run, isFarOff: false },
+    });
 
     phone.disk.rows.clear();
     await phone.arm(onRajdhani('KOTA'));
@@ -39,6 +42,7 @@ describe('preparing an alarm', () => {
   test('without a date links the run that is on its way, never a later day’s', async () => {
     const startDateAt = async (date, clock) => {
       const phone = await phoneOnBoard('android', { startsAtMs: istMoment(date, clock) });
+      phone.world.live = await liveAt(istInstant(phone.nowMs));
       const { draft } = await prepare(phone, { stationCode: 'TVC', trainNumber: '12432' });
       return draft.run?.startDate;
     };

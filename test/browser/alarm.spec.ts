@@ -108,10 +108,18 @@ test('with no location it says so, rings by time, and keeps watching', async ({
   await expect(alarm.ringing).toContainText('Kota Jn is coming up');
 });
 
+test('an alarm for today’s run rings at 4.8 km, though that run has yet to start', async ({
+  alarm,
+}) => {
+  await alarm.arm('station=KOTA&train=12951&date=2027-01-07');
+  await alarm.moveTo(4.8);
+  await expect(alarm.ringing).toContainText('Kota Jn is coming up');
+});
+
 test('an alarm for next week sleeps, even beside the station', async ({ alarm, page }) => {
   await alarm.moveTo(1);
   await alarm.arm('station=KOTA&train=12951&date=2027-01-14');
-  await expect(alarm.active).toContainText('starts watching at 14 Jan, 16:30');
+  await expect(alarm.active).toContainText('It will not ring before 14 Jan, 16:30');
   await page.reload();
   await expect(alarm.active).toContainText(/12951 · .*Rajdhani/);
   await expect(page.getByText('Sample data')).toBeVisible();

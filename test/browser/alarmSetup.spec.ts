@@ -37,8 +37,12 @@ test('a train brings the run under way and its time, and the run can be changed'
 
   await alarm.tap(/Thu 7 Jan.*Start date at Mumbai Central/);
   await page.getByRole('radio', { name: /^Sat 9 Jan.*Due at Kota Jn: Sun 10 Jan/ }).click();
-  await expect(alarm.estimate).toContainText(/Sun 10 Jan.*timetable.*9 Jan, 16:30/);
+  await expect(alarm.estimate).toContainText(/Sun 10 Jan.*timetable/);
+  await expect(page.getByText('It will not ring before 9 Jan, 16:30')).toBeVisible();
   await expect(page).toHaveURL(/date=2027-01-09/);
+
+  await alarm.tap('I am travelling today');
+  await expect(alarm.estimate).toContainText('Fri 8 Jan');
 });
 
 test.describe('Save on a filled link, tapped before the estimate has loaded', () => {

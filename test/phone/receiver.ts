@@ -28,6 +28,7 @@ export interface Reading extends Position {
   accuracyM?: number;
   atMs?: number;
   isMocked?: boolean;
+  speedKmh?: number;
 }
 
 /** The location hardware, and the system's request that drives it. */
@@ -125,7 +126,8 @@ export class Receiver {
     return nowMs - this.rest.sinceMs >= IOS_PAUSES_AFTER_MS;
   }
 
-  private toLocation({ lat, lng, accuracyM = 20, atMs = this.phone.nowMs, isMocked }: Reading) {
+  private toLocation(reading: Reading) {
+    const { lat, lng, accuracyM = 20, atMs = this.phone.nowMs, isMocked, speedKmh = 0 } = reading;
     const { isPrecise } = this.phone.settings;
     const blur = (degrees: number) =>
       isPrecise
@@ -133,7 +135,7 @@ export class Receiver {
         : Math.round(degrees / APPROXIMATE_GRID_DEGREES) * APPROXIMATE_GRID_DEGREES;
     const accuracy = isPrecise ? accuracyM : Math.max(accuracyM, 2500);
     return {
-      coords: { latitude: blur(lat), longitude: blur(lng), accuracy, speed: null },
+      coords: { latitude: blur(lat), longitude: blur(lng), accuracy, speed: speedKmh / 3.6 },
       timestamp: atMs,
       mocked: this.phone.platform === 'android' ? Boolean(isMocked) : undefined,
     };

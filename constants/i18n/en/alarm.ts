@@ -24,8 +24,10 @@ export const alarm = {
   alarm_estimate_timetable: 'Going by the timetable.',
   alarm_estimate_pace: 'Going by a usual train’s speed.',
   alarm_estimate_fallback: 'If your phone loses its location, it rings by time instead.',
-  alarm_sleeps_until: 'It starts watching at {time}, and uses no battery until then.',
 
+  alarm_sleeps_title: 'It will not ring before {time}',
+  alarm_sleeps_detail: 'It starts watching then, and uses no battery meanwhile.',
+  alarm_sleeps_fix: 'I am travelling today',
   alarm_inside_title: 'You are already {distance} from {station}',
   alarm_inside_detail: 'This alarm would ring as soon as you save it.',
   alarm_inside_fix: 'Ring at {distance} instead',
@@ -50,7 +52,6 @@ export const alarm = {
   alarm_replace_message:
     'Only one alarm can be on at a time. The one for {station} will be cancelled.',
   alarm_replace: 'Replace',
-  alarm_try_again: 'Try again',
   alarm_open_settings: 'Open settings',
   alarm_blocked_location:
     'To wake you with the screen off, Seeti needs your precise location all the time. In settings, open Location, choose “Always” or “Allow all the time”, and switch on precise location.',

@@ -26,8 +26,10 @@ export const alarm: typeof english = {
   alarm_estimate_timetable: 'समय-सारणी के हिसाब से।',
   alarm_estimate_pace: 'ट्रेन की आम रफ़्तार के हिसाब से।',
   alarm_estimate_fallback: 'फ़ोन को लोकेशन न मिले तो यह समय के अंदाज़ से बजेगा।',
-  alarm_sleeps_until: 'यह {time} से नज़र रखेगा। तब तक बैटरी खर्च नहीं होगी।',
 
+  alarm_sleeps_title: 'यह {time} से पहले नहीं बजेगा',
+  alarm_sleeps_detail: 'यह तभी से नज़र रखेगा। तब तक बैटरी खर्च नहीं होगी।',
+  alarm_sleeps_fix: 'मेरा सफ़र आज है',
   alarm_inside_title: 'आप {station} से सिर्फ़ {distance} दूर हैं',
   alarm_inside_detail: 'यह अलार्म सहेजते ही बज जाएगा।',
   alarm_inside_fix: '{distance} पर बजाएँ',
@@ -51,7 +53,6 @@ export const alarm: typeof english = {
   alarm_replace_title: 'पुराना अलार्म बदलें?',
   alarm_replace_message: 'एक समय में एक ही अलार्म चल सकता है। {station} का अलार्म रद्द हो जाएगा।',
   alarm_replace: 'बदलें',
-  alarm_try_again: 'फिर कोशिश करें',
   alarm_open_settings: 'सेटिंग खोलें',
   alarm_blocked_location:
     'स्क्रीन बंद होने पर भी जगाने के लिए सीटी को हर समय आपकी सटीक लोकेशन चाहिए। सेटिंग में लोकेशन खोलें, “हमेशा अनुमति दें” चुनें और सटीक लोकेशन चालू करें।',

@@ -39,6 +39,7 @@ const fixSchema = positionSchema.extend({
   atMs: z.number(),
   accuracyM: z.number(),
   isMocked: z.boolean().optional(),
+  speedKmh: z.number().nullish(),
 });
 export type Fix = z.infer<typeof fixSchema>;
 
@@ -46,6 +47,8 @@ export type Fix = z.infer<typeof fixSchema>;
 const linkedRunSchema = z.object({
   startDate: dateSchema,
   leavesAtMs: z.number().nullable(),
+  /** It was so far off when the alarm was set that the traveller cannot have been on board. */
+  isFarOff: z.boolean().catch(false),
   dueAtMs: z.number().nullable(),
   /** The earliest arrival that the timetable allows. */
   notBeforeMs: z.number().nullable(),

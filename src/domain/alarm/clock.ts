@@ -3,7 +3,7 @@ import type { Alarm } from './alarm';
 import { fastestRunMs, kmToStation, leastKmToStation } from './reach';
 import { sleepsUntilMs } from './run';
 import { fixIntervalMs, OVERDUE_INTERVALS } from './sampling';
-import { closingSpeedKmh, hasTravelled } from './trail';
+import { closingSpeedKmh, isUnderWay } from './trail';
 
 /** What stopping adds to a run at top speed. */
 const BRAKING_MS = 45 * SECOND_MS;
@@ -38,7 +38,8 @@ export function watchingSinceMs(alarm: Alarm): number {
 function arrivalByPaceMs(alarm: Alarm, factor: number): number | null {
   const { lastFix } = alarm.watch;
   if (!lastFix) return null;
-  const speedKmh = Math.max(closingSpeedKmh(alarm) ?? TYPICAL_SPEED_KMH, SLOW_TRAIN_KMH) * factor;
+  const paceKmh = closingSpeedKmh(alarm) ?? Math.max(lastFix.speedKmh ?? 0, TYPICAL_SPEED_KMH);
+  const speedKmh = Math.max(paceKmh, SLOW_TRAIN_KMH) * factor;
   return Math.round(lastFix.atMs + (kmToStation(alarm, lastFix) / speedKmh) * HOUR_MS);
 }
 
@@ -50,7 +51,7 @@ function earliestByRunMs(alarm: Alarm): number {
   const { report } = alarm.watch;
   if (report?.change) return -Infinity;
   const byRunMs = Math.max(alarm.run?.notBeforeMs ?? -Infinity, report?.notBeforeMs ?? -Infinity);
-  const byPhoneMs = hasTravelled(alarm) ? arrivalByPaceMs(alarm, PACE_HEADROOM) : null;
+  const byPhoneMs = isUnderWay(alarm) ? arrivalByPaceMs(alarm, PACE_HEADROOM) : null;
   return Math.min(byRunMs, byPhoneMs ?? Infinity);
 }
 

@@ -4,12 +4,10 @@ import { TRIGGER_KMS, type Alarm, type AlarmDraft, type LinkedRun } from './alar
 import { clamp, TYPICAL_SPEED_KMH } from './clock';
 import { kmToStation } from './reach';
 import { sleepsUntilMs } from './run';
-import { closingSpeedKmh } from './trail';
+import { closingSpeedKmh, RIDING_KMH } from './trail';
 
 /** Timetables pad the last leg, so a slower figure would promise minutes that are not there. */
 const APPROACH_SPEED_KMH = { least: 40, most: 110 };
-/** Below this the phone is not on a moving train, and its pace says nothing. */
-const RIDING_KMH = 15;
 
 export interface RingEstimate {
   /** From the phone to the station; null with no position. */

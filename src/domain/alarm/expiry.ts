@@ -1,10 +1,10 @@
-import { DAY_MS, HOUR_MS } from '../time';
+import { DAY_MS } from '../time';
 import type { Alarm } from './alarm';
+import { LONGEST_DELAY_MS } from './destination';
+import { LONGEST_RUN_DAYS } from './run';
 import { closingSpeedKmh, hasTravelled } from './trail';
 
 const LIFETIME_MS = DAY_MS;
-/** How late a run may be, with no word of it, before it is taken to be over. Fog does this much. */
-const UNREPORTED_DELAY_MS = 18 * HOUR_MS;
 /** Faster than a fix drifts, and reached by a train that left only minutes ago. */
 const CLOSING_IN_KMH = 2;
 
@@ -14,9 +14,9 @@ export const expiresAtMs = ({ state, createdAt, firedAt }: Alarm) =>
 
 function isRunStillComing({ run, watch: { report } }: Alarm, nowMs: number): boolean {
   if (!run || report?.hasReachedStop || report?.change) return false;
-  // Without a timetable, allow for the longest run in the country.
-  const dueAtMs = report?.expectedAtMs ?? run.dueAtMs ?? Date.parse(run.startDate) + 4 * DAY_MS;
-  return nowMs < dueAtMs + UNREPORTED_DELAY_MS;
+  const dueAtMs =
+    report?.expectedAtMs ?? run.dueAtMs ?? Date.parse(run.startDate) + LONGEST_RUN_DAYS * DAY_MS;
+  return nowMs < dueAtMs + LONGEST_DELAY_MS;
 }
 
 function isPhoneStillTravelling(alarm: Alarm, nowMs: number): boolean {

@@ -4,7 +4,7 @@ import type { Alarm, RingReason } from './alarm';
 import { clamp, clockAlarmAtMs, likelyArrivalMs, watchingSinceMs } from './clock';
 import { expiresAtMs } from './expiry';
 import { fastestRunMs, leastKmToStation, stationPositions } from './reach';
-import { sleepsUntilMs } from './run';
+import { isNearlyDue, sleepsUntilMs } from './run';
 import { DENSEST_INTERVAL_MS, fixIntervalMs, OVERDUE_INTERVALS } from './sampling';
 
 /** Geofence events come minutes late, so a wider circle wakes the app in time to track closely. */
@@ -70,7 +70,7 @@ function nextCheckMs(alarm: Alarm, nowMs: number): number {
 /** Each report costs a provider call, so one is fetched only when it could change the ring. */
 export function wantsReport(alarm: Alarm, nowMs: number): boolean {
   const { report, reportAskedAtMs } = alarm.watch;
-  if (!alarm.run || alarm.state !== 'Armed' || sleepsUntilMs(alarm, nowMs)) return false;
+  if (!alarm.run || alarm.state !== 'Armed' || !isNearlyDue(alarm.run, nowMs)) return false;
   if (report?.hasReachedStop || report?.change) return false;
   if (reportAskedAtMs === null) return true;
 

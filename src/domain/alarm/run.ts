@@ -4,7 +4,7 @@ import { locatedPlaces } from '../live/path';
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { Schedule, ScheduleStop } from '../records/schedule';
 import { scheduledArrivalMs, scheduledDepartureMs } from '../stopTimes';
-import { MINUTE_MS } from '../time';
+import { DAY_MS, istMoment, MINUTE_MS } from '../time';
 import type { Alarm, LinkedRun, RunReport } from './alarm';
 import { fastestRunMs } from './reach';
 
@@ -12,10 +12,16 @@ import { fastestRunMs } from './reach';
 const WAKE_AHEAD_MS = 30 * MINUTE_MS;
 /** Wider than the widest trigger circle. */
 const APPROACH_RADIUS_KM = 40;
+export const LONGEST_RUN_DAYS = 4;
 
-export const runWithoutRoute = (startDate: string): LinkedRun => ({
+/** Someone on board may name the next day's run, or give the day on which they arrive. */
+const isFarOff = (leavesAtMs: number, daysToStop: number, nowMs: number) =>
+  leavesAtMs - nowMs > Math.max(daysToStop, 1) * DAY_MS + WAKE_AHEAD_MS;
+
+export const runWithoutRoute = (startDate: string, nowMs: number): LinkedRun => ({
   startDate,
   leavesAtMs: null,
+  isFarOff: isFarOff(istMoment(startDate), LONGEST_RUN_DAYS, nowMs),
   dueAtMs: null,
   notBeforeMs: null,
   stopKm: null,
@@ -28,9 +34,10 @@ export function linkRun(
   stop: ScheduleStop,
   startDate: string,
   station: Position,
+  nowMs: number,
 ): LinkedRun {
   const [origin, previous] = [stops[0], stops[stops.indexOf(stop) - 1]];
-  if (!origin || !previous) return runWithoutRoute(startDate);
+  if (!origin || !previous) return runWithoutRoute(startDate, nowMs);
 
   const leavesAtMs = scheduledDepartureMs(startDate, origin);
   const dueAtMs = scheduledArrivalMs(startDate, stop);
@@ -45,6 +52,7 @@ export function linkRun(
   return {
     startDate,
     leavesAtMs,
+    isFarOff: isFarOff(leavesAtMs ?? istMoment(startDate), stop.dayOffset, nowMs),
     dueAtMs,
     notBeforeMs: leavesPreviousMs && Math.min(leavesPreviousMs + lastLegMs, dueAtMs ?? Infinity),
     stopKm: stop.distanceKm,
@@ -57,11 +65,15 @@ export function linkRun(
   };
 }
 
+const nearlyDueAtMs = ({ leavesAtMs, startDate }: LinkedRun) =>
+  (leavesAtMs ?? istMoment(startDate)) - WAKE_AHEAD_MS;
+
+/** Until then the provider has nothing to report. */
+export const isNearlyDue = (run: LinkedRun, nowMs: number) => nowMs >= nearlyDueAtMs(run);
+
 /** When an alarm for a run that is still far off starts watching; null once it has. */
-export function sleepsUntilMs({ run }: Pick<Alarm, 'run'>, nowMs: number): number | null {
-  const wakesAtMs = (run?.leavesAtMs ?? -Infinity) - WAKE_AHEAD_MS;
-  return wakesAtMs > nowMs ? wakesAtMs : null;
-}
+export const sleepsUntilMs = ({ run }: Pick<Alarm, 'run'>, nowMs: number) =>
+  run?.isFarOff && !isNearlyDue(run, nowMs) ? nearlyDueAtMs(run) : null;
 
 function changeOf(live: LiveStatus, stop: LiveStop | undefined): RunReport['change'] {
   if (live.runState === 'cancelled') return 'cancelled';

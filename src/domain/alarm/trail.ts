@@ -8,6 +8,8 @@ const PACE_WINDOW_MS = HOUR_MS;
 const PACE_MIN_SPAN_MS = 5 * MINUTE_MS;
 /** More than an errand across town. */
 const JOURNEY_MIN_KM = 25;
+/** Below this the phone is not on a moving train, and its pace says nothing. */
+export const RIDING_KMH = 15;
 
 export function extendTrail(alarm: Alarm, fix: Fix): Watch['trail'] {
   const { trail } = alarm.watch;
@@ -33,3 +35,8 @@ export function hasTravelled(alarm: Alarm): boolean {
   const distancesKm = [...trail.map(([, km]) => km), kmToStation(alarm, lastFix)];
   return Math.max(...distancesKm) - Math.min(...distancesKm) >= JOURNEY_MIN_KM;
 }
+
+/** Whether the phone was on its way when last seen, and not waiting at home or on a platform. */
+export const isUnderWay = (alarm: Alarm) =>
+  hasTravelled(alarm) ||
+  Math.max(alarm.watch.lastFix?.speedKmh ?? 0, closingSpeedKmh(alarm) ?? 0) >= RIDING_KMH;
