@@ -15,8 +15,7 @@ config.cacheVersion = JSON.stringify([
 config.transformer.getTransformOptions = async () => ({
   transform: {
     experimentalImportSupport: true,
-    // The tracker's imports register tasks that Android may call as soon as the bundle has run.
-    inlineRequires: { blockList: { [require.resolve('./src/device/alarm/tracker.ts')]: true } },
+    inlineRequires: true,
   },
 });
 

@@ -12,7 +12,15 @@ import { stopSoundCheck } from './soundCheck';
 
 const onWake = () => dispatch({ type: 'check' });
 
+// Once notify-kit has shown a scheduled notification it deletes whatever is scheduled under that
+// id, which may by then be the next one. So each is scheduled again after it has been shown.
+function onCheckShown() {
+  phoneLayers.check.forget();
+  return onWake();
+}
+
 function onRingShown() {
+  phoneLayers.scheduledRing.forget();
   // The system put it up by itself. If a fix has just made it needless, it must come down again.
   if (!wantedAlert()) phoneLayers.alert.forget();
   return onWake();
@@ -36,7 +44,7 @@ export function startAlarmRuntime({ pushGateway }: { pushGateway: PushGateway })
     onFenceEntry: () => dispatch({ type: 'fenceEntry' }),
     onWake,
   });
-  ringer.listen({ onButton, onRingShown, onWake });
+  ringer.listen({ onButton, onRingShown, onCheckShown, onWake });
 
   onAppOpened(() => {
     const { tracking, fences, scheduledRing, check } = phoneLayers;

@@ -209,3 +209,16 @@ test.each([
   await app.fixReadiness(item);
   expect([isReady(), isAnnounced()]).toEqual([true, false]);
 });
+
+test.each(['ring', 'check'])(
+  'a %s that is moved just as Android shows it is set again',
+  async (id) => {
+    const phone = await armedPhone('android');
+    const { atMs, posting } = phone.tray.scheduled.get(id);
+    // notify-kit shows the old one, then deletes whatever is scheduled under its id.
+    phone.tray.post({ ...posting, fullScreenActivity: undefined });
+    phone.tray.unschedule(id);
+    await phone.wait();
+    expect(phone.tray.scheduled.get(id)).toMatchObject({ atMs });
+  },
+);

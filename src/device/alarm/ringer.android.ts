@@ -24,7 +24,7 @@ async function postAt(atMs: number, type: AlarmType, notification: Notification)
 export const ringer: Ringer = {
   canWakeApp: true,
 
-  listen({ onButton, onRingShown, onWake }) {
+  listen({ onButton, onRingShown, onCheckShown, onWake }) {
     async function handle({ type, detail: { notification, pressAction } }: Event) {
       const button = RING_BUTTONS.find((id) => id === pressAction?.id);
       if (type === EventType.ACTION_PRESS && button) {
@@ -33,7 +33,7 @@ export const ringer: Ringer = {
         await onRingShown();
       } else if (type === EventType.DELIVERED && notification?.id === CHECK_ID) {
         // Its message asks to open the app, and stays only if this code never gets to run.
-        await Promise.all([notifee.cancelDisplayedNotification(CHECK_ID), onWake()]);
+        await Promise.all([notifee.cancelDisplayedNotification(CHECK_ID), onCheckShown()]);
       } else if (type === EventType.APP_BLOCKED || type === EventType.CHANNEL_BLOCKED) {
         await onWake();
       }

@@ -17,8 +17,8 @@ let hasOwnService = false;
 let isBlocked = false;
 
 function toFix(location: Location.LocationObject): Fix {
-  const { lat, lng, atMs, accuracyM } = toPhoneFix(location);
-  return { lat, lng, atMs: Math.round(atMs), accuracyM: accuracyM ?? 0, isMocked: location.mocked };
+  const { atMs, accuracyM, ...fix } = toPhoneFix(location);
+  return { ...fix, atMs: Math.round(atMs), accuracyM: accuracyM ?? 0, isMocked: location.mocked };
 }
 
 const updateOptions = (intervalMs: number): Location.LocationTaskOptions => ({
@@ -46,6 +46,7 @@ async function stopTask(name: string) {
 
 export const tracker: Tracker = {
   listen({ onFixes, onFenceEntry, onWake }) {
+    standInService.register();
     TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
       FIXES_TASK,
       async ({ data }) => {

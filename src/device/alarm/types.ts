@@ -44,6 +44,7 @@ export interface Ringer {
   listen(handlers: {
     onButton(button: RingButton, journeyId: unknown): Promise<void>;
     onRingShown(): Promise<void>;
+    onCheckShown(): Promise<void>;
     onWake(): Promise<void>;
   }): void;
   show(alert: RingAlert | null): Promise<void>;
@@ -60,6 +61,8 @@ export interface Player {
 
 /** Keeps tracking at full rate when expo-location's own service cannot be started. */
 export interface StandInService {
+  /** Call at entry scope: the system can restart the service with nothing mounted. */
+  register(): void;
   start(message: Message): Promise<void>;
   stop(): Promise<void>;
   /** Every background task ends by awaiting this. */
