@@ -47,7 +47,7 @@ export function TrainOutline({ train, asked, showsClasses }: Props) {
         <Badge label={t(TRAIN_TYPE_KEYS[train.type])} />
       </Row>
       <Column>
-        <Row gap="xs">
+        <Row wrap gap="xs" justify="flex-end">
           <Text {...TIME_TEXT}>{clock(train.departs)}</Text>
           <View style={styles.rail} />
           {!areTimesWide && (

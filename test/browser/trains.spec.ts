@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { wireTrainList } from '../builders/wireLists';
 import { expect, test } from './fixtures';
+import { doubleTextSize } from './largeText';
 
 const DELHI_TO_MUMBAI = '/trains?from=NDLS&to=MMCT&date=2027-01-08';
 const SCHEDULE_CALL = /trains\/\d{5}$/;
@@ -145,3 +146,20 @@ test('a mistyped code is not taken for a day without trains', async ({ page }) =
   await page.goto('/trains?from=NDLS&to=ZZZZZ');
   await expect(page.getByText('ZZZZZ is not in the station list')).toBeVisible();
 });
+
+for (const clock24 of [true, false]) {
+  test.describe(`at 320 px with large text and the ${clock24 ? 24 : 12}-hour clock`, () => {
+    test.use({ viewport: { width: 320, height: 740 }, settings: { clock24 } });
+
+    test('no time breaks in two', async ({ page }) => {
+      await doubleTextSize(page);
+      await page.goto(DELHI_TO_MUMBAI);
+      const times = card(page, '12904').getByText(/^\d+:\d\d/);
+      await expect(times).toHaveCount(2);
+      const lineCounts = await times.evaluateAll((texts) =>
+        texts.map((text) => Math.round(text.clientHeight / parseFloat(text.style.lineHeight))),
+      );
+      expect(lineCounts).toEqual([1, 1]);
+    });
+  });
+}
