@@ -3,7 +3,8 @@ import { bundleProxy } from './bundleProxy';
 import { runCommand } from './runCommand';
 
 // npm runs `prepare` to pack Seeti and to install it from git, but also in a developer's checkout.
-const { npm_command: command = '', INIT_CWD: startedIn = '' } = process.env;
+const command = process.env.npm_command ?? '';
+const startedIn = process.env.INIT_CWD ?? '';
 const isCheckoutInstall =
   !['pack', 'publish'].includes(command) && startedIn.startsWith(process.cwd());
 
