@@ -3,3 +3,5 @@ export const springs = {
   sheet: { damping: 22, stiffness: 200, mass: 1, overshootClamping: true },
   highlight: { damping: 32, stiffness: 380, mass: 1 },
 } as const;
+
+export const SHEET_RISE_PX = 120;

@@ -1,21 +1,12 @@
 import { View, type ViewProps } from 'react-native';
+import { browserAnimation } from '@/components/ui/browserAnimation';
 import { PULSE } from './pulse';
 
-function startPulse(element: unknown) {
-  if (!(element instanceof Element) || matchMedia('(prefers-reduced-motion)').matches) return;
-  const pulse = element.animate(
-    { transform: ['none', `scale(${PULSE.scale})`] },
-    {
-      duration: PULSE.duration,
-      iterations: Infinity,
-      direction: 'alternate',
-      easing: 'ease-in-out',
-    },
-  );
-  return () => pulse.cancel();
-}
+const pulse = browserAnimation(
+  { transform: ['none', `scale(${PULSE.scale})`] },
+  { duration: PULSE.duration, iterations: Infinity, direction: 'alternate', easing: 'ease-in-out' },
+);
 
-/** The browser's own animation, since a ring cannot wait for the script that holds Reanimated. */
 export const PulsingView = ({ style }: Pick<ViewProps, 'style'>) => (
-  <View ref={startPulse} style={style} />
+  <View ref={pulse} style={style} />
 );

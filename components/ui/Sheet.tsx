@@ -1,20 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Palette } from '@/constants/colors';
-import { springs } from '@/constants/motion';
 import { radius } from '@/constants/radius';
 import { size, space } from '@/constants/spacing';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { RisingView } from './RisingView';
 import { SystemTheme } from './SystemTheme';
 import { Text } from './Text';
-
-const RISE_PX = 120;
 
 interface Props {
   visible: boolean;
@@ -59,9 +56,6 @@ function Panel({
   const styles = useStyles(makeStyles);
   const { t } = useWording();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(RISE_PX);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  useEffect(() => drop.set(withSpring(0, springs.sheet)), [drop]);
 
   return (
     <KeyboardAvoidingView
@@ -69,13 +63,8 @@ function Panel({
       style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <Animated.View
-        style={[
-          styles.panel,
-          tall && styles.tall,
-          { paddingBottom: insets.bottom + space.lg },
-          rising,
-        ]}
+      <RisingView
+        style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom + space.lg }]}
       >
         <Row style={styles.inset}>
           <Column fill>
@@ -103,7 +92,7 @@ function Panel({
             {footer}
           </Column>
         )}
-      </Animated.View>
+      </RisingView>
     </KeyboardAvoidingView>
   );
 }
