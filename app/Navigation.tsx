@@ -5,6 +5,7 @@ import { useWording } from '@/hooks/useWording';
 import { guardScreen } from './guardScreen';
 import { LaterScreen } from './LaterScreen';
 import { linking, type StackParams } from './routes';
+import { continueStartUp } from './startUp';
 import { Tabs } from './tabs/Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -19,6 +20,7 @@ export function Navigation() {
     <NavigationContainer
       linking={linking}
       theme={theme}
+      onReady={continueStartUp}
       documentTitle={{ formatter: () => t('app_name') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>

@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SystemTheme } from '@/components/ui/SystemTheme';
@@ -14,7 +13,7 @@ import { useWording } from '@/hooks/useWording';
 import { declareLanguage } from '@/src/device/appShell';
 import { Navigation } from './Navigation';
 import { RingingOverlay } from './RingingOverlay';
-import { loadSavedData } from './savedData';
+import { beginStartUp, MAY_DRAW_EARLY, useStartUpStage } from './startUp';
 
 export function Root() {
   return (
@@ -31,23 +30,18 @@ export function Root() {
 function AppColumn() {
   const styles = useStyles(makeStyles);
   const { language } = useWording();
-  const [isLoaded, setIsLoaded] = useState(false);
+  const stage = useStartUpStage();
 
   useEffect(() => declareLanguage(language), [language]);
-  useEffect(() => {
-    void loadSavedData().then(() => {
-      setIsLoaded(true);
-      hideSplashScreen();
-    });
-  }, []);
+  useEffect(() => void beginStartUp(), []);
 
   return (
     <View style={styles.window}>
       <StatusBar style="auto" />
       <View style={styles.column}>
-        {isLoaded && <Navigation />}
+        {stage !== 'blank' && <Navigation />}
         <ToastHost />
-        <RingingOverlay />
+        {(stage === 'loaded' || !MAY_DRAW_EARLY) && <RingingOverlay />}
       </View>
     </View>
   );

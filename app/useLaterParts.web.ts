@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { LaterPartsLoad } from './laterParts';
+import { useStartUpStage } from './startUp';
 
 const store = createStore<LaterPartsLoad>(() => ({ parts: null }));
 
@@ -13,9 +14,12 @@ function load() {
   );
 }
 
-/** In a browser they are a second script, which runs once the first frame is out. */
+/** In a browser they are a second script, which runs once all of Home is drawn. */
 export function useLaterParts() {
   const isOnline = useIsOnline();
-  useEffect(() => void requestAnimationFrame(load), [isOnline]);
+  const isLoaded = useStartUpStage() === 'loaded';
+  useEffect(() => {
+    if (isLoaded) requestAnimationFrame(load);
+  }, [isLoaded, isOnline]);
   return useStore(store);
 }

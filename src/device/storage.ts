@@ -18,6 +18,8 @@ async function removeUnder(prefix: string) {
 
 export const eraseStorage = () => removeUnder(ROOT);
 
+export const hasRecords = async (name: string) => (await keysUnder(`${ROOT}${name}/`)).length > 0;
+
 export interface Collection<T> {
   /** Null when the record is missing or damaged. */
   read(id: string): Promise<T | null>;
@@ -30,7 +32,7 @@ export interface Collection<T> {
 }
 
 /** Keeps each record under a key of its own, so that a damaged one loses no other. */
-export function collection<T>(name: string, schema: z.ZodType<T>): Collection<T> {
+export function collection<T>(name: string, schema: Pick<z.ZodType<T>, 'parse'>): Collection<T> {
   const prefix = `${ROOT}${name}/`;
 
   function decode(json: string | null): T | null {

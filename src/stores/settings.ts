@@ -8,21 +8,33 @@ export type AlarmSound = (typeof ALARM_SOUNDS)[number];
 
 export const CLIENT_CHOICES = ['real', 'fake', 'slow', 'failing', 'missing'] as const;
 
-// Each field falls back by itself, so one bad value keeps the other choices.
-const settingsSchema = z.object({
-  language: z.enum(LANGUAGES).catch('en'),
-  sound: z.enum(ALARM_SOUNDS).catch('whistle'),
-  vibrate: z.boolean().catch(true),
-  clock24: z.boolean().catch(true),
-  /** Has an effect in development builds only. */
-  client: z.enum(CLIENT_CHOICES).catch('real'),
-});
-export type Settings = z.infer<typeof settingsSchema>;
+const DEFAULTS = {
+  language: 'en',
+  sound: 'whistle',
+  vibrate: true,
+  clock24: true,
+  client: 'real',
+} as const;
 
-const stored = collection('settings', settingsSchema);
+// Each field falls back by itself, so one bad value keeps the other choices. The schema is built
+// on use, which spares a start without stored settings from loading zod.
+const parse = (record: unknown) =>
+  z
+    .object({
+      language: z.enum(LANGUAGES).catch(DEFAULTS.language),
+      sound: z.enum(ALARM_SOUNDS).catch(DEFAULTS.sound),
+      vibrate: z.boolean().catch(DEFAULTS.vibrate),
+      clock24: z.boolean().catch(DEFAULTS.clock24),
+      /** Has an effect in development builds only. */
+      client: z.enum(CLIENT_CHOICES).catch(DEFAULTS.client),
+    })
+    .parse(record);
+export type Settings = ReturnType<typeof parse>;
+
+const stored = collection('settings', { parse });
 const RECORD_ID = 'current';
 
-export const settingsStore = createStore<Settings>(() => settingsSchema.parse({}));
+export const settingsStore = createStore<Settings>(() => DEFAULTS);
 
 export async function loadSettings() {
   settingsStore.setState((await stored.read(RECORD_ID)) ?? settingsStore.getInitialState());
