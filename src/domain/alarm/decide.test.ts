@@ -35,6 +35,10 @@ test('a jump into the circle asks for a fresh fix, and counts only if a new one 
   expect(after([...jump, fix(4, 32_000)]).alarm.ringReason).toBe('near');
 });
 
+test('a jump into the circle asks at once, even straight after another doubted fix', () => {
+  expect(after([fix(40, 0), fix(20, 1000), fix(4.8, 2000)]).wantsFreshFix).toBe(true);
+});
+
 test.each([
   ['a jump away', fix(300, 20_000)],
   ['a coarse fix that may be in the circle', fix(9, 20_000, 8000)],

@@ -16,7 +16,7 @@ const LEAP_KM = 5;
 const AT_STATION_KM = 1;
 /** The station lies between two fixes when going by way of it is at most this much longer. */
 const PASSED_DETOUR = 1.15;
-/** A second opinion that disagrees does not ask for a third straight away. */
+/** A second opinion that disagrees asks for a third straight away only from the circle. */
 const ASK_AGAIN_AFTER_MS = 30 * SECOND_MS;
 /** Satellite time and the phone's own differ a little. */
 const CLOCK_SKEW_MS = 10 * SECOND_MS;
@@ -31,6 +31,7 @@ interface Sighting {
 }
 
 const isGood = (fix: Fix) => errorKm(fix) <= GOOD_ERROR_KM;
+const isInCircle = (alarm: Alarm, fix: Fix) => kmToStation(alarm, fix) <= alarm.triggerKm;
 
 function canFollow(earlier: Fix, later: Fix): boolean {
   const reachKm = (Math.abs(later.atMs - earlier.atMs) / HOUR_MS) * IMPOSSIBLE_SPEED_KMH;
@@ -107,6 +108,17 @@ function believe(alarm: Alarm, reported: Fix, nowMs: number): Alarm {
   return reason ? ring(moved, reason, nowMs) : moved;
 }
 
+function doubt(alarm: Alarm, fix: Fix): Sighting {
+  const { doubtedFix } = alarm.watch;
+  return {
+    alarm: withWatch(alarm, { doubtedFix: fix }),
+    wantsFreshFix:
+      !doubtedFix ||
+      fix.atMs - doubtedFix.atMs > ASK_AGAIN_AFTER_MS ||
+      (isInCircle(alarm, fix) && !isInCircle(alarm, doubtedFix)),
+  };
+}
+
 function applyFix(alarm: Alarm, fix: Fix, nowMs: number): Sighting {
   // iOS marks a position as invalid with a negative accuracy.
   if (!hasPosition(fix) || fix.accuracyM < 0 || isOutdated(alarm, fix, nowMs)) return { alarm };
@@ -116,22 +128,20 @@ function applyFix(alarm: Alarm, fix: Fix, nowMs: number): Sighting {
   const isPossible = !lastFix || canFollow(lastFix, fix);
   const isSecondOpinion =
     doubtedFix !== null && fix.atMs > doubtedFix.atMs && canFollow(doubtedFix, fix);
-  const doubt = (doubter = alarm): Sighting => ({
-    alarm: withWatch(doubter, { doubtedFix: fix }),
-    wantsFreshFix: !doubtedFix || fix.atMs - doubtedFix.atMs > ASK_AGAIN_AFTER_MS,
-  });
 
-  const isInside = kmToStation(alarm, fix) <= alarm.triggerKm;
+  const isInside = isInCircle(alarm, fix);
   if (isPossible && !isSecondOpinion && isRiskyLeap(alarm, fix)) {
     // It may be the only glimpse of the station, so it rings, but offers "Keep watching".
     const rings = isInside && isGood(fix) && alarm.state === 'Armed';
-    return doubt(rings ? ring(alarm, 'roughlyNear', nowMs) : alarm);
+    return doubt(rings ? ring(alarm, 'roughlyNear', nowMs) : alarm, fix);
   }
   if (isGood(fix)) {
-    return isPossible || isSecondOpinion ? { alarm: believe(alarm, fix, nowMs) } : doubt();
+    return isPossible || isSecondOpinion
+      ? { alarm: believe(alarm, fix, nowMs) }
+      : doubt(alarm, fix);
   }
   if (isInside) {
-    return isPossible && isSecondOpinion ? { alarm: ringRoughly(alarm, nowMs) } : doubt();
+    return isPossible && isSecondOpinion ? { alarm: ringRoughly(alarm, nowMs) } : doubt(alarm, fix);
   }
   // A coarse fix helps only when it clears the circle and rules out more than the last one does.
   const earliestMs = (from: Fix) => from.atMs + fastestRunMs(leastKmToStation(alarm, from));
