@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -37,7 +38,7 @@ export function MovementLine({ ticket, before, now, checkedAt }: Props) {
   if (!words) return null;
   const { icon, tone } = LOOKS[kind];
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.line}>
       <Icon glyph={icon} size={14} tone={tone} />
       <Text variant="caption" weight="semibold" tone={tone}>
         {words}
@@ -45,3 +46,5 @@ export function MovementLine({ ticket, before, now, checkedAt }: Props) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ line: { maxWidth: '100%' } });

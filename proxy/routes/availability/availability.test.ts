@@ -16,6 +16,7 @@ async function start(options?, env?) {
   nowMs = NOW_MS;
   railway = seatRailway(options);
   server = await serve({
+    writeLog: () => {},
     port: 0,
     env,
     now: () => nowMs,
