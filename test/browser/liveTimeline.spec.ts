@@ -117,6 +117,8 @@ test('the status is shared as plain text', async ({ live, page, context }) => {
 
 test('a train that loaded becomes a recent search', async ({ live, page }) => {
   await live.open();
+  // Without the directory, the name can only have come from the search.
+  await page.route('**/v1/directory*', (route) => route.abort());
   await page.goto('/live');
   await expect(page.getByTestId('suggestion')).toContainText('Trivandrum Rajdhani');
 });
