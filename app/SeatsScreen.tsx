@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { SeatForm } from '@/components/seats/SeatForm';
 import { SeatResults } from '@/components/seats/SeatResults';
@@ -30,6 +31,8 @@ export function SeatsScreen({ navigation, route }: ScreenProps<'Seats'>) {
   const journey = asked && chosenJourney(choices, today, schedule.data?.stops);
   const grid = useSeatGrid(isAwaitingStops ? null : journey);
   useRememberSearch(grid.data && { kind: 'seats', params: choices }, grid.data?.train.name);
+  // The phone's own Back leads from the form to the grid too.
+  usePreventRemove(isEditing && journey !== null, () => setIsEditing(false));
 
   function choose(change: Partial<SeatChoices>) {
     navigation.setParams(change);
@@ -43,7 +46,7 @@ export function SeatsScreen({ navigation, route }: ScreenProps<'Seats'>) {
         initial={choices}
         today={today}
         onSubmit={choose}
-        onBack={journey ? () => setIsEditing(false) : navigation.goBack}
+        onBack={navigation.goBack}
       />
     );
   }

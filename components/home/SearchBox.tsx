@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { PasteButton } from '@/components/shared/PasteButton';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useWording } from '@/hooks/useWording';
 import { pnrsIn, readPnr, TRAIN_DIGITS, withoutMessage } from '@/src/domain/pnr/readPnr';
 import type { Search } from '@/src/domain/records/search';
@@ -32,6 +33,8 @@ export function SearchBox({ onOpen, children }: Props) {
     setError(read.kind === 'tooLong' ? t('pnr_error_too_long') : undefined);
     if (read.kind !== 'tooLong') setText(withoutMessage(typed, read));
   }
+
+  useAndroidBack(text !== '', () => change(''));
 
   function open(search: Search) {
     Keyboard.dismiss();
