@@ -109,8 +109,13 @@ export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'
           onCancel={alarm.clearResult}
         />
       )}
-      {result?.outcome === 'blocked' && (
-        <BlockedSheet item={result.item} onRetry={alarm.saveAgain} onClose={alarm.clearResult} />
+      {alarm.refused && (
+        <BlockedSheet
+          item={alarm.refused}
+          isRetrying={alarm.isSaving}
+          onRetry={alarm.saveAgain}
+          onClose={alarm.clearRefused}
+        />
       )}
     </Screen>
   );

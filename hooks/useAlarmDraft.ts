@@ -1,11 +1,12 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { armAlarm, type ArmResult } from '@/src/alarm/actions';
 import { prepareAlarm, type AlarmRequest } from '@/src/alarm/prepare';
 import { readinessStore, requestItem } from '@/src/alarm/readiness';
 import { destinationName } from '@/src/alarm/texts';
 import { firstPosition } from '@/src/device/firstPosition';
-import type { AlarmDraft } from '@/src/domain/alarm/alarm';
+import type { AlarmDraft, ReadinessItem } from '@/src/domain/alarm/alarm';
 import { estimateRing } from '@/src/domain/alarm/estimate';
 import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import { alarmsStore } from '@/src/stores/alarms';
@@ -83,11 +84,14 @@ export function useAlarmDraft(request: AlarmRequest, triggerKm: number, screen: 
     }
   }
 
+  // Kept through a retry, which can end before iOS would let the sheet open again.
+  const [refused, setRefused] = useState<ReadinessItem | null>(null);
   const saving = useMutation({
     mutationFn: arm,
     networkMode: 'always',
     onSuccess: announce,
     onError: reportFailedSave,
+    onSettled: (result) => setRefused(result?.outcome === 'blocked' ? result.item : null),
   });
 
   return {
@@ -98,6 +102,8 @@ export function useAlarmDraft(request: AlarmRequest, triggerKm: number, screen: 
     isSaving: saving.isPending,
     result: saving.data,
     clearResult: saving.reset,
+    refused,
+    clearRefused: () => setRefused(null),
     save: () => saving.mutate(false),
     replace: () => saving.mutate(true),
     saveAgain: () => saving.mutate(saving.variables ?? false),

@@ -18,11 +18,12 @@ function explanation(item: ReadinessItem): TextKey {
 interface Props {
   /** What the traveller refused. */
   item: ReadinessItem;
+  isRetrying: boolean;
   onRetry: () => void;
   onClose: () => void;
 }
 
-export function BlockedSheet({ item, onRetry, onClose }: Props) {
+export function BlockedSheet({ item, isRetrying, onRetry, onClose }: Props) {
   const { t } = useWording();
   const hasSettings = hasSettingsFor(item);
   const waysOn = (
@@ -38,6 +39,7 @@ export function BlockedSheet({ item, onRetry, onClose }: Props) {
       <Button
         variant={hasSettings ? 'secondary' : 'primary'}
         label={t('try_again')}
+        loading={isRetrying}
         onPress={onRetry}
       />
     </>

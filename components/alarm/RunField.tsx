@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { DateSheet } from '@/components/shared/DateSheet';
+import { Months } from '@/components/shared/DateSheet';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
@@ -35,6 +35,11 @@ export function RunField({ schedule, stationCode, value, onChange, error }: Prop
     ? t('alarm_run_from', { station: nameOf(schedule.train.fromCode, schedule.train.fromName) })
     : t('alarm_run');
 
+  function pick(startDate: string) {
+    close();
+    onChange(startDate);
+  }
+
   const runs = offeredRuns(schedule, stationCode, nowMs).map(({ startDate, arrival }) => (
     <ListRow
       key={startDate}
@@ -50,10 +55,7 @@ export function RunField({ schedule, stationCode, value, onChange, error }: Prop
         })
       }
       trailing={startDate === value && <Icon glyph={CircleCheck} tone="good" />}
-      onPress={() => {
-        close();
-        onChange(startDate);
-      }}
+      onPress={() => pick(startDate)}
     />
   ));
 
@@ -66,25 +68,31 @@ export function RunField({ schedule, stationCode, value, onChange, error }: Prop
         onPress={() => setSheet('runs')}
       />
       <FieldError message={error} />
+      {/* One sheet for both steps: iOS refuses a modal while another is closing. */}
       <Sheet
-        visible={sheet === 'runs'}
-        title={t('alarm_run_choose')}
+        visible={sheet !== null}
+        title={t(sheet === 'runs' ? 'alarm_run_choose' : 'date_choose')}
         subtitle={label}
         onClose={close}
         footer={
-          <Button
-            variant="secondary"
-            icon={CalendarDays}
-            label={t('alarm_run_other')}
-            onPress={() => setSheet('calendar')}
-          />
+          sheet === 'runs' && (
+            <Button
+              variant="secondary"
+              icon={CalendarDays}
+              label={t('alarm_run_other')}
+              onPress={() => setSheet('calendar')}
+            />
+          )
         }
       >
-        <Column role="radiogroup" aria-label={label}>
-          {runs}
-        </Column>
+        {sheet === 'runs' ? (
+          <Column role="radiogroup" aria-label={label}>
+            {runs}
+          </Column>
+        ) : (
+          <Months value={value} onChange={pick} />
+        )}
       </Sheet>
-      <DateSheet visible={sheet === 'calendar'} value={value} onChange={onChange} onClose={close} />
     </>
   );
 }

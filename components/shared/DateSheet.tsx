@@ -45,7 +45,7 @@ export function DateSheet({ visible, value, onChange, onClose }: Props) {
 const firstOfMonth = (date: string) => `${date.slice(0, 8)}01`;
 const NoHeader = () => null;
 
-function Months({ value, onChange }: Pick<Props, 'value' | 'onChange'>) {
+export function Months({ value, onChange }: Pick<Props, 'value' | 'onChange'>) {
   const { t, weekdays } = useWording();
   const today = istDate(useNow());
   const lastDay = addDays(today, MAX_DAYS_AHEAD);
