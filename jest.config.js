@@ -13,22 +13,37 @@ const node = {
   modulePathIgnorePatterns,
 };
 
+const native = {
+  displayName: 'native',
+  preset: 'jest-expo',
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupNative.ts'],
+  moduleNameMapper: {
+    ...alias,
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  modulePathIgnorePatterns,
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     { ...node, testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/release/'] },
     { ...node, displayName: 'release', testMatch: ['<rootDir>/test/release/*.test.ts'] },
-    {
-      displayName: 'native',
-      preset: 'jest-expo',
-      testMatch: ['**/*.test.tsx'],
-      setupFiles: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupNative.ts'],
-      moduleNameMapper: {
-        ...alias,
-        '^lucide-react-native/icons/(.*)$':
-          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    { ...native, testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/native/'] },
+    ...['android', 'ios'].map((platform) => ({
+      ...native,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/test/native/*.test.tsx'],
+      // These presets expect a Babel config file, which Expo itself no longer needs.
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+        ],
       },
-      modulePathIgnorePatterns,
-    },
+    })),
   ],
 };

@@ -1,0 +1,43 @@
+// These only agree to what is asked. `test/phone` has the stand-ins that behave like a phone.
+const mockGranted = async () => ({ granted: true });
+const mockDone = async () => {};
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: mockGranted,
+  getBackgroundPermissionsAsync: mockGranted,
+  requestForegroundPermissionsAsync: mockGranted,
+  hasServicesEnabledAsync: async () => true,
+  watchPositionAsync: async () => ({ remove() {} }),
+  getCurrentPositionAsync: () => Promise.reject(new Error('No position yet.')),
+  startLocationUpdatesAsync: mockDone,
+  startGeofencingAsync: mockDone,
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: mockDone }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  AndroidAudioUsage: {},
+  AndroidAudioContentType: {},
+  AndroidNotificationVisibility: {},
+  SchedulableTriggerInputTypes: {},
+  getPermissionsAsync: jest.fn(mockGranted),
+  requestPermissionsAsync: mockDone,
+  setNotificationHandler() {},
+  addNotificationResponseReceivedListener() {},
+  getLastNotificationResponse: () => null,
+  setNotificationChannelAsync: mockDone,
+  setNotificationCategoryAsync: mockDone,
+  scheduleNotificationAsync: mockDone,
+  cancelScheduledNotificationAsync: mockDone,
+  dismissNotificationAsync: mockDone,
+}));
+jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: mockDone }));
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
+jest.mock('@/src/device/alarm/player', () => ({ player: { play: mockDone } }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Circle: 'MapCircle',
+  Marker: 'MapMarker',
+  Polyline: 'MapPolyline',
+}));
