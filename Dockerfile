@@ -4,7 +4,7 @@ WORKDIR /seeti
 COPY package.json package-lock.json ./
 RUN npm ci --ignore-scripts --no-audit --no-fund
 COPY . .
-RUN npm run proxy:build
+RUN npm run --ignore-scripts proxy:build
 
 FROM node:20-slim
 ENV NODE_ENV=production

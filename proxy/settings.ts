@@ -18,10 +18,20 @@ const addressRange = z.union([
 ]);
 
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  PORT: z.coerce
+    .number('It must be a whole number up to 65535.')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(8080),
   HOST: z.string().default('0.0.0.0'),
   RAIL_API_KEY: z.string('It is not set. Put your RailRadar key in the environment or in .env.'),
-  RAIL_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.railradar.in/v1'),
+  RAIL_API_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'It must be an address that starts with https:// or http://.',
+    })
+    .default('https://api.railradar.in/v1'),
   RAIL_API_CALLS_PER_MIN: count.default(30),
   RAIL_API_CALLS_PER_MONTH: count.default(30_000),
   CLIENT_REQUESTS_PER_MIN: count.default(USUAL_CLIENT_REQUESTS_PER_MIN),
@@ -32,7 +42,12 @@ const settingsSchema = z.object({
       'List the addresses of your load balancers, such as loopback or 10.0.0.0/8.',
     )
     .optional(),
-  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+  REDIS_URL: z
+    .url({
+      protocol: /^rediss?$/,
+      error: 'It must be an address that starts with redis:// or rediss://.',
+    })
+    .optional(),
   METRICS_TOKEN: z.string().optional(),
 });
 

@@ -15,6 +15,7 @@ const SOURCE_FOLDERS = [
   'dev',
   'hooks',
   'public',
+  'scripts/build',
   'src',
 ];
 const SOURCE_FILES = [
@@ -24,6 +25,13 @@ const SOURCE_FILES = [
   'metro.config.js',
   'package-lock.json',
 ];
+
+/** Without its scheme, an address would be taken for a path on the page's own origin. */
+function checkProxyUrl() {
+  const address = process.env.PROXY_URL?.trim();
+  if (address && !/^https?:$/.test(URL.parse(address)?.protocol ?? ''))
+    throw new Error('PROXY_URL: It must be an address that starts with https:// or http://.');
+}
 
 function fingerprint() {
   const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
@@ -40,6 +48,7 @@ function fingerprint() {
 
 /** Builds the web app that `npm start` serves, unless the last build is still current. */
 export async function ensureWebBuild() {
+  checkProxyUrl();
   await ensureStations();
   const current = fingerprint();
   if (existsSync(WEB_BUILD) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === current) return;
