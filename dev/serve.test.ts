@@ -16,6 +16,15 @@ it('serves labelled sample data to any page when there is no key', async () => {
   expect(data.examples).not.toEqual([]);
 });
 
+it('answers every example PNR, whichever was tried before', async () => {
+  const proxy = await start();
+  const { examples } = (await proxy.get('/v1/examples')).data;
+  const tickets = examples.filter(({ kind }) => kind === 'pnr');
+  const replies = [];
+  for (const { params } of [...tickets, ...tickets]) replies.push(await proxy.checkPnr(params.pnr));
+  expect(statusesOf(replies)).toEqual([200]);
+});
+
 it.each([
   ['no limits', {}, [404]],
   ['the limits that are set', { RAIL_API_CALLS_PER_MIN: '10' }, [404, 429]],

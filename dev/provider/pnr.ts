@@ -1,22 +1,10 @@
 import { parseStatus } from '@/src/domain/pnr/status';
 import type { Example } from '@/src/domain/records/search';
-import { addDays, istDate, istInstant, istMoment } from '@/src/domain/time';
+import { addDays, istDate, istInstant } from '@/src/domain/time';
 import { type Call, Refusal } from './call';
 import { SAMPLE_TICKETS, type SampleTicket } from './pnrTickets';
 import { runUnderWay } from './runs';
 import { findTrain, haltAt, momentOf, nextStartDate, startDateFor } from './timetable';
-
-/** Answers at any hour as the reservation system does between 23:45 and 00:20. */
-const CLOSED_PNR = '2000002345';
-const REOPENS_AT = '00:20';
-
-function closedForTheNight(nowMs: number) {
-  const today = istDate(nowMs);
-  const dayOffset = nowMs < istMoment(today, REOPENS_AT) ? 0 : 1;
-  return new Refusal(503, 'PRS:MAINTENANCE', 'The reservation system is closed.', {
-    retryAfter: istInstant(istMoment(today, REOPENS_AT, dayOffset)),
-  });
-}
 
 function wirePassenger([atBooking, now]: [string, string], quota: string) {
   const wireStatus = (formatted: string) => {
@@ -66,7 +54,6 @@ function wireTrain(ticket: SampleTicket, nowMs: number) {
 
 /** The `data` of `GET /pnr/:pnr`. */
 export function pnrReply({ params: { pnr = '' }, nowMs }: Call): object {
-  if (pnr === CLOSED_PNR) throw closedForTheNight(nowMs);
   const ticket = SAMPLE_TICKETS[pnr];
   if (!ticket) throw new Refusal(404, 'PRS:PNR_FLUSHED', 'No such PNR.');
 
@@ -91,8 +78,7 @@ export function pnrReply({ params: { pnr = '' }, nowMs }: Call): object {
 }
 
 export function pnrExamples(): Example[] {
-  const closed = { label: { en: 'Closed for the night', hi: 'रात में आरक्षण बंद' } };
-  return Object.entries({ ...SAMPLE_TICKETS, [CLOSED_PNR]: closed }).map(([pnr, { label }]) => ({
+  return Object.entries(SAMPLE_TICKETS).map(([pnr, { label }]) => ({
     kind: 'pnr',
     params: { pnr },
     label,

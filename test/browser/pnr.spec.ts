@@ -225,8 +225,10 @@ test('the longest word in a station’s name stays whole at 320 px', async ({ pa
   expect(lineCount).toBe(1);
 });
 
-test('says when the reservation system reopens', async ({ page }) => {
-  await checkPnr(page, '2000002345');
+test('says when the reservation system reopens', async ({ page, provider }) => {
+  const error = { code: 'PRS:MAINTENANCE', details: { retryAfter: '2027-01-08T00:20:00+05:30' } };
+  provider.answer(/pnr/, { success: false, error }, 503);
+  await checkPnr(page, PNR);
   await expect(page.getByText('reservation system reopens at 00:20')).toBeVisible();
 });
 
