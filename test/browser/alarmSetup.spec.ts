@@ -164,3 +164,13 @@ test('warns of a run that is cancelled, or already past the stop', async ({ page
   await page.goto('/alarm/new?station=KOTA&train=12951&date=2027-01-06');
   await expect(page.getByText('This run has already reached Kota Jn')).toBeVisible();
 });
+
+test('with an alarm on, the browser asks before the page is left', async ({ alarm, page }) => {
+  await alarm.arm();
+  await expect(alarm.active).toContainText('40 km');
+  const question = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  expect((await question).type()).toBe('beforeunload');
+  await (await question).dismiss();
+  await expect(alarm.active).toBeVisible();
+});

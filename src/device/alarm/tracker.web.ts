@@ -32,6 +32,9 @@ async function keepScreenOn(isOn: boolean) {
   if (isOn) await Promise.allSettled([activateKeepAwakeAsync(WAKE_LOCK)]);
 }
 
+/** Leaving the page, even by Back, silences the alarm. */
+const askBeforeLeaving = (event: Event) => event.preventDefault();
+
 export const tracker: Tracker = {
   listen({ onFixes, onWake }) {
     deliver = onFixes;
@@ -48,6 +51,7 @@ export const tracker: Tracker = {
       renewWatch();
       renewal = setInterval(renewWatch, request.intervalMs);
     }
+    window.onbeforeunload = request && askBeforeLeaving;
     await keepScreenOn(request !== null);
   },
 
