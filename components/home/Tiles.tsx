@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Map from 'lucide-react-native/icons/map';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { cardSurface } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -24,7 +24,8 @@ const OTHERS = [
 ] as const;
 
 /** A tile is never narrower than its label, so large text wraps the row and splits no word. */
-const onTwoLines = (label: string) => label.replace(/ (?=\S+$)/, '\n');
+const onTwoLines = (label: string) =>
+  Platform.OS === 'web' ? label : label.replace(/ (?=\S+$)/, '\n');
 
 type Tile = (typeof MAIN | typeof OTHERS)[number];
 
@@ -77,6 +78,7 @@ const makeStyles = (palette: Palette) =>
     },
     // Wider than any label at its usual size, which keeps a row's tiles equal. It fits 320 px.
     mainLabel: { minWidth: 81 },
-    otherLabel: { minWidth: 57 },
+    // A browser wraps it by itself, so that the page's text holds the whole name.
+    otherLabel: { minWidth: 57, ...Platform.select<object>({ web: { width: 'min-content' } }) },
     well: { padding: 9, borderRadius: radius.md, backgroundColor: palette.well },
   });

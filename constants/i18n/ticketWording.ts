@@ -1,4 +1,4 @@
-import { groupPnr, type PnrReading } from '@/src/domain/pnr/readPnr';
+import type { PnrReading } from '@/src/domain/pnr/readPnr';
 import { standingOf, worstPlaced } from '@/src/domain/pnr/standing';
 import { isQueued, type Status } from '@/src/domain/pnr/status';
 import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
@@ -10,7 +10,7 @@ const SEATED_CLASSES = ['CC', 'EC', '2S', 'EV', 'EA', 'VS', 'VC', 'CH'];
 export const dotted = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
 
-export const pnrTitle = (t: Translate, pnr: string) => t('pnr_number', { pnr: groupPnr(pnr) });
+export const pnrTitle = (t: Translate, pnr: string) => t('pnr_number', { pnr });
 
 /** Plain words for a quota or berth code. One that Seeti has none for is shown as it came. */
 export function codeInWords(t: Translate, kind: 'quota' | 'berth', code: string | null) {

@@ -4,6 +4,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { Asset } from 'expo-asset';
+import { enableScreens } from 'react-native-screens';
 
 /** The browser fetches a declared font when text first needs it. */
 const declareFonts = (files: Record<string, number>) =>
@@ -15,6 +16,8 @@ const declareFonts = (files: Record<string, number>) =>
 
 /** Gives the page what a phone has from installation: its fonts, and a copy that opens offline. */
 export function prepareShell() {
+  // Otherwise a tab that was left stays in the page, where Tab and Find reach it.
+  enableScreens();
   declareFonts({ NotoSansDevanagari_400Regular, NotoSansDevanagari_600SemiBold });
   for (const face of declareFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold }))
     face.load().catch(console.warn);

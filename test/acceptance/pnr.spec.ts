@@ -58,7 +58,7 @@ test.describe(() => {
       .getByRole('status')
       .filter({ hasText: /Offline — showing data from 13:1\d/ });
     await expect(banner).toBeInViewport();
-    await expect(page.getByTestId('saved-journey')).toContainText(/PNR 200\s000\s0012/);
+    await expect(page.getByTestId('saved-journey')).toContainText('PNR 2000000012');
     await page.getByTestId('saved-journey').click();
     await expect(page.getByRole('listitem')).toContainText('High · 83%');
     await expect(banner).toBeInViewport();

@@ -159,7 +159,7 @@ test('removing a saved PNR drops its route, and Undo brings both back with no si
   await savePnr(page, '2000000012');
   await button(page, 'Back').click();
   await context.setOffline(true);
-  await button(page, 'Remove PNR 200 000 0012').click();
+  await button(page, 'Remove PNR 2000000012').click();
   await expect(page.getByText('No saved journeys yet')).toBeVisible();
   await expect(page.getByTestId('recent-search')).toHaveCount(0);
   await expect.poll(() => storedText(page)).not.toContain('routes/12951');
@@ -179,11 +179,17 @@ test('a recent search is listed once, can be removed and restored, and reopens w
   const recents = page.getByTestId('recent-search');
   await expect(recents).toHaveText([/0003/, /0012/]);
   await expect(page.getByText('No saved journeys yet')).toBeHidden();
-  await button(page, 'Remove PNR 200 000 0003').click();
+  await button(page, 'Remove PNR 2000000003').click();
   await expect(recents).toHaveText([/0012/]);
   await button(page, 'Undo').click();
   await expect(recents).toHaveText([/0003/, /0012/]);
   await recents.first().click();
   await expect(page.getByRole('listitem')).toContainText('RAC 9');
   await expect(page).toHaveURL('/pnr');
+});
+
+test('a tab that was left is out of the keyboard’s reach', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Metro' }).click();
+  await expect(page.getByTestId('tile').first()).toBeHidden();
 });

@@ -44,7 +44,7 @@ test.describe('the field', () => {
     for (const text of ['PNR-4000000001\nTrn:12432\nDt:06-10-26', '400-0000001', '४००००००००१']) {
       await field(page).fill(text);
       await field(page).press('Enter');
-      await expect(page.getByRole('heading', { name: 'PNR 400 000 0001' })).toBeVisible();
+      await expect(page.getByRole('heading', { name: 'PNR 4000000001' })).toBeVisible();
       await button(page, 'Check another PNR').click();
     }
   });
