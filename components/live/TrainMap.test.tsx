@@ -7,13 +7,6 @@ import { adaptSchedule, liveAt } from '@/test/live/adapted';
 import { TrainMap } from './TrainMap';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Circle: 'MapCircle',
-  Marker: 'MapMarker',
-  Polyline: 'MapPolyline',
-}));
 
 test.each([
   { os: 'android', hasMapsKey: true, isOnline: true, hasTiles: true },

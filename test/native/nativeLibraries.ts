@@ -34,10 +34,3 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: mockDone }));
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
 jest.mock('@/src/device/alarm/player', () => ({ player: { play: mockDone } }));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Circle: 'MapCircle',
-  Marker: 'MapMarker',
-  Polyline: 'MapPolyline',
-}));

@@ -8,3 +8,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Circle: 'MapCircle',
+  Marker: 'MapMarker',
+  Polyline: 'MapPolyline',
+}));
