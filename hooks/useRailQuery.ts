@@ -8,6 +8,9 @@ import { showToast } from '@/src/stores/toast';
 import { useIsOnline } from './useIsOnline';
 import { useWording } from './useWording';
 
+/** Brief, so that sample data goes as soon as the proxy has a key. */
+const SAMPLE_FRESH_MS = 5_000;
+
 export interface RailResult<T> {
   /** The newest answer: the saved copy until the proxy's arrives, and kept through a failure. */
   data: T | null;
@@ -61,7 +64,8 @@ export function useRailQuery<T extends Provenance>(
     queryKey: ['fetched', query?.key],
     queryFn: query ? () => load(query) : skipToken,
     enabled: isFocused,
-    staleTime: query?.freshForMs,
+    staleTime: ({ state }) =>
+      Math.min(query?.freshForMs ?? 0, state.data?.sample ? SAMPLE_FRESH_MS : Infinity),
     refetchInterval({ state }) {
       if (!state.data && state.error?.isFinal) return false;
       return typeof pollMs === 'function' ? pollMs(state.data) : pollMs;
