@@ -8,7 +8,6 @@ export interface RailRequest {
   method?: 'GET' | 'POST';
   params?: Record<string, string | undefined>;
   data?: unknown;
-  signal?: AbortSignal;
 }
 
 /** The part of an axios instance that Seeti uses. It resolves whatever the HTTP status. */

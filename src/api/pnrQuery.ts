@@ -16,13 +16,12 @@ export function pnrQuery(pnr: string): RailQuery<Ticket> {
     key,
     freshForMs: MINUTE_MS,
     readSaved: () => readCachedResponse(key, ticketSchema),
-    async fetch({ signal, isAutomatic } = {}) {
+    async fetch({ isAutomatic } = {}) {
       const ticket = await askProxy(ticketSchema, {
         url: '/v1/pnr',
         method: 'POST',
         data: { pnr },
         params: automaticParam(isAutomatic),
-        signal,
       });
       void cacheResponse(key, ticket);
       return ticket;

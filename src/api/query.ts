@@ -4,7 +4,6 @@ import { askProxy, type RailRequest } from './client';
 import { cacheResponse, readCachedResponse } from './responseCache';
 
 export interface FetchOptions {
-  signal?: AbortSignal;
   /** Nobody asked for this refresh, so the proxy may put people's first looks before it. */
   isAutomatic?: boolean;
 }
@@ -31,10 +30,9 @@ export function cachedQuery<T>(
     key,
     freshForMs,
     readSaved: () => readCachedResponse(key, schema),
-    async fetch({ signal, isAutomatic } = {}) {
+    async fetch({ isAutomatic } = {}) {
       const reply = await askProxy(schema, {
         url,
-        signal,
         params: { ...params, ...automaticParam(isAutomatic) },
       });
       void cacheResponse(key, reply);
