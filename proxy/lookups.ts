@@ -1,3 +1,4 @@
+import { clamp } from '@/src/domain/clamp';
 import type { BetweenSearch, TrainsBetween } from '@/src/domain/records/between';
 import type { Board } from '@/src/domain/records/board';
 import type { LiveStatus } from '@/src/domain/records/live';
@@ -38,7 +39,7 @@ function liveFreshForMs(live: LiveStatus, nowMs: number): number {
     : origin && scheduledDepartureMs(startDate, origin);
   if (runState !== 'notStarted' || !leavesAtMs) return MINUTE_MS;
   // News of a late start or a platform grows likelier as the departure nears.
-  return Math.min(Math.max((leavesAtMs - nowMs) / 12, MINUTE_MS), HOUR_MS);
+  return clamp((leavesAtMs - nowMs) / 12, MINUTE_MS, HOUR_MS);
 }
 
 export const liveLookup = (trainNumber: string, startDate: string): Lookup<LiveStatus> => ({

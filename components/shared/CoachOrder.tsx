@@ -8,8 +8,7 @@ import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
-
-const ENGINE = 'ENG';
+import { ENGINE } from '@/src/domain/records/schedule';
 
 interface Props {
   /** From the engine back. */

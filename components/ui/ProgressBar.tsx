@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Palette } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { useStyles } from '@/hooks/useStyles';
+import { clamp } from '@/src/domain/clamp';
 
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }) {
   const styles = useStyles(makeStyles);
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       role="progressbar"

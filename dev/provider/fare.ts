@@ -1,3 +1,4 @@
+import { clamp } from '@/src/domain/clamp';
 import { runsOn } from '@/src/domain/runDays';
 import { type Call, noSuchData } from './call';
 import { demandFor, journeyOf } from './seats';
@@ -45,7 +46,7 @@ export function fareReply(call: Call) {
     baseFare,
     reservationCharge: tariff.reservation,
     superfastCharge: train.type === 'Mail/Express' ? 0 : tariff.superfast,
-    tatkalFare: Math.min(mostTatkal, Math.max(leastTatkal, Math.round(TATKAL_SHARE * baseFare))),
+    tatkalFare: clamp(Math.round(TATKAL_SHARE * baseFare), leastTatkal, mostTatkal),
     dynamicFare: Math.round((baseFare * flexiTenths) / 10),
   };
   const charges = {

@@ -1,5 +1,5 @@
 import { runsOn } from '@/src/domain/runDays';
-import { addDays, DAY_MS, istMoment, MINUTE_MS } from '@/src/domain/time';
+import { addDays, DAY_MIN, istMoment, MINUTE_MS } from '@/src/domain/time';
 import { noSuchData, Refusal } from './call';
 import { partWay } from './chance';
 import type { Place } from './places';
@@ -29,7 +29,6 @@ export interface Train extends Omit<Service, 'coaches' | 'halts' | 'trains' | 'e
 }
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
-const DAY_MIN = DAY_MS / MINUTE_MS;
 const COACH_CLASSES = { H: '1A', A: '2A', B: '3A', M: '3E', S: 'SL', E: 'EC', C: 'CC', D: '2S' };
 const CREW_CHANGES = 'BBS BPL BRC BZA CNB DDU ERS GHY KOTA MAO NDLS NGP NJP SUR VGLJ'.split(' ');
 

@@ -33,3 +33,9 @@ export const dateInput = typed(plainDate).pipe(
     'The date does not exist, or its day and month could be swapped. Write it as YYYY-MM-DD.',
   ),
 );
+
+const SHOWN_MAX_CHARS = 24;
+
+/** The clean value, or else the start of the text, to be shown beside its error. */
+export const cleanOrKept = (input: z.ZodType<string>, text: string) =>
+  input.safeParse(text).data ?? String(text).slice(0, SHOWN_MAX_CHARS);

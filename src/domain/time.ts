@@ -3,6 +3,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MIN = 24 * 60;
 const IST_OFFSET_MS = 330 * MINUTE_MS;
 
 const istWallClock = (atMs: number) => new Date(atMs + IST_OFFSET_MS).toISOString();

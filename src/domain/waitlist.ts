@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 type ChanceBand = 'high' | 'medium' | 'low';
 
 interface QueuePlace {
@@ -11,7 +13,7 @@ interface QueuePlace {
 export function confirmProbability({ wlNumber, isTatkal, daysToJourney }: QueuePlace): number {
   // Whole thousandths, so that 0.7 cannot come out as 0.6999…
   const thousandths = 950 - 12 * wlNumber - (isTatkal ? 250 : 0) + 2 * daysToJourney;
-  return Math.min(980, Math.max(20, thousandths)) / 1000;
+  return clamp(thousandths, 20, 980) / 1000;
 }
 
 export function chanceBand(probability: number): ChanceBand {

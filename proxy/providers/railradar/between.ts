@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { clockMinutes, DAY_MIN, sortedTrains } from '@/src/domain/between/trainList';
+import { clockMinutes, sortedTrains } from '@/src/domain/between/trainList';
 import type { BetweenSearch, TrainsBetween } from '@/src/domain/records/between';
 import type { TrainSummary } from '@/src/domain/records/train';
 import { shiftRunDays } from '@/src/domain/runDays';
+import { DAY_MIN } from '@/src/domain/time';
 import type { RailRadarCall } from './call';
 import { clockField, optionalDayNumber, trainRows } from './listFields';
 import { optionalNumber, optionalText, orNull } from './routeFields';

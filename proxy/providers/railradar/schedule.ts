@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ProxyError } from '@/proxy/errors';
 import type { Schedule } from '@/src/domain/records/schedule';
+import { DAY_MIN } from '@/src/domain/time';
 import type { RailRadarCall } from './call';
 import { clockField } from './listFields';
 import {
@@ -13,7 +14,6 @@ import {
 } from './routeFields';
 import { originRunDays, trainType } from './train';
 
-const DAY_MIN = 24 * 60;
 const UNRESERVED_COACHES = ['GEN', 'PWD', 'LDS'];
 
 const optionalClock = orNull(clockField);

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import type { Alarm } from './alarm';
 import { fastestRunMs, kmToStation, leastKmToStation } from './reach';
@@ -24,9 +25,6 @@ const SNOOZE_MS = 2 * MINUTE_MS;
 const SHORTEST_SNOOZE_MS = 30 * SECOND_MS;
 const SHORTEST_QUIET_MS = 3 * MINUTE_MS;
 const LONGEST_QUIET_MS = 25 * MINUTE_MS;
-
-export const clamp = (value: number, least: number, most: number) =>
-  Math.min(Math.max(value, least), most);
 
 /** When the phone was first asked for its position. */
 export function watchingSinceMs(alarm: Alarm): number {

@@ -1,7 +1,8 @@
+import { clamp } from '../clamp';
 import type { Position } from '../geo';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { TRIGGER_KMS, type Alarm, type AlarmDraft, type LinkedRun } from './alarm';
-import { clamp, TYPICAL_SPEED_KMH } from './clock';
+import { TYPICAL_SPEED_KMH } from './clock';
 import { kmToStation } from './reach';
 import { sleepsUntilMs } from './run';
 import { closingSpeedKmh, RIDING_KMH } from './trail';

@@ -1,7 +1,8 @@
+import { clamp } from '../clamp';
 import type { Position } from '../geo';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import type { Alarm, RingReason } from './alarm';
-import { clamp, clockAlarmAtMs, likelyArrivalMs, watchingSinceMs } from './clock';
+import { clockAlarmAtMs, likelyArrivalMs, watchingSinceMs } from './clock';
 import { expiresAtMs } from './expiry';
 import { fastestRunMs, leastKmToStation, stationPositions } from './reach';
 import { isNearlyDue, sleepsUntilMs } from './run';

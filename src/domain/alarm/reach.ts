@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { haversineKm, type Position } from '../geo';
 import { HOUR_MS } from '../time';
 import type { Alarm, Fix } from './alarm';
@@ -13,7 +14,7 @@ type Destination = Pick<Alarm, 'destLat' | 'destLng' | 'otherPosition'>;
 
 /** The least time in which a train can cover a distance. */
 export function fastestRunMs(distanceKm: number): number {
-  const sprintKm = Math.min(Math.max(distanceKm, 0), SPRINT_KM);
+  const sprintKm = clamp(distanceKm, 0, SPRINT_KM);
   const restKm = Math.max(distanceKm - SPRINT_KM, 0);
   return Math.round((sprintKm / TOP_SPEED_KMH + restKm / LONG_RUN_SPEED_KMH) * HOUR_MS);
 }

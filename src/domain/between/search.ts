@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-import { dateInput } from '../inputs';
+import { cleanOrKept, dateInput } from '../inputs';
 import type { BetweenSearch } from '../records/between';
 import { currentStationInput } from '../stations/currentStationInput';
 import { istDate } from '../time';
@@ -7,16 +6,11 @@ import { isTravelDate } from '../travelDate';
 
 export type SearchProblem = 'noStation' | 'sameStation' | 'unclearDate' | 'dateOutOfRange';
 
-const SHOWN_MAX_CHARS = 24;
-
-const tidied = (input: z.ZodType<string>, text: string) =>
-  input.safeParse(text).data ?? String(text).slice(0, SHOWN_MAX_CHARS);
-
 /** What a link asks for. Anything unreadable is kept, to be shown beside its error. */
 export const readSearch = (link: Partial<BetweenSearch>, nowMs: number): BetweenSearch => ({
-  from: tidied(currentStationInput, link.from ?? ''),
-  to: tidied(currentStationInput, link.to ?? ''),
-  date: tidied(dateInput, link.date || istDate(nowMs)),
+  from: cleanOrKept(currentStationInput, link.from ?? ''),
+  to: cleanOrKept(currentStationInput, link.to ?? ''),
+  date: cleanOrKept(dateInput, link.date || istDate(nowMs)),
 });
 
 export function problemWith(

@@ -1,6 +1,5 @@
 import type { TrainSummary } from '../records/train';
-
-export const DAY_MIN = 24 * 60;
+import { DAY_MIN } from '../time';
 
 /** From midnight to `HH:mm`. */
 export const clockMinutes = (clock: string) =>

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { PathPoint, Schedule } from '../records/schedule';
 import { istInstant, istMoment, MINUTE_MS } from '../time';
@@ -41,7 +42,7 @@ function dueBetweenMin({ path, stops }: Schedule, reading: RideReading) {
 function minutesBehind(schedule: Schedule, startDate: string, reading: RideReading) {
   const { fromMin, toMin } = dueBetweenMin(schedule, reading);
   const elapsedMin = (reading.atMs - istMoment(startDate, schedule.train.departs)) / MINUTE_MS;
-  return Math.round(elapsedMin - Math.min(Math.max(elapsedMin, fromMin), toMin)) || 0;
+  return Math.round(elapsedMin - clamp(elapsedMin, fromMin, toMin)) || 0;
 }
 
 /**

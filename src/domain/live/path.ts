@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { hasPosition, haversineKm, toRadians, type Position } from '../geo';
 
 /** A place on a route, `km` from its origin. */
@@ -24,7 +25,7 @@ const HINT_MAX_COST_KM = 1;
 
 /** Where `value` lies between two others, from 0 to 1. */
 export const fractionBetween = (from: number, to: number, value: number) =>
-  to > from ? Math.min(1, Math.max(0, (value - from) / (to - from))) : 0;
+  to > from ? clamp((value - from) / (to - from), 0, 1) : 0;
 
 export const interpolate = (from: number, to: number, fraction: number) =>
   from + (to - from) * fraction;

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { ScheduleStop } from '../records/schedule';
 import { minutesBetween } from '../time';
@@ -44,7 +45,7 @@ export function trainKm(live: LiveStatus): number {
   const here = standingStop(live);
   if (here) return here.distanceKm;
   const fromKm = lastPassedStop(live)?.distanceKm ?? 0;
-  return Math.min(Math.max(fromKm, live.positionKm ?? 0), nextStop(live)?.distanceKm ?? Infinity);
+  return clamp(live.positionKm ?? 0, fromKm, nextStop(live)?.distanceKm ?? Infinity);
 }
 
 /** Distances are whole kilometres, so a stop not yet reached is at least one away. */

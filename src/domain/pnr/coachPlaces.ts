@@ -1,9 +1,7 @@
 import type { PnrRecord } from '../records/pnr';
-import type { Schedule } from '../records/schedule';
+import { ENGINE, type Schedule } from '../records/schedule';
 import { ticketStops } from './journey';
 import { standingOf } from './standing';
-
-const ENGINE = 'ENG';
 
 /** The train's coaches as they stand at the boarding station, since a train can reverse. */
 export function coachOrderAtBoarding(ticket: PnrRecord, { stops, coachOrders }: Schedule) {

@@ -23,6 +23,9 @@ export const scheduleStopSchema = z.object({
 });
 export type ScheduleStop = z.infer<typeof scheduleStopSchema>;
 
+/** The engine's name in a coach order. */
+export const ENGINE = 'ENG';
+
 /** Coach names from the engine back. */
 export const coachOrdersSchema = z.array(z.array(z.string()));
 

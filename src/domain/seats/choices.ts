@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { classCodeInput, dateInput, quotaInput, trainNumberInput } from '../inputs';
+import { classCodeInput, cleanOrKept, dateInput, quotaInput, trainNumberInput } from '../inputs';
 import type { ScheduleStop } from '../records/schedule';
 import type { SeatJourney } from '../records/seats';
 import { currentStationInput } from '../stations/currentStationInput';
@@ -22,14 +22,12 @@ const INPUTS: Record<SeatField, z.ZodType<string>> = {
   class: classCodeInput,
 };
 
-const SHOWN_MAX_CHARS = 24;
-
 /** Cleans what can be read. The rest is kept, to be shown beside its error. */
 export function readChoices(link: Partial<SeatChoices> | undefined, today: string): SeatChoices {
   const choices: SeatChoices = { train: '', from: '', to: '', date: today, quota: 'GN', class: '' };
   for (const field of SEAT_FIELDS) {
     const text = String(link?.[field] ?? '').trim();
-    if (text) choices[field] = INPUTS[field].safeParse(text).data ?? text.slice(0, SHOWN_MAX_CHARS);
+    if (text) choices[field] = cleanOrKept(INPUTS[field], text);
   }
   return choices;
 }
