@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { config } from 'dotenv';
 import { asProxyError } from './errors';
-import { explain } from './log';
+import { explain } from './monitoring/log';
 import { createServer } from './server';
 import { readSettings } from './settings';
 

@@ -2,7 +2,7 @@ import { hash, timingSafeEqual } from 'node:crypto';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { SECOND_MS } from '@/src/domain/time';
-import { createSharedSender, JSON_TYPE } from './bodies';
+import { createSharedSender, JSON_TYPE } from './http/bodies';
 import { redisStore } from './cache/redisStore';
 import { memoryStore } from './cache/store';
 import { mismatch, ProxyError } from './errors';
@@ -11,12 +11,12 @@ import {
   REQUEST_BODY_MAX_BYTES,
   REQUEST_HEAD_MAX_BYTES,
 } from './limits';
-import { createLog, explain } from './log';
-import { openApiDocument } from './openapi';
+import { createLog, explain } from './monitoring/log';
+import { openApiDocument } from './http/openapi';
 import { railRadar } from './providers/railradar';
 import { railRadarCall } from './providers/railradar/call';
-import { createRailData } from './railData';
-import { readInput, refuseUnreadable, requestFailure, type RailRequest } from './requests';
+import { createRailData } from './data/railData';
+import { readInput, refuseUnreadable, requestFailure, type RailRequest } from './http/requests';
 import { railRoutes } from './routes';
 import { examplesRoute, type ListExamples } from './routes/examples';
 import type { Route } from './routes/route';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
 import { DAY_MS, SECOND_MS } from '@/src/domain/time';
 import { ANSWER_WITHIN_MS } from '../limits';
-import type { Log } from '../log';
+import type { Log } from '../monitoring/log';
 import type { Store } from './store';
 
 const LOCK_MS = ANSWER_WITHIN_MS + SECOND_MS;

@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
 import type { Asker } from '../budget/clients';
-import type { Caller } from '../caller';
+import type { Caller } from '../calls/caller';
 import { isPlainNo, ProxyError } from '../errors';
 import { ANSWER_WITHIN_MS } from '../limits';
-import type { Lookup } from '../lookups';
+import type { Lookup } from '../data/lookups';
 import type { Cache, Entry } from './cache';
 import type { Store } from './store';
 

@@ -7,8 +7,8 @@ import type { Schedule } from '@/src/domain/records/schedule';
 import type { TrainSummary } from '@/src/domain/records/train';
 import { currentStationInput } from '@/src/domain/stations/currentStationInput';
 import { istDate } from '@/src/domain/time';
-import { betweenLookup, scheduleLookup } from '../lookups';
-import type { Source } from '../source';
+import { betweenLookup, scheduleLookup } from '../data/lookups';
+import type { Source } from '../data/source';
 import { defineRoute } from './route';
 
 const isLocal = ({ type }: TrainSummary) => type === 'EMU' || type === 'Passenger';

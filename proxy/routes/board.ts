@@ -4,7 +4,7 @@ import { boardSchema, type Board } from '@/src/domain/records/board';
 import { replyOf, type Reply } from '@/src/domain/records/reply';
 import { currentStationInput } from '@/src/domain/stations/currentStationInput';
 import { MINUTE_MS } from '@/src/domain/time';
-import { boardLookup } from '../lookups';
+import { boardLookup } from '../data/lookups';
 import { defineRoute } from './route';
 
 const latestCuts = new WeakMap<Reply<Board>, { minute: number; reply: Reply<Board> }>();

@@ -3,8 +3,8 @@ import { directorySchema, type Directory } from '@/src/domain/records/directory'
 import { replyOf, type Reply } from '@/src/domain/records/reply';
 import { HOUR_MS, istInstant } from '@/src/domain/time';
 import { hasCode } from '../errors';
-import { namesLookup, trainEndsLookup } from '../lookups';
-import type { Source } from '../source';
+import { namesLookup, trainEndsLookup } from '../data/lookups';
+import type { Source } from '../data/source';
 import { defineRoute } from './route';
 
 /** The same object while its lists last, so that its megabyte is checked and packed once. */

@@ -5,7 +5,7 @@ import { replyOf } from '@/src/domain/records/reply';
 import { runsOn } from '@/src/domain/runDays';
 import { istDate } from '@/src/domain/time';
 import { hasCode, ProxyError } from '../errors';
-import { liveLookup, scheduleLookup } from '../lookups';
+import { liveLookup, scheduleLookup } from '../data/lookups';
 import { defineRoute } from './route';
 
 export const liveRoute = defineRoute({

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Source } from '../source';
+import type { Source } from '../data/source';
 
 export interface Route<Input = unknown, Output extends object = object> {
   method?: 'GET' | 'POST';

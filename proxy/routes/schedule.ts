@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { trainNumberInput } from '@/src/domain/inputs';
 import { replyOf } from '@/src/domain/records/reply';
 import { scheduleSchema } from '@/src/domain/records/schedule';
-import { scheduleLookup } from '../lookups';
+import { scheduleLookup } from '../data/lookups';
 import { defineRoute } from './route';
 
 export const scheduleRoute = defineRoute({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { asProxyError, hasCode, mismatch } from '@/proxy/errors';
-import { explain, withoutSecrets } from '@/proxy/log';
+import { explain, withoutSecrets } from '@/proxy/monitoring/log';
 import type { CallKind, QuotaLeft, RailProvider } from '@/proxy/providers/provider';
 import { railRadar } from '@/proxy/providers/railradar';
 import { railRadarCall } from '@/proxy/providers/railradar/call';

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isPlainNo } from '@/proxy/errors';
-import type { Source } from '@/proxy/source';
+import type { Source } from '@/proxy/data/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { Fare, SeatSearch } from '@/src/domain/records/seats';
 import { fareDate } from '@/src/domain/seats/bookingWindow';

@@ -1,5 +1,5 @@
 import { isPlainNo, ProxyError } from '@/proxy/errors';
-import type { Source } from '@/proxy/source';
+import type { Source } from '@/proxy/data/source';
 import type { Provenance } from '@/src/domain/records/reply';
 import type { SeatGrid, SeatJourney } from '@/src/domain/records/seats';
 import { MAIN_CLASSES } from '@/src/domain/records/train';

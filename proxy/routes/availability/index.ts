@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ProxyError } from '@/proxy/errors';
-import { scheduleLookup } from '@/proxy/lookups';
-import type { Source } from '@/proxy/source';
+import { scheduleLookup } from '@/proxy/data/lookups';
+import type { Source } from '@/proxy/data/source';
 import {
   classCodeInput,
   dateInput,

@@ -1,5 +1,5 @@
 import { isPlainNo } from '@/proxy/errors';
-import type { Lookup } from '@/proxy/lookups';
+import type { Lookup } from '@/proxy/data/lookups';
 import type { Fare, SeatCalendar, SeatSearch } from '@/src/domain/records/seats';
 import { bookingOpensMs } from '@/src/domain/seats/bookingWindow';
 import { isFareDynamic } from '@/src/domain/seats/cell';

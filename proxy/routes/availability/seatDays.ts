@@ -1,5 +1,5 @@
 import { isPlainNo, ProxyError } from '@/proxy/errors';
-import type { Source } from '@/proxy/source';
+import type { Source } from '@/proxy/data/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { SeatSearch } from '@/src/domain/records/seats';
 import { bookingOpensMs, datesToAsk, isOnSale } from '@/src/domain/seats/bookingWindow';

@@ -1,13 +1,13 @@
-import { createBudget } from './budget/budget';
-import { createClientLimits, type Asker } from './budget/clients';
-import { createCache } from './cache/cache';
-import { createRefresher } from './cache/refresher';
-import type { Store } from './cache/store';
-import { createCaller } from './caller';
-import type { Log } from './log';
-import { createMetrics } from './metrics';
-import type { QuotaLeft, RailProvider } from './providers/provider';
-import type { Settings } from './settings';
+import { createBudget } from '../budget/budget';
+import { createClientLimits, type Asker } from '../budget/clients';
+import { createCache } from '../cache/cache';
+import { createRefresher } from '../cache/refresher';
+import type { Store } from '../cache/store';
+import { createCaller } from '../calls/caller';
+import type { Log } from '../monitoring/log';
+import { createMetrics } from '../monitoring/metrics';
+import type { QuotaLeft, RailProvider } from '../providers/provider';
+import type { Settings } from '../settings';
 import { openSource } from './source';
 
 interface RailDataOptions {

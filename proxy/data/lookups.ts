@@ -5,8 +5,8 @@ import type { LiveStatus } from '@/src/domain/records/live';
 import type { Schedule } from '@/src/domain/records/schedule';
 import { scheduledDepartureMs } from '@/src/domain/stopTimes';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time';
-import { hasCode, ProxyError } from './errors';
-import type { CallKind, RailProvider, TrainEnds } from './providers/provider';
+import { hasCode, ProxyError } from '../errors';
+import type { CallKind, RailProvider, TrainEnds } from '../providers/provider';
 
 /** One provider call whose answer everybody may share. */
 export interface Lookup<T extends object> {

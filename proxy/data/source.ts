@@ -1,13 +1,13 @@
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import type { Reply } from '@/src/domain/records/reply';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
-import type { Asker } from './budget/clients';
-import type { Cache, Entry } from './cache/cache';
-import type { Caller } from './caller';
-import { hasCode, ProxyError } from './errors';
-import { ANSWER_WITHIN_MS } from './limits';
+import type { Asker } from '../budget/clients';
+import type { Cache, Entry } from '../cache/cache';
+import type { Caller } from '../calls/caller';
+import { hasCode, ProxyError } from '../errors';
+import { ANSWER_WITHIN_MS } from '../limits';
 import type { Lookup } from './lookups';
-import type { Metrics } from './metrics';
+import type { Metrics } from '../monitoring/metrics';
 
 /** An automatic refresh that is put off for less than this has been slowed, and has not failed. */
 const SLOWED_UP_TO_MS = 4 * MINUTE_MS;

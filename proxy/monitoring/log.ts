@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
-import type { ErrorCode, ProxyError } from './errors';
+import type { ErrorCode, ProxyError } from '../errors';
 
 export type Log = (message: string) => void;
 

@@ -3,8 +3,8 @@ import type { Socket } from 'node:net';
 import type { ConnectionError, FastifyError, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { JSON_TYPE } from './bodies';
-import { asProxyError, ProxyError, type ErrorCode } from './errors';
-import type { Route } from './routes/route';
+import { asProxyError, ProxyError, type ErrorCode } from '../errors';
+import type { Route } from '../routes/route';
 
 type Parameters = Record<string, unknown>;
 export type RailRequest = FastifyRequest<{ Params: Parameters; Querystring: Parameters }>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { errorReplySchema } from '@/src/domain/records/reply';
-import type { Route } from './routes/route';
+import type { Route } from '../routes/route';
 
 const jsonSchema = (schema: z.ZodType, io: 'input' | 'output' = 'output') =>
   z.toJSONSchema(schema, { io, target: 'openapi-3.0', unrepresentable: 'any' });

@@ -1,5 +1,5 @@
 import { Counter, Gauge, Registry } from 'prom-client';
-import type { Budget } from './budget/budget';
+import type { Budget } from '../budget/budget';
 
 /** Totals only: nothing here tells one client, train or ticket from another. */
 export function createMetrics(budget: Budget) {

@@ -3,7 +3,7 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { BODIES_MAX_BYTES, ENTRY_OVERHEAD_BYTES } from './limits';
+import { BODIES_MAX_BYTES, ENTRY_OVERHEAD_BYTES } from '../limits';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
 

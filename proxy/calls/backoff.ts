@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
-import type { ProxyError } from './errors';
-import type { CallKind } from './providers/provider';
+import type { ProxyError } from '../errors';
+import type { CallKind } from '../providers/provider';
 
 const FIRST_PAUSE_MS = 2 * SECOND_MS;
 const LONGEST_PAUSE_MS = MINUTE_MS;

@@ -1,11 +1,11 @@
 import { createBackoff, type CallName } from './backoff';
-import type { Budget } from './budget/budget';
-import type { Asker, ClientLimits } from './budget/clients';
-import { asProxyError, hasCode, isPlainNo } from './errors';
-import { explain, type Log } from './log';
-import type { Metrics } from './metrics';
+import type { Budget } from '../budget/budget';
+import type { Asker, ClientLimits } from '../budget/clients';
+import { asProxyError, hasCode, isPlainNo } from '../errors';
+import { explain, type Log } from '../monitoring/log';
+import type { Metrics } from '../monitoring/metrics';
 import { createOutageWatch } from './outage';
-import type { RailProvider } from './providers/provider';
+import type { RailProvider } from '../providers/provider';
 
 interface CallerParts {
   provider: RailProvider;
