@@ -50,8 +50,8 @@ export class ProxyError extends Error {
 export const hasCode = (error: unknown, ...codes: ErrorCode[]): error is ProxyError =>
   error instanceof ProxyError && codes.includes(error.code);
 
-/** The provider works, and has said no. Asking again would give the same. */
-export const isPlainNo = (error: unknown) =>
+/** A valid answer from a working provider, so it is cached and is not counted as a failure. */
+export const isNegativeAnswer = (error: unknown) =>
   hasCode(error, 'NOT_FOUND', 'DOES_NOT_RUN', 'BAD_INPUT');
 
 /** Keeps where an unforeseen error arose, but not its message, which can quote a request. */

@@ -18,13 +18,13 @@ const PLATFORM_NOTICE_MS = 20 * MINUTE_MS;
 function delayMinAt({ train, startDate }: Run, minute: number) {
   if (train.isUntracked || train.isCancelled) return 0;
   const [least, most] = train.delayRangeMin ?? USUAL_DELAY_RANGE_MIN;
-  const spells = (minute - train.origin.depMin) / Math.max(120, 5 * (most - least));
-  const spell = Math.floor(spells);
+  const periods = (minute - train.origin.depMin) / Math.max(120, 5 * (most - least));
+  const period = Math.floor(periods);
   // A train starts near its best, and a rescheduled one exactly at its new time.
   const startShare = train.rescheduledByMin ? 0 : 0.35;
   const drawn = (index: number) =>
     partWay(least, most, chance(train.number, startDate, index) * (index ? 1 : startShare));
-  const driftMin = Math.max(0, partWay(drawn(spell), drawn(spell + 1), spells - spell));
+  const driftMin = Math.max(0, partWay(drawn(period), drawn(period + 1), periods - period));
   return driftMin + (train.rescheduledByMin ?? 0);
 }
 

@@ -103,7 +103,7 @@ describe('one client', () => {
     ).toEqual([200]);
   });
 
-  it("cannot drain the month's savings by keeping at it", async () => {
+  it('cannot drain the token bucket by keeping at it', async () => {
     const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MONTH: '1500' });
     const replies = await inTurn(120, (index) => {
       provider.nowMs += MINUTE_MS / 10;

@@ -50,9 +50,9 @@ export function createBudget(plan: Plan, store: Store, now: () => number) {
       if (limit)
         throw new ProxyError('BUDGET_SPENT', { note: NOTES[limit], retryAtMs: now() + MINUTE_MS });
     },
-    heed: (quota: QuotaLeft) => update((ledger) => [withQuota(ledger, plan, quota), undefined]),
-    left: () =>
-      update((ledger) => [ledger, { ...callsLeft(ledger, plan), saved: ledger.savedCalls }]),
+    recordQuota: (quota: QuotaLeft) =>
+      update((ledger) => [withQuota(ledger, plan, quota), undefined]),
+    left: () => update((ledger) => [ledger, { ...callsLeft(ledger, plan), saved: ledger.tokens }]),
   };
 }
 

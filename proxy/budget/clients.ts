@@ -7,7 +7,7 @@ import { ProxyError } from '../errors';
 import { USUAL_CLIENT_REQUESTS_PER_MIN, type Settings } from '../settings';
 import { minuteAllowance, type Priority } from './priority';
 
-export interface Asker {
+export interface Requester {
   address: string;
   priority: Priority;
   /** Shared by all the lookups of one request. */
@@ -51,7 +51,7 @@ export function createClientLimits(settings: Settings, store: Store, now: () => 
 
     /** Charges the client for a call, unless its own limit or `spend` refuses it. */
     async countCall(
-      { address, priority, request }: Asker,
+      { address, priority, request }: Requester,
       spend: (isHeavyClient: boolean) => Promise<void>,
     ) {
       const tag = tagOf(address);

@@ -59,10 +59,10 @@ it('never refuses a call while it would allow a less urgent one', () => {
       fc.nat(2000),
       fc.nat(30),
       fc.integer({ min: 1, max: 50 }),
-      (savedCalls, calls, lifetimesOld) => {
+      (tokens, calls, lifetimesOld) => {
         const ledger = {
           ...ledgerAt(undefined, ENTRY_PLAN, NEW_YEAR_MS),
-          savedCalls,
+          tokens,
           recent: [{ atMs: NEW_YEAR_MS, calls }],
         };
         const allowed = ['automatic', 'person', 'pnr'].map(

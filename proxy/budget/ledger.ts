@@ -17,13 +17,13 @@ export interface Plan {
 }
 
 /** Unspent calls are saved up, to two days' worth, for the next busy hour. */
-const SAVED_DAYS = 2;
+const BUCKET_DAYS = 2;
 /** Even the smallest plan must be able to open a whole seat grid. */
-const SAVED_AT_LEAST = 40;
+const SMALLEST_BUCKET = 40;
 
 export const ledgerSchema = z.object({
   atMs: z.number(),
-  savedCalls: z.number(),
+  tokens: z.number(),
   spentThisMonth: z.number(),
   lastCallMs: z.number(),
   /** The last minute's calls, a row for each second that had any. */
@@ -55,18 +55,18 @@ export const callsLeft = (ledger: Ledger, plan: Plan) => ({
 const callsPerDay = (ledger: Ledger, plan: Plan) =>
   Math.min(
     plan.callsPerMonth / 31,
-    callsLeft(ledger, plan).month / (daysToMonthEnd(ledger.atMs) + SAVED_DAYS),
+    callsLeft(ledger, plan).month / (daysToMonthEnd(ledger.atMs) + BUCKET_DAYS),
   );
 
-const mostSaved = (ledger: Ledger, plan: Plan) =>
-  Math.max(SAVED_DAYS * callsPerDay(ledger, plan), Math.min(SAVED_AT_LEAST, plan.callsPerMonth));
+const bucketSize = (ledger: Ledger, plan: Plan) =>
+  Math.max(BUCKET_DAYS * callsPerDay(ledger, plan), Math.min(SMALLEST_BUCKET, plan.callsPerMonth));
 
-/** The ledger as it stands at `nowMs`. A new one, or a new month, starts with full savings. */
+/** The ledger as it stands at `nowMs`. A new one, or a new month, starts with a full token bucket. */
 export function ledgerAt(last: Ledger | undefined, plan: Plan, nowMs: number): Ledger {
   const isRecent = ({ atMs }: { atMs: number }) => Math.abs(nowMs - atMs) < MINUTE_MS;
   const month = last && monthOf(istDate(last.atMs)) === monthOf(istDate(nowMs)) ? last : undefined;
   const ledger: Ledger = {
-    savedCalls: Infinity,
+    tokens: Infinity,
     spentThisMonth: 0,
     lastCallMs: nowMs,
     ...month,
@@ -76,12 +76,12 @@ export function ledgerAt(last: Ledger | undefined, plan: Plan, nowMs: number): L
   };
   // Signed, so that two instances whose clocks differ cannot earn the difference again and again.
   const elapsedMs = Math.max(nowMs - (month?.atMs ?? nowMs), -MINUTE_MS);
-  const savedCalls = Math.min(
-    ledger.savedCalls + (callsPerDay(ledger, plan) * elapsedMs) / DAY_MS,
-    mostSaved(ledger, plan),
+  const tokens = Math.min(
+    ledger.tokens + (callsPerDay(ledger, plan) * elapsedMs) / DAY_MS,
+    bucketSize(ledger, plan),
     callsLeft(ledger, plan).month,
   );
-  return { ...ledger, savedCalls: Math.max(savedCalls, 0) };
+  return { ...ledger, tokens: Math.max(tokens, 0) };
 }
 
 /** Which limit forbids the call, if any. */
@@ -90,11 +90,11 @@ export function limitReached(ledger: Ledger, plan: Plan, claim: Claim): 'minute'
   const spent = spentThisMinute(ledger);
   if (left.minute < 1 || spent >= minuteAllowance(spent + left.minute, claim.priority))
     return 'minute';
-  if (ledger.savedCalls - 1 >= Math.floor(reserveFor(claim) * mostSaved(ledger, plan))) return null;
+  if (ledger.tokens - 1 >= Math.floor(reserveFor(claim) * bucketSize(ledger, plan))) return null;
 
   // Only a call can show that the provider has renewed or raised a plan that it said was spent.
   const isProvidersWord =
-    left.month < Math.min(SAVED_AT_LEAST, plan.callsPerMonth - ledger.spentThisMonth);
+    left.month < Math.min(SMALLEST_BUCKET, plan.callsPerMonth - ledger.spentThisMonth);
   return isProvidersWord && ledger.atMs - ledger.lastCallMs >= HOUR_MS ? null : 'month';
 }
 
@@ -104,7 +104,7 @@ export function withCall(ledger: Ledger): Ledger {
   const thisSecond = recent.find((row) => secondOf(row.atMs) === secondOf(atMs));
   return {
     atMs,
-    savedCalls: Math.max(ledger.savedCalls - 1, 0),
+    tokens: Math.max(ledger.tokens - 1, 0),
     spentThisMonth: ledger.spentThisMonth + 1,
     lastCallMs: atMs,
     recent: [
@@ -121,7 +121,7 @@ export function withQuota(ledger: Ledger, plan: Plan, { minute, month }: QuotaLe
   const isRenewed = (month ?? 0) > 2 * (ledger.toldMonth ?? Infinity) + plan.callsPerMin;
   return {
     ...ledger,
-    savedCalls: isRenewed ? plan.callsPerMonth : ledger.savedCalls,
+    tokens: isRenewed ? plan.callsPerMonth : ledger.tokens,
     toldMonth: month ?? ledger.toldMonth,
     toldMinute: minute === undefined ? ledger.toldMinute : { atMs: ledger.atMs, calls: minute },
   };

@@ -23,7 +23,7 @@ export interface Claim {
 export const minuteAllowance = (callsPerMin: number, priority: Priority) =>
   Math.max(1, Math.floor(callsPerMin * PRIORITIES[priority].minuteShare));
 
-/** Falls as a copy ages, so refreshes slow down smoothly while the savings shrink. */
+/** Falls as a copy ages, so refreshes slow down smoothly while the token bucket empties. */
 export function reserveFor({ priority, lifetimesOld, isHeavyClient }: Claim): number {
   const { reserve, refreshReserve } = PRIORITIES[priority];
   const share = reserve + refreshReserve / Math.max(lifetimesOld, 1);

@@ -35,7 +35,7 @@ export async function redisStore(
   });
   const reportLoss = (error: Error) =>
     log(`Redis failed, so this instance is working from its own memory. (${error})`);
-  // Once the connection is lost every command fails, which is no news.
+  // A lost connection is logged once, not for each command that it fails.
   const report = (error: Error) => redis.status === 'ready' && reportLoss(error);
   const orElse = <T>(command: Promise<T>, fallback: T) =>
     command.catch((error: Error) => {

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
-import type { Asker } from '../budget/clients';
+import type { Requester } from '../budget/clients';
 import type { Caller } from '../calls/caller';
-import { isPlainNo, ProxyError } from '../errors';
+import { isNegativeAnswer, ProxyError } from '../errors';
 import { ANSWER_WITHIN_MS } from '../limits';
 import type { Lookup } from '../data/lookups';
 import type { Cache, Entry } from './cache';
@@ -11,7 +11,7 @@ import type { Store } from './store';
 const REFUSAL_FRESH_FOR_MS = 2 * MINUTE_MS;
 const LOCK_POLL_MS = 50;
 
-type Outcome = { entry: Entry } | { turnedAway: Asker; reason: unknown };
+type Outcome = { entry: Entry } | { turnedAway: Requester; reason: unknown };
 
 /** Makes one provider call for all who want the same lookup, in this instance or another. */
 export function createRefresher(cache: Cache, store: Store, caller: Caller, now: () => number) {
@@ -28,7 +28,7 @@ export function createRefresher(cache: Cache, store: Store, caller: Caller, now:
         usableStaleForMs: lookup.usableStaleForMs,
       };
     } catch (error) {
-      if (!(error instanceof ProxyError && isPlainNo(error))) throw error;
+      if (!(error instanceof ProxyError && isNegativeAnswer(error))) throw error;
       return {
         refusal: { code: error.code, details: error.details },
         fetchedAtMs: now(),
@@ -47,15 +47,15 @@ export function createRefresher(cache: Cache, store: Store, caller: Caller, now:
     throw new ProxyError('PROVIDER_TIMEOUT');
   }
 
-  async function attempt(lookup: Lookup<object>, asker: Asker): Promise<Outcome> {
+  async function attempt(lookup: Lookup<object>, requester: Requester): Promise<Outcome> {
     const unlock = await waitForLock(lookup.key);
     try {
       const copy = await cache.read(lookup.key);
       if (copy && cache.isFresh(copy)) return { entry: copy };
       try {
-        await caller.admit(lookup, asker, copy && (now() - copy.fetchedAtMs) / copy.freshForMs);
+        await caller.admit(lookup, requester, copy && (now() - copy.fetchedAtMs) / copy.freshForMs);
       } catch (reason) {
-        return { turnedAway: asker, reason };
+        return { turnedAway: requester, reason };
       }
       const entry = await fetchEntry(lookup, copy !== undefined && 'reply' in copy);
       await cache.write(lookup.key, entry);
@@ -65,16 +65,17 @@ export function createRefresher(cache: Cache, store: Store, caller: Caller, now:
     }
   }
 
-  return async function refresh(lookup: Lookup<object>, asker: Asker): Promise<Entry> {
+  return async function refresh(lookup: Lookup<object>, requester: Requester): Promise<Entry> {
     const shared =
-      underWay.get(lookup.key) ?? attempt(lookup, asker).finally(() => underWay.delete(lookup.key));
+      underWay.get(lookup.key) ??
+      attempt(lookup, requester).finally(() => underWay.delete(lookup.key));
     underWay.set(lookup.key, shared);
     const outcome = await shared;
     if ('entry' in outcome) return outcome.entry;
 
-    // Somebody else's limit or low priority is no answer to this asker.
+    // The shared attempt was refused for another client's limit or priority, so try under our own.
     const { address, priority } = outcome.turnedAway;
-    if (address === asker.address && priority === asker.priority) throw outcome.reason;
-    return refresh(lookup, asker);
+    if (address === requester.address && priority === requester.priority) throw outcome.reason;
+    return refresh(lookup, requester);
   };
 }

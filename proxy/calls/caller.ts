@@ -1,7 +1,7 @@
-import { createBackoff, type CallName } from './backoff';
+import { createCircuitBreaker, type CallName } from './circuitBreaker';
 import type { Budget } from '../budget/budget';
-import type { Asker, ClientLimits } from '../budget/clients';
-import { asProxyError, hasCode, isPlainNo } from '../errors';
+import type { Requester, ClientLimits } from '../budget/clients';
+import { asProxyError, hasCode, isNegativeAnswer } from '../errors';
 import { explain, type Log } from '../monitoring/log';
 import type { Metrics } from '../monitoring/metrics';
 import { createOutageWatch } from './outage';
@@ -18,18 +18,18 @@ interface CallerParts {
 
 /** The one way to the provider: `admit`, then `call`. */
 export function createCaller({ provider, budget, clients, metrics, log, now }: CallerParts) {
-  const backoff = createBackoff(now);
+  const breaker = createCircuitBreaker(now);
   const outage = createOutageWatch(now);
 
   return {
     isProviderDown: outage.isDown,
 
     /** Pays for a call, or rejects with the reason why it cannot be made now. */
-    async admit(name: CallName, asker: Asker, lifetimesOld = Infinity) {
-      const { priority } = asker;
-      backoff.check(name);
+    async admit(name: CallName, requester: Requester, lifetimesOld = Infinity) {
+      const { priority } = requester;
+      breaker.check(name);
       try {
-        await clients.countCall(asker, (isHeavyClient) =>
+        await clients.countCall(requester, (isHeavyClient) =>
           budget.spend({ priority, lifetimesOld, isHeavyClient }),
         );
       } catch (error) {
@@ -43,18 +43,18 @@ export function createCaller({ provider, budget, clients, metrics, log, now }: C
       try {
         const record = await ask(provider);
         metrics.calls.inc({ kind: name.kind, outcome: 'OK' });
-        backoff.succeeded(name);
+        breaker.succeeded(name);
         attempt.answered();
         return record;
       } catch (thrown) {
         const error = asProxyError(thrown, 'PROVIDER_FAILED');
         metrics.calls.inc({ kind: name.kind, outcome: error.code });
-        if (isPlainNo(error)) {
-          backoff.succeeded(name);
+        if (isNegativeAnswer(error)) {
+          breaker.succeeded(name);
           attempt.answered();
         } else {
           attempt.failed();
-          backoff.failed(name, error);
+          breaker.failed(name, error);
           log(`The ${name.kind} call failed. ${explain(error)}`);
         }
         throw error;

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/src/domain/time';
-import type { CallName } from './backoff';
+import type { CallName } from './circuitBreaker';
 
 /** More than the seats and fare of one class, which can fail while all the others work. */
 const FAILED_LOOKUPS_OF_OUTAGE = 4;
@@ -14,14 +14,14 @@ export function createOutageWatch(now: () => number) {
       FAILED_LOOKUPS_OF_OUTAGE,
 
     begin({ kind, key: name = kind }: CallName) {
-      const spell = sinceAnswer;
+      const streak = sinceAnswer;
       return {
         answered() {
           sinceAnswer = { failures: [] };
         },
         failed() {
-          const others = spell.failures.filter((failure) => failure.name !== name);
-          spell.failures = [...others, { name, atMs: now() }].slice(-FAILED_LOOKUPS_OF_OUTAGE);
+          const others = streak.failures.filter((failure) => failure.name !== name);
+          streak.failures = [...others, { name, atMs: now() }].slice(-FAILED_LOOKUPS_OF_OUTAGE);
         },
       };
     },

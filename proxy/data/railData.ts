@@ -1,5 +1,5 @@
 import { createBudget } from '../budget/budget';
-import { createClientLimits, type Asker } from '../budget/clients';
+import { createClientLimits, type Requester } from '../budget/clients';
 import { createCache } from '../cache/cache';
 import { createRefresher } from '../cache/refresher';
 import type { Store } from '../cache/store';
@@ -36,7 +36,7 @@ export function createRailData({
   const clients = createClientLimits(settings, store, now);
   const metrics = createMetrics(budget);
   const caller = createCaller({
-    provider: connect(budget.heed),
+    provider: connect(budget.recordQuota),
     budget,
     clients,
     metrics,
@@ -54,8 +54,8 @@ export function createRailData({
 
   return {
     metrics,
-    /** Rejects when the asker is over its limit of requests. */
-    async sourceFor({ address, priority }: Omit<Asker, 'request'>) {
+    /** Rejects when the requester is over its limit of requests. */
+    async sourceFor({ address, priority }: Omit<Requester, 'request'>) {
       await clients.countRequest(address);
       return openSource(parts, { address, priority, request: { calls: 0 } });
     },

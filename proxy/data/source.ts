@@ -1,7 +1,7 @@
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import type { Reply } from '@/src/domain/records/reply';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
-import type { Asker } from '../budget/clients';
+import type { Requester } from '../budget/clients';
 import type { Cache, Entry } from '../cache/cache';
 import type { Caller } from '../calls/caller';
 import { hasCode, ProxyError } from '../errors';
@@ -35,7 +35,7 @@ export interface Source {
 export interface SourceParts {
   cache: Cache;
   caller: Caller;
-  refresh(lookup: Lookup<object>, asker: Asker): Promise<Entry>;
+  refresh(lookup: Lookup<object>, requester: Requester): Promise<Entry>;
   metrics: Metrics;
   now: () => number;
 }
@@ -52,7 +52,7 @@ function replyIn<T>(entry: Entry, isStale = false): Reply<T> {
 
 export function openSource(
   { cache, caller, refresh, metrics, now }: SourceParts,
-  asker: Asker,
+  requester: Requester,
 ): Source {
   const deadlineMs = performance.now() + ANSWER_WITHIN_MS;
 
@@ -68,24 +68,24 @@ export function openSource(
         .finally(() => clearTimeout(timer));
     });
 
-  let scout: Promise<Entry> | undefined;
-  /** In an outage one call goes ahead, so that a Retry of a grid does not waste a dozen. */
-  function refreshBehindScout(lookup: Lookup<object>, priority: Asker['priority']) {
-    const start = () => refresh(lookup, { ...asker, priority });
+  let probe: Promise<Entry> | undefined;
+  /** In an outage a request's first call is a probe. Its other calls wait for that to succeed. */
+  function refreshAfterProbe(lookup: Lookup<object>, priority: Requester['priority']) {
+    const start = () => refresh(lookup, { ...requester, priority });
     if (!caller.isProviderDown()) return start();
-    return scout ? scout.then(start) : (scout = start());
+    return probe ? probe.then(start) : (probe = start());
   }
 
   async function get<T extends object>(
     lookup: Lookup<T>,
-    priority = asker.priority,
+    priority = requester.priority,
   ): Promise<Reply<T>> {
     const copy = await cache.read(lookup.key);
     const isHit = copy && cache.isFresh(copy);
     metrics.lookups.inc({ result: isHit ? 'hit' : 'miss' });
     if (isHit) return replyIn(copy);
 
-    return inTime(() => refreshBehindScout(lookup, priority)).then(replyIn<T>, (error) => {
+    return inTime(() => refreshAfterProbe(lookup, priority)).then(replyIn<T>, (error) => {
       if (!copy) throw error;
       metrics.lookups.inc({ result: 'old_copy' });
       const isSlowed =
@@ -113,7 +113,7 @@ export function openSource(
       inTime(async () => {
         await caller.admit(
           { kind: 'pnr' },
-          asker.priority === 'person' ? { ...asker, priority: 'pnr' } : asker,
+          requester.priority === 'person' ? { ...requester, priority: 'pnr' } : requester,
         );
         const record = await caller.call({ kind: 'pnr' }, (provider) => provider.pnr(pnr));
         return { ...record, fetchedAt: istInstant(now()) };

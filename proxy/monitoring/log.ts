@@ -12,7 +12,7 @@ const ADVICE: Partial<Record<ErrorCode, string>> = {
 export const explain = ({ code, message, details: { note } }: ProxyError) =>
   [message, ADVICE[code], note && `(${note})`].filter(Boolean).join(' ');
 
-/** Nothing is meant to print a key or a PNR. This is for the day that something does. */
+/** A second line of defence: masks a key or a PNR that reaches the log by mistake. */
 export const withoutSecrets = (text: string, key: string) =>
   text.replaceAll(key, '[key]').replace(/\d{10,}/g, '**********');
 

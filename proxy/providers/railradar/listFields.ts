@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { orNull } from './routeFields';
 
-/** A malformed row costs only itself. A list with no sound row fails, lest it read as "no trains". */
+/** Drops malformed rows. If all are malformed it fails, so that it is not read as "no trains". */
 export const trainRows = <T extends z.ZodType>(row: T) =>
   z
     .array(orNull(row))

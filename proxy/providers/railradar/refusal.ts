@@ -59,7 +59,7 @@ function usualReopeningMs(nowMs: number) {
   return istMoment(istDate(nowMs), REOPENS_AT, clock < REOPENS_AT ? 0 : 1);
 }
 
-/** A closure that has outrun its time has no known end. */
+/** Past its announced end, a closure is reported as an outage: no reopening time is known. */
 function closed({ retryAfter }: Failure['details'], nowMs: number) {
   const retryAtMs = retryAfter && retryAfter > nowMs ? retryAfter : usualReopeningMs(nowMs);
   if (!retryAtMs) return new ProxyError('PROVIDER_UNAVAILABLE', { note: 'PRS:MAINTENANCE' });

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isPlainNo } from '@/proxy/errors';
+import { isNegativeAnswer } from '@/proxy/errors';
 import type { Source } from '@/proxy/data/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { Fare, SeatSearch } from '@/src/domain/records/seats';
@@ -38,7 +38,7 @@ async function loadFare(
   // The timetable picks the date, so as not to wait for the seats. It can pick a cancelled run.
   return quoteFare(source, { ...search, date }, leg)
     .catch(async (error: unknown) => {
-      const onSale = isPlainNo(error) && firstDateOnSale(await seatDays);
+      const onSale = isNegativeAnswer(error) && firstDateOnSale(await seatDays);
       if (!onSale || onSale === date) throw error;
       return quoteFare(source, { ...search, date: onSale }, leg);
     })
@@ -53,7 +53,7 @@ export async function loadClassRow(source: Source, search: SeatSearch, leg: Leg)
     loadFare(source, search, leg, seatDays),
   ]);
   const fare = quote.status === 'fulfilled' ? quote.value : null;
-  const hasFareFailed = quote.status === 'rejected' && !isPlainNo(quote.reason);
+  const hasFareFailed = quote.status === 'rejected' && !isNegativeAnswer(quote.reason);
   const row = { classCode: search.classCode, fare, hasFareFailed };
   if (seats.status === 'rejected') {
     return { ...row, cells: [], days: [], error: seats.reason as Error };

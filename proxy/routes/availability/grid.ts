@@ -1,4 +1,4 @@
-import { isPlainNo, ProxyError } from '@/proxy/errors';
+import { isNegativeAnswer, ProxyError } from '@/proxy/errors';
 import type { Source } from '@/proxy/data/source';
 import type { Provenance } from '@/src/domain/records/reply';
 import type { SeatGrid, SeatJourney } from '@/src/domain/records/seats';
@@ -17,7 +17,7 @@ const isProven = ({ fare, days }: ClassRow) => fare || days.some(({ text }) => t
 /** Where the timetable names no classes, the railway's answers tell which ones the train has. */
 function withoutLacking(rows: ClassRow[]) {
   const mayExist = (row: ClassRow) =>
-    row.error ? !isPlainNo(row.error) : isProven(row) || row.hasFareFailed;
+    row.error ? !isNegativeAnswer(row.error) : isProven(row) || row.hasFareFailed;
   return rows.some((row) => !row.error && isProven(row)) ? rows.filter(mayExist) : rows;
 }
 
@@ -45,7 +45,8 @@ export async function loadGrid(
   const fares = rows.flatMap(({ fare }) => fare ?? []);
   for (const { error } of rows) {
     // A grid with no news is an error, so that the app keeps showing the copy it has saved.
-    const isFatal = !(error instanceof ProxyError) || (days.length === 0 && !isPlainNo(error));
+    const isFatal =
+      !(error instanceof ProxyError) || (days.length === 0 && !isNegativeAnswer(error));
     if (error && isFatal) throw error;
   }
 
@@ -57,7 +58,7 @@ export async function loadGrid(
       fares,
       cells: rows.flatMap(({ cells }) => cells),
       failedClasses: rows.flatMap(({ classCode, error }) =>
-        error ? { classCode, reason: isPlainNo(error) ? 'notOffered' : 'unavailable' } : [],
+        error ? { classCode, reason: isNegativeAnswer(error) ? 'notOffered' : 'unavailable' } : [],
       ),
       failedFares: rows.filter((row) => row.hasFareFailed).map((row) => row.classCode),
     },

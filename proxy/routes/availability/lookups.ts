@@ -1,4 +1,4 @@
-import { isPlainNo } from '@/proxy/errors';
+import { isNegativeAnswer } from '@/proxy/errors';
 import type { Lookup } from '@/proxy/data/lookups';
 import type { Fare, SeatCalendar, SeatSearch } from '@/src/domain/records/seats';
 import { bookingOpensMs } from '@/src/domain/seats/bookingWindow';
@@ -34,7 +34,7 @@ export const seatsLookup = (
   key: `seats:${classKey(search)}:${search.date}`,
   ask: (provider) =>
     provider.seats(search).catch((error: unknown) => {
-      if (mayRefuse && isPlainNo(error)) return { days: [] };
+      if (mayRefuse && isNegativeAnswer(error)) return { days: [] };
       throw error;
     }),
   freshForMs: (_, nowMs) => seatsFreshForMs(search, leg, nowMs),

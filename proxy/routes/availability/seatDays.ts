@@ -1,4 +1,4 @@
-import { isPlainNo, ProxyError } from '@/proxy/errors';
+import { isNegativeAnswer, ProxyError } from '@/proxy/errors';
 import type { Source } from '@/proxy/data/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { SeatSearch } from '@/src/domain/records/seats';
@@ -65,7 +65,7 @@ export async function loadSeatDays(source: Source, search: SeatSearch, leg: Leg)
       // Only a stale copy from before the date opened leaves it unanswered.
       if (!known.has(date)) throw new ProxyError('PROVIDER_UNAVAILABLE');
     } catch (error) {
-      if (isPlainNo(error)) refusal = error;
+      if (isNegativeAnswer(error)) refusal = error;
       else if (!copy) throw error;
     }
     isProviderFailing = known.get(date)?.stale === true;

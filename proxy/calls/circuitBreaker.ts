@@ -18,10 +18,10 @@ export interface CallName {
   key?: string;
 }
 
-interface Trouble {
+interface Circuit {
   error: ProxyError;
   failures: number;
-  pausedUntilMs: number;
+  openUntilMs: number;
 }
 
 const scopesOf = ({ kind, key }: CallName) => [
@@ -32,19 +32,19 @@ const scopesOf = ({ kind, key }: CallName) => [
 ];
 
 /** After failures in a row, pauses calls of one lookup, of one kind, or all of them. */
-export function createBackoff(now: () => number) {
-  const troubles = new LRUCache<string, Trouble>({ max: 1000 });
+export function createCircuitBreaker(now: () => number) {
+  const circuits = new LRUCache<string, Circuit>({ max: 1000 });
 
   function count(scope: string, freeFailures: number, error: ProxyError) {
-    const last = troubles.get(scope);
+    const last = circuits.get(scope);
     // Calls that were under way when a pause began do not lengthen it.
-    if (last && now() < last.pausedUntilMs) return;
+    if (last && now() < last.openUntilMs) return;
     const failures = (last?.failures ?? 0) + 1;
     const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** (failures - freeFailures - 1), LONGEST_PAUSE_MS);
-    troubles.set(scope, {
+    circuits.set(scope, {
       error,
       failures,
-      pausedUntilMs: failures > freeFailures ? now() + pauseMs : 0,
+      openUntilMs: failures > freeFailures ? now() + pauseMs : 0,
     });
   }
 
@@ -52,14 +52,14 @@ export function createBackoff(now: () => number) {
     /** Throws the last failure again while its pause lasts. */
     check(call: CallName) {
       for (const scope of scopesOf(call)) {
-        const trouble = troubles.get(scope);
-        if (trouble && now() < trouble.pausedUntilMs) throw trouble.error;
+        const circuit = circuits.get(scope);
+        if (circuit && now() < circuit.openUntilMs) throw circuit.error;
       }
     },
 
     succeeded(call: CallName) {
       for (const scope of scopesOf(call)) {
-        if (now() >= (troubles.get(scope)?.pausedUntilMs ?? Infinity)) troubles.delete(scope);
+        if (now() >= (circuits.get(scope)?.openUntilMs ?? Infinity)) circuits.delete(scope);
       }
     },
 
@@ -69,8 +69,8 @@ export function createBackoff(now: () => number) {
         details: { retryAtMs = 0 },
       } = error;
       if (code === 'RESERVATIONS_CLOSED' && retryAtMs > now()) {
-        const pausedUntilMs = Math.min(retryAtMs, now() + HOUR_MS);
-        troubles.set('reservations', { error, failures: 1, pausedUntilMs });
+        const openUntilMs = Math.min(retryAtMs, now() + HOUR_MS);
+        circuits.set('reservations', { error, failures: 1, openUntilMs });
       } else if (code === 'BUDGET_SPENT') {
         count('provider', 0, error);
       } else if (code === 'KEY_REFUSED' || code === 'PLAN_LACKS_CALL') {
