@@ -6,11 +6,11 @@ import { shiftRunDays } from '@/src/domain/runDays';
 import { DAY_MIN } from '@/src/domain/time';
 import type { RailRadarCall } from './call';
 import { clockField, optionalDayNumber, trainRows } from './listFields';
-import { optionalNumber, optionalText, orNull } from './routeFields';
+import { optionalNumber, optionalText, orNull, stationCodeField } from './routeFields';
 import { originRunDays, trainType } from './train';
 
 const endSchema = z.object({
-  code: z.string(),
+  code: stationCodeField,
   name: optionalText,
   city: optionalText,
   day: optionalDayNumber,

@@ -9,6 +9,7 @@ import { soundDelayMin } from './liveStops';
 import {
   optionalNumber,
   optionalPlatform,
+  optionalStationCode,
   optionalText,
   orNull,
   positionOrNulls,
@@ -21,8 +22,8 @@ const rowSchema = z.object({
   train: z.object({
     number: z.string(),
     name: optionalText,
-    source: optionalText,
-    destination: optionalText,
+    source: optionalStationCode,
+    destination: optionalStationCode,
   }),
   stop: z
     .object({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { stationCodeInput, trainNumberInput } from '@/src/domain/inputs';
+import { currentStationCode } from '@/src/domain/stations/formerCodes';
 import type { TrainEnds } from '../provider';
 import type { RailRadarCall } from './call';
 
@@ -14,8 +15,16 @@ const namesBy = (codeInput: z.ZodType<string>) =>
     return names;
   });
 
-export const fetchStationNames = (call: RailRadarCall) =>
-  call('/lookup/stations', namesBy(stationCodeInput));
+/** A station that is listed under both its codes keeps the name of the current one. */
+export async function fetchStationNames(call: RailRadarCall) {
+  const names = await call('/lookup/stations', namesBy(stationCodeInput));
+  return Object.fromEntries(
+    Object.entries(names).map(([listedCode, name]) => {
+      const code = currentStationCode(listedCode);
+      return [code, names[code] ?? name];
+    }),
+  );
+}
 
 export const fetchTrainNames = (call: RailRadarCall) =>
   call('/lookup/trains', namesBy(trainNumberInput));
@@ -25,7 +34,8 @@ export async function fetchTrainEnds(call: RailRadarCall) {
   for (const line of (await call('/lookup/trains/compressed', z.string())).split('\n')) {
     const [listed, , origin, destination] = line.split('|').map((field) => field.trim());
     const number = trainNumberInput.safeParse(listed).data;
-    if (number && origin && destination) ends[number] = [origin, destination];
+    if (number && origin && destination)
+      ends[number] = [currentStationCode(origin), currentStationCode(destination)];
   }
   return ends;
 }

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { dateSchema } from '@/src/domain/records/reply';
-import { optionalNumber, optionalPlatform, optionalText, orNull } from './routeFields';
+import {
+  optionalNumber,
+  optionalPlatform,
+  optionalStationCode,
+  optionalText,
+  orNull,
+  stationCodeField,
+} from './routeFields';
 
 const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
@@ -29,7 +36,7 @@ const soundItems = <T extends z.ZodType>(item: T) =>
 
 const rowSchema = z.object({
   sequence: z.int(),
-  stationCode: z.string(),
+  stationCode: stationCodeField,
   stationName: optionalText,
   isHalt: z.boolean().catch(true),
   status: keyword,
@@ -46,7 +53,7 @@ const rowSchema = z.object({
 });
 export type WireRow = z.infer<typeof rowSchema>;
 
-const stationSchema = z.object({ code: z.string() });
+const stationSchema = z.object({ code: stationCodeField });
 
 const exceptionSchema = z.object({
   type: keyword,
@@ -72,7 +79,7 @@ export const liveReplySchema = z.object({
   delayMinutes: optionalNumber,
   currentLocation: orNull(
     z.object({
-      stationCode: optionalText,
+      stationCode: optionalStationCode,
       stationName: optionalText,
       sequence: optionalNumber,
       status: keyword,
@@ -83,7 +90,7 @@ export const liveReplySchema = z.object({
       coordinates: orNull(z.object({ lat: optionalNumber, lng: optionalNumber })),
     }),
   ),
-  nextHalt: orNull(z.object({ stationCode: z.string() })),
+  nextHalt: orNull(z.object({ stationCode: stationCodeField })),
   exceptions: soundItems(exceptionSchema),
   route: soundItems(rowSchema),
 });

@@ -10,13 +10,13 @@ import {
 import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
 import { dateSchema } from '@/src/domain/records/reply';
 import type { RailRadarCall } from './call';
-import { optionalText, orNull } from './routeFields';
+import { optionalStationCode, optionalText, orNull, stationCodeField } from './routeFields';
 
 /** The reservation system writes an absent number as 0 or "". */
 const optionalCount = orNull(z.coerce.number().int().positive());
 
-const stationSchema = z.object({ code: z.string(), name: optionalText });
-const optionalStation = z.object({ code: optionalText, name: optionalText }).nullish();
+const stationSchema = z.object({ code: stationCodeField, name: optionalText });
+const optionalStation = z.object({ code: optionalStationCode, name: optionalText }).nullish();
 
 const statusSchema = z.object({
   status: optionalText,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { hasPosition } from '@/src/domain/geo';
+import { currentStationCode } from '@/src/domain/stations/formerCodes';
 
 /** A field that a reply can do without: missing, null and malformed all read as null. */
 export const orNull = <T extends z.ZodType>(schema: T) =>
@@ -7,6 +8,11 @@ export const orNull = <T extends z.ZodType>(schema: T) =>
   schema.nullable().default(null).catch(null);
 
 export const optionalText = orNull(z.string().trim().min(1));
+
+/** Every station code of a reply is read with this, so no record holds a former one. */
+export const stationCodeField = z.string().overwrite((code) => currentStationCode(code.trim()));
+export const optionalStationCode = orNull(stationCodeField.min(1));
+
 /** No distance, delay or speed comes near a million. */
 export const optionalNumber = orNull(z.number().gt(-1e6).lt(1e6));
 

@@ -11,6 +11,7 @@ import {
   optionalText,
   orNull,
   positionOrNulls,
+  stationCodeField,
 } from './routeFields';
 import { originRunDays, trainType } from './train';
 
@@ -22,7 +23,7 @@ const optionalTexts = orNull(z.array(z.string()));
 const rowSchema = z.object({
   sequence: z.int(),
   station: z.object({
-    code: z.string(),
+    code: stationCodeField,
     name: optionalText,
     lat: optionalNumber,
     lng: optionalNumber,
