@@ -10,6 +10,7 @@ const layers = [
   'src/stores',
   'src/api',
   'src/device',
+  'src/wording',
   'constants',
   'src/domain',
 ];

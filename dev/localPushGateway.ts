@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { translator } from '@/constants/i18n';
 import type { PushGateway } from '@/src/device/pushGateway';
 import { settingsStore } from '@/src/stores/settings';
+import { translator } from '@/src/wording/translator';
 
 const CHANNEL = 'notices';
 const ID_PREFIX = 'notice-';

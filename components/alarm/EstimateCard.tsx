@@ -2,10 +2,10 @@ import { Badge } from '@/components/ui/Badge';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { Wording } from '@/constants/i18n/wording';
 import { useWording } from '@/hooks/useWording';
 import type { RingEstimate } from '@/src/domain/alarm/estimate';
 import { istDate } from '@/src/domain/time';
+import type { Wording } from '@/src/wording/wording';
 
 interface Props {
   estimate: RingEstimate;

@@ -1,9 +1,9 @@
-import type { Wording } from '@/constants/i18n/wording';
 import type { Alarm } from '@/src/domain/alarm/alarm';
 import { clockAlarmAtMs } from '@/src/domain/alarm/clock';
 import { estimateAlarm } from '@/src/domain/alarm/estimate';
 import { isBlind } from '@/src/domain/alarm/plan';
 import { HOUR_MS, istDate, SECOND_MS } from '@/src/domain/time';
+import type { Wording } from '@/src/wording/wording';
 
 /** A time this near needs no date, even across midnight. */
 const SAME_NIGHT_MS = 12 * HOUR_MS;

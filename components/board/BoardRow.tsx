@@ -6,13 +6,13 @@ import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
-import type { Wording } from '@/constants/i18n/wording';
 import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { minutesUntilDue } from '@/src/domain/board/dueTrains';
 import type { BoardEntry } from '@/src/domain/records/board';
+import type { Wording } from '@/src/wording/wording';
 
 interface Props {
   entry: BoardEntry;

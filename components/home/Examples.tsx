@@ -1,9 +1,9 @@
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { dotted } from '@/constants/i18n/ticketWording';
 import { useWording } from '@/hooks/useWording';
 import type { Example, Search } from '@/src/domain/records/search';
+import { dotted } from '@/src/wording/ticketWording';
 import { SEARCH_SCREENS } from './searchScreens';
 
 interface Props {
@@ -26,7 +26,7 @@ export function Examples({ examples, onOpen }: Props) {
           <ListRow
             key={kind}
             icon={SEARCH_SCREENS[kind].icon}
-            title={label[language]}
+            title={label[language] ?? label.en}
             subtitle={dotted(t(SEARCH_SCREENS[kind].titleKey), params.pnr ?? params.train)}
             onPress={() => onOpen({ kind, params })}
           />

@@ -10,7 +10,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { heroPalette } from '@/constants/colors';
-import { dotted, ticketSummary } from '@/constants/i18n/ticketWording';
 import { size, space } from '@/constants/spacing';
 import { useWording } from '@/hooks/useWording';
 import { isAlarmFor, phaseOf, type Journey } from '@/src/domain/pnr/journey';
@@ -20,6 +19,7 @@ import { chanceOf, mayTravel, worstPlaced } from '@/src/domain/pnr/standing';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { Reply } from '@/src/domain/records/reply';
 import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
+import { dotted, ticketSummary } from '@/src/wording/ticketWording';
 import { NextStop } from './NextStop';
 
 interface Props {

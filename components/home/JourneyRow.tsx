@@ -5,7 +5,6 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
-import { pnrTitle, shortStatus, statusAsItCame } from '@/constants/i18n/ticketWording';
 import { radius } from '@/constants/radius';
 import { size, space } from '@/constants/spacing';
 import { removePnrWithUndo } from '@/hooks/removeWithUndo';
@@ -17,6 +16,7 @@ import { setbackOf } from '@/src/domain/pnr/notes';
 import { standingOf, worstPlaced } from '@/src/domain/pnr/standing';
 import type { Search } from '@/src/domain/records/search';
 import type { SavedPnr } from '@/src/stores/savedPnrs';
+import { pnrTitle, shortStatus, statusAsItCame } from '@/src/wording/ticketWording';
 import { RemoveButton } from './RemoveButton';
 
 interface Props {

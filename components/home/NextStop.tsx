@@ -3,8 +3,6 @@ import { DelayBadge } from '@/components/shared/DelayBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { dotted, ticketSummary } from '@/constants/i18n/ticketWording';
-import type { Wording } from '@/constants/i18n/wording';
 import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
@@ -12,6 +10,8 @@ import { setbackOf } from '@/src/domain/pnr/notes';
 import type { Outlook } from '@/src/domain/pnr/outlook';
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import { DAY_MS, daysBetween, istDate, minutesBetween } from '@/src/domain/time';
+import { dotted, ticketSummary } from '@/src/wording/ticketWording';
+import type { Wording } from '@/src/wording/wording';
 
 /** Any larger, and "Thiruvananthapuram" breaks in two. */
 const NAME_MAX_SCALE = 1.2;

@@ -1,11 +1,11 @@
 import { ListRow } from '@/components/ui/ListRow';
-import { dotted, pnrTitle } from '@/constants/i18n/ticketWording';
 import { removeSearchWithUndo } from '@/hooks/removeWithUndo';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { Search } from '@/src/domain/records/search';
 import { reopenedSearch } from '@/src/domain/reopenedSearch';
 import type { RecentSearch } from '@/src/stores/recents';
+import { dotted, pnrTitle } from '@/src/wording/ticketWording';
 import { RemoveButton } from './RemoveButton';
 import { SEARCH_SCREENS } from './searchScreens';
 

@@ -1,5 +1,4 @@
 import type { TextKey } from '@/constants/i18n';
-import type { Wording } from '@/constants/i18n/wording';
 import { bestArrival, bestDeparture, type BestTime } from '@/src/domain/live/bestTimes';
 import {
   isOutdated,
@@ -12,6 +11,7 @@ import {
 } from '@/src/domain/live/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { minutesBetween } from '@/src/domain/time';
+import type { Wording } from '@/src/wording/wording';
 import { longDuration } from './stopWords';
 
 const ANY_MOMENT_MIN = 5;

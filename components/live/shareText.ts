@@ -1,6 +1,6 @@
-import type { Wording } from '@/constants/i18n/wording';
 import type { LiveStatus } from '@/src/domain/records/live';
 import { istDate } from '@/src/domain/time';
+import type { Wording } from '@/src/wording/wording';
 import type { Headline } from './headline';
 import { joined, platformWords } from './stopWords';
 

@@ -1,7 +1,7 @@
-import type { Wording } from '@/constants/i18n/wording';
 import type { StopRow } from '@/src/domain/live/timeline';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { DAY_MS, MINUTE_MS } from '@/src/domain/time';
+import type { Wording } from '@/src/wording/wording';
 
 export const joined = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');

@@ -1,7 +1,7 @@
 import { bundledMaps } from '@/assets/metro/maps';
-import type { Wording } from '@/constants/i18n/wording';
 import type { MetroMap } from '@/src/domain/records/metro';
 import { compactCode } from '@/src/domain/typedText';
+import type { Wording } from '@/src/wording/wording';
 
 export const cityMaps = bundledMaps satisfies readonly MetroMap[];
 

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { placeOrStatus } from '@/constants/i18n/ticketWording';
 import { useWording } from '@/hooks/useWording';
 import { movementBetween } from '@/src/domain/pnr/movement';
 import type { Status } from '@/src/domain/pnr/status';
 import type { PnrRecord } from '@/src/domain/records/pnr';
+import { placeOrStatus } from '@/src/wording/ticketWording';
 
 const LOOKS = {
   up: { icon: ArrowUp, tone: 'good' },

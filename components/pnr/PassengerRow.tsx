@@ -5,13 +5,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { TextKey } from '@/constants/i18n';
-import {
-  codeInWords,
-  dotted,
-  placeOrStatus,
-  shortStatus,
-  statusAsItCame,
-} from '@/constants/i18n/ticketWording';
 import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
 import { usePalette } from '@/hooks/usePalette';
@@ -21,6 +14,13 @@ import { chanceOf, standingOf } from '@/src/domain/pnr/standing';
 import { isCancelled, parseStatus, type Status } from '@/src/domain/pnr/status';
 import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
 import type { SavedPnr } from '@/src/stores/savedPnrs';
+import {
+  codeInWords,
+  dotted,
+  placeOrStatus,
+  shortStatus,
+  statusAsItCame,
+} from '@/src/wording/ticketWording';
 import { MovementLine } from './MovementLine';
 
 /** What the status means for the passenger, where the headline has not said it already. */

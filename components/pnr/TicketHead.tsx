@@ -9,7 +9,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text, type Tone } from '@/components/ui/Text';
 import type { Translate } from '@/constants/i18n';
-import { codeInWords, dotted, shortStatus } from '@/constants/i18n/ticketWording';
 import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
@@ -17,6 +16,7 @@ import type { Leg } from '@/src/domain/pnr/journey';
 import { berthSeekers, setbackOf } from '@/src/domain/pnr/notes';
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import { istDate, minutesBetween } from '@/src/domain/time';
+import { codeInWords, dotted, shortStatus } from '@/src/wording/ticketWording';
 
 /** Any larger, and "Confirmed" breaks in two. */
 const LARGE_TYPE_MAX_SCALE = 1.4;

@@ -6,13 +6,13 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { dotted } from '@/constants/i18n/ticketWording';
 import { useNow } from '@/hooks/useNow';
 import { useSchedule } from '@/hooks/useSchedule';
 import { useWording } from '@/hooks/useWording';
 import { legOf, possibleStartDates } from '@/src/domain/pnr/journey';
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import { istDate } from '@/src/domain/time';
+import { dotted } from '@/src/wording/ticketWording';
 
 interface Props {
   ticket: PnrRecord;

@@ -1,7 +1,7 @@
 import { useController, useForm } from 'react-hook-form';
-import { readingError } from '@/constants/i18n/ticketWording';
 import { useWording } from '@/hooks/useWording';
 import { readPnr, withoutMessage } from '@/src/domain/pnr/readPnr';
+import { readingError } from '@/src/wording/ticketWording';
 
 /** `onAsk` gets the number to check, or null once the text is edited and no longer that number. */
 export function usePnrForm(initialText: string, onAsk: (pnr: string | null) => void) {

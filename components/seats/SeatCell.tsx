@@ -24,7 +24,7 @@ export function SeatCell({ cell, layout, onPress }: Props) {
   const { classCode, date, count, opensAt } = cell;
   const line = { variant: 'caption', align: 'center', tone, style: styles.narrow } as const;
   // Hindi's words are short enough at the usual size, and must not be letter-spaced.
-  const isLatin = wording.language === 'en';
+  const { isLatin } = wording;
   const wordStyle = { fontSize: layout.wordSize, lineHeight: Math.ceil(layout.wordSize) + 3 };
 
   return (

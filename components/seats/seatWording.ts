@@ -1,10 +1,10 @@
 import type { Status } from '@/constants/colors';
 import type { TextKey } from '@/constants/i18n';
-import type { Wording } from '@/constants/i18n/wording';
 import type { Quota } from '@/src/domain/inputs';
 import type { Availability } from '@/src/domain/records/seats';
 import type { NoSeatReason } from '@/src/domain/seats/seatStatus';
 import { istDate } from '@/src/domain/time';
+import type { Wording } from '@/src/wording/wording';
 
 type Look = [tone: Status, word: TextKey, meaning: TextKey];
 

@@ -5,14 +5,12 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Segmented } from '@/components/ui/Segmented';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { LANGUAGES, TEXTS } from '@/constants/i18n';
 import { useWording } from '@/hooks/useWording';
 import { ALARM_SOUNDS, CLIENT_CHOICES, type Settings } from '@/src/stores/settings';
 
-/** Each in its own script, so that it can be found from the other. */
-const LANGUAGE_OPTIONS = [
-  { value: 'en', label: 'English' },
-  { value: 'hi', label: 'हिन्दी' },
-] as const;
+/** Each in its own script, so that it can be found from any other. */
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: TEXTS[value].language_name }));
 
 interface Props {
   settings: Settings;

@@ -22,7 +22,7 @@ export function SampleExamples({ kind, onPick }: Props) {
       <SampleNotice />
       <Row wrap>
         {examples.map(({ label, params }) => (
-          <Chip key={label.en} label={label[language]} onPress={() => onPick(params)} />
+          <Chip key={label.en} label={label[language] ?? label.en} onPress={() => onPick(params)} />
         ))}
       </Row>
     </Column>

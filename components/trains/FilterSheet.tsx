@@ -16,7 +16,6 @@ import {
 } from '@/src/domain/between/filters';
 import type { TrainSummary, TrainType } from '@/src/domain/records/train';
 import { DurationSlider } from './DurationSlider';
-import { trainCount } from './trainCount';
 
 interface Props {
   /** All that were found: at least one. */
@@ -55,7 +54,7 @@ export function FilterSheet({ trains, matchCount, filters, onChange, onClose }: 
           <Button
             fill
             size="large"
-            label={t('trains_filters_show', { trains: trainCount(t, matchCount) })}
+            label={t('trains_filters_show', { trains: t('trains_count', { count: matchCount }) })}
             onPress={onClose}
           />
         </Row>

@@ -21,7 +21,6 @@ import { ListControls } from './ListControls';
 import { NoTrains } from './NoTrains';
 import { SearchHero } from './SearchHero';
 import { TrainCard } from './TrainCard';
-import { trainCount } from './trainCount';
 import { TrainSheet, type TrainLinks } from './TrainSheet';
 import { UnknownClassesNotice } from './UnknownClassesNotice';
 import { useTrainsBetween } from './useTrainsBetween';
@@ -50,7 +49,7 @@ export function TrainResults({ search, view, onChange, onView, onEdit, onBack, .
   const tally =
     shown.length < trains.length
       ? t('trains_count_filtered', { count: shown.length, total: trains.length })
-      : trainCount(t, trains.length);
+      : t('trains_count', { count: trains.length });
 
   return (
     <Screen

@@ -4,8 +4,7 @@ import { useWording } from '@/hooks/useWording';
 import { Text } from './Text';
 
 export function SectionTitle({ children }: { children: string }) {
-  // Letter spacing would break the line that joins Devanagari letters.
-  const isLatin = useWording().language === 'en';
+  const { isLatin } = useWording();
   return (
     <Text
       role="heading"

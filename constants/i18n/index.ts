@@ -1,20 +1,20 @@
 import { en } from './en';
 import { hi } from './hi';
 
-export const LANGUAGES = ['en', 'hi'] as const;
-export type Language = (typeof LANGUAGES)[number];
+/** A new language needs its texts, and a place here. */
+export const TEXTS = { en, hi } satisfies Record<string, typeof en>;
 
-export type TextKey = keyof typeof en;
+export type Language = keyof typeof TEXTS;
+export const LANGUAGES = Object.keys(TEXTS) as Language[];
+
+/** `key_one` and `key_other` are asked for as `key`, with a `count`. */
+type WithoutPlural<Key> = Key extends `${infer Stem}_one`
+  ? `${Stem}_other` extends keyof typeof en
+    ? Stem
+    : Key
+  : Key;
+
+export type TextKey = WithoutPlural<keyof typeof en>;
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
-const TEXTS: Record<Language, typeof en> = { en, hi };
-
 export const isTextKey = (key: string): key is TextKey => Object.hasOwn(en, key);
-
-/** Fills each `{placeholder}` of a text in one pass, so a value is never read as a template. */
-export const translator =
-  (language: Language): Translate =>
-  (key, values) =>
-    TEXTS[language][key].replace(/\{(\w+)\}/g, (hole, name: string) =>
-      String(values?.[name] ?? hole),
-    );

@@ -1,4 +1,3 @@
-import type { Wording } from '@/constants/i18n/wording';
 import type { Message, RingAlert, Tone } from '@/src/device/alarm/types';
 import type { Notice } from '@/src/device/pushGateway';
 import { offersKeepWatching, type Alarm, type RingReason } from '@/src/domain/alarm/alarm';
@@ -6,6 +5,7 @@ import { RING_BUTTONS, type AlarmNotice, type RingButton } from '@/src/domain/al
 import { kmToStation } from '@/src/domain/alarm/reach';
 import { settingsStore } from '@/src/stores/settings';
 import { wordingStore } from '@/src/stores/wording';
+import type { Wording } from '@/src/wording/wording';
 
 /** `roughlyNear` becomes `roughly_near`. */
 type SnakeCase<Name extends string> = Name extends `${infer First}${infer Rest}`

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { wordingFor } from '@/constants/i18n/wording';
+import { wordingFor } from '@/src/wording/wording';
 import { settingsStore } from './settings';
 
 /** The wording for the current settings, built once for every screen and notification. */

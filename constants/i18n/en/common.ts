@@ -1,5 +1,6 @@
 export const common = {
   app_name: 'Seeti',
+  language_name: 'English',
   title_home: 'Home',
   title_live: 'Live Status',
   title_pnr: 'PNR',

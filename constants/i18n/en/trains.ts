@@ -8,8 +8,8 @@ export const trains = {
   trains_error_station: 'Choose a station from the list.',
   trains_error_date: 'Choose a date from today to {days} days ahead.',
 
-  trains_count_one: '1 train',
-  trains_count: '{count} trains',
+  trains_count_one: '{count} train',
+  trains_count_other: '{count} trains',
   trains_count_filtered: '{count} of {total}',
   trains_by_departure: '{tally}, earliest first',
   trains_by_duration: '{tally}, fastest first',

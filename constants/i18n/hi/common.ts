@@ -2,6 +2,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   app_name: 'सीटी',
+  language_name: 'हिन्दी',
   title_home: 'होम',
   title_live: 'लाइव स्थिति',
   title_pnr: 'PNR',

@@ -10,8 +10,8 @@ export const trains: typeof english = {
   trains_error_station: 'सूची से स्टेशन चुनें।',
   trains_error_date: 'आज से {days} दिन आगे तक की तारीख़ चुनें।',
 
-  trains_count_one: '1 ट्रेन',
-  trains_count: '{count} ट्रेनें',
+  trains_count_one: '{count} ट्रेन',
+  trains_count_other: '{count} ट्रेनें',
   trains_count_filtered: '{total} में से {count}',
   trains_by_departure: '{tally}, प्रस्थान के क्रम में',
   trains_by_duration: '{tally}, सबसे तेज़ पहले',

@@ -7,7 +7,9 @@ export const searchSchema = z.object({
 });
 export type Search = z.infer<typeof searchSchema>;
 
-const exampleSchema = searchSchema.extend({ label: z.object({ en: z.string(), hi: z.string() }) });
+const exampleSchema = searchSchema.extend({
+  label: z.object({ en: z.string() }).catchall(z.string()),
+});
 export type Example = z.infer<typeof exampleSchema>;
 
 /** Searches worth trying on the sample provider. A real provider has none. */

@@ -1,5 +1,6 @@
+import { isTextKey, type Language } from '@/constants/i18n';
 import { istClock, istDate, minutesBetween, weekdayIndex } from '@/src/domain/time';
-import { isTextKey, translator, type Language } from '.';
+import { translator } from './translator';
 
 type Moment = number | string;
 
@@ -69,6 +70,8 @@ export function wordingFor({ language, clock24 }: { language: Language; clock24:
   return {
     t,
     language,
+    /** Other scripts have no capitals, and letter spacing breaks their joins. */
+    isLatin: /^[a-z]/i.test(t('language_name')),
     weekdays,
     clock,
     time,

@@ -1,5 +1,5 @@
 import { aTicket } from '@/test/builders/pnr';
-import { translator } from '.';
+import { translator } from './translator';
 import { ticketSummary } from './ticketWording';
 
 test.each([

@@ -1,8 +1,8 @@
+import { isTextKey, type Translate } from '@/constants/i18n';
 import type { PnrReading } from '@/src/domain/pnr/readPnr';
 import { standingOf, worstPlaced } from '@/src/domain/pnr/standing';
 import { isQueued, type Status } from '@/src/domain/pnr/status';
 import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
-import { isTextKey, type Translate } from '.';
 
 const SEATED_CLASSES = ['CC', 'EC', '2S', 'EV', 'EA', 'VS', 'VC', 'CH'];
 
