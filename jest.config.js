@@ -4,10 +4,15 @@ process.env.TZ = 'America/Los_Angeles';
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/build'];
 
+// These are published as ES modules only, which Jest must have transformed.
+const ES_MODULES = 'p-limit|yocto-queue';
+const [expoPackages, ...expoPlugins] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
 const node = {
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: { '\\.(tsx?|js)$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
   setupFiles: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: alias,
   modulePathIgnorePatterns,
@@ -17,6 +22,7 @@ const native = {
   displayName: 'native',
   preset: 'jest-expo',
   testMatch: ['**/*.test.tsx'],
+  transformIgnorePatterns: [expoPackages.replace('(?!(', `(?!(${ES_MODULES}|`), ...expoPlugins],
   setupFiles: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupNative.ts'],
   moduleNameMapper: {
     ...alias,

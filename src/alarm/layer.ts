@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 /** A layer that fails must not stop the others, and nobody is there to see an error. */
 export const logFailure = (error: unknown) => console.warn('Alarm:', error);
 
@@ -14,14 +16,19 @@ interface Layer {
  */
 export function layer<T>(wanted: () => T, apply: (value: T) => Promise<unknown> | void): Layer {
   let applied: string | undefined;
-  let queue = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function step() {
-    const value = wanted();
-    const key = JSON.stringify(value);
-    if (key === applied) return;
-    applied = key;
-    await apply(value);
+    try {
+      const value = wanted();
+      const key = JSON.stringify(value);
+      if (key === applied) return;
+      applied = key;
+      await apply(value);
+    } catch (error) {
+      forget();
+      logFailure(error);
+    }
   }
 
   function forget() {
@@ -30,12 +37,6 @@ export function layer<T>(wanted: () => T, apply: (value: T) => Promise<unknown> 
 
   return {
     forget,
-    sync() {
-      queue = queue.then(step).catch((error) => {
-        forget();
-        logFailure(error);
-      });
-      return queue;
-    },
+    sync: () => inTurn(step),
   };
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { collection, RESPONSE_CACHE } from '@/src/device/storage';
 
@@ -9,7 +10,7 @@ const entries = collection(RESPONSE_CACHE, z.object({ savedAtMs: z.number(), rep
 
 /** Stored lengths, oldest entry first. Read at the first save, to keep it out of start-up. */
 let ledger: Map<string, number> | undefined;
-let lastSave: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 async function readLedger() {
   const [sizes, sound] = await Promise.all([entries.sizes(), entries.readAll()]);
@@ -37,17 +38,14 @@ async function evictAndWrite(key: string, reply: unknown) {
 }
 
 /** Resolves to whether the reply was kept. A full disk must not fail a reply that arrived. */
-export function cacheResponse(key: string, reply: unknown): Promise<boolean> {
-  const save = lastSave.then(() => evictAndWrite(key, reply)).catch(() => false);
-  lastSave = save;
-  return save;
-}
+export const cacheResponse = (key: string, reply: unknown) =>
+  inTurn(evictAndWrite, key, reply).catch(() => false);
 
 /** Await it before erasing storage. Queued saves finish, and the ledger's keys, PNRs too, go. */
-export async function forgetCacheLedger() {
-  await lastSave;
-  ledger = undefined;
-}
+export const forgetCacheLedger = () =>
+  inTurn(() => {
+    ledger = undefined;
+  });
 
 export async function readCachedResponse<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
   const entry = await entries.read(key);

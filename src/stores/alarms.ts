@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { collection } from '@/src/device/storage';
 import { alarmSchema, type Alarm } from '@/src/domain/alarm/alarm';
@@ -33,13 +34,7 @@ export const alarmsStore = createStore<AlarmsState>(() => ({
 export const selectActiveAlarm = (state: AlarmsState) => state.active;
 
 let saved: Alarm | null = null;
-let lastJob: Promise<unknown> = Promise.resolve();
-
-function inTurn(job: () => Promise<void>): Promise<void> {
-  const turn = lastJob.then(job, job);
-  lastJob = turn;
-  return turn;
-}
+const inTurn = pLimit(1);
 
 /** An alarm that another took over from is shown as part of that one. */
 const listed = (alarms: Iterable<Alarm>) =>
