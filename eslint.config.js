@@ -99,6 +99,10 @@ module.exports = defineConfig([
     ignores: tests,
     rules: {
       'no-restricted-imports': ['error', { paths: [...deviceLibraries, ...oversizedEntries] }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'The phone can be wrong: use trueNowMs.' },
+      ],
     },
   },
   {

@@ -14,6 +14,7 @@ import { useRailQuery } from '@/hooks/useRailQuery';
 import { useRememberSearch } from '@/hooks/useRememberSearch';
 import { useWording } from '@/hooks/useWording';
 import type { Ticket } from '@/src/api/pnrQuery';
+import { trueNowMs } from '@/src/device/clock';
 import { istDate } from '@/src/domain/time';
 import { openPnrStore } from '@/src/stores/openPnr';
 import { savedPnrsStore, ticketQuery } from '@/src/stores/savedPnrs';
@@ -21,7 +22,7 @@ import type { ScreenProps } from './routes';
 import { useTicketRun } from './useTicketRun';
 
 function seatSearch({ trainNumber, boardingCode, destCode, journeyDate, classCode }: Ticket) {
-  const today = istDate(Date.now());
+  const today = istDate(trueNowMs());
   const date = journeyDate > today ? journeyDate : today;
   return {
     train: trainNumber,

@@ -3,6 +3,7 @@ import { stopAllAlarms } from '@/src/alarm/actions';
 import { loadActiveAlarm } from '@/src/alarm/dispatch';
 import { abandonRequests } from '@/src/api/client';
 import { forgetCacheLedger } from '@/src/api/responseCache';
+import { loadClockOffset } from '@/src/device/clock';
 import { eraseStorage } from '@/src/device/storage';
 import { loadRecents } from '@/src/stores/recents';
 import { loadRunNotes } from '@/src/stores/runNotes';
@@ -14,6 +15,7 @@ import { loadStations } from '@/src/stores/stations';
 export const loadSavedData = () =>
   Promise.allSettled([
     loadSettings(),
+    loadClockOffset(),
     loadActiveAlarm(),
     loadRecents(),
     loadRunNotes(),

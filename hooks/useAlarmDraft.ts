@@ -5,6 +5,7 @@ import { armAlarm, type ArmResult } from '@/src/alarm/actions';
 import { prepareAlarm, type AlarmRequest } from '@/src/alarm/prepare';
 import { readinessStore, requestItem } from '@/src/alarm/readiness';
 import { destinationName } from '@/src/alarm/texts';
+import { trueNowMs } from '@/src/device/clock';
 import { firstPosition } from '@/src/device/firstPosition';
 import type { AlarmDraft, ReadinessItem } from '@/src/domain/alarm/alarm';
 import { estimateRing } from '@/src/domain/alarm/estimate';
@@ -55,7 +56,7 @@ export function useAlarmDraft(request: AlarmRequest, triggerKm: number, screen: 
     if (phone) return false;
     const position = await firstPosition(POSITION_WAIT_MS.whileSaving);
     queryClient.setQueryData(positionQuery.queryKey, position);
-    return estimateRing(alarm, triggerKm, position, Date.now()).isInside;
+    return estimateRing(alarm, triggerKm, position, trueNowMs()).isInside;
   }
 
   async function arm(replace: boolean): Promise<SaveResult> {

@@ -1,3 +1,4 @@
+import { trueNowMs } from '@/src/device/clock';
 import type { LiveStatus } from '@/src/domain/records/live';
 import { istDate } from '@/src/domain/time';
 import type { Wording } from '@/src/wording/wording';
@@ -21,7 +22,7 @@ export function shareText(live: LiveStatus, told: Headline, isSample: boolean, w
       told.label ? `${told.label}: ${told.title}` : told.title,
       told.time &&
         t(isLeaving ? 'live_share_leaves' : 'live_share_arrives', {
-          time: moment(told.time.atMs, Date.now()),
+          time: moment(told.time.atMs, trueNowMs()),
         }),
       told.stop?.platform && platformWords(live, told.stop, null, wording),
     ),

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useRailQuery, type RailResult } from '@/hooks/useRailQuery';
 import { seatGridQuery } from '@/src/api/seatQueries';
+import { trueNowMs } from '@/src/device/clock';
 import type { Reply } from '@/src/domain/records/reply';
 import type { SeatGrid, SeatJourney } from '@/src/domain/records/seats';
 import { hasGaps, reloadAfterMs } from '@/src/domain/seats/grid';
@@ -41,7 +42,10 @@ export function useSeatGrid(journey: SeatJourney | null): SeatGridResult {
 
   const isIdleInView = isFocused && isAppActive && !isOffline && !isFetching;
   useEffect(() => {
-    const waitMs = Math.min(isMending ? RETRY_AFTER_MS : Infinity, reloadAfterMs(data, Date.now()));
+    const waitMs = Math.min(
+      isMending ? RETRY_AFTER_MS : Infinity,
+      reloadAfterMs(data, trueNowMs()),
+    );
     if (!isIdleInView || waitMs === Infinity) return;
     const timer = setTimeout(() => {
       setRetries({ ...retries, count: retries.count + 1 });

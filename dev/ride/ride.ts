@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@/constants/i18n';
 import { cancelAlarm, reportFix } from '@/src/alarm/actions';
 import { loadActiveAlarm, newAlarmId } from '@/src/alarm/dispatch';
+import { trueNowMs } from '@/src/device/clock';
 import {
   createAlarm,
   DEFAULT_TRIGGER_KM,
@@ -47,12 +48,12 @@ const rideDraft = (): AlarmDraft => ({
 export async function startRide() {
   if (await loadActiveAlarm()) return;
   const id = ID_PREFIX + newAlarmId();
-  const startedAtMs = Date.now();
+  const startedAtMs = trueNowMs();
   await storeNewAlarm(createAlarm(rideDraft(), DEFAULT_TRIGGER_KM, id, startedAtMs));
 
   function moveOn() {
     if (alarmsStore.getState().active?.journeyId !== id) return;
-    const atMs = Date.now();
+    const atMs = trueNowMs();
     const lat = STATION.lat - kmLeftAfter(atMs - startedAtMs) / KM_PER_DEGREE;
     void reportFix({ lat, lng: STATION.lng, accuracyM: 10, atMs, isMocked: true });
     setTimeout(moveOn, SECOND_MS);

@@ -1,3 +1,4 @@
+import { trueNowMs } from '@/src/device/clock';
 import {
   createAlarm,
   endAlarm,
@@ -34,8 +35,8 @@ export async function armAlarm(
       return { outcome: 'blocked', item };
     }
     const replaced = alarmsStore.getState().active;
-    await storeNewAlarm(createAlarm(draft, triggerKm, newAlarmId(), Date.now()));
-    if (replaced) await addPastAlarm(endAlarm(replaced, 'replaced', Date.now())).catch(logFailure);
+    await storeNewAlarm(createAlarm(draft, triggerKm, newAlarmId(), trueNowMs()));
+    if (replaced) await addPastAlarm(endAlarm(replaced, 'replaced', trueNowMs())).catch(logFailure);
   } catch (error) {
     logFailure(error);
     return { outcome: 'saveFailed' };

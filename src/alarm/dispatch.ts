@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { liveQuery } from '@/src/api/trainQueries';
 import { tracker } from '@/src/device/alarm/tracker';
+import { loadClockOffset, trueNowMs } from '@/src/device/clock';
 import type { PushGateway } from '@/src/device/pushGateway';
 import { READINESS_ITEMS, type Alarm } from '@/src/domain/alarm/alarm';
 import { decide, type AlarmEvent, type Decision } from '@/src/domain/alarm/decide';
@@ -26,8 +27,8 @@ export function setPushGateway(chosen: PushGateway) {
 
 /** Rejects if storage cannot be read, which must never be taken for having no alarm. */
 export async function loadActiveAlarm(): Promise<Alarm | null> {
-  // Settings first: a change to them re-syncs a loaded alarm, before its event has been heard.
-  loading ??= loadSettings()
+  // These come first, as loading them later would re-sync the alarm before its event is handled.
+  loading ??= Promise.all([loadSettings(), loadClockOffset()])
     .catch(logFailure)
     .then(loadAlarms)
     .catch((error) => {
@@ -46,7 +47,7 @@ function resetTimer() {
   );
   if (dueAtMs === null) return;
   // A delay of weeks would overflow the timer and fire at once.
-  const delayMs = Math.min(dueAtMs - Date.now(), HOUR_MS);
+  const delayMs = Math.min(dueAtMs - trueNowMs(), HOUR_MS);
   timer = setTimeout(() => void dispatch({ type: 'check' }), delayMs);
 }
 
@@ -91,7 +92,7 @@ async function fetchReport(alarm: Alarm) {
     .fetch({ isAutomatic: true })
     .catch(() => null);
   if (live && alarmsStore.getState().active?.journeyId === alarm.journeyId) {
-    await dispatch({ type: 'report', report: readReport(live, alarm, Date.now()) });
+    await dispatch({ type: 'report', report: readReport(live, alarm, trueNowMs()) });
   }
 }
 
@@ -109,7 +110,7 @@ async function handle(event: AlarmEvent) {
   await loadActiveAlarm();
   // Nothing is awaited between reading the alarm and replacing it, so events cannot interleave.
   const before = alarmsStore.getState().active;
-  const decision = before ? decide(before, event, Date.now(), newAlarmId) : { alarm: null };
+  const decision = before ? decide(before, event, trueNowMs(), newAlarmId) : { alarm: null };
   const hasChanged = decision.alarm !== before;
   if (hasChanged) alarmsStore.setState({ active: decision.alarm });
   else if (event.type === 'readiness') return;

@@ -3,6 +3,7 @@ import { player } from '@/src/device/alarm/player';
 import { ringer } from '@/src/device/alarm/ringer';
 import { tracker } from '@/src/device/alarm/tracker';
 import type { Tone } from '@/src/device/alarm/types';
+import { trueNowMs } from '@/src/device/clock';
 import type { Alarm } from '@/src/domain/alarm/alarm';
 import { planFor, type AlarmPlan } from '@/src/domain/alarm/plan';
 import { alarmsStore } from '@/src/stores/alarms';
@@ -17,7 +18,7 @@ export const soundCheckStore = createStore<{ playing: { tone: Tone; isTestRing: 
 /** One part of what the active alarm wants at this moment; null when there is no alarm. */
 export function planned<T>(pick: (plan: AlarmPlan, alarm: Alarm) => T): T | null {
   const { active } = alarmsStore.getState();
-  return active && pick(planFor(active, Date.now()), active);
+  return active && pick(planFor(active, trueNowMs()), active);
 }
 
 export const wantedAlert = () =>

@@ -3,6 +3,7 @@ import { boardQuery } from '@/src/api/boardQuery';
 import { RailError } from '@/src/api/client';
 import { savedOrFetched, type RailQuery } from '@/src/api/query';
 import { liveQuery } from '@/src/api/trainQueries';
+import { trueNowMs } from '@/src/device/clock';
 import type { AlarmDraft } from '@/src/domain/alarm/alarm';
 import {
   arrivalsAt,
@@ -59,7 +60,7 @@ async function guessStartDate(
   stop: ScheduleStop,
   ask: ReturnType<typeof createAsker>,
 ) {
-  const { likely, ifVeryLate } = possibleStartDates(schedule, stop, Date.now());
+  const { likely, ifVeryLate } = possibleStartDates(schedule, stop, trueNowMs());
   if (!ifVeryLate || ifVeryLate === likely) return likely;
   const { reply, refusal } = await ask(liveQuery(schedule.train.number, ifVeryLate));
   if (stopSeenAhead(schedule, stop.stationCode, reply)) return ifVeryLate;
@@ -108,15 +109,15 @@ export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm
   if (trainNumber && startDate) {
     const runTo = (call?: ScheduleStop | null) =>
       schedule && call
-        ? linkRun(schedule, call, startDate, position, Date.now())
-        : runWithoutRoute(startDate, Date.now());
-    draft.run = runTo(schedule && chooseStop(schedule, destCode, startDate, Date.now()));
-    if (isNearlyDue(draft.run, Date.now())) {
+        ? linkRun(schedule, call, startDate, position, trueNowMs())
+        : runWithoutRoute(startDate, trueNowMs());
+    draft.run = runTo(schedule && chooseStop(schedule, destCode, startDate, trueNowMs()));
+    if (isNearlyDue(draft.run, trueNowMs())) {
       const live = await ask(liveQuery(trainNumber, startDate));
       if (live.refusal === 'doesNotRun') return { problem: 'doesNotRun' };
       const nextCall = schedule && stopSeenAhead(schedule, destCode, live.reply);
       if (nextCall) draft.run = runTo(nextCall);
-      draft.report = live.reply && readReport(live.reply, draft, Date.now());
+      draft.report = live.reply && readReport(live.reply, draft, trueNowMs());
     } else if (schedule && isRestDay(schedule, startDate)) {
       return { problem: 'doesNotRun' };
     }

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { trueNowMs } from '@/src/device/clock';
 import type { Provenance } from '@/src/domain/records/reply';
 import { askProxy, type RailRequest } from './client';
 import { cacheResponse, readCachedResponse } from './responseCache';
@@ -54,6 +55,6 @@ export async function savedOrFetched<T extends Provenance>(
     saved &&
     !saved.stale &&
     !saved.sample &&
-    Date.now() - Date.parse(saved.fetchedAt) < query.freshForMs;
+    trueNowMs() - Date.parse(saved.fetchedAt) < query.freshForMs;
   return isFresh ? saved : query.fetch(options);
 }

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
+import { trueNowMs } from '@/src/device/clock';
 import { collection, RESPONSE_CACHE } from '@/src/device/storage';
 
 /** A third of the 6 MB that Android allows, which leaves the rest to alarms, PNRs and routes. */
@@ -19,7 +20,7 @@ async function readLedger() {
 }
 
 async function evictAndWrite(key: string, reply: unknown) {
-  const entry = { savedAtMs: Date.now(), reply };
+  const entry = { savedAtMs: trueNowMs(), reply };
   const size = JSON.stringify(entry).length;
   if (size > ENTRY_MAX_CHARS) return false;
 

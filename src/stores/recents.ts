@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { trueNowMs } from '@/src/device/clock';
 import { collection } from '@/src/device/storage';
 import { instantSchema } from '@/src/domain/records/reply';
 import { searchSchema, type Search } from '@/src/domain/records/search';
@@ -46,7 +47,7 @@ export async function restoreSearch(recent: RecentSearch) {
 }
 
 export const rememberSearch = (search: Search, trainName?: string) =>
-  restoreSearch({ ...search, trainName, id: uuid.v4(), at: new Date().toISOString() });
+  restoreSearch({ ...search, trainName, id: uuid.v4(), at: new Date(trueNowMs()).toISOString() });
 
 export function forgetSearch(id: string) {
   recentsStore.setState(({ recents }) => ({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { trueNowMs } from '@/src/device/clock';
 import { collection } from '@/src/device/storage';
 import { platformLogSchema } from '@/src/domain/live/platforms';
 import { sightingSchema } from '@/src/domain/live/speed';
@@ -31,7 +32,7 @@ export const runId = ({ trainNumber, startDate }: Run) => `${trainNumber}-${star
 export const blankNotes = (run: Run) => runNotesSchema.parse(run);
 
 export async function loadRunNotes() {
-  const oldestDate = addDays(istDate(Date.now()), -KEPT_DAYS);
+  const oldestDate = addDays(istDate(trueNowMs()), -KEPT_DAYS);
   const records = [...(await stored.readAll())];
   const isKept = ([, notes]: [string, RunNotes]) => notes.startDate >= oldestDate;
   runNotesStore.setState({ byRun: Object.fromEntries(records.filter(isKept)) });

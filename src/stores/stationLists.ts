@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import bundled from '@/assets/stations/generated/stations.json';
+import { trueNowMs } from '@/src/device/clock';
 import { collection } from '@/src/device/storage';
 import { bundledLists } from '@/src/domain/stations/catalogue';
 import { nameList, type NameList } from '@/src/domain/stations/nameList';
@@ -57,7 +58,7 @@ const utf8Bytes = (text: string) => text.length + 2 * text.replace(/[\t-~]+/g, '
 
 /** Resolves to whether it was saved. If not, it serves until the app closes, and is fetched again. */
 export async function keepList(name: KeptList, rows: string, isSample: boolean) {
-  const record = { rows, isSample, savedAtMs: Date.now() };
+  const record = { rows, isSample, savedAtMs: trueNowMs() };
   stationsStore.setState({ [name]: listOf(record) });
   if (utf8Bytes(JSON.stringify(record)) > RECORD_MAX_BYTES) return false;
   return stored.write(name, record).then(

@@ -1,4 +1,5 @@
 import { askProxy, REQUEST_TIMEOUT_MS, type RailError } from '@/src/api/client';
+import { trueNowMs } from '@/src/device/clock';
 import { directorySchema } from '@/src/domain/records/directory';
 import { replyOf } from '@/src/domain/records/reply';
 import { packDirectory } from '@/src/domain/stations/directory';
@@ -17,7 +18,7 @@ const FRESH_FOR_MS = 7 * DAY_MS;
 const PAUSE_AFTER_TIMEOUT_MS = 15 * MINUTE_MS;
 let timedOutAtMs = 0;
 
-const isWithin = (spanMs: number, atMs: number) => Math.abs(Date.now() - atMs) < spanMs;
+const isWithin = (spanMs: number, atMs: number) => Math.abs(trueNowMs() - atMs) < spanMs;
 
 const replySchema = replyOf(directorySchema);
 
@@ -31,12 +32,12 @@ async function refresh() {
   if (isFresh(directory) && isFresh(trains)) return;
   if (isWithin(PAUSE_AFTER_TIMEOUT_MS, timedOutAtMs)) return;
 
-  const askedAtMs = Date.now();
+  const askedAtMs = trueNowMs();
   const reply = await askProxy(replySchema, { url: '/v1/directory' }).catch(
     (error: RailError) => error,
   );
   if (reply instanceof Error) {
-    if (!isWithin(REQUEST_TIMEOUT_MS, askedAtMs)) timedOutAtMs = Date.now();
+    if (!isWithin(REQUEST_TIMEOUT_MS, askedAtMs)) timedOutAtMs = trueNowMs();
     // The sample provider always has its names, so a proxy that answers without any has left it.
     if (reply.details.code) await forgetSampleLists();
     return;
