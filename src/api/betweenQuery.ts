@@ -6,7 +6,8 @@ import {
 import { replyOf } from '@/src/domain/records/reply';
 import type { TrainSummary } from '@/src/domain/records/train';
 import { askProxy } from './client';
-import { automaticParam, cachedQuery, type FetchOptions } from './query';
+import { purposeParams, type FetchOptions } from './purpose';
+import { cachedQuery } from './query';
 import { cacheResponse } from './responseCache';
 
 const betweenReplySchema = replyOf(trainsBetweenSchema);
@@ -29,8 +30,8 @@ export function betweenClassesQuery(search: BetweenSearch, wanted: readonly Trai
     key: `${key} classes`,
     freshForMs: 0,
     readSaved: async () => null,
-    async fetch({ isAutomatic }: FetchOptions = {}) {
-      const params = { ...search, classes: '1', first, ...automaticParam(isAutomatic) };
+    async fetch(options?: FetchOptions) {
+      const params = { ...search, classes: '1', first, ...purposeParams(options) };
       const reply = await askProxy(betweenReplySchema, { url, params });
       void cacheResponse(key, reply);
       return reply;

@@ -3,7 +3,8 @@ import { pnrRecordSchema } from '@/src/domain/records/pnr';
 import { replyOf } from '@/src/domain/records/reply';
 import { MINUTE_MS } from '@/src/domain/time';
 import { askProxy } from './client';
-import { automaticParam, type RailQuery } from './query';
+import { purposeParams } from './purpose';
+import type { RailQuery } from './query';
 import { cacheResponse, readCachedResponse } from './responseCache';
 
 export const ticketSchema = replyOf(pnrRecordSchema);
@@ -16,12 +17,12 @@ export function pnrQuery(pnr: string): RailQuery<Ticket> {
     key,
     freshForMs: MINUTE_MS,
     readSaved: () => readCachedResponse(key, ticketSchema),
-    async fetch({ isAutomatic } = {}) {
+    async fetch(options) {
       const ticket = await askProxy(ticketSchema, {
         url: '/v1/pnr',
         method: 'POST',
         data: { pnr },
-        params: automaticParam(isAutomatic),
+        params: purposeParams(options),
       });
       void cacheResponse(key, ticket);
       return ticket;

@@ -2,12 +2,8 @@ import type { z } from 'zod';
 import { trueNowMs } from '@/src/device/clock';
 import type { Provenance } from '@/src/domain/records/reply';
 import { askProxy, type RailRequest } from './client';
+import { purposeParams, type FetchOptions } from './purpose';
 import { cacheResponse, readCachedResponse } from './responseCache';
-
-export interface FetchOptions {
-  /** Nobody asked for this refresh, so the proxy may put people's first looks before it. */
-  isAutomatic?: boolean;
-}
 
 /** One question for the proxy, and where its last answer is kept. Usable without React. */
 export interface RailQuery<T> {
@@ -17,8 +13,6 @@ export interface RailQuery<T> {
   fetch(options?: FetchOptions): Promise<T>;
   readSaved(): Promise<T | null>;
 }
-
-export const automaticParam = (isAutomatic?: boolean) => (isAutomatic ? { auto: '1' } : {});
 
 /** A GET whose every success is kept in the response cache. */
 export function cachedQuery<T>(
@@ -31,10 +25,10 @@ export function cachedQuery<T>(
     key,
     freshForMs,
     readSaved: () => readCachedResponse(key, schema),
-    async fetch({ isAutomatic } = {}) {
+    async fetch(options) {
       const reply = await askProxy(schema, {
         url,
-        params: { ...params, ...automaticParam(isAutomatic) },
+        params: { ...params, ...purposeParams(options) },
       });
       void cacheResponse(key, reply);
       return reply;
