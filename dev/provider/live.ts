@@ -65,12 +65,22 @@ function liveRow(report: Report, stop: Stop, withCoordinates: boolean) {
   };
 }
 
-function exceptionOf(report: Report) {
+export function exceptionOf(report: Report) {
   const { train } = report;
   if (train.isCancelled) return { type: 'CANCELLED', message: 'Train is cancelled for track work' };
   if (train.rescheduledByMin) {
-    const clock = clockOf(train.origin.depMin + train.rescheduledByMin);
-    return { type: 'RESCHEDULED', message: `Train is rescheduled to ${clock}` };
+    const minute = train.origin.depMin + train.rescheduledByMin;
+    const date = new Date(istDate(momentOf(report.startDate, minute)));
+    return {
+      type: 'RESCHEDULED',
+      message: `Train is rescheduled to ${clockOf(minute)}`,
+      // As on RailRadar, `originalTime` holds the new time and `newTime` its date.
+      rescheduled: {
+        originalTime: clockOf(minute),
+        newTime: date.toUTCString().slice(5, 11).replace(' ', '-'),
+        delayMinutes: train.rescheduledByMin,
+      },
+    };
   }
   const diversion = diversionOf(train);
   if (!diversion) return undefined;

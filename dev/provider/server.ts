@@ -6,6 +6,7 @@ import { istInstant } from '@/src/domain/time';
 import { betweenReply } from './between';
 import { boardReply } from './board';
 import { type Call, Refusal } from './call';
+import { exceptionsReply } from './exceptions';
 import { fareReply } from './fare';
 import { liveReply } from './live';
 import { PLACES } from './places';
@@ -69,6 +70,7 @@ export async function startSampleProvider(options: SampleProviderOptions = {}) {
   route('/trains/:number/seats', 'prs', (call) => seatsReply(call, seatDatesPerReply));
   route('/trains/:number/fare', 'prs', fareReply);
   route('/trains/between/:from/:to', 'database', betweenReply);
+  route('/trains/exceptions', 'database', exceptionsReply);
   route('/stations/:code/live', 'hybrid', boardReply);
   route('/pnr/:pnr', 'prs', pnrReply);
   route('/lookup/stations', 'database', () =>

@@ -1,6 +1,7 @@
 import { clamp } from '@/src/domain/clamp';
 import type { BetweenSearch, TrainsBetween } from '@/src/domain/records/between';
 import type { Board } from '@/src/domain/records/board';
+import type { Disruptions } from '@/src/domain/records/disruptions';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { Schedule } from '@/src/domain/records/schedule';
 import { scheduledDepartureMs } from '@/src/domain/stopTimes';
@@ -77,6 +78,13 @@ export const betweenLookup = (search: BetweenSearch): Lookup<TrainsBetween> => (
   ask: (provider) => provider.between(search),
   freshForMs: () => 6 * HOUR_MS,
 });
+
+export const disruptionsLookup: Lookup<Disruptions> = {
+  kind: 'disruptions',
+  key: 'disruptions',
+  ask: (provider) => provider.disruptions(),
+  freshForMs: () => 15 * MINUTE_MS,
+};
 
 export const namesLookup = (
   kind: 'stationNames' | 'trainNames',

@@ -1,5 +1,6 @@
 import type { BetweenSearch, TrainsBetween } from '@/src/domain/records/between';
 import type { Board } from '@/src/domain/records/board';
+import type { Disruptions } from '@/src/domain/records/disruptions';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import type { Schedule } from '@/src/domain/records/schedule';
@@ -17,6 +18,7 @@ export interface RailProvider {
   seats(search: SeatSearch): Promise<SeatCalendar>;
   fare(search: SeatSearch): Promise<Fare>;
   board(stationCode: string): Promise<Board>;
+  disruptions(): Promise<Disruptions>;
   stationNames(): Promise<Record<string, string>>;
   trainNames(): Promise<Record<string, string>>;
   trainEnds(): Promise<TrainEnds>;

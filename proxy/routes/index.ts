@@ -2,6 +2,7 @@ import { availabilityRoutes } from './availability';
 import { betweenRoutes } from './between';
 import { boardRoute } from './board';
 import { directoryRoute } from './directory';
+import { disruptionsRoute } from './disruptions';
 import { liveRoute } from './live';
 import { pnrRoute } from './pnr';
 import type { Route } from './route';
@@ -14,5 +15,6 @@ export const railRoutes: Route[] = [
   ...betweenRoutes,
   boardRoute,
   pnrRoute,
+  disruptionsRoute,
   directoryRoute,
 ];

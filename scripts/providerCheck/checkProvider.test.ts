@@ -15,11 +15,11 @@ async function check(provider, key = provider.env.RAIL_API_KEY) {
   return { isAllWell, report: lines.join('\n') };
 }
 
-it('makes each of the ten calls once', async () => {
+it('makes each of the eleven calls once', async () => {
   const provider = await startProvider();
   const { isAllWell, report } = await check(provider);
-  expect(report).not.toMatch(/FAILED|skipped/);
-  expect([isAllWell, provider.calls.length, new Set(provider.calls).size]).toEqual([true, 10, 10]);
+  expect(report).not.toMatch(/^(FAILED|skipped)/m);
+  expect([isAllWell, provider.calls.length, new Set(provider.calls).size]).toEqual([true, 11, 11]);
 });
 
 it('names the fields that differ, and never the PNR', async () => {
@@ -40,6 +40,15 @@ it('passes a number sent as text, where the adapter reads it so', async () => {
   provider.answer = (reply, { url }) =>
     url.endsWith(PNR) ? reply.send({ ...ticket, data: { ...ticket.data, passengers } }) : undefined;
   expect((await check(provider)).report).toMatch(/ok +pnr/);
+});
+
+it('fails a list of disruptions in which no run can be read', async () => {
+  const provider = await startProvider();
+  const trains = [{ trainNumber: '12951', startDate: TODAY, category: 'CANCELLED' }];
+  provider.answer = (reply, { url }) =>
+    url.includes('/exceptions') ? reply.send({ success: true, data: { trains } }) : undefined;
+  const { report } = await check(provider);
+  expect(report).toMatch(/FAILED +disruptions\n.*No usable runs.*\n.*primaryType.*\n.*category/);
 });
 
 it('stops at a refused key', async () => {

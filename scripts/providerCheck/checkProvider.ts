@@ -6,6 +6,7 @@ import { railRadar } from '@/proxy/providers/railradar';
 import { railRadarCall } from '@/proxy/providers/railradar/call';
 import { trainsBetweenSchema } from '@/src/domain/records/between';
 import { boardSchema } from '@/src/domain/records/board';
+import { disruptionsSchema } from '@/src/domain/records/disruptions';
 import { liveStatusSchema } from '@/src/domain/records/live';
 import { pnrRecordSchema } from '@/src/domain/records/pnr';
 import { scheduleSchema } from '@/src/domain/records/schedule';
@@ -26,6 +27,8 @@ interface CheckOptions {
 const someNames = z
   .record(z.string(), z.unknown())
   .refine((names) => Object.keys(names).length > 0, 'No usable names');
+/** No day passes without one, so an empty list means that none could be read. */
+const someDisruptions = disruptionsSchema.refine(({ runs }) => runs.length > 0, 'No usable runs');
 const someDays = z.object({ days: z.array(z.unknown()).min(1) });
 
 /** Makes each call once, and resolves to whether every reply was as the adapter expects. */
@@ -92,6 +95,7 @@ export async function checkProvider({ url, key, today, train, pnr, ...options }:
   } else {
     print('skipped live, between, board, seats and fare, which need the schedule');
   }
+  await check('disruptions', someDisruptions, (provider) => provider.disruptions());
   await check('stationNames', someNames, (provider) => provider.stationNames());
   await check('trainNames', someNames, (provider) => provider.trainNames());
   await check('trainEnds', someNames, (provider) => provider.trainEnds());

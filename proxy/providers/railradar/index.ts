@@ -3,6 +3,7 @@ import { fetchBetween } from './between';
 import { fetchBoard } from './board';
 import type { RailRadarCall } from './call';
 import { fetchStationNames, fetchTrainEnds, fetchTrainNames } from './directory';
+import { fetchDisruptions } from './disruptions';
 import { fetchLive } from './live';
 import { fetchPnr } from './pnr';
 import { fetchSchedule } from './schedule';
@@ -16,6 +17,7 @@ export const railRadar = (call: RailRadarCall): RailProvider => ({
   seats: (search) => fetchSeats(call, search),
   fare: (search) => fetchFare(call, search),
   board: (stationCode) => fetchBoard(call, stationCode),
+  disruptions: () => fetchDisruptions(call),
   stationNames: () => fetchStationNames(call),
   trainNames: () => fetchTrainNames(call),
   trainEnds: () => fetchTrainEnds(call),

@@ -6,6 +6,7 @@ import { describeWith } from '@/test/support/describeWith';
 import { recordedReply } from '@/test/support/needs';
 
 const BEFORE_START = '2025-10-07T05:00+05:30';
+const DAY_AND_2_HOURS_LATE = '2025-10-08T08:16:00+05:30';
 const PAST_KOTA = '2025-10-07T12:30+05:30';
 
 test('a reply without its route is a failure, unless the run is cancelled', async () => {
@@ -58,11 +59,44 @@ test('a halt behind the train is passed even if its report never came', async ()
   expect(live.nextStationCode).toBe('PNVL');
 });
 
-test('a cancelled run calls nowhere', async () => {
-  const live = await liveAt(BEFORE_START, { status: 'cancelled' });
+test.each([
+  { status: 'cancelled' },
+  { exceptions: [{ type: 'CANCELLED' }] },
+  { exceptions: [{ type: 'UNKNOWN', message: '[Train is Cancelled]' }] },
+])('a run that is cancelled by %j calls nowhere', async (fields) => {
+  const live = await liveAt(BEFORE_START, fields);
   expect(live).toMatchObject({ runState: 'cancelled', nextStationCode: null, delayMin: null });
   expect(new Set(live.stops.map((stop) => stop.progress))).toEqual(new Set(['skipped']));
 });
+
+test.each([
+  [
+    {
+      message:
+        '[Train is Partially Cancelled from: ALAPPUZHA(ALLP) to TRIVANDRUM(TVC). Now it will terminate at its New Destination: ALAPPUZHA(ALLP)]',
+    },
+    'QLN TVC',
+  ],
+  [
+    {
+      message:
+        '[Train is Partially Cancelled from: NZM to BRC. Now it will starts from its New Source: BRC]',
+    },
+    'NZM KOTA',
+  ],
+  [{ partiallyCancelled: { from: { code: 'QLN' }, to: { code: 'TVC' } } }, 'TVC'],
+  [{ message: 'Cancelled in part' }, ''],
+])(
+  'a partial cancellation %j marks the rows that the provider left unmarked',
+  async (exception, skipped) => {
+    const live = await liveAt(BEFORE_START, {
+      exceptions: [{ type: 'PARTIALLY_CANCELLED', ...exception }],
+    });
+    const missed = live.stops.filter(({ progress }) => progress === 'skipped');
+    expect(missed.map(({ stationCode }) => stationCode).join(' ')).toBe(skipped);
+    expect(live.runState).toBe('notStarted');
+  },
+);
 
 test('a run that ends short arrives at its last served halt', async () => {
   const rows = { QLN: { status: 'cancelled' }, TVC: { status: 'cancelled' } };
@@ -71,10 +105,11 @@ test('a run that ends short arrives at its last served halt', async () => {
 });
 
 test.each([
-  [
-    { rescheduled: { newDeparture: '2025-10-07T19:00:00+05:30', by: 764 } },
-    '2025-10-07T19:00:00+05:30',
-  ],
+  [{ rescheduled: { delayMinutes: 26 * 60 }, message: 'Now at 08:16' }, DAY_AND_2_HOURS_LATE],
+  [{ rescheduled: { originalTime: '08:16', newTime: '08-Oct' } }, DAY_AND_2_HOURS_LATE],
+  [{ message: '[Now it will start from NZM at 08:16 08-Oct (Tentative)]' }, DAY_AND_2_HOURS_LATE],
+  [{ message: 'Now it will start from NZM at 08:16 (26:00 hrs. late)' }, DAY_AND_2_HOURS_LATE],
+  [{ message: 'Rescheduled by 26 hours' }, DAY_AND_2_HOURS_LATE],
   [{ message: 'Rescheduled from 06:16 to 19:00' }, '2025-10-07T19:00:00+05:30'],
   [{ message: 'Will now leave at 01:00' }, '2025-10-08T01:00:00+05:30'],
   [{ message: 'Rescheduled by 02:30 hrs' }, '2025-10-07T08:46:00+05:30'],

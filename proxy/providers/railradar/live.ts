@@ -1,6 +1,7 @@
 import { ProxyError } from '@/proxy/errors';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { RailRadarCall } from './call';
+import { readExceptions } from './exceptions';
 import { rescheduling, routeAsRun, type RunRow } from './liveExceptions';
 import { liveReplySchema, type WireLive } from './liveReply';
 import { instantOrNull, soundDelayMin, toStops } from './liveStops';
@@ -38,14 +39,17 @@ function whereabouts(rows: RunRow[], reply: WireLive) {
 }
 
 function toLiveStatus(reply: WireLive): LiveStatus {
+  const disruption = readExceptions(reply.exceptions, reply.startDate);
+  // The provider can announce a cancellation and leave the status and the rows as they were.
+  const status = disruption.kinds.includes('cancelled') ? 'cancelled' : reply.status;
   const run = {
     startDate: reply.startDate,
-    runState: RUN_STATES.get(reply.status) ?? 'unknown',
+    runState: RUN_STATES.get(status) ?? 'unknown',
     isTracked: reply.trackingMode ? reply.trackingMode === 'real-time' : reply.isLive,
   };
-  const rows = routeAsRun(reply);
+  const rows = routeAsRun(reply, disruption);
   const { stops, coachOrders } = toStops(rows, run);
-  const { isRescheduled, departureMs } = rescheduling(reply);
+  const { isRescheduled, departureMs } = rescheduling(reply, disruption);
 
   const hasEnded = run.runState === 'arrived' || run.runState === 'cancelled';
   const isReported = run.isTracked && run.runState !== 'cancelled';
@@ -59,11 +63,10 @@ function toLiveStatus(reply: WireLive): LiveStatus {
     trainName: reply.trainName ?? reply.trainNumber,
     ...run,
     isDiverted:
-      reply.exceptions.some(({ type }) => type === 'diverted') ||
-      rows.some(({ status }) => status === 'diverted'),
+      disruption.kinds.includes('diverted') || rows.some((row) => row.status === 'diverted'),
     isRescheduled,
     rescheduledTo: instantOrNull(departureMs),
-    notices: reply.exceptions.flatMap(({ message }) => message ?? []),
+    notices: disruption.notices,
     ...whereabouts(rows, reply),
     isHeld: !here && reply.currentLocation?.status === 'at-station',
     nextStationCode: hasEnded ? null : ((next ?? reply.nextHalt)?.stationCode ?? null),

@@ -1,5 +1,7 @@
+import { missedHalts } from '@/src/domain/missedHalts';
 import { DAY_MS, HOUR_MS, istDate, istMoment, MINUTE_MS } from '@/src/domain/time';
-import { optionalMoment, type WireLive, type WireRow } from './liveReply';
+import type { Disruption } from './exceptions';
+import type { WireLive, WireRow } from './liveReply';
 
 export type RunRow = WireRow & { isSkipped: boolean };
 
@@ -7,10 +9,9 @@ export type RunRow = WireRow & { isSkipped: boolean };
 const UNANNOUNCED_RESCHEDULE_MS = HOUR_MS;
 
 /** The route as this run takes it: a diversion's places put in, and those it misses marked. */
-export function routeAsRun({ route, exceptions }: WireLive): RunRow[] {
+export function routeAsRun({ route, exceptions }: WireLive, disruption: Disruption): RunRow[] {
   const diversions = exceptions.flatMap(({ diverted }) => diverted ?? []);
   const added = diversions.flatMap((each) => each.divertedStations.map((row) => row.stationCode));
-  const missed = diversions.flatMap((each) => each.skippedStations.map(({ code }) => code));
 
   const rows = [...route];
   const indexOf = (code?: string) => rows.findIndex((row) => row.stationCode === code);
@@ -19,47 +20,52 @@ export function routeAsRun({ route, exceptions }: WireLive): RunRow[] {
     if (indexOf(from?.code) >= 0) rows.splice(indexOf(from?.code) + 1, 0, ...unlisted);
   }
 
+  // Here a diversion lists its own places, and the run's state covers a full cancellation.
+  const missed = missedHalts(
+    { ...disruption, kinds: [], diversions: [] },
+    rows.map((row) => row.stationCode),
+  );
   let sequence = 0;
-  return rows.map((row) => {
+  return rows.map((row, index) => {
     // A diversion numbers its places afresh, so its numbers can repeat the route's.
     sequence = Math.max(row.sequence, sequence + 1);
     const isSkipped =
       row.status === 'cancelled' ||
-      missed.includes(row.stationCode) ||
+      missed[index] === true ||
       (row.status === 'diverted' && !added.includes(row.stationCode));
     // The new field comes first: V8 is several times slower to add one after a spread.
     return { isSkipped, ...row, sequence };
   });
 }
 
-/** The railway words it both ways: "rescheduled to 19:00" and "rescheduled by 02:30 hrs". */
-function departureInMessage(message: string, scheduledMs: number) {
-  const [, word, hours = '', minutes = ''] =
-    [...message.matchAll(/\b(to|at|by) (\d\d?):([0-5]\d)(?! ?[ap]m)/gi)].at(-1) ?? [];
-  if (!word) return null;
-  const spanMs = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
-  if (word.toLowerCase() === 'by') return scheduledMs + spanMs;
-  const sameDayMs = istMoment(istDate(scheduledMs)) + spanMs;
+/** "Rescheduled to 19:00", with no date: the first such time after the timetable's. */
+function clockTimeIn(notices: string[], scheduledMs: number) {
+  const [, hours, minutes] =
+    [...notices.join(' ').matchAll(/\b(?:to|at) (\d\d?):([0-5]\d)(?! ?[ap]m)/gi)].at(-1) ?? [];
+  if (!hours) return null;
+  const sameDayMs =
+    istMoment(istDate(scheduledMs)) + Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
   return sameDayMs < scheduledMs ? sameDayMs + DAY_MS : sameDayMs;
 }
 
-export function rescheduling({ route: [origin], exceptions, status, lastUpdatedAt }: WireLive) {
-  const notice = exceptions.find(({ type }) => type === 'rescheduled');
+export function rescheduling(
+  { route: [origin], status, lastUpdatedAt }: WireLive,
+  { kinds, rescheduledTo, rescheduledByMin, notices }: Disruption,
+) {
+  const isAnnounced = kinds.includes('rescheduled');
   const scheduledMs = origin?.scheduledDeparture;
-  if (!scheduledMs) return { isRescheduled: Boolean(notice), departureMs: null };
+  if (!scheduledMs) return { isRescheduled: isAnnounced, departureMs: null };
 
   const forecastMs = status === 'not-started' ? origin.actualDeparture : null;
   const slipMs = (forecastMs ?? 0) - Math.max(scheduledMs, lastUpdatedAt ?? Infinity);
-  const isRescheduled = Boolean(notice) || slipMs >= UNANNOUNCED_RESCHEDULE_MS;
+  const isRescheduled = isAnnounced || slipMs >= UNANNOUNCED_RESCHEDULE_MS;
 
-  // The fields of `rescheduled` are undocumented, so the latest instant among them is taken.
-  const announced = Object.values(notice?.rescheduled ?? {}).map(
-    (value) => optionalMoment.parse(value) ?? 0,
-  );
+  // A bare clock time comes last, since it cannot tell 2 hours late from 26.
   const departureMs = [
-    Math.max(0, ...announced),
+    rescheduledByMin && scheduledMs + rescheduledByMin * MINUTE_MS,
+    rescheduledTo === null ? null : Date.parse(rescheduledTo),
     forecastMs,
-    departureInMessage(notice?.message ?? '', scheduledMs),
+    clockTimeIn(notices, scheduledMs),
   ].find((candidateMs) => isRescheduled && candidateMs !== null && candidateMs > scheduledMs);
 
   return { isRescheduled, departureMs: departureMs ?? null };

@@ -55,18 +55,29 @@ export type WireRow = z.infer<typeof rowSchema>;
 
 const stationSchema = z.object({ code: stationCodeField });
 
+const stretchSchema = z.object({ from: orNull(stationSchema), to: orNull(stationSchema) });
+
 const exceptionSchema = z.object({
   type: keyword,
   message: optionalText,
   diverted: orNull(
-    z.object({
-      from: orNull(stationSchema),
+    stretchSchema.extend({
       divertedStations: soundItems(rowSchema),
       skippedStations: soundItems(stationSchema),
     }),
   ),
-  rescheduled: orNull(z.record(z.string(), z.unknown())),
+  partiallyCancelled: orNull(stretchSchema),
+  rescheduled: orNull(
+    z.object({
+      originalTime: optionalText,
+      newTime: optionalText,
+      delayMinutes: orNull(z.int().min(1).max(1e6)),
+    }),
+  ),
 });
+export type WireException = z.infer<typeof exceptionSchema>;
+
+export const exceptionsField = soundItems(exceptionSchema);
 
 export const liveReplySchema = z.object({
   trainNumber: z.string(),
@@ -91,7 +102,7 @@ export const liveReplySchema = z.object({
     }),
   ),
   nextHalt: orNull(z.object({ stationCode: stationCodeField })),
-  exceptions: soundItems(exceptionSchema),
+  exceptions: exceptionsField,
   route: soundItems(rowSchema),
 });
 export type WireLive = z.infer<typeof liveReplySchema>;
