@@ -18,6 +18,17 @@ describe('routes', () => {
     expect((await proxy.get('/health')).status).toBe(200);
   });
 
+  it('tells the time with every reply, to pages of any origin', async () => {
+    const { proxy, provider } = await startBoth();
+    const headers = { 'if-none-match': (await proxy.get(LIVE)).headers.etag };
+    for (const path of [LIVE, '/health?at=1', '/v1/trains/1/live']) {
+      expect((await proxy.get(path, { headers })).headers).toMatchObject({
+        'seeti-time': String(provider.nowMs),
+        'access-control-expose-headers': 'seeti-time',
+      });
+    }
+  });
+
   it('takes every spelling of a train and a date as the same question', async () => {
     const { proxy, provider } = await startBoth();
     for (const path of [

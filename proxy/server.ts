@@ -34,6 +34,9 @@ export interface ServerOptions {
   forceCloseConnections?: boolean;
 }
 
+/** The proxy's clock in epoch milliseconds, by which the app corrects a phone's. */
+const TIME_HEADER = 'seeti-time';
+
 const digest = (text: string) => hash('sha256', text, 'buffer');
 const fingerprint = (text: string) => digest(text).toString('hex', 0, 4);
 
@@ -90,7 +93,11 @@ export async function createServer(options: ServerOptions) {
     throw mismatch(error);
   }
 
-  await app.register(cors, { maxAge: 86_400 });
+  await app.register(cors, { maxAge: 86_400, exposedHeaders: TIME_HEADER });
+  app.addHook('onSend', (_request, reply, _body, done) => {
+    reply.header(TIME_HEADER, now());
+    done();
+  });
   app.addHook('onClose', async () => store.close());
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => {
@@ -116,7 +123,9 @@ export async function createServer(options: ServerOptions) {
     });
   }
 
-  app.get('/health', async () => ({ status: 'ok' }));
+  app.get('/health', (_, reply) =>
+    reply.header('cache-control', 'no-store').send({ status: 'ok' }),
+  );
   app.get('/openapi.json', (request, reply) => sendShared(request, reply, routes, () => openApi));
   app.get('/metrics', async ({ headers: { authorization = '' } }, reply) => {
     const isOperator =
