@@ -4,7 +4,7 @@ import { liveQuery } from '@/src/api/trainQueries';
 import { hasPosition } from '@/src/domain/geo';
 import { pathOfHalts } from '@/src/domain/live/mapScene';
 import { riddenStartDate, statusOnBoard } from '@/src/domain/live/onBoard';
-import { hasEnded, isOutdated, isSeenNow, isStillToCall, stopId } from '@/src/domain/live/progress';
+import { hasEnded, isOutdated, isSeenNow, isStillToCall, stopId } from '@/src/domain/run/progress';
 import { leadingReading, readingSpeed } from '@/src/domain/live/ride';
 import { runChoices, withShownRun } from '@/src/domain/live/runs';
 import { currentSpeed } from '@/src/domain/live/speed';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { liveQuery } from '@/src/api/trainQueries';
-import { isOnItsWay } from '@/src/domain/live/progress';
+import { isOnItsWay } from '@/src/domain/run/progress';
 import { likeliestStartDate, overdueStartDate } from '@/src/domain/live/runs';
 import type { Schedule } from '@/src/domain/records/schedule';
 import { istDate, SECOND_MS } from '@/src/domain/time';

@@ -13,7 +13,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { formerPlatform } from '@/src/domain/live/platforms';
-import { isOnItsWay, staleReportMin } from '@/src/domain/live/progress';
+import { isOnItsWay, staleReportMin } from '@/src/domain/run/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { isPlatformExpected } from './stopWords';
 

@@ -7,8 +7,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/spacing';
 import { useWording } from '@/hooks/useWording';
-import { fractionBetween } from '@/src/domain/live/path';
-import { isOnItsWay, trainKm } from '@/src/domain/live/progress';
+import { fractionBetween } from '@/src/domain/run/path';
+import { isOnItsWay, trainKm } from '@/src/domain/run/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import type { Headline } from './headline';
 

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '@/components/ui/Notice';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
-import { staleReportMin } from '@/src/domain/live/progress';
+import { staleReportMin } from '@/src/domain/run/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { longDuration } from './stopWords';
 

@@ -11,7 +11,7 @@ import { useLiveRun } from '@/hooks/useLiveRun';
 import { useStationName } from '@/hooks/useStationName';
 import { useTextSharing } from '@/hooks/useTextSharing';
 import { useWording } from '@/hooks/useWording';
-import { hasEnded, isStillToCall, stopId } from '@/src/domain/live/progress';
+import { hasEnded, isStillToCall, stopId } from '@/src/domain/run/progress';
 import type { LiveStop } from '@/src/domain/records/live';
 import { headline } from './headline';
 import { MapPanel } from './MapPanel';

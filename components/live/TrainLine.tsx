@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { Text } from '@/components/ui/Text';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
-import { kmToGo, nextStop } from '@/src/domain/live/progress';
+import { kmToGo, nextStop } from '@/src/domain/run/progress';
 import type { LiveStatus } from '@/src/domain/records/live';
 import { ROW_TEXT, TimelineLine, Track } from './TimelineLine';
 import { MARKER_PX, TrainMarker } from './TrainMarker';

@@ -1,5 +1,5 @@
 import type { TextKey } from '@/constants/i18n';
-import { bestArrival, bestDeparture, type BestTime } from '@/src/domain/live/bestTimes';
+import { bestArrival, bestDeparture, type BestTime } from '@/src/domain/run/bestTimes';
 import {
   isOutdated,
   isSeenNow,
@@ -8,7 +8,7 @@ import {
   nextStop,
   runPhase,
   standingStop,
-} from '@/src/domain/live/progress';
+} from '@/src/domain/run/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { minutesBetween } from '@/src/domain/time';
 import type { Wording } from '@/src/wording/wording';

@@ -2,7 +2,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { Notice } from '@/components/ui/Notice';
 import type { RailResult } from '@/hooks/useRailQuery';
 import { useWording } from '@/hooks/useWording';
-import { staleReportMin } from '@/src/domain/live/progress';
+import { staleReportMin } from '@/src/domain/run/progress';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { Reply } from '@/src/domain/records/reply';
 

@@ -16,7 +16,7 @@ import { useRememberSearch } from '@/hooks/useRememberSearch';
 import { useSchedule } from '@/hooks/useSchedule';
 import { useWording } from '@/hooks/useWording';
 import { liveQuery } from '@/src/api/trainQueries';
-import { hasEnded } from '@/src/domain/live/progress';
+import { hasEnded } from '@/src/domain/run/progress';
 import { currentStartDate, scheduleRows } from '@/src/domain/schedule/table';
 import { MINUTE_MS } from '@/src/domain/time';
 import { ColumnHeads } from './ColumnHeads';

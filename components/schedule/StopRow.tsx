@@ -10,7 +10,7 @@ import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
-import type { BestTime } from '@/src/domain/live/bestTimes';
+import type { BestTime } from '@/src/domain/run/bestTimes';
 import type { ScheduleRow } from '@/src/domain/schedule/table';
 import { TableLine, tableSlice } from './TableLine';
 

@@ -4,7 +4,7 @@ import type { Board } from '@/src/domain/records/board';
 import type { Disruptions } from '@/src/domain/records/disruptions';
 import type { LiveStatus } from '@/src/domain/records/live';
 import type { Schedule } from '@/src/domain/records/schedule';
-import { scheduledDepartureMs } from '@/src/domain/stopTimes';
+import { scheduledDepartureMs } from '@/src/domain/run/stopTimes';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time';
 import { hasCode, ProxyError } from '../errors';
 import type { CallKind, RailProvider, TrainEnds } from '../providers/provider';

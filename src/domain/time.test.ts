@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { delayBand } from './delay';
 import { runsOn, shiftRunDays } from './runDays';
-import { runStartDate, scheduledArrivalMs, scheduledDepartureMs } from './stopTimes';
+import { runStartDate, scheduledArrivalMs, scheduledDepartureMs } from './run/stopTimes';
 import {
   addDays,
   daysBetween,

@@ -1,4 +1,4 @@
-import { interpolate, fractionBetween, positionAtKm } from '@/src/domain/live/path';
+import { interpolate, fractionBetween, positionAtKm } from '@/src/domain/run/path';
 import { HOUR_MS, istInstant, istMoment, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import { moved } from '../journeys/generate';
 import { adaptSchedule } from '../live/adapted';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Position } from '@/src/domain/geo';
-import { fractionBetween, interpolate } from '@/src/domain/live/path';
+import { fractionBetween, interpolate } from '@/src/domain/run/path';
 
 /** Far beyond any real run. It keeps a slip of the unit from running for ever. */
 const LONGEST_JOURNEY_S = 14 * 24 * 3600;

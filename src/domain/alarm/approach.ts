@@ -1,4 +1,4 @@
-import { projectOnPath } from '../live/path';
+import { projectOnPath } from '../run/path';
 import type { Alarm, Fix } from './alarm';
 
 /** An ordinary approach winds less than this: twice the trigger distance, and a few km more. */

@@ -2,7 +2,7 @@ import { haversineKm, type Position } from '../geo';
 import type { LiveStatus } from '../records/live';
 import type { Schedule, ScheduleStop } from '../records/schedule';
 import { currentStationCode } from '../stations/formerCodes';
-import { scheduledArrivalMs } from '../stopTimes';
+import { scheduledArrivalMs } from '../run/stopTimes';
 import { addDays, HOUR_MS, istDate, weekdayIndex } from '../time';
 
 /** About the length of a platform. */

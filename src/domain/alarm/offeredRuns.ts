@@ -1,6 +1,6 @@
 import type { Schedule } from '../records/schedule';
 import { runsOn } from '../runDays';
-import { scheduledArrivalMs } from '../stopTimes';
+import { scheduledArrivalMs } from '../run/stopTimes';
 import { addDays, DAY_MS, istDate } from '../time';
 import { chooseStop } from './destination';
 

@@ -1,9 +1,9 @@
 import { haversineKm, type Position } from '../geo';
-import { bestArrival } from '../live/bestTimes';
-import { locatedPlaces } from '../live/path';
+import { bestArrival } from '../run/bestTimes';
+import { locatedPlaces } from '../run/path';
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { Schedule, ScheduleStop } from '../records/schedule';
-import { scheduledArrivalMs, scheduledDepartureMs } from '../stopTimes';
+import { scheduledArrivalMs, scheduledDepartureMs } from '../run/stopTimes';
 import { DAY_MS, istMoment, MINUTE_MS } from '../time';
 import type { Alarm, LinkedRun, RunReport } from './alarm';
 import { fastestRunMs } from './reach';

@@ -1,8 +1,8 @@
 import { hasPosition, type Position } from '../geo';
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { PathPoint } from '../records/schedule';
-import { locatedPlaces, positionAtKm } from './path';
-import { runPhase, trainKm } from './progress';
+import { locatedPlaces, positionAtKm } from '../run/path';
+import { runPhase, trainKm } from '../run/progress';
 
 export type MapZoom = 'whole' | 'near';
 

@@ -1,10 +1,10 @@
 import { adaptSchedule, liveAt, stopOf } from '@/test/live/adapted';
 import { rajdhani, wireSchedule } from '@/test/live/wireTrain';
 import { istClock } from '../time';
-import { bestArrival } from './bestTimes';
+import { bestArrival } from '../run/bestTimes';
 import { riddenStartDate, statusOnBoard } from './onBoard';
-import { positionAtKm } from './path';
-import { kmToGo, runPhase } from './progress';
+import { positionAtKm } from '../run/path';
+import { kmToGo, runPhase } from '../run/progress';
 import { NEW_RIDE, withFix } from './ride';
 
 let schedule;

@@ -2,7 +2,7 @@ import { clamp } from '../clamp';
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { PathPoint, Schedule } from '../records/schedule';
 import { istInstant, istMoment, MINUTE_MS } from '../time';
-import { interpolate, legAtKm } from './path';
+import { interpolate, legAtKm } from '../run/path';
 import type { RideReading } from './ride';
 import { runChoices } from './runs';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { LiveStop } from '../records/live';
-import { stopId } from './progress';
+import { stopId } from '../run/progress';
 
 /** By stop: the platform last reported, and the one it replaced. */
 export const platformLogSchema = z.record(

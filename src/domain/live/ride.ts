@@ -2,7 +2,7 @@ import type { Position } from '../geo';
 import type { LiveStatus } from '../records/live';
 import type { PathPoint } from '../records/schedule';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { projectOnPath } from './path';
+import { projectOnPath } from '../run/path';
 import { approximately, averageKmh, TOP_SPEED_KMH, type Sighting, type Speed } from './speed';
 
 export interface PhoneFix extends Position {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { LiveStatus } from '../records/live';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
-import { isOnItsWay, lastPassedStop, staleReportMin, standingStop } from './progress';
+import { isOnItsWay, lastPassedStop, staleReportMin, standingStop } from '../run/progress';
 
 export const sightingSchema = z.object({ atMs: z.number(), km: z.number() });
 export type Sighting = z.infer<typeof sightingSchema>;

@@ -1,9 +1,9 @@
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { PathPoint } from '../records/schedule';
 import { daysBetween, istDate } from '../time';
-import { bestArrival, bestDeparture, type BestTime } from './bestTimes';
-import { fractionBetween } from './path';
-import { lastPassedStop, nextStop, standingStop, stopId, trainKm } from './progress';
+import { bestArrival, bestDeparture, type BestTime } from '../run/bestTimes';
+import { fractionBetween } from '../run/path';
+import { lastPassedStop, nextStop, standingStop, stopId, trainKm } from '../run/progress';
 
 /** At the end of a run there is nothing ahead to fill the screen. */
 const SHOWN_BEFORE_TERMINUS = 2;

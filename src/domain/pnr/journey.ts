@@ -5,7 +5,7 @@ import type { PnrRecord } from '../records/pnr';
 import { dateSchema } from '../records/reply';
 import type { ScheduleStop } from '../records/schedule';
 import { currentStationCode } from '../stations/formerCodes';
-import { runStartDate, scheduledArrivalMs, scheduledDepartureMs } from '../stopTimes';
+import { runStartDate, scheduledArrivalMs, scheduledDepartureMs } from '../run/stopTimes';
 import { addDays, HOUR_MS, istMoment } from '../time';
 import { isTicketCancelled, mayTravel } from './standing';
 

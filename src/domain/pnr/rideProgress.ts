@@ -1,6 +1,6 @@
-import { bestArrival, bestDeparture, type BestTime } from '../live/bestTimes';
-import { fractionBetween } from '../live/path';
-import { kmToGo, runPhase, trainKm } from '../live/progress';
+import { bestArrival, bestDeparture, type BestTime } from '../run/bestTimes';
+import { fractionBetween } from '../run/path';
+import { kmToGo, runPhase, trainKm } from '../run/progress';
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { PnrRecord } from '../records/pnr';
 import { ticketStops, type Journey } from './journey';

@@ -1,4 +1,4 @@
-import { bestArrival, bestDeparture, type BestTime } from '../live/bestTimes';
+import { bestArrival, bestDeparture, type BestTime } from '../run/bestTimes';
 import { likeliestStartDate, runChoices } from '../live/runs';
 import type { LiveStatus, LiveStop } from '../records/live';
 import type { ScheduleStop } from '../records/schedule';

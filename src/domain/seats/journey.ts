@@ -3,7 +3,7 @@ import type { SeatJourney } from '../records/seats';
 import type { TrainSummary } from '../records/train';
 import { runsOn, shiftRunDays } from '../runDays';
 import { currentStationCode } from '../stations/formerCodes';
-import { departureDayOffset } from '../stopTimes';
+import { departureDayOffset } from '../run/stopTimes';
 import { addDays, istMoment, minutesBetween } from '../time';
 import { MAX_DAYS_AHEAD } from '../travelDate';
 

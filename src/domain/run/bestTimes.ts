@@ -1,5 +1,5 @@
 import type { LiveStatus, LiveStop } from '../records/live';
-import { scheduledArrivalMs, scheduledDepartureMs } from '../stopTimes';
+import { scheduledArrivalMs, scheduledDepartureMs } from './stopTimes';
 import { MINUTE_MS, minutesBetween } from '../time';
 
 export interface BestTime {

@@ -1,5 +1,5 @@
-import type { ScheduleStop } from './records/schedule';
-import { addDays, istMoment } from './time';
+import type { ScheduleStop } from '../records/schedule';
+import { addDays, istMoment } from '../time';
 
 type Timetabled = Pick<ScheduleStop, 'schArr' | 'schDep' | 'dayOffset'>;
 
