@@ -7,6 +7,7 @@ const layers = [
   'components',
   'hooks',
   'src/alarm',
+  'src/queries',
   'src/stores',
   'src/api',
   'src/device',

@@ -2,12 +2,12 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRegistry } from 'react-native';
 import { LockScreenRoot } from '@/app/LockScreenRoot';
-import { proxyClient } from '@/app/proxyClient';
 import { Root } from '@/app/Root';
 import { registerServices } from '@/app/startUp';
 import { localPushGateway } from '@/dev/localPushGateway';
 import { startAlarmRuntime } from '@/src/alarm/runtime';
 import { setRailClient } from '@/src/api/client';
+import { proxyClient } from '@/src/api/proxyClient';
 import lockScreen from '@/src/device/alarm/lockScreen.json';
 import { prepareShell } from '@/src/device/appShell';
 

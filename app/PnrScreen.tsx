@@ -17,7 +17,8 @@ import type { Ticket } from '@/src/api/pnrQuery';
 import { trueNowMs } from '@/src/device/clock';
 import { istDate } from '@/src/domain/time';
 import { openPnrStore } from '@/src/stores/openPnr';
-import { savedPnrsStore, ticketQuery } from '@/src/stores/savedPnrs';
+import { ticketQuery } from '@/src/queries/ticketQuery';
+import { savedPnrsStore } from '@/src/stores/savedPnrs';
 import type { ScreenProps } from './routes';
 import { useTicketRun } from './useTicketRun';
 

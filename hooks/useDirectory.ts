@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { refreshDirectory } from '@/src/queries/directory';
 import { stationsStore } from '@/src/stores/stations';
-import { refreshDirectory } from '@/src/stores/stationsDirectory';
 import { useIsOnline } from './useIsOnline';
 
 /** Brings the provider's names in once a search needs them, and redraws when they arrive. */

@@ -13,7 +13,7 @@ import type { PathPoint } from '@/src/domain/records/schedule';
 import { currentStationCode } from '@/src/domain/stations/formerCodes';
 import { MINUTE_MS } from '@/src/domain/time';
 import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
-import { routeQuery } from '@/src/stores/savedRoutes';
+import { routeQuery } from '@/src/queries/routeQuery';
 import { findStation } from '@/src/stores/stations';
 import { showToast } from '@/src/stores/toast';
 import { useNow } from './useNow';

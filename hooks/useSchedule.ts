@@ -1,4 +1,4 @@
-import { routeQuery } from '@/src/stores/savedRoutes';
+import { routeQuery } from '@/src/queries/routeQuery';
 import { useRailQuery } from './useRailQuery';
 
 export const useSchedule = (trainNumber: string | null, options?: { isQuiet?: boolean }) =>

@@ -4,7 +4,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRailQuery } from '@/hooks/useRailQuery';
 import { liveQuery } from '@/src/api/trainQueries';
 import { isRecheckDue, LIVE_FRESH_MS, runToFollow } from '@/src/domain/pnr/refresh';
-import { attachRoute, noteLiveStatus, ticketQuery, type SavedPnr } from '@/src/stores/savedPnrs';
+import { attachRoute, ticketQuery } from '@/src/queries/ticketQuery';
+import { noteLiveStatus, type SavedPnr } from '@/src/stores/savedPnrs';
 
 const UNASKED = { isQuiet: true, isAutomatic: true };
 

@@ -5,7 +5,8 @@ import { removePnrWithUndo } from '@/hooks/removeWithUndo';
 import { reportFailedSave } from '@/hooks/reportFailedSave';
 import { useWording } from '@/hooks/useWording';
 import type { Ticket } from '@/src/api/pnrQuery';
-import { savePnr, type SavedPnr } from '@/src/stores/savedPnrs';
+import { savePnr } from '@/src/queries/ticketQuery';
+import type { SavedPnr } from '@/src/stores/savedPnrs';
 import { showToast } from '@/src/stores/toast';
 
 export function SaveToggle({ ticket, saved }: { ticket: Ticket; saved?: SavedPnr }) {

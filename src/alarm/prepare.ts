@@ -17,7 +17,7 @@ import { isNearlyDue, linkRun, readReport, runWithoutRoute } from '@/src/domain/
 import type { Provenance } from '@/src/domain/records/reply';
 import type { Schedule, ScheduleStop } from '@/src/domain/records/schedule';
 import { networkPosition } from '@/src/domain/stations/packedRows';
-import { routeQuery } from '@/src/stores/savedRoutes';
+import { routeQuery } from '@/src/queries/routeQuery';
 import { findStation, stationName } from '@/src/stores/stations';
 
 export interface AlarmRequest {

@@ -1,16 +1,13 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { RailError } from '@/src/api/client';
-import { pnrQuery, ticketSchema, type Ticket } from '@/src/api/pnrQuery';
-import type { RailQuery } from '@/src/api/query';
+import { ticketSchema } from '@/src/api/pnrQuery';
 import { collection } from '@/src/device/storage';
-import { legOf, legSchema } from '@/src/domain/pnr/journey';
-import { hasAnyoneMoved } from '@/src/domain/pnr/movement';
+import { legSchema } from '@/src/domain/pnr/journey';
 import { reportedArrival } from '@/src/domain/pnr/rideProgress';
 import type { LiveStatus } from '@/src/domain/records/live';
-import { dropRoute, keepRoute } from './savedRoutes';
+import { dropRoute } from './savedRoutes';
 
-const savedPnrSchema = z.object({
+export const savedPnrSchema = z.object({
   ticket: ticketSchema,
   /** Copied from the route, so that Home need not read a route for each ticket. */
   leg: legSchema.nullable().default(null),
@@ -32,7 +29,7 @@ export async function loadSavedPnrs() {
   savedPnrsStore.setState({ saved: await stored.readAll() });
 }
 
-const findSaved = (pnr: string) => savedPnrsStore.getState().saved.get(pnr);
+export const findSaved = (pnr: string) => savedPnrsStore.getState().saved.get(pnr);
 
 function show(pnr: string, record: SavedPnr | undefined) {
   const saved = new Map(savedPnrsStore.getState().saved);
@@ -42,7 +39,7 @@ function show(pnr: string, record: SavedPnr | undefined) {
 }
 
 /** Shows the change at once, and takes it back if storage refuses it. */
-async function commit(pnr: string, record: SavedPnr | undefined) {
+export async function commit(pnr: string, record: SavedPnr | undefined) {
   const before = findSaved(pnr);
   show(pnr, record);
   try {
@@ -54,21 +51,9 @@ async function commit(pnr: string, record: SavedPnr | undefined) {
 }
 
 /** For news from the network. A full disk keeps the older copy, and must not fail the reply. */
-async function amend(pnr: string, change: (saved: SavedPnr) => Partial<SavedPnr>) {
+export async function amend(pnr: string, change: (saved: SavedPnr) => Partial<SavedPnr>) {
   const saved = findSaved(pnr);
   if (saved) await commit(pnr, { ...saved, ...change(saved) }).catch(() => false);
-}
-
-/** Keeps a saved ticket's route. With no signal it does nothing, and can be called again later. */
-export async function attachRoute(pnr: string) {
-  const saved = findSaved(pnr);
-  const route = saved && (await keepRoute(saved.ticket.trainNumber).catch(() => null));
-  if (route) await amend(pnr, ({ ticket }) => ({ leg: legOf(ticket, route.stops) }));
-}
-
-export async function savePnr(ticket: Ticket) {
-  await commit(ticket.pnr, savedPnrSchema.parse({ ticket }));
-  void attachRoute(ticket.pnr);
 }
 
 /** Resolves to a function that undoes it. */
@@ -88,33 +73,3 @@ export async function removePnr(record: SavedPnr) {
 /** Lets a late journey stay on Home, and one that has arrived sink. */
 export const noteLiveStatus = (pnr: string, live: LiveStatus) =>
   amend(pnr, ({ ticket, arrival }) => ({ arrival: reportedArrival(ticket, live) ?? arrival }));
-
-const tripOf = ({ trainNumber, journeyDate, boardingCode, destCode }: Ticket) =>
-  [trainNumber, journeyDate, boardingCode, destCode].join();
-
-function afterCheck({ ticket: last, earlier }: SavedPnr, ticket: Ticket): Partial<SavedPnr> {
-  // A boarding point can be changed, and the railway reuses old numbers.
-  if (tripOf(last) !== tripOf(ticket)) return savedPnrSchema.parse({ ticket });
-  const { fetchedAt, passengers } = last;
-  const hasMoved = hasAnyoneMoved(passengers, ticket.passengers);
-  return { ticket, isGone: false, earlier: hasMoved ? { fetchedAt, passengers } : earlier };
-}
-
-/** A PNR check that also keeps the saved copy up to date, if there is one. */
-export function ticketQuery(pnr: string): RailQuery<Ticket> {
-  const query = pnrQuery(pnr);
-  return {
-    ...query,
-    readSaved: async () => findSaved(pnr)?.ticket ?? query.readSaved(),
-    async fetch(options) {
-      const ticket = await query.fetch(options).catch(async (error: unknown) => {
-        const isGone = error instanceof RailError && error.kind === 'notFound';
-        if (isGone) await amend(pnr, () => ({ isGone }));
-        throw error;
-      });
-      await amend(pnr, (saved) => afterCheck(saved, ticket));
-      void attachRoute(pnr);
-      return ticket;
-    },
-  };
-}

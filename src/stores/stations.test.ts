@@ -9,7 +9,7 @@ import {
   searchTrains,
   stationName,
 } from './stations';
-import { refreshDirectory } from './stationsDirectory';
+import { refreshDirectory } from '@/src/queries/directory';
 
 jest.mock('@/assets/stations/generated/stations.json', () => {
   const { parseStationTable, readStarterStations } = jest.requireActual('@/scripts/stations/table');

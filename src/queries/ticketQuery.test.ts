@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setRailClient } from '@/src/api/client';
 import { aTicket } from '@/test/builders/pnr';
-import { loadSavedPnrs, removePnr, savedPnrsStore, savePnr, ticketQuery } from './savedPnrs';
+import { loadSavedPnrs, removePnr, savedPnrsStore } from '@/src/stores/savedPnrs';
+import { savePnr, ticketQuery } from './ticketQuery';
 
 const PNR = '4000000001';
 const checkedAt = (hour, status, more) => ({

@@ -10,7 +10,7 @@ import {
   readLists,
   stationsStore,
   type ListRecord,
-} from './stationLists';
+} from '@/src/stores/stationLists';
 
 const FRESH_FOR_MS = 7 * DAY_MS;
 
