@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { trueNowMs } from '@/src/device/clock';
+import { clockStore, trueNowMs } from '@/src/device/clock';
 import { SECOND_MS } from '@/src/domain/time';
 import { useIsAppActive } from './useIsAppActive';
 
@@ -16,7 +16,11 @@ export function useNow(tickMs = 15 * SECOND_MS): number {
       );
     tick();
     const timer = setInterval(tick, tickMs);
-    return () => clearInterval(timer);
+    const unsubscribe = clockStore.subscribe(tick);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [isAppActive, tickMs]);
 
   return nowMs;

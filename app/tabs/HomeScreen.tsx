@@ -1,5 +1,6 @@
 import { SearchBox } from '@/components/home/SearchBox';
 import { Tiles } from '@/components/home/Tiles';
+import { ClockNotice } from '@/components/shared/ClockNotice';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { useWording } from '@/hooks/useWording';
@@ -15,6 +16,7 @@ export function HomeScreen() {
   return (
     <Screen title={t('app_name')} leading={<Logo />} actions={isLoaded && <SampleBadge />}>
       <SearchBox onOpen={open}>
+        {isLoaded && <ClockNotice />}
         {isLoaded && <AboveTiles />}
         <Tiles
           onOpen={(screen) => (screen === 'Pnr' ? openPnr(null) : navigation.navigate(screen))}

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { errorReplySchema, type ErrorReply } from '@/src/domain/records/reply';
+import { requestCheckingClock } from './clockSync';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -12,7 +13,9 @@ export interface RailRequest {
 
 /** The part of an axios instance that Seeti uses. It resolves whatever the HTTP status. */
 export interface RailClient {
-  request(request: RailRequest): Promise<{ status: number; data: unknown }>;
+  request(
+    request: RailRequest,
+  ): Promise<{ status: number; data: unknown; headers?: Record<string, unknown> }>;
 }
 
 /** `unavailable` covers a timeout, a lost connection, a 429 and a 5xx alike. */
@@ -63,7 +66,7 @@ export const abandonRequests = () => awaited.clear();
 export async function askProxy<T>(schema: z.ZodType<T>, request: RailRequest): Promise<T> {
   const sent = { ...request };
   awaited.add(sent);
-  const response = await client.request(sent).catch(() => null);
+  const response = await requestCheckingClock(client, sent).catch(() => null);
   const isAwaited = awaited.delete(sent);
   if (!response || !isAwaited) throw new RailError('unavailable');
   const { status, data } = response;

@@ -10,8 +10,11 @@ export const fromPhoneMs = (phoneMs: number) => phoneMs + clockStore.getState().
 /** For the system's triggers, which fire by the phone's own clock. */
 export const toPhoneMs = (trueMs: number) => trueMs - clockStore.getState().offsetMs;
 
-/** The app's only "now". */
-export const trueNowMs = () => fromPhoneMs(Date.now());
+/** For measuring the offset. */
+export const phoneNowMs = () => Date.now();
+
+/** The app's "now". */
+export const trueNowMs = () => fromPhoneMs(phoneNowMs());
 
 // Read before the first screen, so it is parsed without loading zod.
 const stored = collection('clock', { parse: (value: unknown) => Number(value) || 0 });
