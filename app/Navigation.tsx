@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
+import { noteFirstHistoryEntry } from '@/src/device/browserBack';
 import { guardScreen } from './guardScreen';
 import { LaterScreen } from './LaterScreen';
 import { linking, type StackParams } from './routes';
@@ -20,7 +21,10 @@ export function Navigation() {
     <NavigationContainer
       linking={linking}
       theme={theme}
-      onReady={continueStartUp}
+      onReady={() => {
+        noteFirstHistoryEntry();
+        continueStartUp();
+      }}
       documentTitle={{ formatter: () => t('app_name') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Palette } from '@/constants/colors';
@@ -7,6 +7,7 @@ import { radius } from '@/constants/radius';
 import { size, space } from '@/constants/spacing';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
+import { takeBrowserBack } from '@/src/device/browserBack';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { RisingView } from './RisingView';
@@ -56,6 +57,8 @@ function Panel({
   const styles = useStyles(makeStyles);
   const { t } = useWording();
   const insets = useSafeAreaInsets();
+  const close = useEffectEvent(onClose);
+  useEffect(() => takeBrowserBack(() => close()), []);
 
   return (
     <KeyboardAvoidingView

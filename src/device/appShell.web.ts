@@ -5,6 +5,7 @@ import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-deva
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { Asset } from 'expo-asset';
 import { enableScreens } from 'react-native-screens';
+import { listenForBrowserBack } from './browserBack';
 
 /** The browser fetches a declared font when text first needs it. */
 const declareFonts = (files: Record<string, number>) =>
@@ -18,6 +19,7 @@ const declareFonts = (files: Record<string, number>) =>
 export function prepareShell() {
   // Otherwise a tab that was left stays in the page, where Tab and Find reach it.
   enableScreens();
+  listenForBrowserBack();
   declareFonts({ NotoSansDevanagari_400Regular, NotoSansDevanagari_600SemiBold });
   for (const face of declareFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold }))
     face.load().catch(console.warn);
