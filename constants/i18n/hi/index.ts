@@ -6,6 +6,7 @@ import { live } from './live';
 import { metro } from './metro';
 import { pnr } from './pnr';
 import { ring } from './ring';
+import { run } from './run';
 import { schedule } from './schedule';
 import { seats } from './seats';
 import { settings } from './settings';
@@ -16,6 +17,7 @@ export const hi = {
   ...common,
   ...stations,
   ...home,
+  ...run,
   ...live,
   ...alarm,
   ...ring,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { currentCodeSchema } from '../stations/currentStationInput';
 import { dateSchema, instantSchema } from './reply';
 import { coachOrdersSchema, scheduleStopSchema } from './schedule';
 
@@ -25,11 +26,11 @@ export const liveStatusSchema = z.object({
   rescheduledTo: instantSchema.nullable(),
   /** The railway's own words on a cancellation, diversion or new time, in English. */
   notices: z.array(z.string()).optional(),
-  currentStationCode: z.string().nullable(),
+  currentStationCode: currentCodeSchema.nullable(),
   currentStationName: z.string().nullable(),
   /** Standing at the current station, though it is not a halt. */
   isHeld: z.boolean().optional(),
-  nextStationCode: z.string().nullable(),
+  nextStationCode: currentCodeSchema.nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   /** Along the route, from the origin. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { currentCodeSchema } from '../stations/currentStationInput';
 import { dateSchema } from './reply';
 
 // Saved tickets are parsed with this schema too, so a field added later needs a default.
@@ -28,9 +29,9 @@ export const pnrRecordSchema = z.object({
   trainName: optionalText,
   /** The day of boarding, which is often not the day the train starts. */
   journeyDate: dateSchema,
-  boardingCode: z.string(),
+  boardingCode: currentCodeSchema,
   boardingName: optionalText,
-  destCode: z.string(),
+  destCode: currentCodeSchema,
   destName: optionalText,
   classCode: optionalText,
   chartPrepared: z.boolean(),

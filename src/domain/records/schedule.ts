@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { currentCodeSchema } from '../stations/currentStationInput';
 import { clockSchema, instantSchema } from './reply';
 import { trainSummarySchema } from './train';
 
 export const scheduleStopSchema = z.object({
   /** Identifies the row within one reply only. A station can occur twice on a route. */
   seq: z.int(),
-  stationCode: z.string(),
+  stationCode: currentCodeSchema,
   stationName: z.string(),
   schArr: clockSchema.nullable(),
   schDep: clockSchema.nullable(),
@@ -31,7 +32,7 @@ export const coachOrdersSchema = z.array(z.array(z.string()));
 
 /** A place the train halts at or passes. */
 const pathPointSchema = z.object({
-  code: z.string(),
+  code: currentCodeSchema,
   name: z.string(),
   km: z.number(),
   lat: z.number().nullable(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { currentCodeSchema } from '../stations/currentStationInput';
 import { clockSchema, runDaysSchema } from './reply';
 
 export const TRAIN_TYPES = [
@@ -23,9 +24,9 @@ export const trainSummarySchema = z.object({
   number: z.string(),
   name: z.string(),
   type: z.enum(TRAIN_TYPES),
-  fromCode: z.string(),
+  fromCode: currentCodeSchema,
   fromName: z.string(),
-  toCode: z.string(),
+  toCode: currentCodeSchema,
   toName: z.string(),
   departs: clockSchema,
   arrives: clockSchema,

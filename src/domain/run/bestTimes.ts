@@ -9,24 +9,37 @@ export interface BestTime {
   delayMin: number | null;
 }
 
-type Run = Pick<LiveStatus, 'startDate' | 'runState' | 'delayMin' | 'rescheduledTo' | 'stops'>;
+type Status = Pick<
+  LiveStatus,
+  'startDate' | 'runState' | 'isTracked' | 'delayMin' | 'rescheduledTo' | 'stops'
+>;
 
 /** How late the run is as a whole, to carry forward to stops that have no forecast. */
-function carriedDelayMs({ startDate, runState, delayMin, rescheduledTo, stops: [origin] }: Run) {
-  if (runState !== 'notStarted')
-    return delayMin === null ? null : Math.max(0, delayMin) * MINUTE_MS;
+export function carriedDelayMs({
+  startDate,
+  runState,
+  delayMin,
+  rescheduledTo,
+  stops: [origin],
+}: Status) {
+  if (runState !== 'notStarted' && delayMin !== null) return Math.max(0, delayMin) * MINUTE_MS;
   const dueOutMs = origin && scheduledDepartureMs(startDate, origin);
   if (rescheduledTo && dueOutMs) return Date.parse(rescheduledTo) - dueOutMs;
   return delayMin !== null && delayMin > 0 ? delayMin * MINUTE_MS : null;
 }
 
-function forecastMs(run: Run, stop: LiveStop, scheduledMs: number | null, expected: string | null) {
+function forecastMs(
+  run: Status,
+  stop: LiveStop,
+  scheduledMs: number | null,
+  expected: string | null,
+) {
   const expectedMs = expected === null ? null : Date.parse(expected);
   // With nothing to go on, the provider echoes the timetable as its forecast.
   const hasNoReport = run.runState === 'notStarted' || run.delayMin === null;
   const isEcho = hasNoReport && expectedMs === scheduledMs;
   if (expectedMs !== null && !isEcho) return expectedMs;
-  const isToCome = stop.progress === 'ahead' || stop.progress === 'here';
+  const isToCome = stop.progress === 'passed' ? !run.isTracked : stop.progress !== 'skipped';
   const delayMs = isToCome ? carriedDelayMs(run) : null;
   return scheduledMs === null || delayMs === null ? null : scheduledMs + delayMs;
 }
@@ -45,13 +58,13 @@ function bestTime(
 }
 
 /** Null at the terminus. */
-export function bestDeparture(run: Run, stop: LiveStop) {
+export function bestDeparture(run: Status, stop: LiveStop) {
   const scheduledMs = scheduledDepartureMs(run.startDate, stop);
   return bestTime(scheduledMs, stop.actDep, forecastMs(run, stop, scheduledMs, stop.expDep));
 }
 
 /** Null at the origin. */
-export function bestArrival(run: Run, stop: LiveStop) {
+export function bestArrival(run: Status, stop: LiveStop) {
   const scheduledMs = scheduledArrivalMs(run.startDate, stop);
   return bestTime(scheduledMs, stop.actArr, forecastMs(run, stop, scheduledMs, stop.expArr));
 }

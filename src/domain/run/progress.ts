@@ -8,8 +8,11 @@ type RunPhase =
   'cancelled' | 'rescheduled' | 'yetToStart' | 'untracked' | 'arrived' | 'atStation' | 'running';
 
 /** Reports come every few minutes. Past this age the train is likely to be somewhere else. */
-const REPORT_FRESH_MIN = 10;
+const OLD_REPORT_MIN = 10;
 const FORECAST_USABLE_MIN = 60;
+
+export const isOldReport = (asOfMs: number, nowMs: number) =>
+  minutesBetween(asOfMs, nowMs) > OLD_REPORT_MIN;
 
 /** Names a stop across replies, which `seq` cannot, and tells two calls at one station apart. */
 export const stopId = (stop: ScheduleStop) => `${stop.stationCode} ${stop.schArr ?? stop.schDep}`;
@@ -48,6 +51,10 @@ export function trainKm(live: LiveStatus): number {
   return clamp(live.positionKm ?? 0, fromKm, nextStop(live)?.distanceKm ?? Infinity);
 }
 
+/** Null when nobody has seen the train. */
+export const seenAtKm = (live: LiveStatus) =>
+  live.isTracked && !['cancelled', 'untracked'].includes(runPhase(live)) ? trainKm(live) : null;
+
 /** Distances are whole kilometres, so a stop not yet reached is at least one away. */
 export const kmToGo = (live: LiveStatus, stop: LiveStop) =>
   Math.max(stop.progress === 'ahead' ? 1 : 0, Math.round(stop.distanceKm - trainKm(live)));
@@ -61,8 +68,8 @@ function mayHaveMoved(live: LiveStatus, nowMs: number) {
 /** The age of the last report, once the train may well be somewhere else. */
 export function staleReportMin(live: LiveStatus, nowMs: number): number | null {
   if (!live.updatedAt || !mayHaveMoved(live, nowMs)) return null;
-  const ageMin = minutesBetween(Date.parse(live.updatedAt), nowMs);
-  return ageMin > REPORT_FRESH_MIN ? ageMin : null;
+  const asOfMs = Date.parse(live.updatedAt);
+  return isOldReport(asOfMs, nowMs) ? minutesBetween(asOfMs, nowMs) : null;
 }
 
 /** Too old to count down from, or to say whether the run is still on. */

@@ -1,0 +1,26 @@
+export const run = {
+  run_choose: 'Which day’s train?',
+  run_due_in: 'Due at {station} {when}',
+  run_due_out: 'Due to leave {station} {when}',
+  run_starts_on: 'Starts from {station} on {date}',
+  run_at_yesterday: 'yesterday, {time}',
+  run_at_today: 'today, {time}',
+  run_at_tonight: 'tonight, {time}',
+  run_at_tomorrow: 'tomorrow, {time}',
+  run_at_date: '{date}, {time}',
+
+  run_running: 'Running',
+  run_upcoming: 'Upcoming',
+  run_finished: 'Finished',
+  run_cancelled: 'Cancelled',
+  run_none: 'No run',
+
+  run_diverted: 'Diverted',
+  run_partly_cancelled: 'Partly cancelled',
+  run_rescheduled_to: 'Rescheduled to {time}',
+  run_rescheduled_untimed: 'Rescheduled, new time awaited',
+  run_ends_at: 'Ends at {station}',
+  run_misses: 'Does not call at {stations}',
+  run_misses_several: 'Misses {count} stops, from {first} to {last}',
+  run_misses_own_stop: 'Misses {station}',
+};
