@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
+import pLimit from 'p-limit';
 import { DAY_MS, SECOND_MS } from '@/src/domain/time';
 import { ANSWER_WITHIN_MS } from '../limits';
 import type { Log } from '../monitoring/log';
@@ -46,7 +47,8 @@ export async function redisStore(
   await redis.connect().catch(report);
 
   let lastLedger: string | null = null;
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  // One at a time, so that an instance competes only with the others and never with itself.
+  const inTurn = pLimit(1);
   async function swapLedger(change: (text: string | null) => string): Promise<void> {
     const stored = await orElse(redis.get('ledger'), null);
     const changed = change(stored ?? lastLedger);
@@ -66,12 +68,7 @@ export async function redisStore(
       if (!(await orElse(redis.set(lockKey, holder, 'PX', LOCK_MS, 'NX'), 'OK'))) return null;
       return () => redis.eval(DELETE_IF_UNCHANGED, 1, lockKey, holder).catch(report);
     },
-    updateLedger(change) {
-      // In turn, so that an instance competes only with the others and never with itself.
-      const update = lastUpdate.then(() => swapLedger(change));
-      lastUpdate = update.catch(report);
-      return update;
-    },
+    updateLedger: (change) => inTurn(swapLedger, change),
     counter(name, windowMs) {
       const countHere = memory.counter(name, windowMs);
       return async (key, by) => {
