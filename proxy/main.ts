@@ -3,11 +3,11 @@ import { config } from 'dotenv';
 import { asProxyError } from './errors';
 import { explain } from './monitoring/log';
 import { createServer } from './server';
-import { readSettings } from './settings';
+import { readSettings, withDefaultStateDir } from './settings';
 
 async function main() {
   config({ quiet: true });
-  const settings = readSettings(process.env);
+  const settings = readSettings(withDefaultStateDir(process.env));
   const app = await createServer({ settings });
   const { server } = app;
   let requestsUnderWay = 0;

@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
 import { z } from 'zod';
 
 export const USUAL_CLIENT_REQUESTS_PER_MIN = 600;
@@ -48,6 +50,7 @@ const settingsSchema = z.object({
       error: 'It must be an address that starts with redis:// or rediss://.',
     })
     .optional(),
+  STATE_DIR: z.string().optional(),
   METRICS_TOKEN: z.string().optional(),
 });
 
@@ -60,8 +63,14 @@ export const withoutBlanks = (env: Environment): Environment =>
     Object.entries(env).flatMap(([name, text]) => (text?.trim() ? [[name, text.trim()]] : [])),
   );
 
+/** For the commands only. A server that a test or a replay creates counts its calls in memory. */
+export const withDefaultStateDir = (env: Environment): Environment => ({
+  ...env,
+  STATE_DIR: env.STATE_DIR?.trim() || path.join(homedir(), '.local', 'state', 'seeti'),
+});
+
 export function readSettings(env: Environment): Settings {
   const { data, error } = settingsSchema.safeParse(withoutBlanks(env));
   if (data) return data;
-  throw new Error(error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'));
+  throw new Error(error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`).join('\n'));
 }

@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { serve } from '@/dev/serve';
+import { withDefaultStateDir } from '@/proxy/settings';
 
 function explainBusyPort(error: NodeJS.ErrnoException & { port?: number }): never {
   if (error.code !== 'EADDRINUSE') throw error;
@@ -8,7 +9,9 @@ function explainBusyPort(error: NodeJS.ErrnoException & { port?: number }): neve
 
 /** Serves the proxy by the environment's settings until the process is told to stop. */
 export async function serveLocally(webRoot?: string) {
-  const server = await serve({ webRoot, env: process.env }).catch(explainBusyPort);
+  const server = await serve({ webRoot, env: withDefaultStateDir(process.env) }).catch(
+    explainBusyPort,
+  );
   closeWithGrace(() => server.close());
   if (!process.env.RAIL_API_KEY?.trim())
     console.log('RAIL_API_KEY is not set, so the trains are sample data.');
