@@ -1,0 +1,42 @@
+import { MAX_TIMETABLE_BYTES } from '@/src/domain/timetable/layout';
+import { readFeed } from './gtfs/readFeed';
+import { mergeEditions } from './mergeEditions';
+import { networkOf } from './network';
+import { pack } from './pack';
+
+export interface FeedZip {
+  /** Its file's name, for messages. */
+  name: string;
+  zip: Buffer;
+}
+
+function readEdition({ name, zip }: FeedZip) {
+  try {
+    return { name, ...readFeed(zip) };
+  } catch (error) {
+    throw new Error(`${name}: ${(error as Error).message.replace('ADM-ZIP: ', '')}`);
+  }
+}
+
+/** From the editions of a GTFS feed, in any order, to the packed file. */
+export function importFeeds(zips: readonly FeedZip[], maxBytes = MAX_TIMETABLE_BYTES) {
+  const [newest, ...older] = zips
+    .map(readEdition)
+    .sort(
+      (a, b) =>
+        b.feed.publishedOn.localeCompare(a.feed.publishedOn) || b.name.localeCompare(a.name),
+    );
+  if (!newest) throw new Error('it holds no GTFS zip.');
+
+  const { report } = newest;
+  const merged = mergeEditions([newest.feed, ...older.map(({ feed }) => feed)], report);
+  const network = networkOf(merged, report);
+  const bytes = pack(network);
+  if (bytes.length > maxBytes) {
+    throw new Error(
+      `${newest.name}: stop_times.txt has too many halts. They pack to ${bytes.length} bytes, and the limit is ${maxBytes}.`,
+    );
+  }
+  const trainCount = new Set(network.trips.map(({ number }) => number)).size;
+  return { bytes, report, trainCount, stationCount: network.stations.length };
+}

@@ -1,0 +1,74 @@
+import type { Row } from '@/src/domain/stations/packedRows';
+import type { About } from '@/src/domain/timetable/layout';
+import { isLocalType } from '@/src/domain/timetable/trips';
+import { readStarterStations } from '../stations/table';
+import type { MergedFeed, NamedTrip } from './feed';
+import { linksOf, type Link, type Links } from './links';
+import { placesPassed } from './placesPassed';
+import { trustedPositions, walksBetween } from './positions';
+import { addFinding, type Report } from './report';
+import { plainName, readableStationName } from './stationNames';
+import { namedTrips } from './trainNames';
+
+/** All that goes into the packed file. */
+export interface Network {
+  about: About;
+  /** Busiest first. */
+  stations: Row[];
+  trips: NamedTrip[];
+  links: Links;
+  passed: Map<Link, string[]>;
+  walks: [string, string][];
+}
+
+/** A suburban halt sees more trains than a state capital, but far fewer people search for it. */
+const LONG_DISTANCE_WEIGHT = 10;
+const TERMINUS_WEIGHT = 2;
+
+function busiestFirst(trips: readonly NamedTrip[]): string[] {
+  const weights = new Map<string, number>();
+  for (const { halts, type } of new Map(trips.map((trip) => [trip.number, trip])).values()) {
+    const weight = isLocalType(type) ? 1 : LONG_DISTANCE_WEIGHT;
+    for (const [index, { code }] of halts.entries()) {
+      const isEnd = index === 0 || index === halts.length - 1;
+      weights.set(code, (weights.get(code) ?? 0) + weight * (isEnd ? TERMINUS_WEIGHT : 1));
+    }
+  }
+  return [...weights]
+    .sort(([a, aWeight], [b, bWeight]) => bWeight - aWeight || (a < b ? -1 : 1))
+    .map(([code]) => code);
+}
+
+/** Adds what a feed does not say: readable names, types, places passed and walks. */
+export function networkOf(feed: MergedFeed, report: Report): Network {
+  const names = new Map(
+    [...feed.stations].map(([code, { name }]) => [code, [readableStationName(name) || code]]),
+  );
+  for (const { code, name } of readStarterStations()) {
+    names.get(code)?.unshift(plainName(name));
+  }
+  const trips = namedTrips(feed.trips, names);
+  const served = busiestFirst(trips).map((code) => feed.stations.get(code)!);
+  const links = linksOf(trips);
+  const positions = trustedPositions(served, links);
+
+  const stations = served.map(({ code, position }) => {
+    if (!positions.has(code))
+      addFinding(report, position ? 'doubtfulPosition' : 'noPosition', code);
+    const isPositionDoubtful = !positions.has(code);
+    return { id: code, names: names.get(code)!.slice(0, 1), position, isPositionDoubtful };
+  });
+
+  const compiler = plainName(feed.publisher ?? '');
+  return {
+    about: {
+      publishedOn: feed.publishedOn,
+      credit: `Timetable of Indian Railways${compiler && `, compiled by ${compiler}`}.`,
+    },
+    stations,
+    trips,
+    links,
+    passed: placesPassed(links, positions),
+    walks: walksBetween(positions, links),
+  };
+}

@@ -1,0 +1,69 @@
+import { haversineKm, type Position } from '@/src/domain/geo';
+import { groupBy, type FeedStation } from './feed';
+import { undirected, type Links } from './links';
+
+/** The stations whose positions can be believed. */
+export type Positions = Map<string, Position>;
+
+/** Km are rounded at both ends of a link, and a platform is half a km long. */
+const SLACK_KM = 2;
+const WALK_KM = 0.8;
+const KM_PER_DEGREE = 111;
+
+export function straightKm(positions: Positions, code: string, otherCode: string): number {
+  const [from, to] = [positions.get(code), positions.get(otherCode)];
+  return from && to ? haversineKm(from, to) : 0;
+}
+
+function pairsWithin(positions: Positions, maxKm: number) {
+  const northwards = [...positions].sort(([, a], [, b]) => a.lat - b.lat);
+  const pairs: [string, string][] = [];
+  for (const [index, [code, position]] of northwards.entries()) {
+    for (let next = index + 1; next < northwards.length; next++) {
+      const [otherCode, other] = northwards[next]!;
+      if ((other.lat - position.lat) * KM_PER_DEGREE > maxKm) break;
+      if (haversineKm(position, other) <= maxKm) pairs.push([code, otherCode]);
+    }
+  }
+  return pairs;
+}
+
+const isLongerThanWalk = (links: Links, [code, otherCode]: [string, string]) =>
+  (links.get(code)?.get(otherCode)?.km ?? 0) > WALK_KM + SLACK_KM;
+
+/**
+ * A straight line cannot be longer than the track, so where it is, one end is misplaced. The blame
+ * goes to the station with most such links. A single one may be a wrong km, so it counts only
+ * against a station that also lies on top of its neighbour, the feed's usual slip.
+ */
+export function trustedPositions(stations: readonly FeedStation[], links: Links): Positions {
+  const positions: Positions = new Map(
+    stations.flatMap(({ code, position }) => (position ? [[code, position]] : [])),
+  );
+  const stacked = new Set(
+    pairsWithin(positions, WALK_KM)
+      .filter((pair) => isLongerThanWalk(links, pair))
+      .flat(),
+  );
+  const stretched = undirected(links)
+    .filter(({ from, to, km }) => straightKm(positions, from, to) > km * 1.05 + SLACK_KM)
+    .flatMap(({ from, to }) => [
+      { code: from, other: to },
+      { code: to, other: from },
+    ]);
+  const suspects = [...groupBy(stretched, ({ code }) => code)].map(([code, own]) => {
+    const evidence = () =>
+      own.filter(({ other }) => positions.has(other)).length * (stacked.has(code) ? 2 : 1);
+    return { code, evidence, share: evidence() / links.get(code)!.size };
+  });
+
+  for (const { code, evidence, share } of suspects.sort((a, b) => b.share - a.share)) {
+    // A junction has dozens of links, and a few of them have wrong km.
+    if (evidence() >= 2 && share >= 0.25) positions.delete(code);
+  }
+  return positions;
+}
+
+/** Pairs of stations a short walk apart, such as the two halves of Dadar. */
+export const walksBetween = (positions: Positions, links: Links) =>
+  pairsWithin(positions, WALK_KM).filter((pair) => !isLongerThanWalk(links, pair));
