@@ -7,10 +7,10 @@ import { useWording } from './useWording';
 /** Names a station in the traveller's language. `fallbackName` is a reply's name for it. */
 export function useStationName() {
   const lists = useStore(stationsStore);
-  const inHindi = useWording().language === 'hi';
+  const { language } = useWording();
   return useCallback(
     (code: string, fallbackName?: string | null) =>
-      stationNameIn(lists, code, inHindi, fallbackName),
-    [lists, inHindi],
+      stationNameIn(lists, code, language, fallbackName),
+    [lists, language],
   );
 }

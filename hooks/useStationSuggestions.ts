@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { stationCodeInput } from '@/src/domain/inputs';
-import { stationIn } from '@/src/domain/stations/catalogue';
+import { stationIn, stationNameIn } from '@/src/domain/stations/catalogue';
 import { aliasTyped, mainStationCodes, nearestMainStation } from '@/src/domain/stations/landmarks';
 import { routeSearch, type RouteStop } from '@/src/domain/stations/routeSearch';
 import { recentsStore } from '@/src/stores/recents';
@@ -27,10 +27,11 @@ export function useStationSuggestions(text: string, among?: readonly RouteStop[]
   function choice(code: string, replyName?: string): Choice {
     const station = stationIn(lists, code);
     const title = nameOf(code, replyName);
+    const englishName = stationNameIn(lists, code, 'en', replyName);
     const alias = station && aliasTyped(station, text);
     const near = station && !among && nearestMainStation(lists, station);
     const notes = [
-      title === station?.nameHi && station.name,
+      title !== englishName && englishName,
       alias && t('stations_matches', { name: alias }),
       near && t('stations_near', { distance: km(near.distanceKm), name: nameOf(near.code) }),
     ];

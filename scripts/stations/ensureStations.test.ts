@@ -118,6 +118,18 @@ test('a folder adds its aliases, train counts and doubts', async () => {
   ]);
 });
 
+test('a folder’s second table adds the Hindi names that are clean and of the same place', async () => {
+  fileWith('code,name,lat,lng\nQQA,Silaut,25,85\nQQB,Dhuri Jn,26,86\nQQC,Maghar,27,87');
+  fileWith(
+    'code,name,lat,lon,hi\nQQA,Silout,,,सिलौत स्टेशन\nQQB,Dudahi,,,दुदही\nQQC,Maghar,,,मगहर;बैंक',
+    'railgaddi-stations.csv',
+  );
+  await ensure(folder);
+  expect(unpackRows(output().hindi).filter(({ id }) => id.startsWith('QQ'))).toMatchObject([
+    { id: 'QQA', names: ['सिलौत'] },
+  ]);
+});
+
 test.each([
   '\ufeffStations\r\n\r\nStation Code;Name;Latitude;Longitude\r\nqqa; Gaon, East ;25,5;85,25\r\nTotal;;1;1',
   '"code"\t"name"\t"hi"\t"lat"\t"lon"\nQQA\tGaon, East\t\t25.5\t85.25\n\n',

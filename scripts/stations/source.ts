@@ -2,6 +2,7 @@ import { existsSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import axios from 'axios';
+import { isNewName } from '@/src/domain/stations/directory';
 import { parseAliases, parseStationTable, type TableStation } from './table';
 
 export const STARTER = 'starter';
@@ -13,12 +14,31 @@ const DOWNLOAD_MAX_BYTES = 20_000_000;
 
 const isUrl = (source: string) => /^https?:\/\//i.test(source);
 
-/** The station table, then its aliases if it has any. A URL and the starter list have no files. */
+function addAliases(stations: Map<string, TableStation>, text: string) {
+  for (const { code, alias } of parseAliases(text)) stations.get(code)?.otherNames.push(alias);
+}
+
+/** Where the two tables' English names are unalike, the second has an old name or another place. */
+function addHindiNames(stations: Map<string, TableStation>, text: string) {
+  for (const { code, name, nameHi } of parseStationTable(text)) {
+    const station = stations.get(code);
+    if (station && nameHi && !isNewName({ id: '', names: [station.name] }, name))
+      station.nameHi ??= nameHi;
+  }
+}
+
+/** What a folder may hold beside its station table. */
+const ADDITIONS: Record<string, typeof addAliases> = {
+  'station-aliases.csv': addAliases,
+  'railgaddi-stations.csv': addHindiNames,
+};
+
+/** The station table, then its additions. A URL and the starter list have no files. */
 export function sourceFiles(source: string): string[] {
   if (source === STARTER || isUrl(source)) return [];
   if (!statSync(source).isDirectory()) return [source];
-  const aliases = path.join(source, 'station-aliases.csv');
-  return [path.join(source, 'stations.csv'), ...(existsSync(aliases) ? [aliases] : [])];
+  const additions = Object.keys(ADDITIONS).map((name) => path.join(source, name));
+  return [path.join(source, 'stations.csv'), ...additions.filter(existsSync)];
 }
 
 async function download(url: string) {
@@ -37,15 +57,13 @@ async function download(url: string) {
 
 export async function readSource(source: string): Promise<TableStation[]> {
   if (source === STARTER) return [];
-  const [table = '', aliases] = isUrl(source)
-    ? [await download(source)]
-    : await Promise.all(sourceFiles(source).map((file) => readFile(file, 'utf8')));
-  const stations = parseStationTable(table);
+  const [table, ...additions] = sourceFiles(source);
+  const stations = parseStationTable(await (table ? readFile(table, 'utf8') : download(source)));
   if (!stations.some(({ position }) => position)) {
     throw new Error('it lists no station with a code, a name and a position in India');
   }
-  for (const { code, alias } of aliases ? parseAliases(aliases) : []) {
-    stations.find((station) => station.code === code)?.otherNames.push(alias);
-  }
+  const byCode = new Map(stations.map((station) => [station.code, station]));
+  for (const file of additions)
+    ADDITIONS[path.basename(file)]?.(byCode, await readFile(file, 'utf8'));
   return stations;
 }

@@ -64,6 +64,12 @@ function degrees(code: string, cell = '') {
   return value;
 }
 
+/** Null for a cell that holds anything else, such as another script or a list of names. */
+function hindiName(cell = '') {
+  const name = cell.replace(/ (रेलवे|स्टेशन)/g, '').replace(/[\u200c\u200d]/g, '');
+  return /^[\u0900-\u097f][\u0900-\u097f\d ().,-]*$/.test(name) ? name : null;
+}
+
 /** Rows with no name, or whose code is no station code (yards, cabins), are left out. */
 export function parseStationTable(text: string): TableStation[] {
   return readCsv(text, ['code', 'name', 'lat', 'lng']).flatMap((row) => {
@@ -72,7 +78,7 @@ export function parseStationTable(text: string): TableStation[] {
     return {
       code,
       name: row.name,
-      nameHi: row.name_hi || null,
+      nameHi: hindiName(row.name_hi),
       otherNames: row.other_names?.split('/').filter(Boolean) ?? [],
       position: networkPosition({ lat: degrees(code, row.lat), lng: degrees(code, row.lng) }),
       isPositionDoubtful: DOUBTFUL_CHECKS.includes(row.coord_check ?? ''),

@@ -27,6 +27,7 @@ const listOf = (record: ListRecord | null): ListRecord & NameList => ({
 
 export const stationsStore = createStore(() => ({
   ...bundledLists(bundled),
+  timetable: nameList(),
   directory: listOf(null),
   renamed: listOf(null),
   learned: listOf(null),

@@ -22,7 +22,7 @@ export const findStation = (code: string) => stationIn(stationsStore.getState(),
 
 /** `fallbackName` is a reply's name for the station. With no name at all, the code stands in. */
 export const stationName = (code: string, language: Language, fallbackName?: string | null) =>
-  stationNameIn(stationsStore.getState(), code, language === 'hi', fallbackName);
+  stationNameIn(stationsStore.getState(), code, language, fallbackName);
 
 export const searchStations = (text: string): Station[] =>
   searchStationCodes(stationsStore.getState(), text).flatMap((code) => findStation(code) ?? []);

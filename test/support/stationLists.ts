@@ -6,6 +6,7 @@ import { nameList } from '@/src/domain/stations/nameList';
 /** The lists of a new install whose bundle was built from `table`. */
 export const listsFrom = (table) => ({
   ...bundledLists(bundleStations(readStarterStations(), table)),
+  timetable: nameList(),
   directory: nameList(),
   renamed: nameList(),
   learned: nameList(),

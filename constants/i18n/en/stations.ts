@@ -21,6 +21,8 @@ export const stations = {
   stations_train_numbered: 'Train {number}',
   stations_train_none: 'No train matches',
   stations_train_none_hint: 'Try another spelling, or the 5-digit number on your ticket.',
+  stations_train_several: 'More than one train has this name. Choose yours from the list.',
+  stations_train_unknown_name: 'No train has this name. Try its 5-digit number.',
   stations_train_no_names: 'Train names haven’t loaded',
   stations_train_no_names_hint: 'Type the 5-digit number on your ticket instead.',
 

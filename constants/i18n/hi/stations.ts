@@ -23,6 +23,8 @@ export const stations: typeof english = {
   stations_train_numbered: 'ट्रेन {number}',
   stations_train_none: 'कोई ट्रेन नहीं मिली',
   stations_train_none_hint: 'नाम दूसरी तरह लिखें, या टिकट पर छपा 5 अंकों का नंबर डालें।',
+  stations_train_several: 'इस नाम की एक से ज़्यादा ट्रेनें हैं। सूची में से अपनी ट्रेन चुनें।',
+  stations_train_unknown_name: 'इस नाम की कोई ट्रेन नहीं मिली। उसका 5 अंकों का नंबर लिखें।',
   stations_train_no_names: 'ट्रेनों के नाम लोड नहीं हुए',
   stations_train_no_names_hint: 'टिकट पर छपा 5 अंकों का नंबर डालें।',
 

@@ -5,12 +5,12 @@ import { isHindi } from './hindi';
 import { nameList, type NameList } from './nameList';
 import type { PackedRows } from './packedRows';
 import { searchLists } from './search';
+import { toDevanagari } from './transliteration';
 
 export interface Station {
   /** The current code, whichever one was asked for. */
   code: string;
   name: string;
-  nameHi: string | null;
   /** Former and popular names. */
   otherNames: string[];
   /** The more trusted of the two positions below, or null when there is neither. */
@@ -31,7 +31,7 @@ export interface BundledStations {
 }
 
 export type StationLists = Record<
-  keyof BundledStations | 'directory' | 'renamed' | 'learned',
+  keyof BundledStations | 'timetable' | 'directory' | 'renamed' | 'learned',
   NameList
 >;
 
@@ -48,19 +48,20 @@ export function stationIn(lists: StationLists, askedCode: string): Station | nul
   const code = currentStationCode(compactCode(askedCode));
   const main = lists.main.find(code);
   const bundled = main ?? lists.others.find(code);
+  const timetabled = bundled?.position ? null : lists.timetable.find(code);
   const learned = lists.learned.find(code);
   const renamed = lists.renamed.find(code);
-  const name = (renamed ?? main ?? lists.directory.find(code) ?? learned ?? bundled)?.names[0];
+  const name = (renamed ?? main ?? lists.directory.find(code) ?? learned ?? bundled ?? timetabled)
+    ?.names[0];
   if (name === undefined) return null;
 
-  const bundledPosition = bundled?.position ?? null;
+  const bundledPosition = (timetabled ?? bundled)?.position ?? null;
   const learnedPosition = learned?.position ?? null;
-  const isUnconfirmed = bundled?.isPositionDoubtful ?? false;
+  const isUnconfirmed = (timetabled ?? bundled)?.isPositionDoubtful ?? false;
   const position = (isUnconfirmed ? null : bundledPosition) ?? learnedPosition ?? bundledPosition;
   return {
     code,
     name,
-    nameHi: renamed ? null : (lists.hindi.nameOf(code) ?? null),
     otherNames: bundled?.names.filter((other) => other !== name) ?? [],
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
@@ -73,19 +74,23 @@ export function stationIn(lists: StationLists, askedCode: string): Station | nul
   };
 }
 
+/** A language with no list of its own shows the English names. */
+const LIST_BY_LANGUAGE: Record<string, keyof StationLists> = { hi: 'hindi' };
+
 /** Reads the long lists only as a last resort, as a timeline asks for dozens of names at once. */
 export function stationNameIn(
   lists: StationLists,
   askedCode: string,
-  inHindi: boolean,
+  language: string,
   replyName?: string | null,
 ): string {
   const code = currentStationCode(compactCode(askedCode));
+  const local = LIST_BY_LANGUAGE[language];
   // A name in capitals is the reservation system's abbreviation, or only the code.
   const isWellWritten = replyName && replyName !== replyName.toUpperCase();
   return (
     lists.renamed.nameOf(code) ||
-    (inHindi && lists.hindi.nameOf(code)) ||
+    (local && lists[local].nameOf(code)) ||
     lists.main.nameOf(code) ||
     (!isWellWritten && stationIn(lists, code)?.name) ||
     replyName ||
@@ -93,7 +98,10 @@ export function stationNameIn(
   );
 }
 
+/** After the main stations, the timetable's order ranks the rest: it knows which are busy today. */
 export function searchStationCodes(lists: StationLists, text: string) {
-  const english = [lists.main, lists.renamed, lists.others, lists.directory, lists.learned];
-  return searchLists(isHindi(text) ? [lists.hindi, ...english] : english, text, currentStationCode);
+  const { hindi, main, renamed, timetable, others, directory, learned } = lists;
+  const english = [main, renamed, timetable, others, directory, learned];
+  const among = isHindi(toDevanagari(text)) ? [hindi, ...english] : english;
+  return searchLists(among, text, currentStationCode, [main]);
 }

@@ -21,7 +21,7 @@ const trainRow = usableRow(TRAIN_NUMBER);
 const TRAIN_ORDER = [/^(12|2[02])/, /^(1[^2]|2[^02])/, /^0/, /^[3-9]/];
 
 /** Providers abbreviate and respell, so a name is new only if no word of it starts like a known one. */
-function isNewName(known: Row, name: string) {
+export function isNewName(known: Row, name: string) {
   const starts = (text: string) =>
     foldedWords(text).flatMap((word) => (word.length > 2 ? word.slice(0, 3) : []));
   const knownStarts = starts([known.id, ...known.names].join(' '));

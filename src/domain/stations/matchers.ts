@@ -1,5 +1,5 @@
-import { isPronounceable, soundPattern } from './hindi';
 import type { NameList } from './nameList';
+import { consonantPattern, isPronounceable, soundPattern } from './sounds';
 import type { TypedWord } from './spelling';
 import { mayHaveTypo, typoClues, typoPattern } from './typos';
 
@@ -68,23 +68,23 @@ export function respelled(words: TypedWord[]): Matcher | null {
 
 /** Letters that stand for one sound when an Indian name is spelled by ear. */
 const ALIKE = ['bvw', 'ckq', 'jz', 'fp'];
-const FEWEST_CONSONANTS = 4;
 
 /** A whole word with the same consonants, whatever its vowels: `bhuvneshwar`, `sikandrabad`. */
-export function byConsonants(words: TypedWord[]): Matcher | null {
+export function byConsonants(words: TypedWord[], fewestConsonants: number): Matcher | null {
   const text = closedUp(words);
   const sounds = (text.match(/[^aeiouyh]/g) ?? [])
     .map((letter) => `[${ALIKE.find((letters) => letters.includes(letter)) ?? letter}]`)
     .filter((sound, at, all) => sound !== all[at - 1]);
-  if (sounds.length < FEWEST_CONSONANTS || /[^a-z]/.test(text)) return null;
+  if (sounds.length < fewestConsonants || /[^a-z]/.test(text)) return null;
   const start = /^[aeiouyh]/.test(text) ? '[aeiouyh]+' : '';
   const phrase = start + sounds.map((sound) => `(?:${sound}[aeiouyh]*)+`).join('');
   return { entriesIn: (list) => list.matching(` ${phrase}(?![a-z])`), phrase };
 }
 
-/** Hindi against English names. No train has a Hindi name, and few small stations do. */
-export function bySound(words: TypedWord[]): Matcher | null {
-  const pattern = ({ spellings }: TypedWord) => anyOf(spellings.map(soundPattern));
+/** Devanagari against English names. No train has a Hindi name, and few small stations do. */
+export function bySound(words: TypedWord[], isUnvoiced: boolean): Matcher | null {
+  const pattern = ({ spellings }: TypedWord) =>
+    anyOf(spellings.map((word) => soundPattern(word, isUnvoiced)));
   if (!isPronounceable(closedUp(words))) return null;
   const patterns = words.map(pattern);
   const hasEveryWord = startsWords(patterns);
@@ -93,4 +93,11 @@ export function bySound(words: TypedWord[]): Matcher | null {
       list.matching(` (?=[a-z\\d])${pattern(rarest(words))}`).filter(hasEveryWord),
     phrase: patterns.join(' +'),
   };
+}
+
+/** Devanagari by its consonants alone, as other languages and dialects vary the vowels: देहली. */
+export function byRoughSound(words: TypedWord[], isUnvoiced: boolean): Matcher | null {
+  const text = closedUp(words);
+  const phrase = isPronounceable(text) && consonantPattern(text, isUnvoiced);
+  return phrase ? { entriesIn: (list) => list.matching(` (?=[a-z])${phrase}`), phrase } : null;
 }

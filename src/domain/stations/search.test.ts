@@ -17,7 +17,10 @@ QQB,Sitamarhi,26.6,85.5,40
 QQC,Ram Nagar,25,85,9
 QQD,Ramnagar,26,86,5
 QQE,Gorakh,24,80,1
-KAN,Khana Jn,23.3,87.8,90`),
+KAN,Khana Jn,23.3,87.8,90
+GOA,Gohad Road,26.4,78.4,9
+VT,Vastrapur,23,72.5,8
+ABU,Ambattur,13.1,80.1,99`),
 );
 const stations = (text) => searchStationCodes(lists, text);
 
@@ -46,10 +49,48 @@ describe('stations', () => {
     ['झांसी', 'VGLJ'],
     ['गाजियाबाद', 'GZB'],
     ['सीतामढ़ी', 'QQB'],
+    ['சென்னை', 'MAS'],
+    ['மதுரை', 'MDU'],
+    ['சேலம்', 'SA'],
+    ['হাওড়া', 'HWH'],
+    ['শিয়ালদহ', 'SDAH'],
+    ['విజయవాడ', 'BZA'],
+    ['ಮೈಸೂರು', 'MYS'],
+    ['കോഴിക്കോട്', 'CLT'],
+    ['ਅੰਮ੍ਰਿਤਸਰ', 'ASR'],
+    ['અમદાવાદ', 'ADI'],
+    ['ଭୁବନେଶ୍ୱର', 'BBS'],
+    ['देहली', 'NDLS'],
+    ['bambai', 'CSMT'],
+    ['ilahabad', 'PRYJ'],
+    ['siyaldah', 'SDAH'],
+    ['kalkatta', 'HWH'],
   ])('%s finds %s first', (text, code) => expect(stations(text)[0]).toBe(code));
 
-  test('an exact code comes before a busier station’s name', () => {
-    expect(stations('kan').slice(0, 2)).toEqual(['KAN', 'CNB']);
+  test.each([
+    ['goa', 'MAO'],
+    ['Goa', 'MAO'],
+    ['vt', 'CSMT'],
+    ['abu', 'ABR'],
+    ['kan', 'CNB'],
+  ])('%s is %s before it is an obscure code, unless typed in capitals', (text, place) => {
+    const code = text.toUpperCase();
+    expect(stations(text)[0]).toBe(place);
+    expect(stations(text).slice(0, 4)).toContain(code);
+    expect(stations(code).slice(0, 2)).toEqual([code, place]);
+  });
+
+  test('the timetable adds its stations and their positions, and ranks the rest', () => {
+    const position = { lat: 22.7, lng: 88.5 };
+    const rows = [
+      { id: 'QQD', names: ['Ramnagar'], position },
+      { id: 'DTK', names: ['Dattapukur'], position },
+    ];
+    const joined = { ...lists, timetable: nameList(packRows(rows)) };
+    expect(searchStationCodes(joined, 'ramnagar')).toEqual(['QQD', 'QQC']);
+    expect(searchStationCodes(joined, 'dattapukur')).toEqual(['DTK']);
+    expect(stationIn(joined, 'DTK')).toMatchObject({ name: 'Dattapukur', ...position });
+    expect(stationIn(joined, 'QQD')).toMatchObject({ lat: 26, lng: 86 });
   });
 
   test('of namesakes the busier comes first, however the name is spaced', () => {
@@ -69,7 +110,7 @@ describe('stations', () => {
 
   test('any text gives a short list of different, known stations', () => {
     const pieces = fc
-      .array(fc.constantFrom(...'nad |\n\t\\[(?*दिल्ं़', 'pur', 'jn'))
+      .array(fc.constantFrom(...'nad |\n\t\\[(?*दिल्ं़சென்ওয়ാ', 'pur', 'jn'))
       .map((parts) => parts.join(''));
     fc.assert(
       fc.property(fc.oneof(pieces, fc.string({ unit: 'binary' })), (text) => {

@@ -1,5 +1,6 @@
 import { plainText } from '../typedText';
 import { foldHindi } from './hindi';
+import { toDevanagari } from './transliteration';
 
 /** Text as search compares it: lower case, no accents or punctuation. A list's dividers stay. */
 export function foldText(text: string) {
@@ -15,9 +16,9 @@ export const foldedWords = (text: string) =>
     .filter(Boolean);
 
 /** Words that stand for one another in the names of stations and trains. */
-const SYNONYMS = `junction jn जंक्शन
+const SYNONYMS = `junction jn जंक्शन जंशन जंचन जंछन जंकसन जंक्षन् चन्तिप्पु
 cantonment cantt cant कैंट छावनी
-road rd
+road rd रोड रस्ते
 central ctl
 terminus terminal
 new न्यू नई
@@ -39,9 +40,10 @@ prayagraj allahabad
 vadodara baroda
 thiruvananthapuram trivandrum`;
 
-/** Words that people add to a name which may not have them. */
+/** Words that people add to a name which may not have them. Other scripts are transliterated. */
 const FILLERS = `junction jn railway rly station stn city train express superfast mail live running status
-to se जंक्शन रेलवे स्टेशन ट्रेन एक्सप्रेस से`;
+to se जंक्शन रेलवे स्टेशन ट्रेन एक्सप्रेस से
+जंशन जंचन जंछन जंकसन जंक्षन् चन्तिप्पु स्टेषन् रेयिल्वे रैल्वे रेल्वे रयिल् निलैयम् निल्दाण`;
 
 let vocabulary: { synonyms: string[][]; fillers: string[] } | undefined;
 
@@ -55,7 +57,7 @@ export interface TypedWord {
 export function typedWords(typed: string): TypedWord[] {
   vocabulary ??= { synonyms: SYNONYMS.split('\n').map(foldedWords), fillers: foldedWords(FILLERS) };
   const { synonyms, fillers } = vocabulary;
-  return foldedWords(plainText(typed)).map((text, index) => {
+  return foldedWords(toDevanagari(plainText(typed))).map((text, index) => {
     // After a name, `jun` is on its way to `junction`. Alone, it is the start of Junagadh.
     const means = (words: string[]) =>
       index > 0 && text.length > 2
