@@ -6,7 +6,7 @@ const { activityClass, componentName } = require('../src/device/alarm/lockScreen
 const packageParts = activityClass.split('.');
 const className = packageParts.pop();
 
-const kotlinSource = (appPackage) => `package ${packageParts.join('.')}
+const kotlinSource = `package ${packageParts.join('.')}
 
 import android.app.Notification
 import android.app.NotificationManager
@@ -20,8 +20,6 @@ import com.facebook.react.defaults.DefaultNewArchitectureEntryPoint.fabricEnable
 import com.facebook.react.defaults.DefaultReactActivityDelegate
 
 import expo.modules.ReactActivityDelegateWrapper
-
-import ${appPackage}.BuildConfig
 
 class ${className} : ReactActivity() {
   override fun onCreate(savedInstanceState: Bundle?) {
@@ -42,7 +40,6 @@ class ${className} : ReactActivity() {
   override fun createReactActivityDelegate(): ReactActivityDelegate =
     ReactActivityDelegateWrapper(
       this,
-      BuildConfig.IS_NEW_ARCHITECTURE_ENABLED,
       object : DefaultReactActivityDelegate(this, mainComponentName, fabricEnabled) {}
     )
 
@@ -75,7 +72,7 @@ const withSource = (config) =>
       const root = mod.modRequest.platformProjectRoot;
       const folder = path.join(root, 'app/src/main/java', ...packageParts);
       await mkdir(folder, { recursive: true });
-      await writeFile(path.join(folder, `${className}.kt`), kotlinSource(mod.android.package));
+      await writeFile(path.join(folder, `${className}.kt`), kotlinSource);
       return mod;
     },
   ]);

@@ -58,7 +58,7 @@ test('Android gets these permissions and no others', () => {
   ]);
 });
 
-test('iOS asks for location only', () => {
+test('iOS explains location, and the motion API that its library links, and nothing else', () => {
   expect(
     Object.keys(generated.ios.infoPlist)
       .filter((key) => key.endsWith('UsageDescription'))
@@ -67,6 +67,7 @@ test('iOS asks for location only', () => {
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationAlwaysUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
   ]);
 });
 

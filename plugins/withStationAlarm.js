@@ -5,6 +5,8 @@ const {
   withPlugins,
 } = require('expo/config-plugins');
 const withAlarmActivity = require('./withAlarmActivity');
+const withAlarmClock = require('./withAlarmClock');
+const withBackgroundLaunch = require('./withBackgroundLaunch');
 
 const LOCATION_PURPOSE =
   'Seeti uses your location to wake you before your station, even while the phone is locked. It never leaves your phone.';
@@ -14,7 +16,9 @@ const location = {
   locationAlwaysPermission: LOCATION_PURPOSE,
   locationWhenInUsePermission:
     'Seeti uses your location to follow your train and to wake you before your station. It never leaves your phone.',
-  motionUsagePermission: false,
+  // The App Store wants a reason for every API that is linked, and expo-location links this one.
+  motionUsagePermission:
+    'Seeti does not use motion data and never asks for it. Its location library is able to read it.',
   isAndroidBackgroundLocationEnabled: true,
   isAndroidForegroundServiceEnabled: true,
   isIosBackgroundLocationEnabled: true,
@@ -69,6 +73,8 @@ module.exports = (config) =>
     withBackgroundAudio,
     withPermissions,
     withAlarmActivity,
+    withAlarmClock,
+    withBackgroundLaunch,
     ['expo-location', location],
     ['expo-notifications', notifications],
     ['expo-audio', audio],
