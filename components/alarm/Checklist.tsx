@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Timer from 'lucide-react-native/icons/timer';
@@ -35,6 +36,8 @@ const ITEMS: Record<ReadinessItem, [icon: LucideIcon, title: TextKey, whenMissin
   ],
   locationOn: [Navigation, 'alarm_ready_location_on', 'alarm_ready_location_on_missing'],
   notifications: [Bell, 'alarm_ready_notifications', 'alarm_ready_notifications_missing'],
+  doNotDisturb: [CircleMinus, 'alarm_ready_dnd', 'alarm_ready_dnd_missing'],
+  volume: [Volume2, 'alarm_ready_volume', 'alarm_ready_volume_missing'],
   fullScreen: [Smartphone, 'alarm_ready_full_screen', 'alarm_ready_full_screen_missing'],
   exactAlarms: [Timer, 'alarm_ready_exact_alarms', 'alarm_ready_exact_alarms_missing'],
   battery: [BatteryMedium, 'alarm_ready_battery', 'alarm_ready_battery_missing'],

@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { liveQuery } from '@/src/api/trainQueries';
 import { tracker } from '@/src/device/alarm/tracker';
+import { keepingAwake } from '@/src/device/alarm/wakeLock';
 import { loadClockOffset, trueNowMs } from '@/src/device/clock';
 import type { PushGateway } from '@/src/device/pushGateway';
 import { READINESS_ITEMS, type Alarm } from '@/src/domain/alarm/alarm';
@@ -123,4 +124,5 @@ async function handle(event: AlarmEvent) {
 }
 
 /** The one way in for every event: load, decide, act. Never rejects. */
-export const dispatch = (event: AlarmEvent): Promise<void> => handle(event).catch(logFailure);
+export const dispatch = (event: AlarmEvent): Promise<void> =>
+  keepingAwake(() => handle(event)).catch(logFailure);

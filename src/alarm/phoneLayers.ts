@@ -1,13 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import { player } from '@/src/device/alarm/player';
+import { requirements } from '@/src/device/alarm/requirements';
 import { ringer } from '@/src/device/alarm/ringer';
 import { tracker } from '@/src/device/alarm/tracker';
-import type { Tone } from '@/src/device/alarm/types';
+import type { Tone, TrackingRequest } from '@/src/device/alarm/types';
+import { watchingService } from '@/src/device/alarm/watchingService';
 import { trueNowMs } from '@/src/device/clock';
 import type { Alarm } from '@/src/domain/alarm/alarm';
 import { planFor, type AlarmPlan } from '@/src/domain/alarm/plan';
 import { alarmsStore } from '@/src/stores/alarms';
 import { layer } from './layer';
+import { requestItem } from './readiness';
+import { lockedTexts, watchingStatus } from './statusTexts';
 import { currentTone, ringAlert, statusMessage, testAlert } from './texts';
 
 /** A test ring or a preview that is playing. A real ring takes its place. */
@@ -42,20 +46,39 @@ const wantedCheck = () =>
       check && { ...check, message: statusMessage(alarm, check.endsSleep ? 'leaving' : 'blocked') },
   );
 
+function wantedWhileLocked() {
+  const [ring, { active }] = [wantedSchedule(), alarmsStore.getState()];
+  return ring && active && { ...ring, texts: lockedTexts(active) };
+}
+
 const wantedTracking = () =>
-  planned(({ fixIntervalMs: intervalMs }, alarm) =>
-    intervalMs === null ? null : { intervalMs, message: statusMessage(alarm, 'watching') },
+  planned(({ fixIntervalMs: intervalMs, fences }, alarm): TrackingRequest | null => {
+    if (intervalMs !== null) return { intervalMs, message: statusMessage(alarm, 'watching') };
+    // Fences with no fixes: it is asleep, and will want them later.
+    return fences.length > 0 && tracker.needsStandby ? 'standby' : null;
+  });
+
+const wantedStatus = () =>
+  planned(({ fixIntervalMs }, alarm) =>
+    fixIntervalMs === null ? null : watchingStatus(alarm, trueNowMs()),
   );
 
-/** Where no clock can start the app, a sleeping alarm leaves its fences up to do so. */
-const wantedFences = () =>
-  planned(({ fences, check }) => (check?.endsSleep && ringer.canWakeApp ? [] : fences)) ?? [];
+const wantedFences = () => planned(({ fences }) => fences) ?? [];
+
+/** Once a ring, so that the volume keys still work. Android 17 can ignore it without a word. */
+async function raiseVolumeIf(isRinging: boolean) {
+  if (!isRinging || !('volume' in requirements)) return;
+  if (!(await requestItem('volume'))) throw new Error('The alarm volume is still low.');
+}
 
 export const phoneLayers = {
   alert: layer(wantedAlert, ringer.show),
   sound: layer(wantedTone, player.play),
+  volume: layer(() => wantedAlert() !== null, raiseVolumeIf),
   scheduledRing: layer(wantedSchedule, ringer.schedule),
+  lockedRing: layer(wantedWhileLocked, ringer.scheduleWhileLocked),
   check: layer(wantedCheck, ringer.scheduleCheck),
+  service: layer(wantedStatus, watchingService.show),
   tracking: layer(wantedTracking, tracker.track),
   fences: layer(wantedFences, tracker.setFences),
 };

@@ -5,7 +5,13 @@ import { logFailure } from './layer';
 import { currentTone } from './texts';
 
 /** Without the rest an alarm still rings, only less surely. */
-const REQUIRED: readonly ReadinessItem[] = ['location', 'locationOn', 'notifications'];
+const REQUIRED: readonly ReadinessItem[] = [
+  'location',
+  'locationOn',
+  'notifications',
+  'exactAlarms',
+];
+const FOR_LOCATION: readonly ReadinessItem[] = ['location', 'locationOn'];
 const ITEMS_HERE = READINESS_ITEMS.filter((item) => item in requirements);
 
 export interface ReadinessRow {
@@ -40,9 +46,12 @@ export async function requestItem(item: ReadinessItem): Promise<boolean> {
   return isMet(item);
 }
 
-/** Asks for location, notifications and the battery exemption. Stops at what blocks the save. */
-export async function requestPermissions(): Promise<ReadinessItem | null> {
+/** Asks for each permission and raises a low volume. Stops at what blocks the save. */
+export async function requestPermissions({
+  needsLocation = true,
+} = {}): Promise<ReadinessItem | null> {
   for (const item of ITEMS_HERE) {
+    if (!needsLocation && FOR_LOCATION.includes(item)) continue;
     if (!(await requestItem(item)) && REQUIRED.includes(item)) return item;
   }
   return null;

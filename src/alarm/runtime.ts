@@ -1,6 +1,7 @@
 import { onAppLeft, onAppOpened, onStoredByAnotherCopy } from '@/src/device/alarm/appEvents';
 import { ringer } from '@/src/device/alarm/ringer';
 import { tracker } from '@/src/device/alarm/tracker';
+import { clockStore } from '@/src/device/clock';
 import type { PushGateway } from '@/src/device/pushGateway';
 import type { RingButton } from '@/src/domain/alarm/decide';
 import { alarmsStore, loadAlarms } from '@/src/stores/alarms';
@@ -36,6 +37,15 @@ async function onButton(button: RingButton, journeyId: unknown) {
   await phoneLayers.alert.sync();
 }
 
+function forgetTriggers() {
+  const { scheduledRing, lockedRing, check } = phoneLayers;
+  [scheduledRing, lockedRing, check].forEach(({ forget }) => forget());
+}
+
+function syncOnceLoaded() {
+  if (alarmsStore.getState().isLoaded) void syncPhone();
+}
+
 /** Call once from the entry file: the system starts the app for an event without mounting React. */
 export function startAlarmRuntime({ pushGateway }: { pushGateway: PushGateway }) {
   setPushGateway(pushGateway);
@@ -47,14 +57,18 @@ export function startAlarmRuntime({ pushGateway }: { pushGateway: PushGateway })
   ringer.listen({ onButton, onRingShown, onCheckShown, onWake });
 
   onAppOpened(() => {
-    const { tracking, fences, scheduledRing, check } = phoneLayers;
-    [tracking, fences, scheduledRing, check].forEach(({ forget }) => forget());
+    const { tracking, fences, service, volume } = phoneLayers;
+    [tracking, fences, service, volume].forEach(({ forget }) => forget());
+    forgetTriggers();
     void onWake();
   });
   // Android stops timers in the background, so a test would never end.
   onAppLeft(() => void stopSoundCheck());
   onStoredByAnotherCopy(() => void loadAlarms().then(syncPhone, logFailure));
-  settingsStore.subscribe(() => {
-    if (alarmsStore.getState().isLoaded) void syncPhone();
+  settingsStore.subscribe(syncOnceLoaded);
+  // The system holds its triggers by the phone's clock, whose error has just been corrected.
+  clockStore.subscribe(() => {
+    forgetTriggers();
+    syncOnceLoaded();
   });
 }

@@ -1,4 +1,5 @@
 import type { PhoneFix } from '@/src/domain/live/ride';
+import { fromPhoneMs } from './clock';
 
 /** `unavailable`: location is switched off, or the phone cannot find itself. */
 export type PositionTrouble = 'denied' | 'unavailable';
@@ -19,7 +20,7 @@ const KMH_PER_METRE_A_SECOND = 3.6;
 export const toPhoneFix = ({ coords, timestamp }: SystemPosition): PhoneFix => ({
   lat: coords.latitude,
   lng: coords.longitude,
-  atMs: timestamp,
+  atMs: fromPhoneMs(timestamp),
   accuracyM: coords.accuracy,
   // iOS gives a negative speed when it has none.
   speedKmh:

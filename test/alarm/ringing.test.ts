@@ -89,7 +89,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await app.changeSettings({ language: 'hi', sound: 'bell', vibrate: false, clock24: false });
     await phone.wait();
 
-    const { posting } = [...phone.tray.scheduled.values()].find((held) => held.posting.data);
+    const { posting } = [...phone.tray.scheduled.values()].find((held) => held.posting.buttons[0]);
     expect(posting.body).toMatch(/^समय के अंदाज़ से बजा: .*10:00/);
     expect(posting.buttons[0].label).toBe('नज़र रखते रहें');
     expect(phone.tray.channels.get(posting.channelId) ?? posting).toMatchObject({

@@ -149,10 +149,9 @@ describe('after an Android restart', () => {
   });
 
   test('when the service is refused it asks to be opened, and opening mends it', async () => {
-    const phone = await armedPhone('android', approaching(125, 60), {
-      fenceLoss: 1,
-      settings: { isBatteryExempt: false, exactAlarms: false },
-    });
+    const phone = await armedPhone('android', approaching(125, 60), { fenceLoss: 1 });
+    await phone.change({ isBatteryExempt: false, exactAlarms: false });
+    await phone.open();
     await phone.reboot();
     await phone.wait(21 * MINUTE_MS);
     expect(phone.notices).toEqual(['Open Seeti to keep your alarm on']);
@@ -197,6 +196,8 @@ test.each([
   ['notifications', { blockedChannel: 'alarm-whistle-vibrating' }, { blockedChannel: null }],
   ['fullScreen', { fullScreen: false }, { fullScreen: true }],
   ['exactAlarms', { exactAlarms: false, isBatteryExempt: false }, { exactAlarms: true }],
+  ['doNotDisturb', { mutesAlarms: true }, { mutesAlarms: false }],
+  ['volume', { volume: 0.2 }, {}],
   ['battery', { isBatteryExempt: false }, { isBatteryExempt: true }],
 ])('Android’s checklist announces the loss of %s, and fixes it', async (item, loss, answers) => {
   const phone = await anHourOut('android', { answers });

@@ -34,3 +34,12 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: mockDone }));
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
 jest.mock('@/src/device/alarm/player', () => ({ player: { play: mockDone } }));
+jest.mock('@/modules/alarm-clock', () => ({
+  alarmClock: {
+    setLockedRing: mockDone,
+    getVolume: async () => 1,
+    isMutedByDoNotDisturb: async () => false,
+    acquireWakeLock() {},
+    releaseWakeLock() {},
+  },
+}));

@@ -33,7 +33,7 @@ export class AppProcess {
     const modules: Record<string, object> = libraries(this);
     this.app = startApp(phone.platform, ['zod', ...Object.keys(modules)], {
       require: (name) => (name === 'zod' ? zod : this.guard(modules[name] ?? {})),
-      Date: Object.assign(class extends Date {}, { now: () => phone.nowMs }) as DateConstructor,
+      Date: Object.assign(class extends Date {}, { now: () => phone.ownNowMs }) as DateConstructor,
       setTimeout: (run, delayMs) => this.setTimer(run, delayMs),
       clearTimeout: (cancel?: Cancel) => cancel?.(),
       console: { warn: (...parts) => phone.warnings.push(parts.join(' ')) },
@@ -60,7 +60,8 @@ export class AppProcess {
     if (kind === 'expo') this.cancelTaskDeath?.();
     this.endWhenIdle();
     this.releaseTimers();
-    await this.tasks.get(name)?.(event);
+    const work = this.tasks.get(name)?.(event);
+    await (kind === 'expo' ? this.phone.jobs.run(work) : work);
     this.pending.delete(task);
     if (kind !== 'expo' || [...this.pending].some((other) => other.kind === 'expo')) return;
     this.cancelTaskDeath = this.endUnless(
@@ -84,7 +85,7 @@ export class AppProcess {
 
   private setTimer(run: () => void, delayMs: number): Cancel {
     const { phone } = this;
-    const cancel = phone.clock.after(delayMs, () => {
+    const cancel = phone.cpu.after(delayMs, () => {
       const canRun =
         phone.platform === 'ios' ||
         phone.screen !== null ||

@@ -11,6 +11,7 @@ export type Cancel = () => void;
 export class VirtualClock {
   /** Latest first. */
   private diary: Appointment[] = [];
+  private outsideWork = new Set<Promise<unknown>>();
 
   constructor(public nowMs: number) {}
 
@@ -31,10 +32,23 @@ export class VirtualClock {
     return new Promise<void>((resolve) => this.after(delayMs, resolve));
   }
 
+  /** For work that takes real time, such as a real server's. */
+  standStillFor<T>(work: Promise<T>): Promise<T> {
+    const settled: Promise<unknown> = Promise.allSettled([work]).then(() =>
+      this.outsideWork.delete(settled),
+    );
+    this.outsideWork.add(settled);
+    return work;
+  }
+
   /** Resolves to whether `isDone` stopped it before `endMs`. */
   async runUntil(endMs: number, isDone: () => unknown = () => false): Promise<boolean> {
     for (;;) {
       await promisesSettled();
+      if (this.outsideWork.size > 0) {
+        await Promise.all(this.outsideWork);
+        continue;
+      }
       if (isDone()) return true;
       const next = this.diary.at(-1);
       if (!next || next.atMs > endMs) break;

@@ -1,5 +1,5 @@
 import { haversineKm, type Position } from '@/src/domain/geo';
-import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import type { Cancel } from './clock';
 import type { Phone } from './phone';
 
@@ -10,7 +10,15 @@ const THROTTLED_INTERVAL_MS = 20 * MINUTE_MS;
 /** iOS ignores the interval. A real iPhone reports each second, which would only slow the tests. */
 const IOS_INTERVAL_MS = { fine: 5 * SECOND_MS, coarse: MINUTE_MS, relaunch: 5 * MINUTE_MS };
 const IOS_PAUSES_AFTER_MS = 2 * MINUTE_MS;
+const SIGNIFICANT_CHANGE_KM = 3;
+const COARSE_ACCURACY_M = 1400;
 const TIME_TO_FIX_MS = 2 * SECOND_MS;
+/** A receiver that has had no fix for this long needs up to this much longer for the next. */
+const SLOW_STARTS = [
+  { afterMs: HOUR_MS, extraMs: 25 * SECOND_MS },
+  { afterMs: 4 * MINUTE_MS, extraMs: 6 * SECOND_MS },
+];
+const METRES_PER_DEGREE = 111_195;
 const GIVES_UP_AFTER_MS = 30 * SECOND_MS;
 /** About 3 km. */
 const APPROXIMATE_GRID_DEGREES = 0.03;
@@ -39,8 +47,13 @@ export class Receiver {
 
   private cancelNext: Cancel | null = null;
   private lastTryAtMs = -Infinity;
+  /** Null at first, when it is warm: Alarm Setup has just used it. */
+  private lastFixAtMs: number | null = null;
+  /** How much of a slow start the next fix suffers. */
+  private slowness = 1;
   private newestAtMs = -Infinity;
   private latest: ReturnType<Receiver['toLocation']> | null = null;
+  private pausedAt: Position | null = null;
   private rest: { position: Position; sinceMs: number } | null = null;
 
   constructor(private phone: Phone) {}
@@ -56,9 +69,14 @@ export class Receiver {
     this.planNext(this.isThrottled ? undefined : this.phone.nowMs + TIME_TO_FIX_MS);
   }
 
+  /** A restart loses what it knew of the satellites. */
+  coolDown() {
+    this.lastFixAtMs = -Infinity;
+  }
+
   stop() {
     this.cancelNext?.();
-    this.cancelNext = null;
+    this.cancelNext = this.pausedAt = null;
   }
 
   /** For when a service or an activity has come or gone. */
@@ -79,11 +97,33 @@ export class Receiver {
 
   async currentPosition(maxAgeMs = DEFAULT_INTERVAL_MS) {
     const { latest, phone } = this;
-    if (latest && Math.abs(phone.nowMs - latest.timestamp) < maxAgeMs) return latest;
+    if (latest && Math.abs(phone.ownNowMs - latest.timestamp) < maxAgeMs) return latest;
     this.fixCount++;
-    await phone.clock.sleep(phone.position ? TIME_TO_FIX_MS : GIVES_UP_AFTER_MS);
+    const takesMs = phone.position
+      ? TIME_TO_FIX_MS + this.slowStartMs(phone.nowMs)
+      : GIVES_UP_AFTER_MS;
+    await new Promise<void>((resolve) => phone.cpu.after(takesMs, resolve));
     if (!phone.position) throw new Error('Current location is unavailable');
-    return this.toLocation(phone.position);
+    return this.toLocation(this.measure(phone.position));
+  }
+
+  private slowStartMs(atMs: number) {
+    const idleMs = atMs - (this.lastFixAtMs ?? atMs);
+    return (SLOW_STARTS.find(({ afterMs }) => idleMs >= afterMs)?.extraMs ?? 0) * this.slowness;
+  }
+
+  private measure(position: Position): Reading {
+    const { fixErrorM, random, nowMs } = this.phone;
+    this.lastFixAtMs = nowMs;
+    this.slowness = random.between(0, 1);
+    if (!fixErrorM) return position;
+    const degrees = random.between(0, fixErrorM) / METRES_PER_DEGREE;
+    const bearing = random.between(0, 2 * Math.PI);
+    return {
+      lat: position.lat + degrees * Math.cos(bearing),
+      lng: position.lng + (degrees * Math.sin(bearing)) / Math.cos((position.lat * Math.PI) / 180),
+      accuracyM: fixErrorM,
+    };
   }
 
   private get isThrottled() {
@@ -96,7 +136,8 @@ export class Receiver {
 
   private get intervalMs() {
     if (this.phone.platform === 'ios') {
-      return IOS_INTERVAL_MS[!this.phone.process ? 'relaunch' : this.isCoarse ? 'coarse' : 'fine'];
+      if (!this.phone.process || this.pausedAt) return IOS_INTERVAL_MS.relaunch;
+      return IOS_INTERVAL_MS[this.isCoarse ? 'coarse' : 'fine'];
     }
     const askedMs = this.task?.options.timeInterval ?? DEFAULT_INTERVAL_MS;
     return Math.max(askedMs, this.isThrottled ? THROTTLED_INTERVAL_MS : 0);
@@ -105,15 +146,25 @@ export class Receiver {
   private planNext(atMs = this.lastTryAtMs + this.intervalMs) {
     const { clock, nowMs } = this.phone;
     this.cancelNext?.();
-    this.cancelNext = clock.at(Math.max(atMs, nowMs + TIME_TO_FIX_MS), () => this.tryFix());
+    const triesAtMs = Math.max(atMs, nowMs + TIME_TO_FIX_MS);
+    this.cancelNext = clock.at(triesAtMs + this.slowStartMs(triesAtMs), () => this.tryFix());
   }
 
   private tryFix() {
     const { position, nowMs } = this.phone;
-    this.fixCount++;
     this.lastTryAtMs = nowMs;
-    if (position) this.deliver([{ ...position, accuracyM: this.isCoarse ? 1400 : undefined }]);
-    if (position && this.pausesAt(position)) this.stop();
+    if (this.pausedAt) {
+      // All that iOS still reports is a significant change, which costs no fix.
+      if (position && haversineKm(this.pausedAt, position) >= SIGNIFICANT_CHANGE_KM) {
+        this.pausedAt = position;
+        this.deliver([{ ...position, accuracyM: COARSE_ACCURACY_M }]);
+      }
+      return this.adjustRate();
+    }
+    this.fixCount++;
+    const coarsely = this.isCoarse && { accuracyM: COARSE_ACCURACY_M };
+    if (position) this.deliver([{ ...this.measure(position), ...coarsely }]);
+    if (position && this.pausesAt(position)) this.pausedAt = position;
     this.adjustRate();
   }
 
@@ -136,7 +187,7 @@ export class Receiver {
     const accuracy = isPrecise ? accuracyM : Math.max(accuracyM, 2500);
     return {
       coords: { latitude: blur(lat), longitude: blur(lng), accuracy, speed: speedKmh / 3.6 },
-      timestamp: atMs,
+      timestamp: atMs + this.phone.clockErrorMs,
       mocked: this.phone.platform === 'android' ? Boolean(isMocked) : undefined,
     };
   }

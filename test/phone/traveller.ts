@@ -1,16 +1,24 @@
 import type { AlarmRequest } from '@/src/alarm/prepare';
 import { alarmSchema } from '@/src/domain/alarm/alarm';
-import { SECOND_MS } from '@/src/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import type { SystemSettings } from './options';
 import { Phone } from './phone';
 import type { Reading } from './receiver';
+
+/** On a moving train, nobody asleep hears less. */
+const AUDIBLE_VOLUME = 0.3;
 
 /** The phone as a person meets it: what can be done to it, seen and heard. */
 export class TravellersPhone extends Phone {
   /** The sound files that can be heard now. */
   get sounds() {
+    const { volume, mutesAlarms } = this.settings;
+    const isMuted = volume < AUDIBLE_VOLUME || mutesAlarms;
+    // iOS's notifications follow the ringer, and Android's alarm channels the alarm volume.
+    if (isMuted) return this.platform === 'ios' ? this.tray.audibleSounds : [];
     const players = [...this.players].filter((player) => player.isAudible());
-    return [...new Set([...this.tray.audibleSounds, ...players.map(({ sound }) => sound)])];
+    const sounds = [...players.map(({ sound }) => sound), ...this.lockedClock.sounds];
+    return [...new Set([...this.tray.audibleSounds, ...sounds])];
   }
 
   /** The notification with buttons, if one is on show. */
@@ -35,7 +43,8 @@ export class TravellersPhone extends Phone {
   /** Nothing registered, scheduled, running or sounding. */
   get isAtRest() {
     const busy = this.tray.scheduled.size + this.services.size + this.players.size;
-    return !this.receiver.task && !this.geofences.task && !this.alert && busy === 0;
+    const held = this.receiver.task ?? this.geofences.task ?? this.lockedClock.ring ?? this.alert;
+    return !held && busy === 0;
   }
 
   wait(durationMs = 0, isDone?: () => unknown) {
@@ -48,6 +57,7 @@ export class TravellersPhone extends Phone {
   }
 
   async open() {
+    await this.unlock();
     this.show('main');
     await this.wait();
     return this.launch().app;
@@ -69,25 +79,36 @@ export class TravellersPhone extends Phone {
     return this.wait();
   }
 
-  tap(buttonId: string, posting = this.alert) {
+  /** Resolves once the app has had the tap, which it may first have to start for. */
+  async tap(buttonId: string, posting = this.alert) {
     if (!posting?.buttons.some(({ id }) => id === buttonId)) {
       throw new Error(`No "${buttonId}" button is on show.`);
     }
-    if (this.platform === 'android') this.sendNotifyKitEvent('ACTION_PRESS', posting, buttonId);
+    if (buttonId === 'unlock') return this.unlock();
+    if (posting.library === 'alarmClock') this.lockedClock.silence();
+    else if (this.platform === 'android')
+      this.sendNotifyKitEvent('ACTION_PRESS', posting, buttonId);
     else {
       const notification = { request: { content: { data: posting.data } } };
       this.lastResponse = { actionIdentifier: buttonId, notification };
       if (this.process) this.process.events.emit('response', this.lastResponse);
-      else this.launch();
+      else this.whenRunning(() => {});
     }
-    return this.wait();
+    await this.waitForStartUp();
+  }
+
+  /** A call, Siri, or a fault in the media system: players stop, and fail for this long. */
+  interruptAudio(durationMs: number) {
+    this.audioFailsUntilMs = this.nowMs + durationMs;
+    this.process?.events.emit('audioInterrupted');
+    this.players.clear();
   }
 
   /** Fixes from the system, whatever the true position. */
   report(...readings: Reading[]) {
     this.receiver.deliver(readings);
     readings.forEach((reading) => this.geofences.see(reading));
-    return this.wait();
+    return this.waitForStartUp();
   }
 
   change(settings: Partial<SystemSettings>) {
@@ -106,7 +127,7 @@ export class TravellersPhone extends Phone {
     if (settings.isLocationOn === false) this.failTask(this.geofences);
     if (losesFixes) this.geofences.stop();
     if (settings.blockedChannel) this.sendNotifyKitEvent('CHANNEL_BLOCKED');
-    return this.wait();
+    return this.waitForStartUp();
   }
 
   /** Silences everything, except the notifications that iOS already holds. */
@@ -117,16 +138,34 @@ export class TravellersPhone extends Phone {
     if (this.platform === 'android') this.tray.suspend();
   }
 
-  /** The phone is unlocked afterwards, and nobody opens the app. */
-  async reboot(offForMs = 30 * SECOND_MS) {
+  /** Nobody opens the app. The phone is unlocked at once, unless its owner is asleep. */
+  async reboot(offForMs = 30 * SECOND_MS, { staysLocked = false } = {}) {
     this.forceStop();
     this.tray.suspend();
+    this.lockedClock.stop();
+    this.receiver.coolDown();
+    this.isAwaitingUnlock = true;
     await this.wait(offForMs);
+    if (this.settings.restoresAfterBoot) this.lockedClock.onLockedBoot();
+    if (!staysLocked) await this.unlock();
+  }
+
+  /** The first unlock after a restart, which lets the system restore tasks and triggers. */
+  async unlock() {
+    if (!this.isAwaitingUnlock) return;
+    this.isAwaitingUnlock = false;
     if (!this.settings.restoresAfterBoot) return;
+    this.lockedClock.onUnlock();
     delete this.receiver.task?.options.timeInterval;
     this.receiver.start();
     this.geofences.start();
     this.tray.restore();
+    await this.waitForStartUp();
+  }
+
+  private async waitForStartUp() {
+    await this.wait();
+    await this.wait(MINUTE_MS, () => !this.starting);
     await this.wait();
   }
 

@@ -1,13 +1,15 @@
 import lockScreen from '@/src/device/alarm/lockScreen.json';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import type { Cancel } from './clock';
 import type { Phone } from './phone';
 
 export const CLIP_MS = 3 * SECOND_MS;
-const INEXACT_DELAY_MS = 10 * MINUTE_MS;
+const INEXACT_DELAY_MS = [MINUTE_MS, HOUR_MS] as const;
 
 interface Channel {
   isHighImportance: boolean;
+  /** Many phones keep anything less off the lock screen. */
+  isDefaultImportance: boolean;
   isAlarm: boolean;
   sound: string | null;
   vibrates: boolean;
@@ -15,7 +17,7 @@ interface Channel {
 
 export interface Posting {
   id: string;
-  library: 'expo' | 'notifyKit';
+  library: 'expo' | 'notifyKit' | 'alarmClock';
   title: string;
   body: string;
   data?: object;
@@ -25,6 +27,8 @@ export interface Posting {
   sound?: string | null;
   loops?: boolean;
   fullScreenActivity?: string;
+  isPublic?: boolean;
+  progress?: { max?: number; current?: number };
 }
 
 /** The system's notifications: channels, what is on show, and what is scheduled. */
@@ -33,6 +37,8 @@ export class Tray {
   readonly categories = new Map<string, Posting['buttons']>();
   readonly shown = new Map<string, Posting & { soundsUntilMs: number }>();
   readonly scheduled = new Map<string, { atMs: number; posting: Posting; cancel: Cancel }>();
+  /** The notification of notify-kit's service. */
+  ongoing: Posting | null = null;
 
   constructor(private phone: Phone) {}
 
@@ -44,6 +50,15 @@ export class Tray {
       const getsThrough = ringer === 'normal' || (ringer === 'silent' && channel?.isAlarm);
       return (getsThrough && this.phone.nowMs < soundsUntilMs && (channel?.sound ?? sound)) || [];
     });
+  }
+
+  /** What the service's notification tells someone who has not unlocked the phone. */
+  get onLockScreen() {
+    const { ongoing, channels, phone } = this;
+    const isShown = phone.services.has('notifyKit') && phone.settings.notifications;
+    const isAllowed =
+      ongoing?.isPublic && channels.get(ongoing.channelId ?? '')?.isDefaultImportance;
+    return isShown && isAllowed ? ongoing : null;
   }
 
   post(posting: Posting) {
@@ -71,13 +86,21 @@ export class Tray {
     if (posting?.fullScreenActivity && this.phone.screen === 'alarm') this.phone.show(null);
   }
 
-  schedule(atMs: number, posting: Posting) {
-    const { platform, clock, hasExactAlarms } = this.phone;
+  /** The system's alarm manager. `atMs` is by the phone's own clock. */
+  setAlarm(atMs: number, fire: () => void): Cancel {
+    const { platform, clock, random, clockErrorMs, hasExactAlarms } = this.phone;
     const isExact = platform === 'ios' || hasExactAlarms;
-    this.unschedule(posting.id);
-    const cancel = clock.at(atMs + (isExact ? 0 : INEXACT_DELAY_MS), () => {
-      this.scheduled.delete(posting.id);
+    const lateMs = isExact ? 0 : random.between(...INEXACT_DELAY_MS);
+    return clock.at(atMs - clockErrorMs + lateMs, () => {
       if (isExact) this.phone.allowServiceStart();
+      fire();
+    });
+  }
+
+  schedule(atMs: number, posting: Posting) {
+    this.unschedule(posting.id);
+    const cancel = this.setAlarm(atMs, () => {
+      this.scheduled.delete(posting.id);
       this.post(posting);
     });
     this.scheduled.set(posting.id, { atMs, posting, cancel });
@@ -101,7 +124,7 @@ export class Tray {
   restore() {
     for (const { atMs, posting } of [...this.scheduled.values()]) {
       const graceMs = posting.library === 'notifyKit' ? DAY_MS : 0;
-      if (this.phone.nowMs - atMs < graceMs) this.schedule(atMs, posting);
+      if (this.phone.ownNowMs - atMs < graceMs) this.schedule(atMs, posting);
       else this.unschedule(posting.id);
     }
   }

@@ -59,6 +59,8 @@ export const alarm = {
     'Seeti needs your location to know when the station is near. Open the site settings beside the browser’s address bar, and allow Location.',
   alarm_blocked_location_on:
     'Location is switched off on this phone, so Seeti cannot tell when the station is near. Switch it on in settings.',
+  alarm_blocked_exact_alarms:
+    'With no location the alarm rings by the clock, and Android would let that run up to an hour late. In settings, allow “Alarms and reminders”.',
   alarm_blocked_notifications:
     'The alarm rings through a notification, and Seeti’s are switched off. Allow them in settings.',
 
@@ -102,6 +104,12 @@ export const alarm = {
   alarm_ready_location_on_missing: 'Switched off, so it can only ring by time',
   alarm_ready_notifications: 'Notifications',
   alarm_ready_notifications_missing: 'The alarm needs them to ring',
+  alarm_ready_dnd: 'Do Not Disturb',
+  alarm_ready_dnd_met: 'Is not muting alarms',
+  alarm_ready_dnd_missing: 'It is muting alarms. Let them through',
+  alarm_ready_volume: 'Alarm volume',
+  alarm_ready_volume_met: 'Half or more',
+  alarm_ready_volume_missing: 'Too low for a moving train',
   alarm_ready_full_screen: 'Alerts on the lock screen',
   alarm_ready_full_screen_missing: 'It would show only as a banner',
   alarm_ready_exact_alarms: 'Exact alarms',
@@ -126,10 +134,10 @@ export const alarm = {
   alarm_limit_web_detail: 'In a browser it rings only while the page is open and the screen is on.',
   alarm_limit_android: 'Don’t force-stop Seeti',
   alarm_limit_android_detail:
-    'That silences the alarm until you open the app. After a restart, unlock the phone once. Do Not Disturb must allow alarms.',
+    'That silences the alarm until you open the app. If the phone restarts, it rings by time until you unlock it.',
   alarm_limit_ios: 'Raise the volume, and leave Seeti running',
   alarm_limit_ios_detail:
-    'It rings at the media volume, through headphones if they are connected. Swiping Seeti away stops it from watching.',
+    'It rings at the media volume, through headphones if they are connected. Swiping Seeti away stops it from watching, and so does a restart until you unlock.',
   alarm_private: 'Your location stays on this phone',
   alarm_private_detail: 'Tracking stops when the alarm ends.',
 

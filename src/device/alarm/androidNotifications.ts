@@ -1,18 +1,23 @@
 import * as Notifications from 'expo-notifications';
 import {
   AndroidCategory,
+  AndroidForegroundServiceType,
   AndroidImportance,
   AndroidStyle,
   AndroidVisibility,
   type Notification,
   type NotificationAndroid,
 } from 'react-native-notify-kit';
+import { toPhoneMs } from '../clock';
 import lockScreen from './lockScreen.json';
-import type { Message, RingAlert, Tone } from './types';
+import type { Message, RingAlert, Tone, WatchingStatus } from './types';
 import { VIBRATION_PATTERN } from './vibration';
 
 export const RING_ID = 'ring';
+/** The drawable that expo-notifications' config plugin makes. */
+export const SMALL_ICON = 'notification_icon';
 const STATUS_CHANNEL = 'alarm-status';
+const PROGRESS_CHANNEL = 'alarm-progress';
 
 /** A channel's sound and vibration can never change, so each choice has its own. */
 export const ringChannelId = ({ sound, vibrate }: Tone) =>
@@ -30,24 +35,54 @@ const notification = (
   title: asHtml(title),
   body: asHtml(body),
   android: {
-    // The drawable that expo-notifications' config plugin makes.
-    smallIcon: 'notification_icon',
+    smallIcon: SMALL_ICON,
     pressAction: { id: 'default', launchActivity: 'default' },
     style: { type: AndroidStyle.BIGTEXT, text: asHtml(body) },
     ...android,
   },
 });
 
-export async function quietNotification(id: string, message: Message, extra?: NotificationAndroid) {
+export async function quietNotification(id: string, message: Message) {
   await Notifications.setNotificationChannelAsync(STATUS_CHANNEL, {
     name: message.channelName,
     importance: Notifications.AndroidImportance.LOW,
     showBadge: false,
   });
-  return notification(id, message, { channelId: STATUS_CHANNEL, ...extra });
+  return notification(id, message, { channelId: STATUS_CHANNEL });
 }
 
-export async function ringNotification(alert: RingAlert): Promise<Notification> {
+/** Silent, but not of low importance, which many phones keep off the lock screen. */
+export async function progressChannel({ channelName }: Message) {
+  await Notifications.setNotificationChannelAsync(PROGRESS_CHANNEL, {
+    name: channelName,
+    importance: Notifications.AndroidImportance.DEFAULT,
+    sound: null,
+    enableVibrate: false,
+    showBadge: false,
+    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
+  });
+  return PROGRESS_CHANNEL;
+}
+
+export const watchingNotification = async ({ progress, ...message }: WatchingStatus) =>
+  notification('watching', message, {
+    channelId: await progressChannel(message),
+    asForegroundService: true,
+    foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
+    category: AndroidCategory.PROGRESS,
+    visibility: AndroidVisibility.PUBLIC,
+    ongoing: true,
+    autoCancel: false,
+    onlyAlertOnce: true,
+    ...(progress && {
+      progress: { max: 100, current: progress.percent },
+      // Fixes can be ten minutes apart, so the system shows the age of the figures.
+      timestamp: toPhoneMs(progress.seenAtMs),
+      showTimestamp: true,
+    }),
+  });
+
+export async function ringChannel(alert: RingAlert) {
   const channelId = ringChannelId(alert.tone);
   // notify-kit's own channels use the notification stream, which silent mode mutes.
   await Notifications.setNotificationChannelAsync(channelId, {
@@ -63,9 +98,13 @@ export async function ringNotification(alert: RingAlert): Promise<Notification> 
     ...(alert.tone.vibrate && { vibrationPattern: VIBRATION_PATTERN }),
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
   });
+  return channelId;
+}
+
+export async function ringNotification(alert: RingAlert): Promise<Notification> {
   return {
     ...notification(RING_ID, alert, {
-      channelId,
+      channelId: await ringChannel(alert),
       category: AndroidCategory.ALARM,
       importance: AndroidImportance.HIGH,
       visibility: AndroidVisibility.PUBLIC,

@@ -5,10 +5,21 @@ import notifee, {
   type Event,
   type Notification,
 } from 'react-native-notify-kit';
+import { alarmClock, type LockedRing } from '@/modules/alarm-clock';
 import { RING_BUTTONS } from '@/src/domain/alarm/decide';
-import { SECOND_MS } from '@/src/domain/time';
-import { quietNotification, RING_ID, ringNotification } from './androidNotifications';
+import { RING_REPEAT_MS } from '@/src/domain/alarm/plan';
+import { DAY_MS, SECOND_MS } from '@/src/domain/time';
+import { toPhoneMs } from '../clock';
+import {
+  progressChannel,
+  quietNotification,
+  RING_ID,
+  ringChannel,
+  ringNotification,
+  SMALL_ICON,
+} from './androidNotifications';
 import type { Ringer } from './types';
+import { LEAST_VOLUME } from './volume';
 
 const CHECK_ID = 'check';
 
@@ -16,14 +27,12 @@ async function postAt(atMs: number, type: AlarmType, notification: Notification)
   await notifee.createTriggerNotification(notification, {
     type: TriggerType.TIMESTAMP,
     // A time that has just gone by would be refused.
-    timestamp: Math.max(atMs, Date.now() + SECOND_MS),
+    timestamp: Math.max(toPhoneMs(atMs), Date.now() + SECOND_MS),
     alarmManager: { type },
   });
 }
 
 export const ringer: Ringer = {
-  canWakeApp: true,
-
   listen({ onButton, onRingShown, onCheckShown, onWake }) {
     async function handle({ type, detail: { notification, pressAction } }: Event) {
       const button = RING_BUTTONS.find((id) => id === pressAction?.id);
@@ -50,6 +59,24 @@ export const ringer: Ringer = {
   async schedule(ring) {
     if (!ring) return notifee.cancelTriggerNotification(RING_ID);
     await postAt(ring.atMs, AlarmType.SET_ALARM_CLOCK, await ringNotification(ring.alert));
+  },
+
+  async scheduleWhileLocked(ring) {
+    if (!ring) return alarmClock.setLockedRing(null);
+    const { alert, texts } = ring;
+    const atMs = toPhoneMs(ring.atMs);
+    const lockedRing: LockedRing = {
+      ...texts,
+      atMs,
+      repeatMs: RING_REPEAT_MS,
+      untilMs: atMs + DAY_MS,
+      waiting: { ...texts.waiting, channelId: await progressChannel(texts.waiting) },
+      ringing: { ...texts.ringing, channelId: await ringChannel(alert) },
+      icon: SMALL_ICON,
+      sound: alert.tone.sound,
+      leastVolume: LEAST_VOLUME,
+    };
+    await alarmClock.setLockedRing(JSON.stringify(lockedRing));
   },
 
   async scheduleCheck(check) {

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { RING_BUTTONS } from '@/src/domain/alarm/decide';
 import { RING_REPEAT_MS } from '@/src/domain/alarm/plan';
 import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { toPhoneMs } from '../clock';
 import type { RingAlert, Ringer } from './types';
 
 const RING_ID = 'ring';
@@ -14,7 +15,7 @@ const CHECK_GRACE_MS = 5 * MINUTE_MS;
 const dateTrigger = (atMs: number): Notifications.DateTriggerInput => ({
   type: Notifications.SchedulableTriggerInputTypes.DATE,
   // Expo would round it down to a whole second, and iOS refuses a time that has gone by.
-  date: Math.ceil(Math.max(atMs, Date.now() + SECOND_MS) / SECOND_MS) * SECOND_MS,
+  date: Math.ceil(Math.max(toPhoneMs(atMs), Date.now() + SECOND_MS) / SECOND_MS) * SECOND_MS,
 });
 
 async function ringContent(alert: RingAlert): Promise<Notifications.NotificationContentInput> {
@@ -39,8 +40,6 @@ async function ringContent(alert: RingAlert): Promise<Notifications.Notification
 
 /** For iOS; Android and the web have files of their own. */
 export const ringer: Ringer = {
-  canWakeApp: false,
-
   listen({ onButton }) {
     function handle(response: Notifications.NotificationResponse | null) {
       const button = RING_BUTTONS.find((id) => id === response?.actionIdentifier);
@@ -82,6 +81,8 @@ export const ringer: Ringer = {
       ),
     );
   },
+
+  scheduleWhileLocked: async () => {},
 
   async scheduleCheck(check) {
     await Notifications.dismissNotificationAsync(CHECK_ID);

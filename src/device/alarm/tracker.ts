@@ -3,18 +3,26 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import type { Fix } from '@/src/domain/alarm/alarm';
 import { MINUTE_MS } from '@/src/domain/time';
+import { loadClockOffset } from '../clock';
 import { toPhoneFix } from '../phoneFix';
-import { standInService } from './standInService';
 import type { Tracker } from './types';
+import { watchingService } from './watchingService';
 
 const FIXES_TASK = 'seeti-alarm-fixes';
 const FENCES_TASK = 'seeti-alarm-fences';
 /** iOS ignores the interval, so from this one up it saves power by accuracy instead. */
 const IOS_COARSE_FROM_MS = 5 * MINUTE_MS;
 
+/** iOS pauses these while the phone is at rest, and starts the app when it moves to another mast. */
+const STANDBY_OPTIONS: Location.LocationTaskOptions = {
+  accuracy: Location.Accuracy.Lowest,
+  distanceInterval: 3000,
+  pausesUpdatesAutomatically: true,
+};
+
 /** expo-location's service dies with the process, so only this runtime can have started it. */
-let hasOwnService = false;
-let isBlocked = false;
+let hasExpoService = false;
+let clockLoading: Promise<unknown> | undefined;
 
 function toFix(location: Location.LocationObject): Fix {
   const { atMs, accuracyM, ...fix } = toPhoneFix(location);
@@ -44,54 +52,51 @@ async function stopTask(name: string) {
   if (await TaskManager.isTaskRegisteredAsync(name)) await TaskManager.unregisterTaskAsync(name);
 }
 
+function defineTask<Data>(name: string, handle: (data: Data | null) => Promise<void>) {
+  TaskManager.defineTask<Data | null>(name, async ({ data }) => {
+    // A fix is dated by the phone's clock, whose error a newly started app has yet to read.
+    await (clockLoading ??= Promise.allSettled([loadClockOffset()]));
+    await handle(data);
+    await watchingService.holdRuntime();
+  });
+}
+
 export const tracker: Tracker = {
+  needsStandby: Platform.OS === 'ios',
+
   listen({ onFixes, onFenceEntry, onWake }) {
-    standInService.register();
-    TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
-      FIXES_TASK,
-      async ({ data }) => {
-        const fixes = (data?.locations ?? []).map(toFix);
-        await (fixes.length > 0 ? onFixes(fixes) : onWake());
-        await standInService.holdRuntime();
+    watchingService.register();
+    defineTask<{ locations?: Location.LocationObject[] }>(FIXES_TASK, (data) => {
+      const fixes = (data?.locations ?? []).map(toFix);
+      return fixes.length > 0 ? onFixes(fixes) : onWake();
+    });
+    defineTask<{ eventType?: Location.GeofencingEventType; region?: Location.LocationRegion }>(
+      FENCES_TASK,
+      (data) => {
+        const hasEntered = data?.eventType === Location.GeofencingEventType.Enter;
+        const isTrigger = data?.region?.identifier?.startsWith('trigger');
+        return hasEntered && isTrigger ? onFenceEntry() : onWake();
       },
     );
-    TaskManager.defineTask<{
-      eventType?: Location.GeofencingEventType;
-      region?: Location.LocationRegion;
-    } | null>(FENCES_TASK, async ({ data }) => {
-      const hasEntered = data?.eventType === Location.GeofencingEventType.Enter;
-      const isTrigger = data?.region?.identifier?.startsWith('trigger');
-      await (hasEntered && isTrigger ? onFenceEntry() : onWake());
-      await standInService.holdRuntime();
-    });
   },
 
   async track(request) {
     if (!request) {
-      hasOwnService = isBlocked = false;
-      await Promise.all([stopTask(FIXES_TASK), standInService.stop()]);
-      return;
+      hasExpoService = false;
+      return stopTask(FIXES_TASK);
     }
     await requireLocationOn();
-    const options = updateOptions(request.intervalMs);
+    if (request === 'standby') {
+      return Location.startLocationUpdatesAsync(FIXES_TASK, STANDBY_OPTIONS);
+    }
+    // Once "always" has been taken away, only expo-location's own service can go on watching.
+    const needsExpoService = !(await Location.getBackgroundPermissionsAsync()).granted;
     const { title: notificationTitle, body: notificationBody } = request.message;
-    try {
-      await Location.startLocationUpdatesAsync(FIXES_TASK, {
-        ...options,
-        foregroundService: { notificationTitle, notificationBody },
-      });
-      hasOwnService = true;
-    } catch {
-      // In the background Android refuses that option, but keeps a service that is running.
-      await Location.startLocationUpdatesAsync(FIXES_TASK, options);
-    }
-    try {
-      await (hasOwnService ? standInService.stop() : standInService.start(request.message));
-      isBlocked = false;
-    } catch (error) {
-      isBlocked = !hasOwnService;
-      throw error;
-    }
+    await Location.startLocationUpdatesAsync(FIXES_TASK, {
+      ...updateOptions(request.intervalMs),
+      ...(needsExpoService && { foregroundService: { notificationTitle, notificationBody } }),
+    });
+    hasExpoService = needsExpoService;
   },
 
   async setFences(fences) {
@@ -117,5 +122,5 @@ export const tracker: Tracker = {
       mayShowUserSettingsDialog: false,
     }).then(toFix, () => null),
 
-  isBlocked: () => isBlocked,
+  isBlocked: () => watchingService.isRefused() && !hasExpoService,
 };

@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { Fix } from '@/src/domain/alarm/alarm';
+import { trueNowMs } from '../clock';
 import { watchPosition } from '../foregroundPosition';
 import type { Tracker } from './types';
 
@@ -18,7 +19,7 @@ function renewWatch() {
   stopWatch = watchPosition(
     ({ lat, lng, accuracyM }) => {
       // A position that has not changed keeps its old timestamp, so each is stamped on arrival.
-      lastAtMs = Math.max(Date.now(), lastAtMs + 1);
+      lastAtMs = Math.max(trueNowMs(), lastAtMs + 1);
       void deliver([{ lat, lng, accuracyM: accuracyM ?? 0, atMs: lastAtMs }]);
     },
     // Silence is the signal: the clock alarm and the checklist take it from there.
@@ -36,6 +37,8 @@ async function keepScreenOn(isOn: boolean) {
 const askBeforeLeaving = (event: Event) => event.preventDefault();
 
 export const tracker: Tracker = {
+  needsStandby: false,
+
   listen({ onFixes, onWake }) {
     deliver = onFixes;
     void navigator.permissions
@@ -47,7 +50,7 @@ export const tracker: Tracker = {
     clearInterval(renewal);
     stopWatch?.();
     stopWatch = null;
-    if (request) {
+    if (request && request !== 'standby') {
       renewWatch();
       renewal = setInterval(renewWatch, request.intervalMs);
     }

@@ -22,7 +22,25 @@ export interface RingAlert extends Message {
   buttons: { id: RingButton; label: string }[];
 }
 
+export interface WatchingStatus extends Message {
+  /** Null until the phone or the train has been seen. */
+  progress: { percent: number; seenAtMs: number } | null;
+}
+
+/** For a phone that has restarted, and that nobody has unlocked since. */
+export interface LockedTexts {
+  waiting: Message;
+  ringing: { title: string; body: string };
+  unlockLabel: string;
+  snoozeLabel: string;
+}
+
+/** `standby` keeps just enough registered for iOS to start the app when the phone moves. */
+export type TrackingRequest = { intervalMs: number; message: Message } | 'standby';
+
 export interface Tracker {
+  /** Whether a sleeping alarm needs `standby`, because no clock can start the app. */
+  needsStandby: boolean;
   /** Call at entry scope: the system can start the app for one event, with nothing mounted. */
   listen(handlers: {
     onFixes(fixes: Fix[]): Promise<void>;
@@ -30,7 +48,7 @@ export interface Tracker {
     onWake(): Promise<void>;
   }): void;
   /** Null stops it. Rejects when it could not start, so that the caller tries again. */
-  track(request: { intervalMs: number; message: Message } | null): Promise<void>;
+  track(request: TrackingRequest | null): Promise<void>;
   setFences(fences: Fence[]): Promise<void>;
   /** Null when there is none to be had, or when it will come through `onFixes`. */
   freshFix(): Promise<Fix | null>;
@@ -38,9 +56,8 @@ export interface Tracker {
   isBlocked(): boolean;
 }
 
+/** Its times are true times. Each implementation converts them to the phone's clock. */
 export interface Ringer {
-  /** Whether a scheduled check starts the app, or only shows its message. */
-  canWakeApp: boolean;
   listen(handlers: {
     onButton(button: RingButton, journeyId: unknown): Promise<void>;
     onRingShown(): Promise<void>;
@@ -49,6 +66,10 @@ export interface Ringer {
   }): void;
   show(alert: RingAlert | null): Promise<void>;
   schedule(ring: { atMs: number; alert: RingAlert } | null): Promise<void>;
+  /** The same ring, for a restart with no unlock. Only Android can give it. */
+  scheduleWhileLocked(
+    ring: { atMs: number; alert: RingAlert; texts: LockedTexts } | null,
+  ): Promise<void>;
   scheduleCheck(
     check: { atMs: number; endsSleep: boolean; message: Message } | null,
   ): Promise<void>;
@@ -59,12 +80,13 @@ export interface Player {
   play(tone: Tone | null): Promise<void>;
 }
 
-/** Keeps tracking at full rate when expo-location's own service cannot be started. */
-export interface StandInService {
-  /** Call at entry scope: the system can restart the service with nothing mounted. */
+/** Android's foreground service: it keeps fixes at full rate, and shows the way that is left. */
+export interface WatchingService {
+  /** Call at entry scope: the service can start with nothing mounted. */
   register(): void;
-  start(message: Message): Promise<void>;
-  stop(): Promise<void>;
+  /** Starts or updates it, and null stops it. Rejects when it could not start. */
+  show(status: WatchingStatus | null): Promise<void>;
+  isRefused(): boolean;
   /** Every background task ends by awaiting this. */
   holdRuntime(): Promise<void>;
 }

@@ -5,14 +5,17 @@ import { istInstant } from '../time';
 export const TRIGGER_KMS = [2, 5, 10, 20] as const;
 export const DEFAULT_TRIGGER_KM = 5;
 
-/** What a phone needs in order to wake someone, the most important first. */
+/** What a phone needs in order to wake someone, in the order in which it is asked for. */
 export const READINESS_ITEMS = [
   'location',
   'locationOn',
   'notifications',
-  'fullScreen',
-  'exactAlarms',
+  'doNotDisturb',
+  // Before `exactAlarms`, which the exemption brings with it.
   'battery',
+  'exactAlarms',
+  'fullScreen',
+  'volume',
 ] as const;
 export type ReadinessItem = (typeof READINESS_ITEMS)[number];
 

@@ -46,6 +46,7 @@ export function expoNotifications({ phone, events }: AppProcess) {
       if (tray.channels.has(id)) return;
       tray.channels.set(id, {
         isHighImportance: channel.importance >= AndroidImportance.HIGH,
+        isDefaultImportance: channel.importance >= AndroidImportance.DEFAULT,
         isAlarm: channel.audioAttributes?.usage === AndroidAudioUsage.ALARM,
         sound: soundName(channel.sound),
         vibrates: channel.enableVibrate ?? false,
@@ -74,7 +75,7 @@ export function expoNotifications({ phone, events }: AppProcess) {
       };
       if (trigger?.date === undefined) return tray.post(posting);
       const atMs = trigger.date - (trigger.date % 1000);
-      if (atMs <= phone.nowMs) throw new Error('time interval must be greater than 0');
+      if (atMs <= phone.ownNowMs) throw new Error('time interval must be greater than 0');
       tray.schedule(atMs, posting);
     },
 

@@ -3,6 +3,7 @@ import { expo } from '@/app.json';
 import type { RailRequest } from '@/src/api/client';
 import type { AppProcess } from '../appProcess';
 import type { SystemSettings } from '../options';
+import { alarmClockModule } from './alarmClock';
 import { expoLocation, expoTaskManager } from './expoLocation';
 import { expoNotifications } from './expoNotifications';
 import { notifyKitModule } from './notifyKit';
@@ -13,7 +14,11 @@ const SETTING_BY_ACTION: Record<string, keyof SystemSettings> = {
   MANAGE_APP_USE_FULL_SCREEN_INTENT: 'fullScreen',
   REQUEST_SCHEDULE_EXACT_ALARM: 'exactAlarms',
   REQUEST_IGNORE_BATTERY_OPTIMIZATIONS: 'isBatteryExempt',
+  SOUND_SETTINGS: 'volume',
+  ZEN_MODE_PRIORITY_SETTINGS: 'mutesAlarms',
 };
+/** The pages of the other settings must be told which app is meant. */
+const PHONE_WIDE = ['isLocationOn', 'volume', 'mutesAlarms'];
 
 const defaultExport = (value: unknown) => ({ __esModule: true, default: value });
 
@@ -23,7 +28,8 @@ function intentLauncher({ phone }: AppProcess) {
     ActivityAction: SETTING_BY_ACTION,
     async startActivityAsync(setting: keyof SystemSettings, { data = '' } = {}) {
       if (isOpen) throw new Error('IntentLauncher activity is already started');
-      const isAddressed = setting === 'isLocationOn' || data === `package:${expo.android.package}`;
+      const isAddressed =
+        data === (PHONE_WIDE.includes(setting) ? '' : `package:${expo.android.package}`);
       if (!isAddressed) throw new Error('No Activity found to handle Intent');
       isOpen = true;
       await Promise.resolve(phone.ask(setting, setting));
@@ -57,7 +63,7 @@ function axios({ phone }: AppProcess) {
   async function request(asked: RailRequest) {
     if (!phone.world.hasNetwork(phone.nowMs)) throw new Error('Network Error');
     phone.requests.push(asked);
-    return phone.world.proxy(asked, phone.nowMs);
+    return phone.clock.standStillFor(Promise.resolve(phone.world.proxy(asked, phone.nowMs)));
   }
   return { create: () => ({ request }) };
 }
@@ -86,6 +92,7 @@ export const libraries = (process: AppProcess) => ({
   // A library that is not linked on a platform fails the bundle there.
   ...(process.phone.platform === 'android'
     ? {
+        expo: { requireNativeModule: () => alarmClockModule(process) },
         'expo-intent-launcher': intentLauncher(process),
         'react-native-sound': defaultExport(reactNativeSound(process)),
         'react-native/Libraries/vendor/emitter/EventEmitter': defaultExport(EventEmitter),

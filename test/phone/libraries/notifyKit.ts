@@ -6,6 +6,7 @@ const EVENT = 'app.notifee.notification-event';
 const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
 const EVENT_TYPES = { ACTION_PRESS: 2, DELIVERED: 3, CHANNEL_BLOCKED: 5 };
 const CANCELS = { all: 0, displayed: 1, triggers: 2 };
+const PUBLIC = 1;
 
 export type NotifyKitEvent = keyof typeof EVENT_TYPES;
 
@@ -31,6 +32,8 @@ const toPosting = ({ id = '', title = '', body = '', data, android }: Notificati
   channelId: android?.channelId,
   loops: android?.loopSound,
   fullScreenActivity: android?.fullScreenAction?.launchActivity,
+  isPublic: android?.visibility === PUBLIC,
+  progress: android?.progress,
   buttons: (android?.actions ?? []).map(({ title, pressAction }) => ({
     id: pressAction.id,
     label: title,
@@ -43,6 +46,8 @@ export function notifyKitModule(process: AppProcess) {
   const { tray, settings } = phone;
 
   function startService(notification: Notification) {
+    tray.ongoing = toPosting(notification);
+    if (phone.services.has('notifyKit')) return;
     if (!phone.mayStartService) throw new Error('ForegroundServiceStartNotAllowedException');
     if (settings.location !== 'always') {
       phone.warnings.push('Crashed: a location service was started without the permission.');

@@ -21,6 +21,7 @@ export function reactNativeSound(process: AppProcess) {
     }
 
     private isOnAlarmStream = category === 'Alarm';
+    private isBroken = false;
     private cancelEnd?: Cancel;
 
     constructor(
@@ -39,8 +40,26 @@ export function reactNativeSound(process: AppProcess) {
 
     play(onEnd: (hasEnded: boolean) => void) {
       if (!process.isAlive) return;
+      // The library reports an error as a normal end, and the player then stays broken.
+      const end = () => {
+        this.release();
+        if (process.isAlive) onEnd(true);
+      };
+      if ((this.isBroken ||= phone.nowMs < phone.audioFailsUntilMs)) {
+        this.cancelEnd = phone.clock.after(1, end);
+        return void phone.warnings.push('A player failed.');
+      }
+      const fail = () => {
+        this.isBroken = true;
+        end();
+      };
+      const cancelEnd = phone.clock.after(CLIP_MS, end);
+      process.events.on('audioInterrupted', fail);
+      this.cancelEnd = () => {
+        cancelEnd();
+        process.events.off('audioInterrupted', fail);
+      };
       phone.players.add(this);
-      this.cancelEnd = phone.clock.after(CLIP_MS, () => phone.players.delete(this) && onEnd(true));
     }
 
     release() {
@@ -67,7 +86,11 @@ export function expoAudio(process: AppProcess) {
           (mode.playsInSilentMode || phone.settings.ringer === 'normal') &&
           (phone.screen !== null ||
             (mode.shouldPlayInBackground && mode.interruptionMode !== 'doNotMix')),
+        get playing(): boolean {
+          return phone.players.has(player);
+        },
         play() {
+          if (phone.nowMs < phone.audioFailsUntilMs) throw new Error('Session activation failed');
           if (process.isAlive) phone.players.add(player);
           if (!player.loop) phone.clock.after(CLIP_MS, player.pause);
         },

@@ -1,0 +1,55 @@
+import type { LockedTexts, WatchingStatus } from '@/src/device/alarm/types';
+import type { Alarm } from '@/src/domain/alarm/alarm';
+import { clockAlarmAtMs } from '@/src/domain/alarm/clock';
+import { estimateAlarm } from '@/src/domain/alarm/estimate';
+import { isBlind } from '@/src/domain/alarm/plan';
+import { wayCovered } from '@/src/domain/alarm/wayLeft';
+import { MINUTE_MS } from '@/src/domain/time';
+import { wordingStore } from '@/src/stores/wording';
+import { destinationName } from './texts';
+
+/** What Android shows on the lock screen while the alarm watches. */
+export function watchingStatus(alarm: Alarm, nowMs: number): WatchingStatus {
+  const { t, km, time, duration, language } = wordingStore.getState();
+  const station = destinationName(alarm, language);
+  const way = wayCovered(alarm);
+  const seenAtMs = alarm.watch.lastFix?.atMs;
+  const status = {
+    title: t('ring_watching_title', { station }),
+    body: t('ring_watching_body', { distance: km(alarm.triggerKm) }),
+    channelName: t('ring_channel_progress'),
+    progress: null,
+  };
+  if (!way || !seenAtMs) return status;
+
+  const progress = { percent: Math.round(way.fraction * 100), seenAtMs };
+  const distance = km(way.leftKm);
+  if (isBlind(alarm, nowMs)) {
+    const values = { distance, since: time(seenAtMs), time: time(clockAlarmAtMs(alarm)) };
+    return { ...status, progress, body: t('ring_watching_blind', values) };
+  }
+  const { timing } = estimateAlarm(alarm, nowMs);
+  const title = timing
+    ? t('ring_watching_left_timed', {
+        station,
+        distance,
+        duration: duration(Math.ceil((timing.arrivesAtMs - nowMs) / MINUTE_MS)),
+      })
+    : t('ring_watching_left', { station, distance });
+  return { ...status, progress, title };
+}
+
+export function lockedTexts(alarm: Alarm): LockedTexts {
+  const { t, language } = wordingStore.getState();
+  const values = { station: destinationName(alarm, language) };
+  return {
+    waiting: {
+      title: t('ring_restarted_title'),
+      body: t('ring_restarted_body', values),
+      channelName: t('ring_channel_progress'),
+    },
+    ringing: { title: t('ring_locked_title', values), body: t('ring_locked_body') },
+    unlockLabel: t('ring_locked_unlock'),
+    snoozeLabel: t('ring_locked_snooze'),
+  };
+}
