@@ -64,11 +64,12 @@ export function networkOf(feed: MergedFeed, report: Report): Network {
     about: {
       publishedOn: feed.publishedOn,
       credit: `Timetable of Indian Railways${compiler && `, compiled by ${compiler}`}.`,
+      haltCount: trips.reduce((count, { halts }) => count + halts.length, 0),
     },
     stations,
     trips,
     links,
     passed: placesPassed(links, positions),
-    walks: walksBetween(positions, links),
+    walks: walksBetween(positions, (code) => names.get(code)![0]!),
   };
 }

@@ -1,4 +1,5 @@
 import { haversineKm, type Position } from '@/src/domain/geo';
+import { WALK_KM } from '@/src/domain/planner/crossings';
 import { groupBy, type FeedStation } from './feed';
 import { undirected, type Links } from './links';
 
@@ -7,7 +8,6 @@ export type Positions = Map<string, Position>;
 
 /** Km are rounded at both ends of a link, and a platform is half a km long. */
 const SLACK_KM = 2;
-const WALK_KM = 0.8;
 const KM_PER_DEGREE = 111;
 
 export function straightKm(positions: Positions, code: string, otherCode: string): number {
@@ -64,6 +64,14 @@ export function trustedPositions(stations: readonly FeedStation[], links: Links)
   return positions;
 }
 
-/** Pairs of stations a short walk apart, such as the two halves of Dadar. */
-export const walksBetween = (positions: Positions, links: Links) =>
-  pairsWithin(positions, WALK_KM).filter((pair) => !isLongerThanWalk(links, pair));
+const placeWords = (name: string) =>
+  name.match(/\b(?!Halt|Road|City|Town|Nagar|Cantt)[A-Z][a-z]{3,}/g) ?? ([] as string[]);
+
+/**
+ * Pairs of stations a short walk apart, such as the two halves of Dadar. Their names must agree
+ * too, since many a misplaced station lies on top of another.
+ */
+export const walksBetween = (positions: Positions, nameOf: (code: string) => string) =>
+  pairsWithin(positions, WALK_KM).filter(([code, otherCode]) =>
+    placeWords(nameOf(code)).some((word) => placeWords(nameOf(otherCode)).includes(word)),
+  );

@@ -15,9 +15,16 @@ export type Season = (typeof SEASONS)[number];
 /** The Konkan line slows its trains, by hours, for these days of every year. */
 const MONSOON = { from: '06-15', to: '10-20' };
 
+/** A search asks about the same few days thousands of times. */
+const seasonsByDay = new Map<number, Season>();
+
 export function seasonOf(day: number): Season {
-  const dayOfYear = dateOfDay(day).slice(5);
-  return dayOfYear >= MONSOON.from && dayOfYear <= MONSOON.to ? 'monsoon' : 'ordinary';
+  if (!seasonsByDay.has(day)) {
+    const dayOfYear = dateOfDay(day).slice(5);
+    const isMonsoon = dayOfYear >= MONSOON.from && dayOfYear <= MONSOON.to;
+    seasonsByDay.set(day, isMonsoon ? 'monsoon' : 'ordinary');
+  }
+  return seasonsByDay.get(day)!;
 }
 
 /** The days on which a trip leaves its origin, as a feed states them. */

@@ -12,15 +12,18 @@ import {
   type Sections,
 } from './layout';
 
-export interface Edition extends About {
+export interface Edition {
   /** The file's checksum, in hex. */
   id: string;
+  publishedOn: string;
   /** `YYYY-MM`. */
   month: string;
+  credit: string;
 }
 
 export interface Timetable {
   edition: Edition;
+  haltCount: number;
   sections: Sections;
 }
 
@@ -57,9 +60,13 @@ export function openTimetable(bytes: Uint8Array): Timetable {
     return [name, view];
   });
   const sections: Sections = Object.fromEntries(views);
-  const about: About = JSON.parse(asciiText(sections.about));
+  const { publishedOn, credit, haltCount }: About = JSON.parse(asciiText(sections.about));
   const id = words[HEADER.checksum]!.toString(16).padStart(8, '0');
-  return { edition: { ...about, id, month: about.publishedOn.slice(0, 7) }, sections };
+  return {
+    edition: { id, publishedOn, month: publishedOn.slice(0, 7), credit },
+    haltCount,
+    sections,
+  };
 }
 
 /** Reads every byte, so it is for a download, not for every start. */

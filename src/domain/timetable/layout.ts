@@ -44,6 +44,7 @@ export const paddedToWord = (byteCount: number) => Math.ceil(byteCount / WORD_BY
 export interface About {
   publishedOn: string;
   credit: string;
+  haltCount: number;
 }
 
 /** FNV-1a by the word, with a rotation so that high bits count too. It detects damage, not forgery. */

@@ -21,8 +21,6 @@ export interface Halt {
   arrivalMin: number;
   departureMin: number;
   km: number;
-  /** The link that it is reached by, or -1 at the origin. */
-  link: number;
 }
 
 export function tripAt(timetable: Timetable, index: number): Trip {
@@ -72,7 +70,7 @@ export function haltsOf({ sections }: Timetable, trip: Trip): Halt[] {
   let station = trip.origin;
   let departureMin = readNumber(record);
   let km = 0;
-  const halts = [{ station, arrivalMin: departureMin, departureMin, km, link: -1 }];
+  const halts = [{ station, arrivalMin: departureMin, departureMin, km }];
   while (record.at < record.end) {
     const linkAndKm = readNumber(record);
     const link = linkStarts[station]! + (linkAndKm >> PAIR_SHIFT);
@@ -81,7 +79,7 @@ export function haltsOf({ sections }: Timetable, trip: Trip): Halt[] {
     const runAndHalt = readNumber(record);
     const arrivalMin = departureMin + (runAndHalt >> PAIR_SHIFT);
     departureMin = arrivalMin + readSmall(record, runAndHalt);
-    halts.push({ station, arrivalMin, departureMin, km, link });
+    halts.push({ station, arrivalMin, departureMin, km });
   }
   return halts;
 }
