@@ -8,6 +8,7 @@ import { size, space } from '@/constants/spacing';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { takeBrowserBack } from '@/src/device/browserBack';
+import { ignoringStrayTaps } from './doubleTap';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { RisingView } from './RisingView';
@@ -65,7 +66,12 @@ function Panel({
       behavior="padding"
       style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={ignoringStrayTaps(onClose)}
+        style={StyleSheet.absoluteFill}
+      />
       <RisingView
         style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom + space.lg }]}
       >

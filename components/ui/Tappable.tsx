@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { size } from '@/constants/spacing';
 import { tick } from '@/src/device/haptics';
+import { ignoringStrayTaps } from './doubleTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -19,10 +20,10 @@ export function Tappable({ onPress, style, ...rest }: TappableProps) {
     <Pressable
       role="button"
       {...rest}
-      onPress={() => {
+      onPress={ignoringStrayTaps(() => {
         tick();
         onPress();
-      }}
+      })}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -174,3 +174,32 @@ test('with an alarm on, the browser asks before the page is left', async ({ alar
   await (await question).dismiss();
   await expect(alarm.active).toBeVisible();
 });
+
+test('a double tap on Save sets one alarm, and touches nothing that comes under the finger', async ({
+  alarm,
+  page,
+}) => {
+  /** The second tap comes just as the next screen has appeared, however slow this machine is. */
+  async function doubleTapSave(link, nextScreen) {
+    await page.goto(link);
+    await expect(page.getByText(/km away|already/)).toBeVisible();
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Animation.setPlaybackRate', { playbackRate: 0.05 });
+    const { x, y, width, height } = await page.getByRole('button', { name: 'Save' }).boundingBox();
+    const tap = () => page.mouse.click(x + width * 0.6, y + height / 3);
+    await tap();
+    await expect(nextScreen).toBeVisible();
+    await tap();
+    await devTools.send('Animation.setPlaybackRate', { playbackRate: 1 });
+  }
+
+  await alarm.moveTo(3.2);
+  await doubleTapSave('/alarm/new?station=KOTA', alarm.ringing);
+  await alarm.expectSound();
+  await alarm.tap('Dismiss');
+
+  await doubleTapSave('/alarm/new?station=BRC', alarm.active);
+  await expect(alarm.active).toContainText(/Armed.*Vadodara/);
+  await expect(page).toHaveURL('/alarm');
+  await expect(alarm.past).toHaveCount(1);
+});

@@ -83,6 +83,7 @@ export const alarm = {
   alarm_blind_detail: 'Without one, it rings by time at {time}.',
   alarm_rings_again: 'Rings again in {countdown}',
   alarm_rings_again_detail: 'Sooner if you come within 1 km',
+  alarm_may_not_ring: 'Alarm may not ring',
   alarm_at_risk: 'It may not wake you. Fix what is marked below.',
   alarm_delete: 'Delete',
   alarm_delete_title: 'Delete this alarm?',

@@ -84,6 +84,7 @@ export const alarm: typeof english = {
   alarm_blind_detail: 'न मिली तो यह समय के अंदाज़ से {time} पर बजेगा।',
   alarm_rings_again: '{countdown} में फिर बजेगा',
   alarm_rings_again_detail: '1 किमी के अंदर आने पर इससे पहले',
+  alarm_may_not_ring: 'अलार्म शायद न बजे',
   alarm_at_risk: 'यह शायद आपको न जगा पाए। नीचे बताई कमी ठीक करें।',
   alarm_delete: 'हटाएँ',
   alarm_delete_title: 'यह अलार्म हटाएँ?',
