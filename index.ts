@@ -20,7 +20,7 @@ registerServices(() => {
   // Both conditions are settled when the bundle is built, so a release holds neither module.
   if (__DEV__) {
     const fake: typeof import('@/test/fakeClient') = require('@/test/fakeClient');
-    setRailClient(fake.clientChosenInSettings(proxyClient));
+    fake.letSettingsChooseClient(proxyClient);
   }
   if (__DEV__ || process.env.EXPO_PUBLIC_SAMPLE_TOOLS) {
     const ride: typeof import('@/dev/ride/install') = require('@/dev/ride/install');

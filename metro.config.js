@@ -8,8 +8,11 @@ const config = getDefaultConfig(__dirname);
 // These are inlined into the code, so a changed one must not meet a cached transform.
 config.cacheVersion = JSON.stringify([
   appConfig({ config: expo }).extra,
-  process.env.EXPO_PUBLIC_SAMPLE_TOOLS,
+  process.env.EXPO_PUBLIC_SAMPLE_TOOLS || process.env.EXPO_PUBLIC_TIMETABLE,
 ]);
+
+// The packed timetable.
+config.resolver.assetExts.push('bin');
 
 // A module runs when it is first used, not when it is imported, so start-up skips most of the app.
 config.transformer.getTransformOptions = async () => ({

@@ -8,6 +8,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import type { Palette } from '@/constants/colors';
 import { size } from '@/constants/spacing';
 import { queryClient } from '@/hooks/queryClient';
+import { useServiceUpdates } from '@/hooks/useServiceUpdates';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { declareLanguage } from '@/src/device/appShell';
@@ -40,11 +41,17 @@ function AppColumn() {
       <StatusBar style="auto" />
       <View style={styles.column}>
         {stage !== 'blank' && <Navigation />}
+        {stage === 'loaded' && <ServiceUpdates />}
         <ToastHost />
         {(stage === 'loaded' || !MAY_DRAW_EARLY) && <RingingOverlay />}
       </View>
     </View>
   );
+}
+
+function ServiceUpdates() {
+  useServiceUpdates();
+  return null;
 }
 
 const makeStyles = (palette: Palette) =>

@@ -29,5 +29,5 @@ export async function clearSavedData() {
   await forgetCacheLedger();
   await eraseStorage();
   await loadSavedData();
-  await queryClient.resetQueries();
+  await queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'service' });
 }

@@ -1,8 +1,14 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Platform } from 'react-native';
 import { createStore, useStore } from 'zustand';
+import { queryClient } from '@/hooks/queryClient';
+import { serviceOptions } from '@/hooks/useServiceUpdates';
+import { serviceStore, type ServiceState } from '@/src/api/service';
+import { loadWorld } from '@/src/api/world';
 import { hasRecords } from '@/src/device/storage';
+import { updateTimetable } from '@/src/queries/timetable';
 import { loadSettings } from '@/src/stores/settings';
+import { toastStore } from '@/src/stores/toast';
 import { loadSavedData } from './savedData';
 
 /** A phone may start the app for an alarm with no screen, so there the services never wait. */
@@ -20,16 +26,36 @@ export function registerServices(start: () => void) {
   else start();
 }
 
+async function showWorld() {
+  // An Undo from the other world would save its record in this one.
+  toastStore.setState({ toast: null });
+  await loadSavedData();
+  void updateTimetable();
+}
+
+function showNewWorld(now: ServiceState, before: ServiceState) {
+  if (now.world !== before.world) void showWorld();
+}
+
 async function finishStartUp() {
   startWaitingServices?.();
   startWaitingServices = undefined;
-  await loadSavedData();
+  // A browser's first visit has a network, and must learn which world to show.
+  if (
+    !(await loadWorld()) &&
+    Platform.OS === 'web' &&
+    !(await hasRecords('activeAlarm').catch(() => false))
+  )
+    await queryClient.prefetchQuery(serviceOptions);
+  serviceStore.subscribe(showNewWorld);
+  await showWorld();
   stageStore.setState('loaded');
   hideSplashScreen();
 }
 
 /** An alarm must not wait, and a saved journey's card would move the tiles under the thumb. */
 async function prepareTilesOnly() {
+  await loadWorld();
   if ((await hasRecords('activeAlarm')) || (await hasRecords('pnrs'))) return false;
   await loadSettings();
   return true;

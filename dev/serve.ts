@@ -1,9 +1,13 @@
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { ProxyError } from '@/proxy/errors';
+import { addServiceRoutes } from '@/proxy/http/service';
 import { createServer, type ServerOptions } from '@/proxy/server';
 import { readSettings, withoutBlanks, type Environment } from '@/proxy/settings';
+import type { Service } from '@/src/domain/records/service';
 import { sampleExamples } from './provider/examples';
 import { startSampleProvider } from './provider/server';
 
@@ -14,6 +18,8 @@ export interface ServeOptions extends Pick<ServerOptions, 'now' | 'writeLog'> {
   host?: string;
   /** The folder of the web build. */
   webRoot?: string;
+  /** The packed timetable to offer the app. */
+  timetable?: Uint8Array | null;
   env?: Environment;
   sample?: Parameters<typeof startSampleProvider>[0];
 }
@@ -28,18 +34,34 @@ export const NO_LIMITS = {
 const isAppLink = ({ method, url }: FastifyRequest) =>
   ['GET', 'HEAD'].includes(method) && !/^\/(v1|_expo|assets)\//.test(url);
 
-/** The real proxy and the web build on one port, on the sample provider when there is no key. */
-export async function serve({
-  port,
-  host,
-  webRoot,
-  env = {},
-  now,
-  writeLog,
-  sample,
-}: ServeOptions) {
+function modeOf(
+  { SAMPLE_DATA = '0', RAIL_API_KEY }: Environment,
+  hasTimetable: boolean,
+): Service['mode'] {
+  const wantsSamples = z.stringbool().safeParse(SAMPLE_DATA).data;
+  if (wantsSamples === undefined) throw new Error('SAMPLE_DATA: It must be 1 or 0.');
+  if (wantsSamples) return 'sample';
+  if (RAIL_API_KEY) return 'provider';
+  return hasTimetable ? 'timetable' : 'sample';
+}
+
+/** Invents nothing for a request that does not ask for samples. */
+function serveSamplesOnRequestOnly(app: FastifyInstance) {
+  app.addHook<{ Querystring: { sample?: string } }>(
+    'onRequest',
+    async ({ routeOptions, query }) => {
+      const isRailData = /^\/v1\/(?!service|timetable)/.test(routeOptions.url ?? '');
+      if (isRailData && query.sample !== '1') throw new ProxyError('NO_PROVIDER');
+    },
+  );
+}
+
+/** The real proxy and the web build on one port. With no key, the provider is the sample one. */
+export async function serve(options: ServeOptions) {
+  const { port, host, webRoot, timetable = null, env = {}, now, writeLog, sample } = options;
   const given = withoutBlanks(env);
-  const provider = given.RAIL_API_KEY ? undefined : await startSampleProvider({ now, ...sample });
+  const mode = modeOf(given, timetable !== null);
+  const provider = mode === 'provider' ? undefined : await startSampleProvider({ now, ...sample });
   const settings = readSettings(
     provider
       ? { ...NO_LIMITS, ...given, RAIL_API_URL: provider.url, RAIL_API_KEY: provider.key }
@@ -54,12 +76,15 @@ export async function serve({
       webRoot && isAppLink(request) ? reply.sendFile('index.html') : undefined,
     forceCloseConnections: true,
   });
+  addServiceRoutes(app, mode, timetable);
+  if (mode === 'timetable') serveSamplesOnRequestOnly(app);
   app.addHook('onClose', async () => provider?.close());
   if (webRoot) await app.register(fastifyStatic, { root: path.resolve(webRoot) });
 
   await app.listen({ port: port ?? settings.PORT, host: host ?? given.HOST ?? 'localhost' });
   return {
     url: `http://localhost:${(app.server.address() as AddressInfo).port}`,
+    mode,
     close: () => app.close(),
   };
 }

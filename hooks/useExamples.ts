@@ -1,6 +1,7 @@
 import { examplesQuery } from '@/src/api/examplesQuery';
 import { useRailQuery } from './useRailQuery';
+import { useIsSampleWorld } from './useService';
 
-/** Empty unless the proxy serves sample data. */
+/** Empty in the real world. */
 export const useExamples = () =>
-  useRailQuery(examplesQuery, { isQuiet: true }).data?.examples ?? [];
+  useRailQuery(useIsSampleWorld() ? examplesQuery : null, { isQuiet: true }).data?.examples ?? [];

@@ -16,6 +16,7 @@ const FAILURES = {
   KEY_REFUSED: [502, 'The rail data provider refused the key of this proxy.'],
   PLAN_LACKS_CALL: [502, 'The rail data plan of this proxy does not include this call.'],
   PROVIDER_UNAVAILABLE: [503, 'The rail data provider is unavailable.'],
+  NO_PROVIDER: [503, 'This proxy has no RAIL_API_KEY. Add sample=1 to get invented data.'],
   RESERVATIONS_CLOSED: [503, 'The reservation system is closed for the night.'],
   PROVIDER_TIMEOUT: [504, 'The rail data provider did not answer in time.'],
 } as const;

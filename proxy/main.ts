@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { config } from 'dotenv';
 import { asProxyError } from './errors';
+import { addServiceRoutes, readTimetableFile } from './http/service';
 import { explain } from './monitoring/log';
 import { createServer } from './server';
 import { readSettings, withDefaultStateDir } from './settings';
@@ -8,7 +9,9 @@ import { readSettings, withDefaultStateDir } from './settings';
 async function main() {
   config({ quiet: true });
   const settings = readSettings(withDefaultStateDir(process.env));
+  const timetable = settings.TIMETABLE_FILE ? readTimetableFile(settings.TIMETABLE_FILE) : null;
   const app = await createServer({ settings });
+  addServiceRoutes(app, 'provider', timetable);
   const { server } = app;
   let requestsUnderWay = 0;
   server.on('request', (_, response) => {

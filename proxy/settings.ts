@@ -51,6 +51,7 @@ const settingsSchema = z.object({
     })
     .optional(),
   STATE_DIR: z.string().optional(),
+  TIMETABLE_FILE: z.string().optional(),
   METRICS_TOKEN: z.string().optional(),
 });
 

@@ -1,6 +1,8 @@
 import { SearchBox } from '@/components/home/SearchBox';
 import { Tiles } from '@/components/home/Tiles';
 import { ClockNotice } from '@/components/shared/ClockNotice';
+import { SampleSwitch } from '@/components/shared/SampleSwitch';
+import { TimetableProgress } from '@/components/shared/TimetableProgress';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { useWording } from '@/hooks/useWording';
@@ -21,7 +23,9 @@ export function HomeScreen() {
         <Tiles
           onOpen={(screen) => (screen === 'Pnr' ? openPnr(null) : navigation.navigate(screen))}
         />
+        {isLoaded && <TimetableProgress />}
         {isLoaded && <BelowTiles />}
+        {isLoaded && <SampleSwitch />}
       </SearchBox>
     </Screen>
   );

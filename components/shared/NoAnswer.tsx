@@ -5,9 +5,14 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { RailResult } from '@/hooks/useRailQuery';
+import { useHasProvider } from '@/hooks/useService';
 import { useWording } from '@/hooks/useWording';
+import { NeedsProvider } from './NeedsProvider';
+import { NotFound } from './NotFound';
+import { TimetableProgress } from './TimetableProgress';
 
 interface Props {
   result: RailResult<unknown>;
@@ -18,17 +23,26 @@ interface Props {
 export function NoAnswer({ result, skeletonHeights }: Props) {
   const { t, time, runDays } = useWording();
   const { error, isOffline, isRestoring, isRefreshing, refresh } = result;
+  const wouldConnectingHelp = useHasProvider() || !error?.isFinal;
 
-  if (isOffline && !isRestoring)
+  if (isOffline && wouldConnectingHelp && !isRestoring)
     return (
       <EmptyState icon={WifiOff} title={t('connect_to_load')} hint={t('connect_to_load_hint')} />
     );
-  if (!error || isRestoring || isRefreshing) return <Skeleton heights={skeletonHeights} />;
+  if (!error || isRestoring || isRefreshing)
+    return (
+      <Column gap="md">
+        <TimetableProgress />
+        <Skeleton heights={skeletonHeights} />
+      </Column>
+    );
 
   const tryAgain = <Button label={t('try_again')} variant="secondary" onPress={refresh} />;
   switch (error.kind) {
     case 'notFound':
-      return <EmptyState icon={SearchX} title={t('not_found')} hint={t('not_found_hint')} />;
+      return <NotFound />;
+    case 'noProvider':
+      return <NeedsProvider />;
     case 'badInput':
       return <EmptyState icon={SearchX} title={t('bad_input')} hint={t('bad_input_hint')} />;
     case 'doesNotRun':

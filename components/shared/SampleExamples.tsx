@@ -11,7 +11,7 @@ interface Props {
   onPick: (params: Search['params']) => void;
 }
 
-/** Draws nothing when the proxy has a real provider. */
+/** Draws nothing in the real world. */
 export function SampleExamples({ kind, onPick }: Props) {
   const { t, language } = useWording();
   const examples = useExamples().filter((example) => example.kind === kind);
@@ -19,7 +19,7 @@ export function SampleExamples({ kind, onPick }: Props) {
   return (
     <Column gap="sm">
       <SectionTitle>{t('sample_examples')}</SectionTitle>
-      <SampleNotice />
+      <SampleNotice offersWayBack />
       <Row wrap>
         {examples.map(({ label, params }) => (
           <Chip key={label.en} label={label[language] ?? label.en} onPress={() => onPick(params)} />

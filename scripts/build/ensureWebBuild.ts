@@ -25,6 +25,8 @@ const SOURCE_FILES = [
   'metro.config.js',
   'package-lock.json',
 ];
+/** The proxy serves the timetable, which keeps it out of the npm package too. */
+const NOT_BUILT_IN = /\.test\.tsx?$|^assets.timetable/;
 
 /** Without its scheme, an address would be taken for a path on the page's own origin. */
 function checkProxyUrl() {
@@ -38,7 +40,7 @@ function fingerprint() {
     readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) =>
       path.join(folder, name),
     ),
-  ).filter((file) => !/\.test\.tsx?$/.test(file) && statSync(file).isFile());
+  ).filter((file) => !NOT_BUILT_IN.test(file) && statSync(file).isFile());
 
   const hash = createHash('sha256').update(process.env.PROXY_URL ?? '');
   for (const file of [...SOURCE_FILES, ...inFolders.sort()])

@@ -2,19 +2,30 @@ import {
   MAX_CLASS_LOOKUPS,
   trainsBetweenSchema,
   type BetweenSearch,
+  type TrainsBetween,
 } from '@/src/domain/records/between';
-import { replyOf } from '@/src/domain/records/reply';
+import { replyOf, type Reply } from '@/src/domain/records/reply';
 import type { TrainSummary } from '@/src/domain/records/train';
+import { timetableBetween } from '@/src/domain/timetable/between';
 import { askProxy } from './client';
 import { purposeParams, type FetchOptions } from './purpose';
-import { cachedQuery } from './query';
+import { cachedQuery, type RailQuery } from './query';
 import { cacheResponse } from './responseCache';
+import { outranksTimetable, timetableProvenance } from './timetable';
 
 const betweenReplySchema = replyOf(trainsBetweenSchema);
 const url = '/v1/trains';
 
-export const betweenQuery = (search: BetweenSearch) =>
-  cachedQuery(betweenReplySchema, { url, params: { ...search } });
+export const betweenQuery = (search: BetweenSearch): RailQuery<Reply<TrainsBetween>> => ({
+  ...cachedQuery(betweenReplySchema, { url, params: { ...search } }),
+  byTimetable: {
+    answer(timetable, saved) {
+      if (saved && outranksTimetable(saved, timetable)) return saved;
+      const found = timetableBetween(timetable, search);
+      return found ? { ...found, ...timetableProvenance(timetable) } : saved;
+    },
+  },
+});
 
 /**
  * The same trains, with as many classes as the proxy's budget lets it look up just now, those of

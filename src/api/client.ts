@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { errorReplySchema, type ErrorReply } from '@/src/domain/records/reply';
 import { requestCheckingClock } from './clockSync';
+import { hasProvider, SERVICE_URL } from './service';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -19,7 +20,8 @@ export interface RailClient {
 }
 
 /** `unavailable` covers a timeout, a lost connection, a 429 and a 5xx alike. */
-export type RailErrorKind = 'badInput' | 'notFound' | 'doesNotRun' | 'closed' | 'unavailable';
+export type RailErrorKind =
+  'badInput' | 'notFound' | 'doesNotRun' | 'closed' | 'noProvider' | 'unavailable';
 
 export class RailError extends Error {
   constructor(
@@ -45,6 +47,7 @@ function refusal(status: number, body: unknown): RailError {
   // A captive portal's 404 is not ours, and must not read as "Not found".
   const details = errorReplySchema.safeParse(body).data?.error;
   if (!details) return new RailError('unavailable');
+  if (details.code === 'NO_PROVIDER') return new RailError('noProvider');
   return new RailError(
     details.reopensAt ? 'closed' : (KIND_BY_STATUS[status] ?? 'unavailable'),
     details,
@@ -64,6 +67,7 @@ export const abandonRequests = () => awaited.clear();
 
 /** Rejects with a `RailError` only: the client's own error would carry the request, PNR and all. */
 export async function askProxy<T>(schema: z.ZodType<T>, request: RailRequest): Promise<T> {
+  if (!hasProvider() && request.url !== SERVICE_URL) throw new RailError('noProvider');
   const sent = { ...request };
   awaited.add(sent);
   const response = await requestCheckingClock(client, sent).catch(() => null);

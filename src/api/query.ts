@@ -1,9 +1,11 @@
 import type { z } from 'zod';
 import { trueNowMs } from '@/src/device/clock';
-import type { Provenance } from '@/src/domain/records/reply';
+import type { Provenance, Reply } from '@/src/domain/records/reply';
+import type { Timetable } from '@/src/domain/timetable/file';
 import { askProxy, type RailRequest } from './client';
 import { purposeParams, type FetchOptions } from './purpose';
 import { cacheResponse, readCachedResponse } from './responseCache';
+import { readTimetable } from './timetable';
 
 /** One question for the proxy, and where its last answer is kept. Usable without React. */
 export interface RailQuery<T> {
@@ -12,14 +14,23 @@ export interface RailQuery<T> {
   freshForMs: number;
   fetch(options?: FetchOptions): Promise<T>;
   readSaved(): Promise<T | null>;
+  /** For a question that the timetable can answer too. */
+  byTimetable?: {
+    /** What its answer depends on, besides the query's key. */
+    key?: string;
+    /** The traveller wants delays, which the timetable lacks. */
+    isLive?: boolean;
+    /** Chooses between the timetable and the provider's saved copy. Null when neither knows. */
+    answer(timetable: Timetable, saved: T | null): T | null;
+  };
 }
 
 /** A GET whose every success is kept in the response cache. */
-export function cachedQuery<T>(
+export function cachedQuery<T extends Provenance>(
   schema: z.ZodType<T>,
   { url, params = {} }: Pick<RailRequest, 'url' | 'params'>,
   freshForMs = 0,
-): RailQuery<T> {
+): RailQuery<Reply<T>> {
   const key = `${url} ${JSON.stringify(params, Object.keys(params).sort())}`;
   return {
     key,
@@ -36,10 +47,7 @@ export function cachedQuery<T>(
   };
 }
 
-/**
- * Spares a call while the saved copy is fresh. Sample data never counts as fresh, so that it
- * cannot outlast the proxy's change to a real provider.
- */
+/** Spares a call while the saved copy is fresh. A sample call costs nothing, so it is always made. */
 export async function savedOrFetched<T extends Provenance>(
   query: RailQuery<T>,
   options?: FetchOptions,
@@ -52,3 +60,23 @@ export async function savedOrFetched<T extends Provenance>(
     trueNowMs() - Date.parse(saved.fetchedAt) < query.freshForMs;
   return isFresh ? saved : query.fetch(options);
 }
+
+/** The best answer that needs no request: the provider's saved copy, or the timetable's. */
+export async function readOffline<T>(query: RailQuery<T>): Promise<T | null> {
+  const saved = await query.readSaved().catch(() => null);
+  if (!query.byTimetable) return saved;
+  const timetable = await readTimetable();
+  return timetable ? query.byTimetable.answer(timetable, saved) : saved;
+}
+
+/** Whether the provider could only confirm what the timetable says, so that its call can wait. */
+export async function isTimetableEnough<T extends Provenance>({ byTimetable }: RailQuery<T>) {
+  const timetable = byTimetable && !byTimetable.isLive ? await readTimetable() : null;
+  return timetable !== null && byTimetable?.answer(timetable, null)?.timetable?.isOlder === false;
+}
+
+/** The provider's answer if it can be had, or else the offline one. Rejects when there is neither. */
+export const bestAnswer = <T extends Provenance>(query: RailQuery<T>, options?: FetchOptions) =>
+  savedOrFetched(query, options).catch(
+    async (error: unknown): Promise<T> => (await readOffline(query)) ?? Promise.reject(error),
+  );

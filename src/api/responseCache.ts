@@ -48,6 +48,16 @@ export const forgetCacheLedger = () =>
     ledger = undefined;
   });
 
+/** Erases the replies whose keys start so, or only those of them saved before a moment. */
+export const forgetResponses = (keyPrefix: string, savedBeforeMs = Infinity) =>
+  inTurn(async () => {
+    for (const [key, { savedAtMs }] of await entries.readAll(keyPrefix)) {
+      if (savedAtMs >= savedBeforeMs) continue;
+      await entries.remove(key);
+      ledger?.delete(key);
+    }
+  });
+
 export async function readCachedResponse<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
   const entry = await entries.read(key);
   return entry && (schema.safeParse(entry.reply).data ?? null);

@@ -1,8 +1,11 @@
+import { trueNowMs } from '@/src/device/clock';
 import { liveStatusSchema } from '@/src/domain/records/live';
-import { replyOf } from '@/src/domain/records/reply';
-import { scheduleSchema } from '@/src/domain/records/schedule';
-import { DAY_MS } from '@/src/domain/time';
-import { cachedQuery } from './query';
+import { replyOf, type Reply } from '@/src/domain/records/reply';
+import { scheduleSchema, type Schedule } from '@/src/domain/records/schedule';
+import { DAY_MS, istDate } from '@/src/domain/time';
+import { timetableSchedule } from '@/src/domain/timetable/schedule';
+import { cachedQuery, type RailQuery } from './query';
+import { outranksTimetable, timetableProvenance } from './timetable';
 
 const liveReplySchema = replyOf(liveStatusSchema);
 export const scheduleReplySchema = replyOf(scheduleSchema);
@@ -15,5 +18,18 @@ export const liveQuery = (trainNumber: string, startDate: string) =>
     params: { date: startDate },
   });
 
-export const scheduleQuery = (trainNumber: string) =>
-  cachedQuery(scheduleReplySchema, { url: `${trainUrl(trainNumber)}/schedule` }, DAY_MS);
+/** `startDate` matters only to the timetable, which knows of seasonal times. */
+export const scheduleQuery = (
+  trainNumber: string,
+  startDate = istDate(trueNowMs()),
+): RailQuery<Reply<Schedule>> => ({
+  ...cachedQuery(scheduleReplySchema, { url: `${trainUrl(trainNumber)}/schedule` }, DAY_MS),
+  byTimetable: {
+    key: startDate,
+    answer(timetable, saved) {
+      if (saved && outranksTimetable(saved, timetable)) return saved;
+      const schedule = timetableSchedule(timetable, trainNumber, startDate);
+      return schedule ? { ...timetableProvenance(timetable), ...schedule } : saved;
+    },
+  },
+});

@@ -1,8 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
+import { STORAGE_ROOT, storageKey, type World } from './storageKeys';
 
-/** The stored format's version is part of every key: `seeti/v1/<collection>/<id>`. */
-const ROOT = 'seeti/v1/';
+let world: World = 'real';
+
+export function setStorageWorld(chosen: World) {
+  world = chosen;
+}
+
+const prefixOf = (name: string) => storageKey(world, `${name}/`);
 
 /** The one collection that can be fetched again, so the only one given up to make room. */
 export const RESPONSE_CACHE = 'cache';
@@ -16,15 +22,15 @@ async function removeUnder(prefix: string) {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
-export const eraseStorage = () => removeUnder(ROOT);
+export const eraseStorage = () => removeUnder(STORAGE_ROOT);
 
-export const hasRecords = async (name: string) => (await keysUnder(`${ROOT}${name}/`)).length > 0;
+export const hasRecords = async (name: string) => (await keysUnder(prefixOf(name))).length > 0;
 
 export interface Collection<T> {
   /** Null when the record is missing or damaged. */
   read(id: string): Promise<T | null>;
-  /** Every sound record, by id. */
-  readAll(): Promise<Map<string, T>>;
+  /** Every sound record by id, or only those whose id starts so. */
+  readAll(idPrefix?: string): Promise<Map<string, T>>;
   /** The stored length of every record, damaged ones included. */
   sizes(): Promise<Map<string, number>>;
   write(id: string, record: T): Promise<void>;
@@ -33,8 +39,6 @@ export interface Collection<T> {
 
 /** Keeps each record under a key of its own, so that a damaged one loses no other. */
 export function collection<T>(name: string, schema: Pick<z.ZodType<T>, 'parse'>): Collection<T> {
-  const prefix = `${ROOT}${name}/`;
-
   function decode(json: string | null): T | null {
     if (json === null) return null;
     try {
@@ -44,9 +48,10 @@ export function collection<T>(name: string, schema: Pick<z.ZodType<T>, 'parse'>)
     }
   }
 
-  async function mapRows<Value>(convert: (json: string | null) => Value | null) {
+  async function mapRows<Value>(convert: (json: string | null) => Value | null, idPrefix = '') {
+    const prefix = prefixOf(name);
     const values = new Map<string, Value>();
-    for (const [key, json] of await AsyncStorage.multiGet(await keysUnder(prefix))) {
+    for (const [key, json] of await AsyncStorage.multiGet(await keysUnder(prefix + idPrefix))) {
       const value = convert(json);
       if (value !== null) values.set(key.slice(prefix.length), value);
     }
@@ -54,18 +59,20 @@ export function collection<T>(name: string, schema: Pick<z.ZodType<T>, 'parse'>)
   }
 
   return {
-    read: async (id) => decode(await AsyncStorage.getItem(prefix + id)),
-    readAll: () => mapRows(decode),
+    read: async (id) => decode(await AsyncStorage.getItem(prefixOf(name) + id)),
+    readAll: (idPrefix) => mapRows(decode, idPrefix),
     sizes: () => mapRows((json) => json?.length ?? null),
-    remove: (id) => AsyncStorage.removeItem(prefix + id),
+    remove: (id) => AsyncStorage.removeItem(prefixOf(name) + id),
     async write(id, record) {
+      const key = prefixOf(name) + id;
       const json = JSON.stringify(record);
       try {
-        await AsyncStorage.setItem(prefix + id, json);
+        await AsyncStorage.setItem(key, json);
       } catch (error) {
         if (name === RESPONSE_CACHE) throw error;
-        await removeUnder(`${ROOT}${RESPONSE_CACHE}/`);
-        await AsyncStorage.setItem(prefix + id, json);
+        await removeUnder(storageKey('sample', `${RESPONSE_CACHE}/`));
+        await removeUnder(storageKey('real', `${RESPONSE_CACHE}/`));
+        await AsyncStorage.setItem(key, json);
       }
     },
   };

@@ -1,4 +1,6 @@
 import { askProxy, REQUEST_TIMEOUT_MS, type RailError } from '@/src/api/client';
+import { purposeParams } from '@/src/api/purpose';
+import { readTimetable } from '@/src/api/timetable';
 import { trueNowMs } from '@/src/device/clock';
 import { directorySchema } from '@/src/domain/records/directory';
 import { replyOf } from '@/src/domain/records/reply';
@@ -33,9 +35,10 @@ async function refresh() {
   if (isWithin(PAUSE_AFTER_TIMEOUT_MS, timedOutAtMs)) return;
 
   const askedAtMs = trueNowMs();
-  const reply = await askProxy(replySchema, { url: '/v1/directory' }).catch(
-    (error: RailError) => error,
-  );
+  const reply = await askProxy(replySchema, {
+    url: '/v1/directory',
+    params: purposeParams({ isAutomatic: (await readTimetable()) !== null }),
+  }).catch((error: RailError) => error);
   if (reply instanceof Error) {
     if (!isWithin(REQUEST_TIMEOUT_MS, askedAtMs)) timedOutAtMs = trueNowMs();
     // The sample provider always has its names, so a proxy that answers without any has left it.

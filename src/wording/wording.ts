@@ -27,6 +27,9 @@ export function wordingFor({ language, clock24 }: { language: Language; clock24:
     `${Number(date.slice(8))} ${months[Number(date.slice(5, 7)) - 1]}`;
   /** `Thu 9 Oct` */
   const date = (day: string) => `${weekday(day)} ${dayMonth(day)}`;
+  /** `August 2026`, from a date or `2026-08`. */
+  const month = (day: string) =>
+    `${t('months_long').split(' ')[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
 
   /** The time, with its date when that is not today. */
   function moment(at: Moment, nowMs: number) {
@@ -78,6 +81,7 @@ export function wordingFor({ language, clock24 }: { language: Language; clock24:
     weekday,
     dayMonth,
     date,
+    month,
     moment,
     duration,
     ago,

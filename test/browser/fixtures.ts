@@ -1,10 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
-import { serve } from '@/dev/serve';
-import { chromiumPath } from '../support/needs';
+import { startSampleProvider } from '@/dev/provider/server';
+import { NO_LIMITS, serve } from '@/dev/serve';
+import { storageKey } from '@/src/device/storageKeys';
+import { chromiumPath, has } from '../support/needs';
+import { smallTimetableBytes } from '../timetable/smallFeed';
+import { wholeTimetableFile } from '../timetable/wholeFeed';
 
 export { expect };
-
-const STORAGE_ROOT = 'seeti/v1/';
 
 /** Steers the sample provider. A pattern is matched against the path and query that it is asked. */
 function steerableProvider() {
@@ -48,6 +51,10 @@ export const test = base.extend({
 
   /** Options for `test.use`. */
   startsAt: ['2027-01-07T13:10:00+05:30', { option: true }],
+  /** `sample`; `timetable`, with no key; or `provider`, with a key and the timetable too. */
+  world: ['sample', { option: true }],
+  /** The timetable of those last two: `whole` or `small`. */
+  feed: ['whole', { option: true }],
   settings: [null, { option: true }],
   proxyEnv: [{}, { option: true }],
   webRoot: ['build/web', { option: true }],
@@ -77,39 +84,66 @@ export const test = base.extend({
 
   provider: async ({ server }, provide) => provide(server.provider),
 
-  server: async ({ proxyEnv, webRoot }, provide) => {
+  timetable: async ({ world, feed }, provide) => {
+    if (world === 'sample') return provide(null);
+    if (feed === 'small') return provide(smallTimetableBytes());
+    base.skip(!has('../shared'), 'The whole feed is in ../shared.');
+    return provide(readFileSync(await wholeTimetableFile()));
+  },
+
+  server: async ({ world, timetable, proxyEnv, webRoot }, provide) => {
     let offsetMs = 0;
     const now = () => Date.now() + offsetMs;
     const setNow = (atMs) => (offsetMs = atMs - Date.now());
     const provider = steerableProvider();
-    const { url, close } = await serve({
+    const { intercept } = provider;
+    const keyed = world === 'provider' ? await startSampleProvider({ now, intercept }) : null;
+    const keyEnv = keyed && { ...NO_LIMITS, RAIL_API_URL: keyed.url, RAIL_API_KEY: keyed.key };
+    const { url, mode, close } = await serve({
       port: 0,
       webRoot,
-      env: proxyEnv,
+      timetable,
+      env: { ...keyEnv, ...proxyEnv },
       writeLog: () => {},
       now,
-      sample: { intercept: provider.intercept },
+      sample: { intercept },
     });
-    await provide({ url, now, setNow, provider });
+    await provide({ url, mode, now, setNow, provider });
     // A call that a test left hanging must not hold up the next test.
     void close();
+    void keyed?.close();
   },
 
   baseURL: async ({ server }, provide) => provide(server.url),
 
-  /** Puts records, such as `{ 'recents/1': {…} }`, in storage before the app first opens. */
-  seedStorage: async ({ context }, provide) => {
+  /** The whole key of a record, such as `pnrs/2000000012`, in the world that the app starts in. */
+  storageKey: async ({ server }, provide) =>
+    provide((path) => storageKey(server.mode === 'sample' ? 'sample' : 'real', path)),
+
+  /** Puts texts in storage under their whole keys, before the app first opens. */
+  seedKeys: async ({ context }, provide) => {
     let batch = 0;
-    await provide((records) =>
+    await provide((rows) =>
       context.addInitScript(
-        ({ root, rows, mark }) => {
+        ([texts, mark]) => {
           if (location.protocol !== 'http:' || localStorage.getItem(mark)) return;
           localStorage.setItem(mark, 'done');
-          for (const [key, row] of Object.entries(rows))
-            localStorage.setItem(root + key, typeof row === 'string' ? row : JSON.stringify(row));
+          for (const [key, text] of Object.entries(texts)) localStorage.setItem(key, text);
         },
-        { root: STORAGE_ROOT, rows: records, mark: `seeded/${batch++}` },
+        [rows, `seeded/${batch++}`],
       ),
+    );
+  },
+
+  /** Puts records, such as `{ 'recents/1': {…} }`, in storage as an earlier visit would have. */
+  seedStorage: async ({ server: { mode }, storageKey: keyOf, seedKeys }, provide) => {
+    const visit = { 'service/current': { mode, world: mode === 'sample' ? mode : 'real' } };
+    const asRow = ([path, row]) => [
+      keyOf(path),
+      typeof row === 'string' ? row : JSON.stringify(row),
+    ];
+    await provide((records) =>
+      seedKeys(Object.fromEntries(Object.entries({ ...visit, ...records }).map(asRow))),
     );
   },
 

@@ -20,7 +20,12 @@ export async function savePnr(page, pnr) {
   await checkPnr(page, pnr);
   await page.getByRole('switch', { name: 'Save on Home' }).click();
   await expect
-    .poll(() => page.evaluate((key) => localStorage.getItem(key), `seeti/v1/pnrs/${pnr}`))
+    .poll(() =>
+      page.evaluate(
+        (path) => Object.entries(localStorage).find(([key]) => key.endsWith(path))?.[1],
+        `/pnrs/${pnr}`,
+      ),
+    )
     .toContain('startDate');
 }
 

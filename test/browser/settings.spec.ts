@@ -43,7 +43,7 @@ test('clearing asks first, names the armed alarm, and then leaves nothing', asyn
   await expect(page.getByRole('dialog')).toContainText('Your alarm for Kota Jn is on');
   await alarm.tap('Cancel');
   expect(await page.evaluate(() => Object.keys(localStorage))).toContain(
-    'seeti/v1/pnrs/2000000012',
+    'seeti/v1/sample/pnrs/2000000012',
   );
 
   await page.evaluate(() => {

@@ -1,4 +1,6 @@
-import type { RailClient, RailRequest } from '@/src/api/client';
+import { setRailClient, type RailClient, type RailRequest } from '@/src/api/client';
+import { SERVICE_URL } from '@/src/api/service';
+import { refreshService } from '@/src/api/world';
 import { istInstant } from '@/src/domain/time';
 import { settingsStore } from '@/src/stores/settings';
 import * as records from './records';
@@ -22,6 +24,7 @@ function recordFor({ url, params: { date = '' } = {}, data }: RailRequest): obje
     '/v1/stations/NDLS/board': records.board,
     '/v1/pnr': () => (isKnownPnr ? records.waitlistedTicket() : undefined),
     '/v1/directory': () => ({ stations: {}, trains: { [train.number]: train.name } }),
+    [SERVICE_URL]: () => ({ mode: 'sample', timetable: null }),
     '/v1/examples': () => ({ examples: [] }),
   };
   return routes[url]?.();
@@ -32,7 +35,7 @@ export function createFakeClient({ delayMs = 0, failWith }: Behaviour = {}): Rai
   return {
     async request(request) {
       await new Promise((resolve) => setTimeout(resolve, delayMs));
-      const record = failWith ? undefined : recordFor(request);
+      const record = failWith && request.url !== SERVICE_URL ? undefined : recordFor(request);
       return record
         ? { status: 200, data: { ...record, fetchedAt: istInstant(Date.now()), sample: true } }
         : {
@@ -56,3 +59,11 @@ export const clientChosenInSettings = (real: RailClient): RailClient => ({
     return (client === 'real' ? real : createFakeClient(BEHAVIOURS[client])).request(request);
   },
 });
+
+/** The fake's records are samples, so choosing it opens the sample world. */
+export function letSettingsChooseClient(real: RailClient) {
+  setRailClient(clientChosenInSettings(real));
+  settingsStore.subscribe((now, before) => {
+    if (now.client !== before.client) refreshService().catch(() => false);
+  });
+}

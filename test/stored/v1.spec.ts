@@ -3,18 +3,14 @@ import store from './v1.json';
 
 test.use({ geolocation: southOfKota(700) });
 
-const records = Object.fromEntries(
-  Object.entries(store).map(([key, json]) => [key.replace('seeti/v1/', ''), json]),
-);
-
 test.beforeEach(({ page }) => page.route('**/v1/**', (route) => route.abort()));
 
 test('a version-1 store shows its settings, PNRs, searches, alarms and saved answers', async ({
   page,
   alarm,
-  seedStorage,
+  seedKeys,
 }) => {
-  await seedStorage(records);
+  await seedKeys(store);
   await page.goto('/');
   await expect(page.getByTestId('saved-journey')).toHaveCount(2);
   await expect(page.getByTestId('journey-hero')).toContainText('5:00 pm');
@@ -37,8 +33,12 @@ test('a version-1 store shows its settings, PNRs, searches, alarms and saved ans
   }
 });
 
-test('damaged records cost none of their neighbours', async ({ page, alarm, seedStorage }) => {
-  await seedStorage({ ...records, 'pnrs/2000000002': '{"ticket":', 'settings/current': '[]' });
+test('damaged records cost none of their neighbours', async ({ page, alarm, seedKeys }) => {
+  await seedKeys({
+    ...store,
+    'seeti/v1/pnrs/2000000002': '{"ticket":',
+    'seeti/v1/settings/current': '[]',
+  });
   await page.goto('/');
   await expect(page.getByTestId('saved-journey')).toHaveText([/WL 12/]);
   await page.getByRole('tab', { name: 'Alarm' }).click();

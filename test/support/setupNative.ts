@@ -15,3 +15,8 @@ jest.mock('react-native-maps', () => ({
   Marker: 'MapMarker',
   Polyline: 'MapPolyline',
 }));
+jest.mock('@/src/device/timetableFile', () => ({
+  readDownloadedTimetable: async () => undefined,
+  readBundledTimetable: async () => undefined,
+  siteTimetable: () => null,
+}));

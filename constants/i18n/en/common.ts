@@ -26,7 +26,6 @@ export const common = {
   loading: 'Loading',
 
   not_found: 'Not found',
-  not_found_hint: 'Check what you typed and try again.',
   bad_input: 'That search can’t be made',
   bad_input_hint: 'Check the number, the stations and the date.',
   does_not_run: 'Does not run on this day',

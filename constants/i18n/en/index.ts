@@ -10,11 +10,13 @@ import { run } from './run';
 import { schedule } from './schedule';
 import { seats } from './seats';
 import { settings } from './settings';
+import { sources } from './sources';
 import { stations } from './stations';
 import { trains } from './trains';
 
 export const en = {
   ...common,
+  ...sources,
   ...stations,
   ...home,
   ...run,

@@ -28,7 +28,6 @@ export const common: typeof english = {
   loading: 'लोड हो रहा है',
 
   not_found: 'नहीं मिला',
-  not_found_hint: 'जो लिखा है उसे जाँचकर फिर कोशिश करें।',
   bad_input: 'यह खोज नहीं हो सकती',
   bad_input_hint: 'नंबर, स्टेशन और तारीख़ जाँच लें।',
   does_not_run: 'इस दिन नहीं चलती',

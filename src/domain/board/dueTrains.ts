@@ -2,7 +2,7 @@ import type { Board, BoardEntry } from '../records/board';
 import type { Reply } from '../records/reply';
 import { MINUTE_MS } from '../time';
 
-const WINDOW_MIN = 120;
+export const WINDOW_MIN = 120;
 /** With no word of its leaving, a train counts as due this long past its time. */
 const LINGER_MIN = 10;
 /** An older board cannot say that a train is at the platform, or that none is due. */

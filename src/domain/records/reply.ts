@@ -15,7 +15,10 @@ const provenanceSchema = z.object({
   /** Invented by the sample provider. */
   sample: z.literal(true).optional(),
 });
-export type Provenance = z.infer<typeof provenanceSchema>;
+export type Provenance = z.infer<typeof provenanceSchema> & {
+  /** Worked out on the phone from its timetable, so never sent or stored. `month` is `YYYY-MM`. */
+  timetable?: { month: string; isOlder: boolean };
+};
 
 /** A record as the proxy sends it. */
 export type Reply<T> = T & Provenance;

@@ -1,0 +1,74 @@
+import { downloadFile } from '@/src/api/proxyClient';
+import { isSampleWorld, serviceStore } from '@/src/api/service';
+import { timetableStore } from '@/src/api/timetable';
+import {
+  keepTimetable,
+  readBundledTimetable,
+  readDownloadedTimetable,
+  siteTimetable,
+} from '@/src/device/timetableFile';
+import { isWholeTimetable, openTimetable } from '@/src/domain/timetable/file';
+
+/** Of two published on the same day, the first given. */
+const newest = <Edition extends { publishedOn: string }>(editions: (Edition | null)[]) =>
+  editions.reduce((best, next) =>
+    next && (!best || next.publishedOn > best.publishedOn) ? next : best,
+  );
+
+/** Null for a file that is missing or damaged, as another may serve or be downloaded. */
+const open = (read: () => Promise<Uint8Array | undefined>) =>
+  read()
+    .then((bytes) => bytes && openTimetable(bytes))
+    .then((timetable) => (timetable ? { ...timetable.edition, timetable } : null))
+    .catch(() => null);
+
+function wantedDownload(inUse = timetableStore.getState().timetable?.edition) {
+  const { timetable: served } = serviceStore.getState();
+  const offer = newest([served && { ...served, url: '/v1/timetable' }, siteTimetable()]);
+  if (!offer || isSampleWorld()) return null;
+  return !inUse || (offer.id !== inUse.id && offer.publishedOn >= inUse.publishedOn) ? offer : null;
+}
+
+async function openLocalFile() {
+  timetableStore.setState({ status: 'opening' });
+  const local = newest(
+    await Promise.all([readDownloadedTimetable, readBundledTimetable].map(open)),
+  );
+  if (local) timetableStore.setState({ timetable: local.timetable });
+}
+
+let opening: Promise<void> | undefined;
+
+async function update() {
+  await (opening ??= openLocalFile());
+  for (let offer = wantedDownload(); offer; offer = wantedDownload()) {
+    const { url, id, byteLength } = offer;
+    timetableStore.setState({ status: 'downloading', progress: 0 });
+    const bytes = await downloadFile(url, (loaded) =>
+      timetableStore.setState({ progress: loaded / byteLength }),
+    );
+    const timetable = isWholeTimetable(bytes) ? openTimetable(bytes) : null;
+    if (timetable?.edition.id !== id)
+      throw new Error('This is not the timetable that was offered.');
+    // With no room to keep it, it serves until the app closes.
+    await keepTimetable(bytes).catch(() => false);
+    timetableStore.setState({ timetable });
+  }
+}
+
+let underWay: Promise<void> | undefined;
+
+function finish(status: 'idle' | 'failed') {
+  underWay = undefined;
+  timetableStore.setState({ status });
+}
+
+/**
+ * Opens the newest timetable on the device, then downloads a newer one if any is offered. That one
+ * takes over only once it is whole. Never rejects.
+ */
+export const updateTimetable = () =>
+  (underWay ??= update().then(
+    () => finish('idle'),
+    () => finish('failed'),
+  ));
