@@ -1,5 +1,6 @@
 import { alarm } from './alarm';
 import { board } from './board';
+import { coaches } from './coaches';
 import { common } from './common';
 import { home } from './home';
 import { live } from './live';
@@ -24,6 +25,7 @@ export const hi = {
   ...alarm,
   ...ring,
   ...pnr,
+  ...coaches,
   ...seats,
   ...trains,
   ...board,

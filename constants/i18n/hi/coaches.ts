@@ -1,0 +1,25 @@
+import type { coaches as english } from '../en/coaches';
+
+export const coaches: typeof english = {
+  coach_in_front: '{coach} ट्रेन में आगे की ओर है',
+  coach_in_middle: '{coach} ट्रेन के बीच में है',
+  coach_in_rear: '{coach} ट्रेन में पीछे की ओर है',
+  coach_rear_end: 'पीछे',
+  coach_show_all: 'सभी कोच',
+  coach_kind_lpr: 'सामान और जनरेटर का डिब्बा',
+  coach_kind_eog: 'जनरेटर का डिब्बा',
+  coach_kind_slr: 'सामान और गार्ड का डिब्बा',
+  coach_kind_slrd: 'सामान, गार्ड और दिव्यांग यात्री',
+  coach_kind_gen: 'अनारक्षित',
+  coach_kind_pc: 'पैंट्री कार',
+  coach_kind_vp: 'पार्सल का डिब्बा',
+  coach_kind_pwd: 'दिव्यांग यात्री',
+  coach_kind_lds: 'केवल महिलाएँ',
+  coach_bay: 'कोच {coach}, बर्थ {first} से {last}',
+  coach_bay_spoken: '{title}। आपकी: {berths}',
+  coach_bay_hint: 'इस तरह के कोच की सामान्य बनावट।',
+  coach_side: 'साइड',
+  coach_level_lower: 'निचली',
+  coach_level_middle: 'बीच की',
+  coach_level_upper: 'ऊपरी',
+};
