@@ -26,7 +26,7 @@ export type StackParams = {
   Board: LinkParams<'station'>;
   Schedule: LinkParams<'train'>;
   AlarmSetup: LinkParams<'station' | 'train' | 'date'>;
-  MetroMap: { city: string };
+  MetroMap: { city: string; from?: string; to?: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -3,6 +3,8 @@ export interface Choice {
   id: string;
   title: string;
   note?: string;
+  /** Shown in place of the id. Null for none. */
+  badge?: string | null;
 }
 
 /** What a picker offers for the text typed so far. */

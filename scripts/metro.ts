@@ -5,6 +5,7 @@ import { cities } from './metro/cities';
 import { describeMap, METRO_ASSETS } from './metro/describe';
 import type { Scheme } from './metro/inks';
 import type { CityLayout } from './metro/layout';
+import { planOf } from './metro/plan';
 import { imageFile, renderMap, type ImageKind } from './metro/render';
 import { runCommand } from './runCommand';
 
@@ -38,10 +39,12 @@ async function writeModule(file: string, code: string) {
 runCommand(async () => {
   // A faulty layout throws here, while the old images are still in place.
   const maps = JSON.stringify(cities.map(describeMap));
+  const plans = Object.fromEntries(cities.map((city) => [city.cityId, planOf(city)]));
   await rm(METRO_ASSETS, { recursive: true, force: true });
   await mkdir(METRO_ASSETS);
 
   const images = await Promise.all(cities.map(writeCity));
   await writeModule('images.ts', `export const mapImages = { ${images} };`);
   await writeModule('maps.ts', `export const bundledMaps = ${maps} as const;`);
+  await writeModule('plans.ts', `export const metroPlans = ${JSON.stringify(plans)} as const;`);
 });

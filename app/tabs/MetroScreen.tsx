@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { CityList } from '@/components/metro/CityList';
+import { StationFinder } from '@/components/metro/StationFinder';
 import { Screen } from '@/components/ui/Screen';
 import { useWording } from '@/hooks/useWording';
 import type { TabProps } from '../routes';
@@ -9,7 +10,9 @@ export function MetroScreen() {
   const { t } = useWording();
   return (
     <Screen title={t('title_metro')} subtitle={t('metro_works_offline')}>
-      <CityList onOpen={(city) => navigation.navigate('MetroMap', { city })} />
+      <StationFinder onOpen={(city, from) => navigation.navigate('MetroMap', { city, from })}>
+        <CityList onOpen={(city) => navigation.navigate('MetroMap', { city })} />
+      </StationFinder>
     </Screen>
   );
 }

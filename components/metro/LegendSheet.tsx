@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Info from 'lucide-react-native/icons/info';
+import TrainFront from 'lucide-react-native/icons/train-front';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -35,6 +36,7 @@ export function LegendSheet({ map, ...sheet }: Props) {
           />
         ))}
         <ListRow leading={<Icon glyph={Circle} />} title={t('metro_interchange')} />
+        <ListRow leading={<Icon glyph={TrainFront} />} title={t('metro_railway')} />
         {map.hasWalks && <ListRow leading={<Icon glyph={Ellipsis} />} title={t('metro_walk')} />}
       </View>
       <Notice

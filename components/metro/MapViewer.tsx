@@ -3,8 +3,8 @@ import List from 'lucide-react-native/icons/list';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Shrink from 'lucide-react-native/icons/shrink';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -13,14 +13,31 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
+import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import type { CityMap } from './cityMaps';
-import { MapImage, sheetSize } from './MapImage';
+import { MapImage } from './MapImage';
+import { RouteOverlay } from './RouteOverlay';
+import { RoutePanel } from './RoutePanel';
+import type { MetroSelection } from './selection';
+import { onSheet, sheetSize } from './sheet';
 import { usePanZoom } from './usePanZoom';
 
-export function MapViewer({ map, onShowLegend }: { map: CityMap; onShowLegend: () => void }) {
+const pointsOf = ({ from, to, route }: MetroSelection) =>
+  (
+    route?.legs.flatMap(({ course }) => course) ??
+    [from, to].flatMap((end) => (end ? [end.at] : []))
+  ).map(onSheet);
+
+interface Props {
+  map: CityMap;
+  selection: MetroSelection;
+  onShowLegend: () => void;
+}
+
+export function MapViewer({ map, selection, onShowLegend }: Props) {
   const styles = useStyles(makeStyles);
   const { t } = useWording();
   const insets = useSafeAreaInsets();
@@ -28,7 +45,10 @@ export function MapViewer({ map, onShowLegend }: { map: CityMap; onShowLegend: (
   const [hasFailed, setHasFailed] = useState(false);
   // On the web an image loads again whenever its handler changes.
   const fail = useCallback(() => setHasFailed(true), []);
-  const zoom = usePanZoom({ sheet: sheetSize(map), frame });
+  const [isLoaded, setIsLoaded] = useState(false);
+  const finishLoading = useCallback(() => setIsLoaded(true), []);
+  const shown = useMemo(() => pointsOf(selection), [selection]);
+  const zoom = usePanZoom({ sheet: sheetSize(map), frame }, shown);
 
   if (hasFailed) {
     return (
@@ -50,9 +70,20 @@ export function MapViewer({ map, onShowLegend }: { map: CityMap; onShowLegend: (
           onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
           style={styles.frame}
         >
-          {frame.width > 0 && <MapImage map={map} viewport={zoom.viewport} onError={fail} />}
+          {frame.width > 0 && (
+            <MapImage map={map} viewport={zoom.viewport} onLoad={finishLoading} onError={fail}>
+              <RouteOverlay map={map} selection={selection} viewport={zoom.viewport} />
+            </MapImage>
+          )}
+          {!isLoaded && (
+            <Row role="status" style={styles.loading}>
+              <ActivityIndicator aria-hidden />
+              <Text variant="caption">{t('metro_loading')}</Text>
+            </Row>
+          )}
         </View>
       </GestureDetector>
+      <RoutePanel map={map} selection={selection} />
       <Column
         gap="sm"
         style={[styles.inset, styles.controls, { paddingBottom: insets.bottom + space.sm }]}
@@ -105,6 +136,13 @@ const makeStyles = (palette: Palette) =>
       overflow: 'hidden',
       backgroundColor: palette.card,
       boxShadow: `0 0 0 1px ${palette.line}`,
+    },
+    loading: {
+      position: 'absolute',
+      top: space.md,
+      padding: space.sm,
+      borderRadius: radius.lg,
+      backgroundColor: palette.well,
     },
     inset: { paddingHorizontal: space.gutter },
     controls: { paddingTop: space.md },

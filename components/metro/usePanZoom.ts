@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   useAnimatedReaction,
@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import {
   confine,
   fitScale,
+  framing,
   FULL_SCALE,
   slack,
   zoomAbout,
@@ -24,8 +25,8 @@ const TO_FIT = 0;
 const GLIDE = { duration: 220 };
 const TAP_SLOP = 24;
 
-/** Pinch, pan, fling and double tap on a sheet, which starts fitted to its frame. */
-export function usePanZoom(stage: Stage) {
+/** Pinch, pan, fling and double tap on a sheet, which moves by itself to hold the `shown` points. */
+export function usePanZoom(stage: Stage, shown: readonly Position[]) {
   const scale = useSharedValue(TO_FIT);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -44,15 +45,21 @@ export function usePanZoom(stage: Stage) {
     y.set(to.y);
   };
 
-  const glide = (factor: number, focus: Position) => {
+  const glideTo = (to: Viewport) => {
     'worklet';
-    const from = current();
-    const to = zoomAbout(from, factor, focus, stage);
-    jumpTo(from);
+    jumpTo(current());
     scale.set(withTiming(to.scale, GLIDE));
     x.set(withTiming(to.x, GLIDE));
     y.set(withTiming(to.y, GLIDE));
   };
+
+  const glide = (factor: number, focus: Position) => {
+    'worklet';
+    glideTo(zoomAbout(current(), factor, focus, stage));
+  };
+
+  const show = useEffectEvent(() => stage.frame.width > 0 && glideTo(framing(shown, stage)));
+  useEffect(() => void show(), [shown, stage.frame.width, stage.frame.height]);
 
   // The pinch's own focal point is measured from the window on the web, but from the view on phones.
   const midpoint = useSharedValue({ x: 0, y: 0 });

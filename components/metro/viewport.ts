@@ -56,3 +56,21 @@ export function zoomAbout(from: Viewport, factor: number, focus: Position, stage
   const y = from.y * growth + (focus.y - stage.frame.height / 2) * (1 - growth);
   return confine({ scale, x, y }, stage);
 }
+
+const FRAME_MARGIN = 28;
+
+/** The closest view that holds these points of the sheet. With none, the whole sheet. */
+export function framing(points: readonly Position[], stage: Stage): Viewport {
+  if (points.length === 0) return confine({ scale: 0, x: 0, y: 0 }, stage);
+  const along = (axis: 'x' | 'y', side: keyof Size) => {
+    const values = points.map((point) => point[axis]);
+    const [least, most] = [Math.min(...values), Math.max(...values)];
+    return {
+      scale: Math.max(1, stage.frame[side] - 2 * FRAME_MARGIN) / (most - least),
+      offset: (stage.sheet[side] - least - most) / 2,
+    };
+  };
+  const [across, down] = [along('x', 'width'), along('y', 'height')];
+  const scale = within(Math.min(across.scale, down.scale), fitScale(stage), FULL_SCALE);
+  return confine({ scale, x: across.offset * scale, y: down.offset * scale }, stage);
+}

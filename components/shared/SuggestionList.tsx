@@ -30,7 +30,7 @@ export function SuggestionList({ suggestions: { sections, whenEmpty }, onPick, i
         testID="suggestion"
         title={choice.title}
         subtitle={choice.note}
-        trailing={<Badge label={choice.id} />}
+        trailing={choice.badge !== null && <Badge label={choice.badge ?? choice.id} />}
         onPress={() => onPick(choice.id)}
       />
     ));

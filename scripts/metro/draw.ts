@@ -21,6 +21,16 @@ function changeMarker(platforms: Point[], pen: Pen) {
   return stroke(path, pen.text, 1.7) + stroke(path, pen.land, 1.14);
 }
 
+/** The front of a train, on a disc. */
+const railwayMarker = (at: Point, pen: Pen) =>
+  disc(at, 0.85, pen.text) +
+  `<g transform="translate(${at})">${[
+    stroke('M-.26,-.42H.26V.16H-.26Z', pen.land, 0.26, `fill="${pen.land}"`),
+    stroke('M-.2,.3L-.34,.54M.2,.3L.34,.54', pen.land, 0.11),
+    stroke('M-.13,-.25H.13', pen.text, 0.28),
+    stroke('M-.19,.11h0M.19,.11h0', pen.text, 0.14),
+  ].join('')}</g>`;
+
 const walkLink = (from: Point, to: Point, pen: Pen) =>
   stroke(`M${from}L${to}`, pen.text, 0.3, 'stroke-dasharray="0 0.5"');
 
@@ -61,6 +71,7 @@ function titleAndKey({ keyAt: [x, y], title, version, lines, walks }: CityLayout
     sign: stroke('M0.3,0H3.7', colour, TRACK_WIDTH),
   }));
   rows.push({ name: 'Interchange', sign: changeMarker([[2, 0]], pen) });
+  rows.push({ name: 'Railway nearby', sign: railwayMarker([2, 0], pen) });
   if (walks) rows.push({ name: 'Walk between stations', sign: walkLink([0.5, 0], [3.6, 0], pen) });
   return [
     pen.write(title, [x, y + 1], pen.text, { size: 2.4, weight: 700, spacing: -0.05 }),
@@ -75,7 +86,7 @@ function titleAndKey({ keyAt: [x, y], title, version, lines, walks }: CityLayout
 /** A city's map as SVG elements in grid units, in three layers from the bottom up. */
 export function drawCity(city: CityLayout, paper: Paper) {
   const pen = { ...paper, write: lettering(detailPxPerUnit(city)) };
-  const { tracks, stations, walks } = buildNetwork(city);
+  const { tracks, stations, walks, besideRailway } = buildNetwork(city);
   const isChange = (station: Station) =>
     station.platforms.length > 1 || walks.flat().includes(station);
   const { waters = [], rivers = [], captions = {} } = city;
@@ -101,9 +112,12 @@ export function drawCity(city: CityLayout, paper: Paper) {
             )
           : stopMarker(station.at, station.platforms[0]!.line.colour, pen),
       ),
+      ...besideRailway.map(({ at }) => railwayMarker(at, pen)),
     ],
     labels: [
-      ...stations.map((station) => label(station, isChange(station), pen)),
+      ...stations.map((station) =>
+        label(station, isChange(station) || besideRailway.includes(station), pen),
+      ),
       ...city.lines.flatMap((line) => parsePoints(line.tags).map((at) => lineTag(line, at, pen))),
       ...Object.entries(captions).map(([name, at]) =>
         pen.write(name.toUpperCase(), at, pen.quiet, { size: 0.95, lean: 0, spacing: 0.3 }),

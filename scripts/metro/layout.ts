@@ -15,6 +15,8 @@ export interface LineLayout {
   tags: string;
   /** The main route, then branches and detached sections. docs/metro.md gives the notation. */
   routes: string[];
+  /** The end of the main route that a branch's trains run on to. Without it, passengers change. */
+  branchesRunTo?: string;
 }
 
 export interface CityLayout extends Omit<MetroMap, 'assetPath'> {
@@ -26,6 +28,8 @@ export interface CityLayout extends Omit<MetroMap, 'assetPath'> {
   lines: LineLayout[];
   /** Separate stations that passengers walk between. */
   walks?: [string, string][];
+  /** The code of the railway station within a walk of a metro station. */
+  railway?: Record<string, string>;
   /** Courses, as `x,y x,y`. */
   rivers?: string[];
   /** Outlines of seas and lakes, as `x,y x,y`. */

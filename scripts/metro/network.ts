@@ -24,16 +24,25 @@ export interface Station {
   at: Point;
 }
 
+/** A station, or a bend if it has no name. */
+export interface Waypoint {
+  name: string;
+  at: Point;
+}
+
 export interface Track {
   line: LineLayout;
   course: Point[];
   stops: string[];
+  /** Stations and bends, in the order that a train meets them. */
+  waypoints: Waypoint[];
 }
 
 export interface Network {
   tracks: Track[];
   stations: Station[];
   walks: [Station, Station][];
+  besideRailway: Station[];
 }
 
 /** A station, or a bend if it has no name. */
@@ -86,7 +95,17 @@ function spread(steps: Step[]) {
     const course = stretch.flatMap(({ at }) => (at ? [at] : []));
     const loose = stretch.filter(({ at }) => !at);
     const gap = lengthOf(course) / (loose.length + 1);
-    loose.forEach((step, place) => (step.at = pointAlong(course, gap * (place + 1))));
+    const along = new Map<Step, number>();
+    stretch
+      .filter(({ at }) => at)
+      .forEach((step, place) => along.set(step, lengthOf(course.slice(0, place + 1))));
+    loose.forEach((step, place) => {
+      along.set(step, gap * (place + 1));
+      step.at = pointAlong(course, gap * (place + 1));
+    });
+    // A station may have been spread past a bend that is written after it.
+    stretch.sort((a, b) => along.get(a)! - along.get(b)!);
+    steps.splice(pinned[i]!, stretch.length, ...stretch);
   });
 }
 
@@ -123,11 +142,12 @@ function layTrack(line: LineLayout, route: string, stations: Map<string, Station
     }
     stations.set(name, station);
   }
-  return { line, course, stops: stops.map(({ name }) => name) };
+  const waypoints = steps.flatMap(({ name, at }) => (at ? { name, at } : []));
+  return { line, course, stops: stops.map(({ name }) => name), waypoints };
 }
 
 /** Gives every station of a layout its place. Lines that name the same station meet there. */
-export function buildNetwork(city: Pick<CityLayout, 'lines' | 'walks'>): Network {
+export function buildNetwork(city: Pick<CityLayout, 'lines' | 'walks' | 'railway'>): Network {
   const stations = new Map<string, Station>();
   const tracks = city.lines.flatMap((line) =>
     line.routes.map((route) => layTrack(line, route, stations)),
@@ -141,5 +161,6 @@ export function buildNetwork(city: Pick<CityLayout, 'lines' | 'walks'>): Network
     tracks,
     stations: [...stations.values()],
     walks: (city.walks ?? []).map(([from, to]) => [named(from), named(to)]),
+    besideRailway: Object.keys(city.railway ?? {}).map(named),
   };
 }

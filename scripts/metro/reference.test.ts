@@ -1,6 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { haversineKm } from '@/src/domain/geo';
+import { metroStationId } from '@/src/domain/metro/network';
 import { describeWith } from '@/test/support/describeWith';
 import { sharedPath } from '@/test/support/needs';
+import { parseStationTable } from '../stations/table';
 import { cities } from './cities';
 import { buildNetwork } from './network';
 
@@ -41,6 +44,21 @@ describeWith('../shared')('the layouts against open data', () => {
         ...lines.map(lineName),
       ]);
       expect(sorted(drawn)).toEqual(sorted(known));
+    });
+
+    test('links name its stations by the ids of the data', () => {
+      expect(network.stations.map(({ name }) => metroStationId(name)).sort()).toEqual(
+        data.stations.map(({ id }) => id).sort(),
+      );
+    });
+
+    test('each railway station is within a kilometre of its metro station', () => {
+      const table = parseStationTable(readFileSync(sharedPath('data/stations.csv'), 'utf8'));
+      for (const [metroName, railwayCode] of Object.entries(city.railway)) {
+        const metro = data.stations.find(({ name }) => name === metroName);
+        const railway = table.find(({ code }) => code === railwayCode);
+        expect(haversineKm(metro, railway.position)).toBeLessThan(1);
+      }
     });
 
     test('has the walks between stations', () => {

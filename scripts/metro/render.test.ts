@@ -1,12 +1,14 @@
 import { readdirSync, statSync } from 'node:fs';
 import sharp from 'sharp';
 import { bundledMaps } from '@/assets/metro/maps';
+import { metroPlans } from '@/assets/metro/plans';
 import { cities } from './cities';
 import { describeMap, METRO_ASSETS } from './describe';
 import { drawCity } from './draw';
 import { papers } from './inks';
 import { SHEET_CORNER } from './layout';
 import { buildNetwork } from './network';
+import { planOf } from './plan';
 import { imageFile, rasterise, renderMap } from './render';
 
 const PX_PER_UNIT = 8;
@@ -83,6 +85,17 @@ describe.each(cities)('$cityId', (city) => {
 
 test('the bundled list describes the layouts', () => {
   expect(bundledMaps).toMatchObject(cities.map(describeMap));
+});
+
+test.each(cities)('the bundled network of $cityId follows its drawn tracks', (city) => {
+  expect(metroPlans[city.cityId]).toEqual(planOf(city));
+  const offTrack = metroPlans[city.cityId].services.flatMap(({ course }) =>
+    course.slice(1).filter(([x, y], at) => {
+      const [across, down] = [Math.abs(x - course[at][0]), Math.abs(y - course[at][1])];
+      return Math.min(across, down, Math.abs(across - down)) > 1;
+    }),
+  );
+  expect(offTrack).toEqual([]);
 });
 
 test('all the maps together take at most 1.6 MB', () => {

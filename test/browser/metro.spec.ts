@@ -97,6 +97,43 @@ test('the legend names each line with its ends, the date and the credit', async 
   }
 });
 
+test('a railway station’s name leads to its metro station, and on to a route', async ({ page }) => {
+  await page.goto('/metro');
+  await page.getByRole('textbox').fill('Mumbai Central');
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL('/metro/mumbai?from=jagannath-shankar-sheth-metro');
+  const map = await loadedMap(page, 'Mumbai Metro map');
+  await expectWidth(map, await map.evaluate((sheet) => sheet.offsetWidth));
+  await expect(page.getByTestId('pin-jagannath-shankar-sheth-metro')).toBeInViewport();
+  await expect(page.getByText('For Mumbai Central railway station')).toBeVisible();
+
+  await button(page, /^To/).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('oshiwara');
+  await page.keyboard.press('Enter');
+  const steps = page.getByTestId('metro-route');
+  await expect(steps).toContainText(
+    /21 stops · 2 changes.*towards Aarey JVLR.*towards Versova.*Walk to Andheri \(West\).*Oshiwara/,
+  );
+  for (const pin of ['jagannath-shankar-sheth-metro', 'marol-naka', 'oshiwara'])
+    await expect(page.getByTestId(`pin-${pin}`)).toBeInViewport();
+
+  await button(page, 'Swap the stations').click();
+  await expect(steps).toContainText('towards Cuffe Parade');
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/metro');
+});
+
+test('a link shows its route at once, or says why there is none', async ({ page }) => {
+  for (const [link, words] of [
+    ['delhi?from=Jaffrabad&to=yamuna%20vihar', '2 stops · No change'],
+    ['delhi?from=jaffrabad&to=atlantis', 'a station that is not on this map'],
+    ['kolkata?from=joka&to=howrah', 'No line on this map joins these two stations.'],
+  ]) {
+    await page.goto(`/metro/${link}`);
+    await expect(page.getByText(words)).toBeVisible();
+  }
+});
+
 test('an unknown city says Not found and offers the six', async ({ page }) => {
   await page.goto('/metro/pune');
   await expect(page.getByText('Not found')).toBeVisible();

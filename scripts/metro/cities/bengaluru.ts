@@ -8,6 +8,15 @@ export const bengaluru: CityLayout = {
   alsoCredit: '© 2025 Vonter',
   size: [93, 98],
   keyAt: [42, 4],
+  railway: {
+    'Krantivira Sangolli Rayanna Railway Station': 'SBC',
+    'Nadaprabhu Kempegowda Station, Majestic': 'SBC',
+    Yeshwantpur: 'YPR',
+    Krishnarajapura: 'KJM',
+    'Whitefield (Kadugodi)': 'WFD',
+    Baiyappanahalli: 'BYPL',
+    'Kengeri Bus Terminal': 'KGI',
+  },
   lines: [
     {
       id: 'purple',

@@ -10,6 +10,15 @@ export const chennai: CityLayout = {
   keyAt: [2, 4],
   waters: ['70,-4 58,-4 58,30 50,38 50,56 45,61 45,84 70,84'],
   captions: { 'Bay of Bengal': [55, 66] },
+  railway: {
+    'Central Metro': 'MAS',
+    'Egmore Metro': 'MS',
+    Guindy: 'GDY',
+    'St. Thomas Mount': 'STM',
+    'Chennai International Airport': 'TLM',
+    Washermanpet: 'WST',
+    'Wimco Nagar': 'WCN',
+  },
   lines: [
     {
       id: 'blue',

@@ -20,6 +20,20 @@ export const delhi: CityLayout = {
     ['Noida Sector 52', 'Noida Sector 51'],
     ['Dhaula Kuan', 'Durgabai Deshmukh South Campus'],
   ],
+  railway: {
+    'New Delhi': 'NDLS',
+    'Chandni Chowk': 'DLI',
+    'Sarai Kale Khan - Nizamuddin': 'NZM',
+    'Anand Vihar': 'ANVT',
+    'Shastri Nagar': 'DEE',
+    Shahdara: 'DSA',
+    'Pratap Nagar': 'SZM',
+    ITO: 'TKJ',
+    'Old Faridabad': 'FDB',
+    'Raja Nahar Singh': 'BVH',
+    'Samaypur Badli': 'BHD',
+    'Nangloi Railway Station': 'NNO',
+  },
   lines: [
     {
       id: 'red',
@@ -60,6 +74,7 @@ export const delhi: CityLayout = {
       name: 'Blue Line',
       colour: lineColours.blue,
       tags: '14,95.6 143,70.4 145,52',
+      branchesRunTo: 'Dwarka Sector 21',
       routes: [
         `Dwarka Sector 21 @10,92 >se; Dwarka Sector 8 >e; Dwarka Sector 9; Dwarka Sector 10
         Dwarka Sector 11; Dwarka Sector 12; Dwarka Sector 13; Dwarka Sector 14; Dwarka @10,68
@@ -85,6 +100,7 @@ export const delhi: CityLayout = {
       name: 'Green Line',
       colour: lineColours.green,
       tags: '3.5,15.8 59,43',
+      branchesRunTo: 'Brigadier Hoshiyar Singh',
       routes: [
         `Inderlok; @56,41; @53,44; Ashok Park|Main @47,44 >n; Punjabi|Bagh >s
         Punjabi|Bagh West @38,44 >nw; Shivaji|Park @32,44 >s/n; Madipur; Paschim|Vihar East

@@ -11,6 +11,15 @@ export const hyderabad: CityLayout = {
   waters: ['40,35.5 46,35.5 48,37.5 48,41 45,44 40,44 34,38 34,35.5 40,35.5'],
   captions: { Hussain: [41.5, 38.7], Sagar: [41.5, 40.2] },
   walks: [['Parade Grounds', 'JBS']],
+  railway: {
+    'Secunderabad East': 'SC',
+    'Secunderabad West': 'SC',
+    Nampally: 'HYB',
+    Begumpet: 'BMT',
+    Malakpet: 'MXT',
+    'Bharat Nagar': 'BTNR',
+    'Lakdi-ka-pul': 'LKPL',
+  },
   lines: [
     {
       id: 'red',

@@ -6,9 +6,19 @@ export const kolkata: CityLayout = {
   title: 'Kolkata Metro',
   version: '2026-06',
   size: [68, 90],
-  keyAt: [2, 72],
+  keyAt: [2, 70],
   rivers: ['19,-2 19,19 13,25 13,38 6,45 -5,45'],
   captions: { Hooghly: [13, 15] },
+  railway: {
+    Howrah: 'HWH',
+    Sealdah: 'SDAH',
+    Belgachia: 'KOAA',
+    'Dum Dum': 'DDJ',
+    'Dum Dum Cantonment': 'DDC',
+    Dakshineshwar: 'DAKE',
+    Majerhat: 'MJT',
+    'Rabindra Sarobar': 'TLG',
+  },
   lines: [
     {
       id: 'blue',

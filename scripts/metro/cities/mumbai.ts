@@ -15,6 +15,14 @@ export const mumbai: CityLayout = {
     ['D. N. Nagar', 'Andheri (West)'],
     ['Western Express Highway', 'Gundavali'],
   ],
+  railway: {
+    'Jagannath Shankar Sheth Metro': 'MMCT',
+    'Chhatrapati Shivaji Maharaj Terminus': 'CSMT',
+    Churchgate: 'CCG',
+    Dadar: 'DR',
+    Andheri: 'ADH',
+    Ghatkopar: 'GC',
+  },
   lines: [
     {
       id: '1',

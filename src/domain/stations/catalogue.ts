@@ -74,6 +74,14 @@ export function stationIn(lists: StationLists, askedCode: string): Station | nul
   };
 }
 
+/** Current, former and popular, in every script. */
+export function everyNameOf(lists: StationLists, code: string) {
+  const station = stationIn(lists, code);
+  return station
+    ? [station.name, ...station.otherNames, ...(lists.hindi.find(code)?.names ?? [])]
+    : [];
+}
+
 /** A language with no list of its own shows the English names. */
 const LIST_BY_LANGUAGE: Record<string, keyof StationLists> = { hi: 'hindi' };
 

@@ -1,4 +1,4 @@
-import { stationIn, type StationLists } from './catalogue';
+import { everyNameOf, type StationLists } from './catalogue';
 import { currentStationCode } from './formerCodes';
 import { nameList } from './nameList';
 import { packRows } from './packedRows';
@@ -13,17 +13,10 @@ export interface RouteStop {
 export function routeSearch(lists: StationLists, stops: readonly RouteStop[]) {
   // A route can pass a station twice, and can still use its former code.
   const byCode = new Map(stops.map((stop) => [currentStationCode(stop.code), stop]));
-  const rows = [...byCode].map(([id, { name }]) => {
-    const known = stationIn(lists, id);
-    return {
-      id,
-      names: [name].concat(
-        known?.name ?? [],
-        known?.otherNames ?? [],
-        lists.hindi.find(id)?.names ?? [],
-      ),
-    };
-  });
+  const rows = [...byCode].map(([id, { name }]) => ({
+    id,
+    names: [name, ...everyNameOf(lists, id)],
+  }));
   const list = nameList(packRows(rows));
   return (text: string): RouteStop[] =>
     text.trim() === ''
