@@ -30,11 +30,11 @@ test('waits for a ring by time to reach the stored alarm, and closes once it is 
   expect(dispatch).toHaveBeenLastCalledWith({ type: 'check' });
   act(() => alarmsStore.setState({ active: ring(armed, 'time', Date.now()) }));
   expect(screen.getByRole('heading')).toHaveTextContent('Kota Jn could be near');
-  expect(screen.getAllByRole('button')).toHaveLength(3);
+  expect(screen.getAllByRole('button')).toHaveLength(2);
   expect(close).not.toHaveBeenCalled();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Keep watching' }));
-  expect(dispatch).toHaveBeenLastCalledWith({ type: 'keepWatching' });
+  fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+  expect(dispatch).toHaveBeenLastCalledWith({ type: 'dismiss' });
   act(() => alarmsStore.setState({ active: armed }));
   expect(close).toHaveBeenCalledTimes(1);
 });

@@ -12,8 +12,9 @@ import { useWording } from '@/hooks/useWording';
 import { dismissAlarm, keepWatching } from '@/src/alarm/actions';
 import { readinessStore } from '@/src/alarm/readiness';
 import { destinationName } from '@/src/alarm/texts';
-import { offersKeepWatching, type Alarm } from '@/src/domain/alarm/alarm';
-import { wayCovered } from '@/src/domain/alarm/wayLeft';
+import type { Alarm } from '@/src/domain/alarm/alarm';
+import { alarmProgress } from '@/src/domain/alarm/progress';
+import { ringButtons } from '@/src/domain/alarm/ringButtons';
 import { SECOND_MS } from '@/src/domain/time';
 import { activeWords, trainLabel } from './alarmWords';
 import { DeleteButton } from './DeleteButton';
@@ -28,7 +29,7 @@ export function ActiveAlarmCard({ alarm }: { alarm: Alarm }) {
     rows.some(({ isRequired, isReady }) => isRequired && !isReady),
   );
   const station = destinationName(alarm, language);
-  const way = wayCovered(alarm);
+  const way = alarmProgress(alarm, nowMs);
   const { promise, status, caution } = activeWords(alarm, nowMs, wording);
 
   return (
@@ -77,7 +78,7 @@ export function ActiveAlarmCard({ alarm }: { alarm: Alarm }) {
           <Button variant="secondary" label={t('ring_dismiss')} onPress={dismissAlarm} />
         )}
       </Row>
-      {isSnoozed && alarm.ringReason && offersKeepWatching(alarm.ringReason) && (
+      {isSnoozed && ringButtons(alarm, nowMs).includes('keepWatching') && (
         <Button variant="accent" label={t('ring_keep_watching')} onPress={keepWatching} />
       )}
     </HeroCard>

@@ -7,6 +7,7 @@ import type { AlarmProblem, AlarmRequest } from '@/src/alarm/prepare';
 
 const WORDS: Record<AlarmProblem, [title: TextKey, hint: TextKey]> = {
   noPosition: ['alarm_no_position_title', 'alarm_no_position_hint'],
+  needsTrain: ['alarm_needs_train_title', 'alarm_needs_train_hint'],
   trainNotFound: ['not_found', 'alarm_train_not_found_hint'],
   notOnRoute: ['alarm_not_on_route_title', 'alarm_not_on_route_hint'],
   doesNotRun: ['does_not_run', 'alarm_does_not_run_hint'],

@@ -1,34 +1,40 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
 import { dismissAlarm, keepWatching, snoozeAlarm } from '@/src/alarm/actions';
+import type { RingButton } from '@/src/domain/alarm/decide';
 
-interface Props {
-  /** The ring may be early, so the button that a sleepy thumb finds must keep the alarm on. */
-  isInDoubt: boolean;
-  isSnoozeShort: boolean;
-}
+const BUTTONS = {
+  keepWatching: { text: 'ring_keep_watching', onPress: keepWatching },
+  dismiss: { text: 'ring_dismiss', onPress: dismissAlarm },
+  snooze: { text: 'ring_snooze', onPress: snoozeAlarm },
+} as const;
 
-export function RingingButtons({ isInDoubt, isSnoozeShort }: Props) {
+/** The first is the main one, and goes where a sleepy thumb finds it. */
+export function RingingButtons({
+  buttons: [main = 'dismiss', ...lesser],
+}: {
+  buttons: RingButton[];
+}) {
   const { t } = useWording();
-  const dismiss = { label: t('ring_dismiss'), onPress: dismissAlarm };
-  const main = isInDoubt ? { label: t('ring_keep_watching'), onPress: keepWatching } : dismiss;
-  const lesser = { fill: true, size: 'large', variant: 'secondary', style: styles.lesser } as const;
+  const propsOf = (id: RingButton) =>
+    ({ size: 'large', label: t(BUTTONS[id].text), onPress: BUTTONS[id].onPress }) as const;
 
   return (
     <Column gap="md">
-      {isSnoozeShort && (
-        <Text variant="caption" tone="quiet" align="center">
-          {t('alarm_snooze_shorter')}
-        </Text>
-      )}
       <Row wrap gap="md" align="stretch">
-        <Button {...lesser} label={t('ring_snooze')} onPress={snoozeAlarm} />
-        {isInDoubt && <Button {...lesser} {...dismiss} />}
+        {lesser.map((id) => (
+          <Button key={id} {...propsOf(id)} fill variant="secondary" style={styles.lesser} />
+        ))}
       </Row>
-      <Button {...main} size="large" variant="accent" style={styles.main} />
+      <Button
+        key={main}
+        {...propsOf(main)}
+        testID="ringing-main"
+        variant="accent"
+        style={styles.main}
+      />
     </Column>
   );
 }

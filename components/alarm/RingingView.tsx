@@ -11,11 +11,12 @@ import { useNow } from '@/hooks/useNow';
 import { PaletteContext } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 import { destinationName, ringText } from '@/src/alarm/texts';
-import { offersKeepWatching, type Alarm } from '@/src/domain/alarm/alarm';
-import { snoozeLengthMs } from '@/src/domain/alarm/clock';
-import { lastStretch } from '@/src/domain/alarm/wayLeft';
+import type { Alarm } from '@/src/domain/alarm/alarm';
+import { SNOOZE_MS, snoozeLengthMs } from '@/src/domain/alarm/clock';
+import { ringAt } from '@/src/domain/alarm/plan';
+import { alarmProgress } from '@/src/domain/alarm/progress';
 import { clamp } from '@/src/domain/clamp';
-import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { SECOND_MS } from '@/src/domain/time';
 import { RingingBell } from './RingingBell';
 import { RingingButtons } from './RingingButtons';
 import { RingingHeadline } from './RingingHeadline';
@@ -32,10 +33,13 @@ export function RingingView({ alarm }: { alarm: Alarm }) {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
 
-  const reason = alarm.ringReason ?? 'time';
-  const isInDoubt = offersKeepWatching(reason);
-  const { title, body } = ringText(alarm, reason, wording);
-  const left = lastStretch(alarm, nowMs);
+  const ring = ringAt(alarm, nowMs);
+  const isInDoubt = ring.reason !== 'near';
+  const { title, body } = ringText(alarm, ring, wording);
+  const way = isInDoubt ? null : alarmProgress(alarm, nowMs);
+  const facts = way?.minutesLeft
+    ? t('ring_facts', { distance: km(way.leftKm), duration: duration(way.minutesLeft) })
+    : null;
 
   return (
     <PaletteContext value={heroPalette}>
@@ -62,20 +66,17 @@ export function RingingView({ alarm }: { alarm: Alarm }) {
             />
             <Column gap="md" role="alert" aria-live="assertive">
               <RingingHeadline title={title} station={destinationName(alarm, language)} />
-              <Text tone="quiet" weight={left ? 'semibold' : 'regular'} align="center">
-                {left
-                  ? t('alarm_ringing_facts', {
-                      distance: km(left.km),
-                      duration: duration(left.minutes),
-                    })
-                  : body}
+              <Text tone="quiet" weight={facts ? 'semibold' : 'regular'} align="center">
+                {facts ?? body}{' '}
               </Text>
             </Column>
           </ScrollView>
-          <RingingButtons
-            isInDoubt={isInDoubt}
-            isSnoozeShort={snoozeLengthMs(alarm, nowMs) < 2 * MINUTE_MS}
-          />
+          {snoozeLengthMs(alarm, nowMs) < SNOOZE_MS && (
+            <Text variant="caption" tone="quiet" align="center">
+              {t('ring_snooze_shorter')}
+            </Text>
+          )}
+          <RingingButtons buttons={ring.buttons} />
         </Column>
       </LinearGradient>
     </PaletteContext>

@@ -1,7 +1,7 @@
 import type { Alarm } from '@/src/domain/alarm/alarm';
 import { clockAlarmAtMs } from '@/src/domain/alarm/clock';
 import { estimateAlarm } from '@/src/domain/alarm/estimate';
-import { isBlind } from '@/src/domain/alarm/plan';
+import { isBlind } from '@/src/domain/alarm/sampling';
 import { HOUR_MS, istDate, SECOND_MS } from '@/src/domain/time';
 import type { Wording } from '@/src/wording/wording';
 

@@ -2,10 +2,13 @@ import { trueNowMs } from '@/src/device/clock';
 import {
   createAlarm,
   endAlarm,
+  isSuccessor,
+  usesLocation,
   type AlarmDraft,
   type Fix,
   type ReadinessItem,
 } from '@/src/domain/alarm/alarm';
+import { reviseAlarm } from '@/src/domain/alarm/edit';
 import { addPastAlarm, alarmsStore, storeNewAlarm } from '@/src/stores/alarms';
 import { checkReadiness, dispatch, loadActiveAlarm, newAlarmId, syncPhone } from './dispatch';
 import { logFailure } from './layer';
@@ -22,21 +25,31 @@ export type ArmResult =
   | { outcome: 'saveFailed' };
 
 /** Asks for the permissions, then saves the alarm and starts watching. */
-export async function armAlarm(
+async function save(
   draft: AlarmDraft,
   triggerKm: number,
-  { replace = false } = {},
+  ifActive: 'refuse' | 'replace' | 'edit',
 ): Promise<ArmResult> {
+  // A successor was not the traveller's choice, so it gives way without a word.
+  const chosenAlarm = () => {
+    const { active } = alarmsStore.getState();
+    return active && !isSuccessor(active) ? active : null;
+  };
   try {
-    if ((await loadActiveAlarm()) && !replace) return { outcome: 'anotherIsActive' };
-    const item = await requestPermissions();
+    await loadActiveAlarm();
+    if (chosenAlarm() && ifActive === 'refuse') return { outcome: 'anotherIsActive' };
+    const item = await requestPermissions({ needsLocation: usesLocation(draft) });
     if (item) {
       await checkReadiness();
       return { outcome: 'blocked', item };
     }
-    const replaced = alarmsStore.getState().active;
-    await storeNewAlarm(createAlarm(draft, triggerKm, newAlarmId(), trueNowMs()));
-    if (replaced) await addPastAlarm(endAlarm(replaced, 'replaced', trueNowMs())).catch(logFailure);
+    const old = chosenAlarm();
+    if (old && ifActive === 'edit') {
+      await storeNewAlarm(reviseAlarm(old, draft, triggerKm, trueNowMs()));
+    } else {
+      await storeNewAlarm(createAlarm(draft, triggerKm, newAlarmId(), trueNowMs()));
+      if (old) await addPastAlarm(endAlarm(old, 'replaced', trueNowMs())).catch(logFailure);
+    }
   } catch (error) {
     logFailure(error);
     return { outcome: 'saveFailed' };
@@ -48,6 +61,13 @@ export async function armAlarm(
   return { outcome: 'armed' };
 }
 
+export const armAlarm = (draft: AlarmDraft, triggerKm: number, { replace = false } = {}) =>
+  save(draft, triggerKm, replace ? 'replace' : 'refuse');
+
+/** Changes the active alarm, or sets a new one if that has ended meanwhile. */
+export const editAlarm = (draft: AlarmDraft, triggerKm: number) => save(draft, triggerKm, 'edit');
+
+export const renewAlarm = () => dispatch({ type: 'renew' });
 export const cancelAlarm = () => dispatch({ type: 'cancel' });
 export const dismissAlarm = () => dispatch({ type: 'dismiss' });
 export const snoozeAlarm = () => dispatch({ type: 'snooze' });

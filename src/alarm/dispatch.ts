@@ -1,18 +1,20 @@
 import uuid from 'react-native-uuid';
-import { liveQuery } from '@/src/api/trainQueries';
 import { tracker } from '@/src/device/alarm/tracker';
 import { keepingAwake } from '@/src/device/alarm/wakeLock';
-import { loadClockOffset, trueNowMs } from '@/src/device/clock';
+import { clockStore, loadClockOffset, trueNowMs } from '@/src/device/clock';
 import type { PushGateway } from '@/src/device/pushGateway';
 import { READINESS_ITEMS, type Alarm } from '@/src/domain/alarm/alarm';
+import { withClockOffset } from '@/src/domain/alarm/clockOffset';
 import { decide, type AlarmEvent, type Decision } from '@/src/domain/alarm/decide';
-import { readReport } from '@/src/domain/alarm/run';
+import { lapsesAtMs } from '@/src/domain/alarm/expiry';
+import type { ReportNeed } from '@/src/domain/alarm/reportTimes';
 import { HOUR_MS } from '@/src/domain/time';
 import { addPastAlarm, alarmsStore, loadAlarms, saveActiveAlarm } from '@/src/stores/alarms';
 import { loadSettings } from '@/src/stores/settings';
 import { layer, logFailure } from './layer';
 import { phoneLayers, planned } from './phoneLayers';
 import { readMissingItems } from './readiness';
+import { fetchReport } from './reports';
 import { noticeText } from './texts';
 
 let gateway: PushGateway;
@@ -44,7 +46,7 @@ export async function loadActiveAlarm(): Promise<Alarm | null> {
 function resetTimer() {
   clearTimeout(timer);
   const dueAtMs = planned(({ scheduledRing, check }) =>
-    Math.min(scheduledRing.atMs, check?.atMs ?? Infinity),
+    Math.min(scheduledRing?.atMs ?? Infinity, check?.atMs ?? Infinity),
   );
   if (dueAtMs === null) return;
   // A delay of weeks would overflow the timer and fire at once.
@@ -54,9 +56,13 @@ function resetTimer() {
 
 const outdatedNotices = layer(
   () => {
-    const watch = alarmsStore.getState().active?.watch;
-    const inPlace = READINESS_ITEMS.filter((item) => !watch?.missing?.includes(item));
-    return watch?.isBlocked ? inPlace : [...inPlace, 'blocked'];
+    const { active } = alarmsStore.getState();
+    const isExpiring = active?.watch.isExpiryAnnounced && lapsesAtMs(active) !== null;
+    return [
+      ...READINESS_ITEMS.filter((item) => !active?.watch.missing?.includes(item)),
+      ...(active?.watch.isBlocked ? [] : ['blocked']),
+      ...(isExpiring ? [] : ['expiring']),
+    ];
   },
   (ids) => Promise.all(ids.map((id) => gateway.withdraw(id))),
 );
@@ -86,14 +92,12 @@ async function fetchFix() {
   if (fix) await dispatch({ type: 'fixes', fixes: [fix] });
 }
 
-async function fetchReport(alarm: Alarm) {
-  if (!alarm.trainNumber || !alarm.run) return;
-  // No signal is the normal case on a train, and changes nothing.
-  const live = await liveQuery(alarm.trainNumber, alarm.run.startDate)
-    .fetch({ isAutomatic: true })
-    .catch(() => null);
-  if (live && alarmsStore.getState().active?.journeyId === alarm.journeyId) {
-    await dispatch({ type: 'report', report: readReport(live, alarm, trueNowMs()) });
+async function updateReport(alarm: Alarm, need: ReportNeed) {
+  const answer = await fetchReport(alarm, need);
+  // The alarm may have been edited or replaced meanwhile.
+  const subject = (of: Alarm | null) => [of?.trainNumber, of?.run?.startDate, of?.destCode].join();
+  if (subject(alarmsStore.getState().active) === subject(alarm)) {
+    await dispatch({ type: 'report', ...answer });
   }
 }
 
@@ -103,7 +107,7 @@ function followUps(before: Alarm, decision: Decision): Promise<void>[] {
     ...notices,
     ...(decision.ended ? [addPastAlarm(decision.ended)] : []),
     ...(decision.wantsFreshFix ? [fetchFix()] : []),
-    ...(decision.wantsReport ? [fetchReport(before)] : []),
+    ...(decision.wantsReport ? [updateReport(before, decision.wantsReport)] : []),
   ].map((job) => job.catch(logFailure));
 }
 
@@ -111,7 +115,8 @@ async function handle(event: AlarmEvent) {
   await loadActiveAlarm();
   // Nothing is awaited between reading the alarm and replacing it, so events cannot interleave.
   const before = alarmsStore.getState().active;
-  const decision = before ? decide(before, event, trueNowMs(), newAlarmId) : { alarm: null };
+  const alarm = before && withClockOffset(before, clockStore.getState().offsetMs);
+  const decision = alarm ? decide(alarm, event, trueNowMs(), newAlarmId) : { alarm: null };
   const hasChanged = decision.alarm !== before;
   if (hasChanged) alarmsStore.setState({ active: decision.alarm });
   else if (event.type === 'readiness') return;

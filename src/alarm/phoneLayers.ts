@@ -35,10 +35,9 @@ const wantedTone = () =>
   null;
 
 const wantedSchedule = () =>
-  planned(({ scheduledRing: ring }, alarm) => ({
-    atMs: ring.atMs,
-    alert: ringAlert(alarm, ring.reason),
-  }));
+  planned(
+    ({ scheduledRing: ring }, alarm) => ring && { atMs: ring.atMs, alert: ringAlert(alarm, ring) },
+  );
 
 const wantedCheck = () =>
   planned(

@@ -4,31 +4,45 @@ import { RailError } from '@/src/api/client';
 import { savedOrFetched, type RailQuery } from '@/src/api/query';
 import { liveQuery } from '@/src/api/trainQueries';
 import { trueNowMs } from '@/src/device/clock';
-import type { AlarmDraft } from '@/src/domain/alarm/alarm';
-import {
-  arrivalsAt,
-  chooseStop,
-  choosePositions,
-  isRestDay,
-  possibleStartDates,
-  stopSeenAhead,
-} from '@/src/domain/alarm/destination';
-import { isNearlyDue, linkRun, readReport, runWithoutRoute } from '@/src/domain/alarm/run';
-import type { Provenance } from '@/src/domain/records/reply';
-import type { Schedule, ScheduleStop } from '@/src/domain/records/schedule';
+import { usesLocation, type Alarm, type AlarmDraft } from '@/src/domain/alarm/alarm';
+import { choosePositions } from '@/src/domain/alarm/destination';
+import { linkRun, runWithoutRoute } from '@/src/domain/alarm/linkedRun';
+import { stationPositions } from '@/src/domain/alarm/reach';
+import { readReport } from '@/src/domain/alarm/readReport';
+import { nearlyDueAtMs } from '@/src/domain/alarm/sleep';
+import type { Position } from '@/src/domain/geo';
+import type { LiveStatus } from '@/src/domain/records/live';
+import type { Provenance, Reply } from '@/src/domain/records/reply';
+import type { Schedule } from '@/src/domain/records/schedule';
+import { journeyStops, type Ends } from '@/src/domain/run/journey';
+import type { Run } from '@/src/domain/run/run';
+import { runStatus } from '@/src/domain/run/status';
+import { mayRunOn } from '@/src/domain/runDays';
 import { networkPosition } from '@/src/domain/stations/packedRows';
+import { findRun } from '@/src/queries/findRun';
 import { routeQuery } from '@/src/queries/routeQuery';
 import { findStation, stationName } from '@/src/stores/stations';
+import { listedEntry } from './reports';
 
 export interface AlarmRequest {
   stationCode: string;
   trainNumber?: string | null;
-  /** The day the run leaves its origin. Without it, the run that is next at the station. */
+  /** The day the run leaves its origin. Without it, the run that the traveller most likely means. */
   startDate?: string | null;
+  boardingCode?: string | null;
+  /** The run is a ticket's, so the alarm can sleep until boarding. */
+  isBooked?: boolean;
+  isMeeting?: boolean;
+  /** The phone's, which helps to choose the run. */
+  position?: Position | null;
 }
 
-/** `notOnRoute`: the train does not arrive at that station, or only starts there. */
-export type AlarmProblem = 'noPosition' | 'trainNotFound' | 'notOnRoute' | 'doesNotRun';
+/**
+ * `noPosition`, `needsTrain`: an alarm without a position, or for meeting a train, needs a run's
+ * times. `notOnRoute`: the train does not arrive at that station, or only starts there.
+ */
+export type AlarmProblem =
+  'noPosition' | 'needsTrain' | 'trainNotFound' | 'notOnRoute' | 'doesNotRun';
 
 type PreparedAlarm =
   | { problem: AlarmProblem }
@@ -37,91 +51,142 @@ type PreparedAlarm =
       draft: AlarmDraft;
       /** Only a doubtful bundled position is known, and the provider could not be asked. */
       isPositionUnconfirmed: boolean;
+      /** Nothing could say that there is such a train, or that it calls at the station. */
+      isTrainUnconfirmed: boolean;
     };
 
-/** Gives the provider's answer, or the saved one. On a weak signal it waits out one timeout only. */
+/** What Setup opens with, to edit an alarm. */
+export const requestFor = ({ destCode, trainNumber, run, isMeeting }: Alarm): AlarmRequest => ({
+  stationCode: destCode,
+  trainNumber,
+  startDate: run?.startDate,
+  boardingCode: run?.boardingCode,
+  isBooked: run?.isCertain,
+  isMeeting,
+});
+
+/** Gives the provider's answer, or the phone's own. On a weak signal it waits out one timeout only. */
 function createAsker() {
-  let isUnreachable = false;
-  return async <T extends Provenance>(query: RailQuery<T>) => {
-    try {
-      if (isUnreachable) throw new RailError('unavailable');
-      return { reply: await savedOrFetched(query), refusal: null };
-    } catch (error) {
-      const refusal = error instanceof RailError ? error.kind : null;
-      isUnreachable = refusal === 'unavailable';
-      return { reply: await query.readSaved().catch(() => null), refusal };
-    }
+  const asker = {
+    isUnreachable: false,
+    async ask<T extends Provenance>(query: RailQuery<T>) {
+      try {
+        if (asker.isUnreachable) throw new RailError('unavailable');
+        return { reply: await savedOrFetched(query), refusal: null };
+      } catch (error) {
+        const refusal = error instanceof RailError ? error.kind : null;
+        asker.isUnreachable = refusal === 'unavailable';
+        return { reply: await query.readSaved().catch(() => null), refusal };
+      }
+    },
   };
+  return asker;
 }
+type Asker = ReturnType<typeof createAsker>;
 
-/** Null when a very late run cannot be ruled out: the next one's timetable would delay the ring. */
-async function guessStartDate(
-  schedule: Schedule,
-  stop: ScheduleStop,
-  ask: ReturnType<typeof createAsker>,
-) {
-  const { likely, ifVeryLate } = possibleStartDates(schedule, stop, trueNowMs());
-  if (!ifVeryLate || ifVeryLate === likely) return likely;
-  const { reply, refusal } = await ask(liveQuery(schedule.train.number, ifVeryLate));
-  if (stopSeenAhead(schedule, stop.stationCode, reply)) return ifVeryLate;
-  return !reply && refusal === 'unavailable' ? null : likely;
-}
-
-/** Gathers what an alarm needs, from the network if there is one. It saves nothing. */
-export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm> {
-  const { stationCode, trainNumber = null } = request;
-  const ask = createAsker();
-  const route = trainNumber ? await ask(routeQuery(trainNumber)) : null;
-  const schedule = route?.reply;
-  if (!schedule && route?.refusal === 'notFound') return { problem: 'trainNotFound' };
-
-  const stop = schedule && arrivalsAt(schedule, stationCode)[0];
-  if (schedule && !stop) return { problem: 'notOnRoute' };
-
-  const station = findStation(stationCode);
-  const destCode = stop?.stationCode ?? station?.code ?? stationCode;
+async function locateStation(destCode: string, schedule: Schedule | null, asker: Asker) {
+  const station = findStation(destCode);
+  const onRoute = schedule?.path.filter(({ code }) => code === destCode) ?? [];
   const place =
-    schedule?.path.find((point) => point.code === destCode && networkPosition(point)) ??
-    (await ask(boardQuery(destCode))).reply?.station;
-  const providerPosition = (place && networkPosition(place)) ?? station?.learnedPosition ?? null;
+    onRoute.find(networkPosition) ?? (await asker.ask(boardQuery(destCode))).reply?.station;
+  const provided = (place && networkPosition(place)) ?? station?.learnedPosition ?? null;
   const [position, otherPosition = null] = choosePositions(
     station?.bundledPosition ?? null,
-    providerPosition,
+    provided,
   );
-  if (!position) return { problem: 'noPosition' };
-
-  const givenName = stop?.stationName ?? place?.name;
-  const draft: AlarmDraft = {
-    trainNumber,
-    trainName: schedule?.train.name ?? null,
-    isSample: schedule?.sample ?? false,
-    run: null,
-    report: null,
+  const givenName = onRoute[0]?.name ?? place?.name;
+  return {
     destCode,
     destNames: Object.fromEntries(
       LANGUAGES.map((language) => [language, stationName(destCode, language, givenName)]),
     ),
-    destLat: position.lat,
-    destLng: position.lng,
+    destLat: position?.lat ?? null,
+    destLng: position?.lng ?? null,
     otherPosition,
+    isPositionUnconfirmed: !provided && Boolean(station?.isPositionDoubtful),
   };
-  const startDate = request.startDate ?? (stop && (await guessStartDate(schedule, stop, ask)));
-  if (trainNumber && startDate) {
-    const runTo = (call?: ScheduleStop | null) =>
-      schedule && call
-        ? linkRun(schedule, call, startDate, position, trueNowMs())
-        : runWithoutRoute(startDate, trueNowMs());
-    draft.run = runTo(schedule && chooseStop(schedule, destCode, startDate, trueNowMs()));
-    if (isNearlyDue(draft.run, trueNowMs())) {
-      const live = await ask(liveQuery(trainNumber, startDate));
-      if (live.refusal === 'doesNotRun') return { problem: 'doesNotRun' };
-      const nextCall = schedule && stopSeenAhead(schedule, destCode, live.reply);
-      if (nextCall) draft.run = runTo(nextCall);
-      draft.report = live.reply && readReport(live.reply, draft, trueNowMs());
-    } else if (schedule && isRestDay(schedule, startDate)) {
-      return { problem: 'doesNotRun' };
-    }
+}
+
+interface Known {
+  schedule: Reply<Schedule> | null;
+  ends: Ends;
+  confidence: { isCertain: boolean; isGuessed: boolean; isInDoubt: boolean };
+}
+
+/** The draft with its run and the run's report; null if the train does not run that day. */
+async function withRun(draft: AlarmDraft, run: Run, known: Known, asker: Asker) {
+  const { schedule, ends, confidence } = known;
+  const { trainNumber, startDate } = run;
+
+  function link(live: LiveStatus | null) {
+    const stops = schedule && journeyStops(schedule.stops, ends, live);
+    if (!stops) return runWithoutRoute(startDate, trueNowMs());
+    const from = ends.fromCode ? stops.from : null;
+    const [station = null] = stationPositions(draft);
+    const facts = { ...confidence, startDate, isBundled: false };
+    return linkRun(schedule, { ...facts, from, to: stops.to, station }, trueNowMs());
   }
-  const isPositionUnconfirmed = !providerPosition && Boolean(station?.isPositionDoubtful);
-  return { problem: null, draft, isPositionUnconfirmed };
+
+  const timetabled = link(null);
+  const hasReport = trueNowMs() >= nearlyDueAtMs(timetabled);
+  if (!hasReport && schedule && !mayRunOn(schedule.train.runDays, startDate)) return null;
+  const [live, listed] = await Promise.all([
+    hasReport ? asker.ask(liveQuery(trainNumber, startDate)) : null,
+    listedEntry(run, { mayFetch: !asker.isUnreachable && !timetabled.isFarOff }),
+  ]);
+  if (live?.refusal === 'doesNotRun') return null;
+  const status = runStatus({ startDate, schedule, report: live?.reply, listed }, trueNowMs());
+  const linked = { ...draft, run: link(live?.reply ?? null) };
+  const hasNews = status && (live?.reply ?? listed);
+  return { ...linked, report: hasNews ? readReport(status, linked, trueNowMs()) : null };
+}
+
+/** Gathers what an alarm needs, from the network if there is one. It saves nothing. */
+export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm> {
+  const { stationCode, trainNumber = null, isBooked = false, isMeeting = false } = request;
+  const asker = createAsker();
+  const route = trainNumber ? await asker.ask(routeQuery(trainNumber)) : null;
+  const schedule = route?.reply ?? null;
+  if (!schedule && route?.refusal === 'notFound') return { problem: 'trainNotFound' };
+
+  // A boarding station left over from another choice of train or stop is dropped.
+  const ends = [
+    { fromCode: request.boardingCode, toCode: stationCode },
+    { toCode: stationCode },
+  ].find((each) => !schedule || journeyStops(schedule.stops, each));
+  if (!ends) return { problem: 'notOnRoute' };
+
+  const { isPositionUnconfirmed, ...destination } = await locateStation(
+    stationCode,
+    schedule,
+    asker,
+  );
+  const unlinked: AlarmDraft = {
+    ...destination,
+    trainNumber,
+    trainName: schedule?.train.name ?? null,
+    isSample: schedule?.sample ?? false,
+    isMeeting,
+    run: null,
+    report: null,
+  };
+  const clues = { ...ends, position: isMeeting ? null : request.position };
+  const guess = schedule && !request.startDate ? await findRun(schedule, clues) : null;
+  const startDate = request.startDate ?? guess?.startDate;
+  const confidence = {
+    isCertain: isBooked && !isMeeting && !guess,
+    isGuessed: guess !== null,
+    isInDoubt: guess?.isInDoubt ?? false,
+  };
+  const known = { schedule, ends, confidence };
+  const draft =
+    trainNumber && startDate
+      ? await withRun(unlinked, { trainNumber, startDate }, known, asker)
+      : unlinked;
+  if (!draft) return { problem: 'doesNotRun' };
+  if (!usesLocation(draft) && !draft.run?.notBeforeMs) {
+    return { problem: isMeeting ? 'needsTrain' : 'noPosition' };
+  }
+  const isTrainUnconfirmed = trainNumber !== null && !schedule;
+  return { problem: null, draft, isPositionUnconfirmed, isTrainUnconfirmed };
 }

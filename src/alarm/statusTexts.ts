@@ -1,10 +1,8 @@
 import type { LockedTexts, WatchingStatus } from '@/src/device/alarm/types';
 import type { Alarm } from '@/src/domain/alarm/alarm';
 import { clockAlarmAtMs } from '@/src/domain/alarm/clock';
-import { estimateAlarm } from '@/src/domain/alarm/estimate';
-import { isBlind } from '@/src/domain/alarm/plan';
-import { wayCovered } from '@/src/domain/alarm/wayLeft';
-import { MINUTE_MS } from '@/src/domain/time';
+import { alarmProgress } from '@/src/domain/alarm/progress';
+import { isBlind } from '@/src/domain/alarm/sampling';
 import { wordingStore } from '@/src/stores/wording';
 import { destinationName } from './texts';
 
@@ -12,28 +10,27 @@ import { destinationName } from './texts';
 export function watchingStatus(alarm: Alarm, nowMs: number): WatchingStatus {
   const { t, km, time, duration, language } = wordingStore.getState();
   const station = destinationName(alarm, language);
-  const way = wayCovered(alarm);
-  const seenAtMs = alarm.watch.lastFix?.atMs;
+  const way = alarmProgress(alarm, nowMs);
   const status = {
     title: t('ring_watching_title', { station }),
     body: t('ring_watching_body', { distance: km(alarm.triggerKm) }),
     channelName: t('ring_channel_progress'),
     progress: null,
   };
-  if (!way || !seenAtMs) return status;
+  if (!way) return status;
 
+  const { seenAtMs, minutesLeft } = way;
   const progress = { percent: Math.round(way.fraction * 100), seenAtMs };
   const distance = km(way.leftKm);
-  if (isBlind(alarm, nowMs)) {
+  if (way.source === 'phone' && isBlind(alarm, nowMs)) {
     const values = { distance, since: time(seenAtMs), time: time(clockAlarmAtMs(alarm)) };
     return { ...status, progress, body: t('ring_watching_blind', values) };
   }
-  const { timing } = estimateAlarm(alarm, nowMs);
-  const title = timing
+  const title = minutesLeft
     ? t('ring_watching_left_timed', {
         station,
         distance,
-        duration: duration(Math.ceil((timing.arrivesAtMs - nowMs) / MINUTE_MS)),
+        duration: duration(minutesLeft),
       })
     : t('ring_watching_left', { station, distance });
   return { ...status, progress, title };

@@ -1,11 +1,12 @@
 import type { Message, RingAlert, Tone } from '@/src/device/alarm/types';
 import type { Notice } from '@/src/device/pushGateway';
-import { offersKeepWatching, type Alarm, type RingReason } from '@/src/domain/alarm/alarm';
-import { RING_BUTTONS, type AlarmNotice, type RingButton } from '@/src/domain/alarm/decide';
-import { kmToStation } from '@/src/domain/alarm/reach';
+import type { Alarm } from '@/src/domain/alarm/alarm';
+import type { AlarmNotice, RingButton } from '@/src/domain/alarm/decide';
+import type { Ring } from '@/src/domain/alarm/plan';
 import { settingsStore } from '@/src/stores/settings';
 import { wordingStore } from '@/src/stores/wording';
 import type { Wording } from '@/src/wording/wording';
+import { ringSentences } from './ringSentences';
 
 /** `roughlyNear` becomes `roughly_near`. */
 type SnakeCase<Name extends string> = Name extends `${infer First}${infer Rest}`
@@ -29,7 +30,7 @@ type StatusTopic = 'watching' | 'leaving' | 'blocked';
 
 function textAbout(
   alarm: Alarm,
-  topic: RingReason | AlarmNotice | StatusTopic,
+  topic: AlarmNotice | StatusTopic,
   { t, language, km } = currentWording(),
 ) {
   const values = { station: destinationName(alarm, language), distance: km(alarm.triggerKm) };
@@ -39,19 +40,21 @@ function textAbout(
   };
 }
 
-function timeRingBody(alarm: Alarm, { t, time, km }: Wording) {
-  const { lastFix } = alarm.watch;
-  if (!lastFix) return t('ring_time_body');
-  return alarm.firedAt && lastFix.atMs >= Date.parse(alarm.firedAt)
-    ? t('ring_time_found_body', { distance: km(kmToStation(alarm, lastFix)) })
-    : t('ring_time_since_body', { time: time(lastFix.atMs) });
+function titleTopic({ isMeeting, run, watch }: Alarm, { reason, buttons }: Ring) {
+  if (reason !== 'time') return keyOf(reason);
+  if (isMeeting) return 'meeting_time';
+  // With neither a fix nor a timetable, nothing says that the stop is near.
+  const isNear = buttons[0] === 'dismiss' && Boolean(watch.lastFix ?? run?.dueAtMs);
+  return isNear ? 'get_ready' : 'time';
 }
 
 /** Why it is ringing: the same words on the notification and on the Ringing screen. */
-export function ringText(alarm: Alarm, reason: RingReason, wording: Wording) {
-  const text = textAbout(alarm, reason, wording);
-  return reason === 'time' ? { ...text, body: timeRingBody(alarm, wording) } : text;
-}
+export const ringText = (alarm: Alarm, ring: Ring, wording: Wording) => ({
+  title: wording.t(`ring_${titleTopic(alarm, ring)}_title`, {
+    station: destinationName(alarm, wording.language),
+  }),
+  body: ringSentences(alarm, ring, wording).join(' '),
+});
 
 function alertWith(buttons: readonly RingButton[]) {
   const { t } = currentWording();
@@ -65,9 +68,9 @@ function alertWith(buttons: readonly RingButton[]) {
   };
 }
 
-export const ringAlert = (alarm: Alarm, reason: RingReason): RingAlert => ({
-  ...ringText(alarm, reason, currentWording()),
-  ...alertWith(offersKeepWatching(reason) ? RING_BUTTONS : ['dismiss', 'snooze']),
+export const ringAlert = (alarm: Alarm, ring: Ring): RingAlert => ({
+  ...ringText(alarm, ring, currentWording()),
+  ...alertWith(ring.buttons),
   journeyId: alarm.journeyId,
 });
 

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { collection } from '@/src/device/storage';
-import { alarmSchema, type Alarm } from '@/src/domain/alarm/alarm';
+import { alarmSchema, isSuccessor, type Alarm } from '@/src/domain/alarm/alarm';
 
 const PAST_LIMIT = 20;
 
@@ -54,12 +54,19 @@ export const loadAlarms = () =>
     });
   });
 
+/** On a full disk, losing a successor is better than the dismissed alarm ringing again. */
+const writeActive = (alarm: Alarm) =>
+  activeSlot.write(SLOT, alarm).catch(async (error) => {
+    if (isSuccessor(alarm) && saved?.id !== alarm.id) await activeSlot.remove(SLOT);
+    throw error;
+  });
+
 /** Brings storage up to date with the active alarm. A failure is shown, and tried again next time. */
 export const saveActiveAlarm = () =>
   inTurn(async () => {
     const { active } = alarmsStore.getState();
     if (active === saved) return;
-    await (active ? activeSlot.write(SLOT, active) : activeSlot.remove(SLOT));
+    await (active ? writeActive(active) : activeSlot.remove(SLOT));
     saved = active;
     if (alarmsStore.getState().hasFailedSave) alarmsStore.setState({ hasFailedSave: false });
   }).catch(() => alarmsStore.setState({ hasFailedSave: true }));

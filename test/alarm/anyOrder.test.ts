@@ -19,7 +19,15 @@ const steps = fc.array(
   { maxLength: 40, size: 'max' },
 );
 
-const journeyOn = (phone) => phone.storedAlarm?.journeyId ?? null;
+/** A successor is not the traveller's alarm until it has seen that the stop is still far. */
+const isOn = (alarm) => /Armed|Ringing|Snoozed/.test(alarm?.state) && !alarm.dismissedAtMs;
+const journeyOn = ({ storedAlarm }) => (isOn(storedAlarm) ? storedAlarm.journeyId : null);
+
+async function cancelSuccessor(phone) {
+  expect(phone.sounds).toEqual([]);
+  await (await phone.open()).cancelAlarm();
+  await phone.lock();
+}
 
 /** Resolves to the journey that must be on afterwards. */
 async function take(phone, action, expected) {
@@ -44,7 +52,10 @@ async function take(phone, action, expected) {
       // A tap or a save that dies with the process was never confirmed, and promises nothing.
       phone.callsBeforeKill = Infinity;
       await phone.tap(action.button);
-      return action.button === 'dismiss' ? null : expected;
+      if (action.button !== 'dismiss') return expected;
+      expect(journeyOn(phone)).not.toBe(expected);
+      if (!phone.isAtRest) await cancelSuccessor(phone);
+      return null;
     case 'arm': {
       phone.callsBeforeKill = Infinity;
       const { outcome } = await phone.arm(FOR_KOTA, 5, action);
@@ -70,8 +81,7 @@ test.each(PLATFORMS)(
 
         for (const action of actions) {
           expected = await take(phone, action, expected);
-          const states = [...phone.disk.rows.values()].map((json) => JSON.parse(json).state);
-          const active = states.filter((state) => /Armed|Ringing|Snoozed/.test(state));
+          const active = [...phone.disk.rows.values()].map((json) => JSON.parse(json)).filter(isOn);
           expect([journeyOn(phone), active.length]).toEqual([expected, expected ? 1 : 0]);
           if (!expected) expect([phone.sounds, phone.isAtRest]).toEqual([[], true]);
         }

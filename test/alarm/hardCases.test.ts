@@ -240,7 +240,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     const phone = await armedPhone(platform, approaching(300, 60));
     const restoreLocation = loseLocation(phone);
     expect(await phone.sleep(3 * HOUR_MS)).toBe(true);
-    expect(phone.alert.body).toBe('Rang by time: no location since 22:00. Check where you are.');
+    expect(phone.alert.body).toBe(
+      'Rang by time: no location since 22:00. The stop is probably still far off. Keep watching rings again by 00:54.',
+    );
     expect(buttonsOf(phone)).toEqual(['Keep watching', 'Dismiss', 'Snooze 2 min']);
 
     await phone.tap('keepWatching');

@@ -39,16 +39,17 @@ describe('preparing an alarm', () => {
     expect(istClock(phone.nowMs)).toBe('10:41');
   });
 
-  test('without a date links the run that is on its way, never a later day’s', async () => {
+  test('without a date links the run that is on its way, and never sleeps on a guess', async () => {
     const startDateAt = async (date, clock) => {
       const phone = await phoneOnBoard('android', { startsAtMs: istMoment(date, clock) });
       phone.world.live = await liveAt(istInstant(phone.nowMs));
       const { draft } = await prepare(phone, { stationCode: 'TVC', trainNumber: '12432' });
-      return draft.run?.startDate;
+      expect(estimateRing(draft, 5, null, phone.nowMs).sleepsUntilMs).toBeNull();
+      return draft.run.startDate;
     };
     expect(await startDateAt('2025-10-09', '00:30')).toBe('2025-10-07');
     expect(await startDateAt('2025-10-09', '12:00')).toBe('2025-10-08');
-    expect(await startDateAt('2025-10-11', '12:00')).toBeUndefined();
+    expect(await startDateAt('2025-10-11', '12:00')).toBe('2025-10-12');
   });
 
   test('estimates the ring from the live report, or else from the timetable', async () => {
@@ -74,7 +75,10 @@ describe('while watching', () => {
     const [, ...automatic] = liveCalls(phone);
     expect(automatic.length).toBeLessThanOrEqual(6);
     expect(new Set(automatic.map((request) => JSON.stringify(request)))).toEqual(
-      new Set(['{"url":"/v1/trains/12432/live","params":{"date":"2025-10-07","auto":"1"}}']),
+      new Set([
+        '{"url":"/v1/trains/12432/live","params":{"date":"2025-10-07","auto":"1","maxAge":"900"}}',
+        '{"url":"/v1/trains/12432/live","params":{"date":"2025-10-07","alarm":"1"}}',
+      ]),
     );
   });
 

@@ -91,7 +91,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 
     const { posting } = [...phone.tray.scheduled.values()].find((held) => held.posting.buttons[0]);
     expect(posting.body).toMatch(/^समय के अंदाज़ से बजा: .*10:00/);
-    expect(posting.buttons[0].label).toBe('नज़र रखते रहें');
+    expect(posting.buttons[0].label).toBe('बंद करें');
     expect(phone.tray.channels.get(posting.channelId) ?? posting).toMatchObject({
       sound: 'bell.wav',
       ...(platform === 'android' && { vibrates: false }),

@@ -19,7 +19,7 @@ async function nextRing(phone) {
 }
 
 const ON_TIME = '23:00 Kota Jn is coming up';
-const BY_TIME = '22:23 Kota Jn could be near';
+const BY_TIME = '22:23 Get ready: Kota Jn could be near';
 
 describe.each(PLATFORMS)('on %s', (platform) => {
   test('saving asks for location, notifications and, where there is one, the battery exemption', async () => {
@@ -62,6 +62,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(phone.notices).toEqual(['Your alarm has lost its location']);
 
     await phone.tap('dismiss');
+    await (await phone.open()).cancelAlarm();
     expect(phone.isAtRest).toBe(true);
     expect(phone.warnings.join()).not.toContain('Crashed');
   });
@@ -104,7 +105,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(await nextRing(phone)).toBe(BY_TIME);
 
     phone.disk.failsReads = false;
-    await phone.tap('keepWatching');
+    await phone.tap('dismiss');
     expect(await nextRing(phone)).toBe(ON_TIME);
   });
 
@@ -187,7 +188,7 @@ test('a force-quit iPhone still asks to be opened, and rings by time', async () 
   expect(await nextRing(phone)).toBe(BY_TIME);
   expect(phone.notices).toEqual(['Open Seeti to keep your alarm on']);
 
-  await phone.tap('keepWatching');
+  await phone.tap('dismiss');
   expect(await nextRing(phone)).toBe(ON_TIME);
 });
 

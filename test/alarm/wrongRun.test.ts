@@ -49,10 +49,10 @@ describe('the next run’s timetable does not put off the ring by time', () => {
   });
 });
 
-test('without a date it links a run 12 h late, and none when it cannot ask', async () => {
+test('without a date it links a run 12 h late, and doubts its guess when it cannot ask', async () => {
   const phone = await onDailyTrain('android', RUN_DATE, '20:00', { lateMin: 720 });
   const request = { stationCode: 'KOTA', trainNumber: '12432' };
-  expect(await runOf(phone, request)).toBeNull();
+  expect(await runOf(phone, request)).toMatchObject({ startDate: NEXT_DAY, isInDoubt: true });
 
   phone.world.live = await liveAt(istInstant(phone.nowMs), { train: daily, lateMin: 720 });
   expect(await runOf(phone, request)).toMatchObject({ startDate: RUN_DATE });

@@ -142,6 +142,7 @@ export const alarm = {
   alarm_private: 'Your location stays on this phone',
   alarm_private_detail: 'Tracking stops when the alarm ends.',
 
-  alarm_ringing_facts: '{distance} away · about {duration}',
-  alarm_snooze_shorter: 'The train is nearly in, so a snooze will be shorter.',
+  alarm_needs_train_title: 'Which train are you meeting?',
+  alarm_needs_train_hint:
+    'This alarm goes by the train’s times, so it needs a train whose timetable Seeti has.',
 };

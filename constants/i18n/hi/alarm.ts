@@ -143,6 +143,7 @@ export const alarm: typeof english = {
   alarm_private: 'आपकी लोकेशन इसी फ़ोन में रहती है',
   alarm_private_detail: 'अलार्म खत्म होते ही ट्रैकिंग रुक जाती है।',
 
-  alarm_ringing_facts: '{distance} दूर · लगभग {duration}',
-  alarm_snooze_shorter: 'ट्रेन पहुँचने वाली है, इसलिए स्नूज़ छोटा होगा।',
+  alarm_needs_train_title: 'आप किस ट्रेन पर लेने जा रहे हैं?',
+  alarm_needs_train_hint:
+    'यह अलार्म ट्रेन के समय से चलता है, इसलिए ऐसी ट्रेन चुनें जिसकी समय-सारणी सीटी के पास हो।',
 };

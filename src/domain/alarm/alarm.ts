@@ -1,6 +1,14 @@
 import { z } from 'zod';
-import { dateSchema, instantSchema } from '../records/reply';
+import { instantSchema } from '../records/reply';
+import { currentCodeSchema } from '../stations/currentStationInput';
 import { istInstant } from '../time';
+import {
+  linkedRunSchema,
+  positionSchema,
+  RUN_CHANGES,
+  runReportSchema,
+  type RunReport,
+} from './runFacts';
 
 export const TRIGGER_KMS = [2, 5, 10, 20] as const;
 export const DEFAULT_TRIGGER_KM = 5;
@@ -19,8 +27,6 @@ export const READINESS_ITEMS = [
 ] as const;
 export type ReadinessItem = (typeof READINESS_ITEMS)[number];
 
-const RUN_CHANGES = ['diverted', 'endsShort', 'cancelled'] as const;
-
 const ringReasonSchema = z.enum([
   // A good fix inside the circle. Every other reason leaves room for doubt.
   'near',
@@ -28,15 +34,17 @@ const ringReasonSchema = z.enum([
   'roughlyNear',
   // Inside the circle, but the line goes a long way round.
   'passingBy',
-  // The station lies between two fixes.
+  // The phone has gone beyond the station.
   'passed',
   // No position, and the train could be there by now.
   'time',
+  // No position, and the train is reported inside the circle, at the stop or beyond it.
+  'reportedNear',
+  'reportedAt',
+  'reportedPassed',
   ...RUN_CHANGES,
 ]);
 export type RingReason = z.infer<typeof ringReasonSchema>;
-
-const positionSchema = z.object({ lat: z.number(), lng: z.number() });
 
 const fixSchema = positionSchema.extend({
   atMs: z.number(),
@@ -46,31 +54,6 @@ const fixSchema = positionSchema.extend({
 });
 export type Fix = z.infer<typeof fixSchema>;
 
-/** The timetable's part in an alarm. Only `startDate` is known when the route would not load. */
-const linkedRunSchema = z.object({
-  startDate: dateSchema,
-  leavesAtMs: z.number().nullable(),
-  /** It was so far off when the alarm was set that the traveller cannot have been on board. */
-  isFarOff: z.boolean().catch(false),
-  dueAtMs: z.number().nullable(),
-  /** The earliest arrival that the timetable allows. */
-  notBeforeMs: z.number().nullable(),
-  /** Along the route, from the origin. */
-  stopKm: z.number().nullable(),
-  /** The line from where it first comes near the stop, up to the stop. */
-  approach: z.array(positionSchema.extend({ km: z.number(), dueAtMs: z.number().nullable() })),
-});
-export type LinkedRun = z.infer<typeof linkedRunSchema>;
-
-const runReportSchema = z.object({
-  /** The earliest arrival from where the train was last seen. */
-  notBeforeMs: z.number().nullable(),
-  expectedAtMs: z.number().nullable(),
-  hasReachedStop: z.boolean(),
-  change: z.enum(RUN_CHANGES).nullable(),
-});
-export type RunReport = z.infer<typeof runReportSchema>;
-
 /** What an alarm has learnt on the way. A damaged field starts afresh and spares the alarm. */
 const watchSchema = z.object({
   lastFix: fixSchema.nullable().catch(null),
@@ -78,12 +61,23 @@ const watchSchema = z.object({
   doubtedFix: fixSchema.nullable().catch(null),
   /** `[time, km to the station]`, oldest first. */
   trail: z.array(z.tuple([z.number(), z.number()])).catch([]),
+  /** The same for the last few fixes, which give the present speed. */
+  recent: z.array(z.tuple([z.number(), z.number()])).catch([]),
+  /** The closest that the phone has come to the station since it began to ring. */
+  nearestKm: z.number().nullable().catch(null),
   report: runReportSchema.nullable().catch(null),
   reportAskedAtMs: z.number().nullable().catch(null),
-  /** Reasons that the traveller has answered with "Keep watching". */
+  /** Requests since the last fresh report. */
+  reportTries: z.int().catch(0),
+  /** The reported train was behind the moving phone, so it may not be the traveller's. */
+  isReportDoubted: z.boolean().catch(false),
+  /** Reasons that the traveller has answered with "Keep watching". Stored alarms fix the name. */
   heard: z.array(ringReasonSchema).catch([]),
-  /** After "Keep watching", only a good fix rings before this time. */
+  /** After "Keep watching", the next ring by time. Any news of the train cancels it. */
   quietUntilMs: z.number().nullable().catch(null),
+  isExpiryAnnounced: z.boolean().catch(false),
+  /** The correction to the phone's clock that was in force when these times were noted. */
+  clockOffsetMs: z.number().nullable().catch(null),
   /** What the traveller knows to be missing; null until the first look. */
   missing: z.array(z.enum(READINESS_ITEMS)).nullable().catch(null),
   /** The system would not let tracking restart, and the traveller has been told. */
@@ -100,14 +94,19 @@ export const alarmSchema = z.object({
   /** The linked train is one of the sample provider's. */
   isSample: z.boolean().catch(false),
   run: linkedRunSchema.nullable().catch(null),
-  destCode: z.string(),
+  destCode: currentCodeSchema,
   /** By language, so that ringing never waits for the station list. */
   destNames: z.record(z.string(), z.string()),
-  destLat: z.number(),
-  destLng: z.number(),
+  /** Null for a station with no position, whose alarm goes by the linked run alone. */
+  destLat: z.number().nullable(),
+  destLng: z.number().nullable(),
   /** Where a second source puts the station, when the two disagree. */
   otherPosition: positionSchema.nullable(),
   triggerKm: z.int().positive(),
+  /** Its owner is meeting the train, so their own position says nothing. */
+  isMeeting: z.boolean().catch(false),
+  /** Set on a successor: when the ring that may have been early was dismissed. */
+  dismissedAtMs: z.number().nullable().catch(null),
   state: z.enum(['Armed', 'Ringing', 'Snoozed', 'Done', 'Cancelled']),
   createdAt: instantSchema,
   firedAt: instantSchema.nullable(),
@@ -132,7 +131,7 @@ export type AlarmDraft = Pick<
   | 'destLat'
   | 'destLng'
   | 'otherPosition'
-> & { report: RunReport | null };
+> & { report: RunReport | null; isMeeting?: boolean };
 
 export function createAlarm(
   { report, ...draft }: AlarmDraft,
@@ -183,5 +182,11 @@ export const ring = (alarm: Alarm, ringReason: RingReason, nowMs: number): Alarm
   snoozedUntilMs: null,
 });
 
-/** A ring that may be early makes "Keep watching" its main button. */
-export const offersKeepWatching = (reason: RingReason) => reason !== 'near';
+/** Otherwise the train's reports and timetable decide, and the phone is not tracked. */
+export const usesLocation = ({ destLat, isMeeting }: Pick<AlarmDraft, 'destLat' | 'isMeeting'>) =>
+  destLat !== null && !isMeeting;
+
+export const isSuccessor = ({ dismissedAtMs }: Alarm) => dismissedAtMs !== null;
+
+export const keptWatchingAfter = ({ watch }: Alarm, reason: RingReason) =>
+  watch.heard.includes(reason);

@@ -1,10 +1,11 @@
-import { DAY_MS } from '../time';
-import type { Alarm } from './alarm';
-import { LONGEST_DELAY_MS } from './destination';
-import { LONGEST_RUN_DAYS } from './run';
+import { LONGEST_DELAY_MS, runOverAtMs } from '../run/run';
+import { DAY_MS, HOUR_MS } from '../time';
+import { isSuccessor, type Alarm } from './alarm';
 import { closingSpeedKmh, hasTravelled } from './trail';
 
 const LIFETIME_MS = DAY_MS;
+/** Time to renew an alarm that is about to expire. */
+const WARNING_AHEAD_MS = HOUR_MS;
 /** Faster than a fix drifts, and reached by a train that left only minutes ago. */
 const CLOSING_IN_KMH = 2;
 
@@ -14,9 +15,8 @@ export const expiresAtMs = ({ state, createdAt, firedAt }: Alarm) =>
 
 function isRunStillComing({ run, watch: { report } }: Alarm, nowMs: number): boolean {
   if (!run || report?.hasReachedStop || report?.change) return false;
-  const dueAtMs =
-    report?.expectedAtMs ?? run.dueAtMs ?? Date.parse(run.startDate) + LONGEST_RUN_DAYS * DAY_MS;
-  return nowMs < dueAtMs + LONGEST_DELAY_MS;
+  const dueAtMs = report?.expectedAtMs ?? run.dueAtMs;
+  return nowMs < (dueAtMs === null ? runOverAtMs(run.startDate) : dueAtMs + LONGEST_DELAY_MS);
 }
 
 function isPhoneStillTravelling(alarm: Alarm, nowMs: number): boolean {
@@ -28,3 +28,15 @@ function isPhoneStillTravelling(alarm: Alarm, nowMs: number): boolean {
 export const isJourneyOn = (alarm: Alarm, nowMs: number) =>
   alarm.state === 'Armed' &&
   (isRunStillComing(alarm, nowMs) || isPhoneStillTravelling(alarm, nowMs));
+
+/** When it will expire with no fresh alarm to take over, as things stand; otherwise null. */
+export function lapsesAtMs(alarm: Alarm): number | null {
+  const atMs = expiresAtMs(alarm);
+  return alarm.state !== 'Armed' || isSuccessor(alarm) || isJourneyOn(alarm, atMs) ? null : atMs;
+}
+
+/** When to warn of that; null once it has been done. */
+export function expiryWarningAtMs(alarm: Alarm): number | null {
+  const atMs = alarm.watch.isExpiryAnnounced ? null : lapsesAtMs(alarm);
+  return atMs && atMs - WARNING_AHEAD_MS;
+}

@@ -1,21 +1,19 @@
 import { hasPosition, haversineKm } from '../geo';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
-import { ring, withWatch, type Alarm, type Fix, type RingReason } from './alarm';
-import { isPassingBy } from './approach';
-import { errorKm, fastestRunMs, kmToStation, leastKmToStation } from './reach';
-import { DENSEST_INTERVAL_MS, fixIntervalMs, OVERDUE_INTERVALS } from './sampling';
+import { keptWatchingAfter, ring, withWatch, type Alarm, type Fix } from './alarm';
+import { FIRST_FIX_WAIT_MS } from './clock';
+import { isAnswered, isGood, reasonFrom, seemsNear } from './fixReason';
+import { errorKm, fastestRunMs, isInCircle, kmToStation, leastKmToStation } from './reach';
+import { DENSEST_INTERVAL_MS, fixIntervalMs, lacksFix } from './sampling';
+import { setAtTheStop } from './sleep';
 import { extendTrail } from './trail';
 
 /** Well above any train, so that jitter in time or place is not taken for a jump. */
 const IMPOSSIBLE_SPEED_KMH = 250;
-/** A fix with a larger error comes from a mast, or from an approximate grant. */
-const GOOD_ERROR_KM = 1;
-/** The first fix after a blind spell is the likeliest to be false. Beyond this it needs a second. */
+/** A fix from masts is this good at worst. A coarser one cannot be steered by. */
+const USABLE_ERROR_KM = 2;
+/** The first fix after a gap is the likeliest to be false. Beyond this it needs a second. */
 const LEAP_KM = 5;
-/** Coming this close rings a snoozed alarm at once. */
-const AT_STATION_KM = 1;
-/** The station lies between two fixes when going by way of it is at most this much longer. */
-const PASSED_DETOUR = 1.15;
 /** A second opinion that disagrees asks for a third straight away only from the circle. */
 const ASK_AGAIN_AFTER_MS = 30 * SECOND_MS;
 /** Satellite time and the phone's own differ a little. */
@@ -29,9 +27,6 @@ interface Sighting {
   alarm: Alarm;
   wantsFreshFix?: boolean;
 }
-
-const isGood = (fix: Fix) => errorKm(fix) <= GOOD_ERROR_KM;
-const isInCircle = (alarm: Alarm, fix: Fix) => kmToStation(alarm, fix) <= alarm.triggerKm;
 
 function canFollow(earlier: Fix, later: Fix): boolean {
   const reachKm = (Math.abs(later.atMs - earlier.atMs) / HOUR_MS) * IMPOSSIBLE_SPEED_KMH;
@@ -50,47 +45,30 @@ function isOutdated({ createdAt, watch: { lastFix } }: Alarm, fix: Fix, nowMs: n
 /** A leap that would, if false, end the alarm early or put off its ring by time. */
 function isRiskyLeap(alarm: Alarm, fix: Fix): boolean {
   const { lastFix } = alarm.watch;
-  if (!lastFix || fix.atMs - lastFix.atMs < fixIntervalMs(alarm) * OVERDUE_INTERVALS) return false;
+  if (!lastFix || !lacksFix(alarm, fix.atMs)) return false;
   const [fromKm, toKm] = [kmToStation(alarm, lastFix), kmToStation(alarm, fix)];
   return (toKm <= alarm.triggerKm ? fromKm - toKm : toKm - fromKm) > LEAP_KM;
 }
 
-function hasPassed(alarm: Alarm, from: Fix, to: Fix): boolean {
-  const byWayOfStationKm = kmToStation(alarm, from) + kmToStation(alarm, to);
-  return byWayOfStationKm <= haversineKm(from, to) * PASSED_DETOUR;
-}
-
-/** Rings on weak evidence, unless the traveller has just answered such a ring. */
+/** Rings on weak evidence, unless the traveller has answered a ring from inside the circle. */
 function ringRoughly(alarm: Alarm, nowMs: number): Alarm {
-  const { quietUntilMs, heard } = alarm.watch;
-  const isQuiet = nowMs < (quietUntilMs ?? 0) || heard.includes('passingBy');
-  return alarm.state === 'Armed' && !isQuiet ? ring(alarm, 'roughlyNear', nowMs) : alarm;
+  const isExpected = keptWatchingAfter(alarm, 'passingBy') || keptWatchingAfter(alarm, 'passed');
+  return alarm.state === 'Armed' && !isExpected ? ring(alarm, 'roughlyNear', nowMs) : alarm;
 }
 
-function reasonToRing(alarm: Alarm, fix: Fix): RingReason | null {
-  const { lastFix, heard } = alarm.watch;
-  const distanceKm = kmToStation(alarm, fix);
-  const wasAtStation = lastFix !== null && kmToStation(alarm, lastFix) <= AT_STATION_KM;
-  const isArriving = distanceKm <= AT_STATION_KM && !wasAtStation;
-
-  if (distanceKm > alarm.triggerKm) {
-    const hasSleptThrough = alarm.state === 'Ringing' && alarm.ringReason === 'near';
-    if (hasSleptThrough && !lastFix?.isMocked && distanceKm > alarm.triggerKm + GOOD_ERROR_KM) {
-      return 'passed';
-    }
-    return lastFix && hasPassed(alarm, lastFix, fix) ? 'passed' : null;
-  }
-  const reason = isPassingBy(alarm, fix) ? 'passingBy' : 'near';
-  const isAnswered =
-    alarm.state === 'Snoozed' || (alarm.state === 'Armed' && heard.includes(reason));
-  return isAnswered && !isArriving ? null : reason;
+/** Puts to sleep an alarm that proves, as it is being set, to be at the stop ahead of the journey. */
+function sleepIfAtHome(alarm: Alarm, nowMs: number): Alarm {
+  const isBeingSet =
+    !alarm.watch.lastFix && nowMs - Date.parse(alarm.createdAt) < FIRST_FIX_WAIT_MS;
+  return isBeingSet && alarm.state === 'Armed' ? setAtTheStop(alarm, nowMs) : alarm;
 }
 
 function believe(alarm: Alarm, reported: Fix, nowMs: number): Alarm {
   // A timestamp from the future would postpone the clock alarm.
   const fix = { ...reported, atMs: Math.min(reported.atMs, nowMs) };
-  const { lastFix, doubtedFix } = alarm.watch;
-  const reason = reasonToRing(alarm, fix);
+  const { lastFix, doubtedFix, nearestKm } = alarm.watch;
+  const finding = reasonFrom(alarm, fix);
+  const reason = finding && !isAnswered(alarm, finding, fix) ? finding : null;
   const changesRing = reason !== null && (alarm.state !== 'Ringing' || reason !== alarm.ringReason);
   const isRepeat =
     lastFix !== null &&
@@ -103,7 +81,10 @@ function believe(alarm: Alarm, reported: Fix, nowMs: number): Alarm {
     lastFix: fix,
     doubtedFix: null,
     quietUntilMs: null,
-    trail: extendTrail(alarm, fix),
+    ...extendTrail(alarm, fix),
+    ...((finding === 'near' || finding === 'roughlyNear') && {
+      nearestKm: Math.min(nearestKm ?? Infinity, kmToStation(alarm, fix) + errorKm(fix)),
+    }),
   });
   return reason ? ring(moved, reason, nowMs) : moved;
 }
@@ -124,19 +105,25 @@ function applyFix(alarm: Alarm, fix: Fix, nowMs: number): Sighting {
   if (!hasPosition(fix) || fix.accuracyM < 0 || isOutdated(alarm, fix, nowMs)) return { alarm };
   if (fix.isMocked) return { alarm: believe(alarm, fix, nowMs) };
 
+  const isInside = isInCircle(alarm, fix);
+  const asleep = isInside ? sleepIfAtHome(alarm, nowMs) : alarm;
+  if (asleep !== alarm) return { alarm: asleep };
+
   const { lastFix, doubtedFix } = alarm.watch;
   const isPossible = !lastFix || canFollow(lastFix, fix);
   const isSecondOpinion =
     doubtedFix !== null && fix.atMs > doubtedFix.atMs && canFollow(doubtedFix, fix);
 
-  const isInside = isInCircle(alarm, fix);
   if (isPossible && !isSecondOpinion && isRiskyLeap(alarm, fix)) {
-    // It may be the only glimpse of the station, so it rings, but offers "Keep watching".
-    const rings = isInside && isGood(fix) && alarm.state === 'Armed';
-    return doubt(rings ? ring(alarm, 'roughlyNear', nowMs) : alarm, fix);
+    // It may be the only glimpse of the station, so it rings while a second is sought.
+    return doubt(isInside && isGood(fix) ? ringRoughly(alarm, nowMs) : alarm, fix);
   }
-  if (isGood(fix)) {
-    return isPossible || isSecondOpinion
+  if (errorKm(fix) <= USABLE_ERROR_KM) {
+    // Masts misplace a phone now and then, so a rough fix rings only if another is close to it.
+    const isLoneRough =
+      !isGood(fix) && seemsNear(alarm, fix) && !(lastFix && haversineKm(lastFix, fix) <= LEAP_KM);
+    const isConfirmed = isSecondOpinion && (isPossible || isGood(fix) || !isGood(doubtedFix));
+    return (isPossible && !isLoneRough) || isConfirmed
       ? { alarm: believe(alarm, fix, nowMs) }
       : doubt(alarm, fix);
   }
@@ -161,6 +148,8 @@ export const applyFixes = (alarm: Alarm, fixes: readonly Fix[], nowMs: number) =
 export function applyFenceEntry(alarm: Alarm, nowMs: number): Sighting {
   if (alarm.state !== 'Armed') return { alarm };
   const { lastFix } = alarm.watch;
+  const asleep = sleepIfAtHome(alarm, nowMs);
+  if (asleep !== alarm) return { alarm: asleep };
   const isCredible =
     !lastFix ||
     nowMs - lastFix.atMs >=

@@ -2,7 +2,7 @@ import type { Schedule } from '../records/schedule';
 import { runsOn } from '../runDays';
 import { scheduledArrivalMs } from '../run/stopTimes';
 import { addDays, DAY_MS, istDate } from '../time';
-import { chooseStop } from './destination';
+import { journeyStops } from '../run/journey';
 
 /** The longest run in the country, a day late. */
 const DAYS_BACK = 4;
@@ -28,7 +28,7 @@ export function offeredRuns(
   )
     .filter((startDate) => !runDays.includes(true) || runsOn(runDays, startDate))
     .map((startDate): OfferedRun => {
-      const stop = schedule && chooseStop(schedule, stationCode, startDate, nowMs);
+      const stop = schedule && journeyStops(schedule.stops, { toCode: stationCode })?.to;
       const atMs = stop && scheduledArrivalMs(startDate, stop);
       return atMs ? { startDate, arrival: { atMs, stationName: stop.stationName } } : { startDate };
     })

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../time';
-import type { Alarm } from './alarm';
+import { keptWatchingAfter, usesLocation, type Alarm } from './alarm';
 import { fastestRunMs, leastKmToStation } from './reach';
+import { watchingSinceMs } from './sleep';
 
 /** Rings within 15 s of entering the circle. */
 export const DENSEST_INTERVAL_MS = 12 * SECOND_MS;
@@ -15,10 +16,24 @@ const slackKm = (triggerKm: number) => (triggerKm > 2 ? 0.5 : 0);
 
 /** Short enough that a missing fix is noticed as the fastest train enters the circle. */
 export function fixIntervalMs(alarm: Alarm): number {
-  const { lastFix, heard } = alarm.watch;
+  const { lastFix } = alarm.watch;
   if (!lastFix) return SEARCH_INTERVAL_MS;
   const gapKm = leastKmToStation(alarm, lastFix) - alarm.triggerKm;
-  if (gapKm < 0 && heard.includes('passingBy')) return SEARCH_INTERVAL_MS;
+  if (gapKm < 0 && keptWatchingAfter(alarm, 'passingBy')) return SEARCH_INTERVAL_MS;
   const roomMs = fastestRunMs(gapKm + slackKm(alarm.triggerKm)) / OVERDUE_INTERVALS;
   return SPARSER_INTERVALS_MS.find((intervalMs) => intervalMs <= roomMs) ?? DENSEST_INTERVAL_MS;
 }
+
+/** An alarm that does not use the location is without a fix from the start. */
+export const fixOverdueAtMs = (alarm: Alarm) =>
+  usesLocation(alarm)
+    ? (alarm.watch.lastFix?.atMs ?? watchingSinceMs(alarm)) +
+      fixIntervalMs(alarm) * OVERDUE_INTERVALS
+    : -Infinity;
+
+/** The train's reports and the clock have to stand in for the phone. */
+export const lacksFix = (alarm: Alarm, nowMs: number) => nowMs >= fixOverdueAtMs(alarm);
+
+/** Watching, but the fix that was due has not come. */
+export const isBlind = (alarm: Alarm, nowMs: number) =>
+  usesLocation(alarm) && lacksFix(alarm, nowMs);
