@@ -10,12 +10,14 @@ import { setRailClient } from '@/src/api/client';
 import { proxyClient } from '@/src/api/proxyClient';
 import lockScreen from '@/src/device/alarm/lockScreen.json';
 import { prepareShell } from '@/src/device/appShell';
+import { startTripRuntime } from '@/src/trips/runtime';
 
 // Behind a function, so that axios first runs with the first request.
 setRailClient({ request: (request) => proxyClient.request(request) });
 
 registerServices(() => {
   startAlarmRuntime({ pushGateway: localPushGateway });
+  startTripRuntime({ pushGateway: localPushGateway });
 
   // Both conditions are settled when the bundle is built, so a release holds neither module.
   if (__DEV__) {

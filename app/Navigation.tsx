@@ -8,6 +8,7 @@ import { LaterScreen } from './LaterScreen';
 import { linking, type StackParams } from './routes';
 import { continueStartUp } from './startUp';
 import { Tabs } from './tabs/Tabs';
+import { TappedNoticeOpener } from './TappedNoticeOpener';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -31,6 +32,8 @@ export function Navigation() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Live" component={LaterScreen} />
         <Stack.Screen name="Pnr" component={LaterScreen} />
+        <Stack.Screen name="Journeys" component={LaterScreen} />
+        <Stack.Screen name="Journey" component={LaterScreen} />
         <Stack.Screen name="Seats" component={LaterScreen} />
         <Stack.Screen name="Trains" component={LaterScreen} />
         <Stack.Screen name="Board" component={LaterScreen} />
@@ -38,6 +41,7 @@ export function Navigation() {
         <Stack.Screen name="AlarmSetup" component={LaterScreen} />
         <Stack.Screen name="MetroMap" component={LaterScreen} />
       </Stack.Navigator>
+      <TappedNoticeOpener />
     </NavigationContainer>
   );
 }

@@ -1,54 +1,55 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { PnrForm } from '@/components/pnr/PnrForm';
-import { TicketView } from '@/components/pnr/TicketView';
+import { TripView } from '@/components/pnr/TripView';
 import { usePnrForm } from '@/components/pnr/usePnrForm';
+import { NeedsProvider } from '@/components/shared/NeedsProvider';
 import { NoAnswer } from '@/components/shared/NoAnswer';
+import { NotFound } from '@/components/shared/NotFound';
 import { SampleExamples } from '@/components/shared/SampleExamples';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useRailQuery } from '@/hooks/useRailQuery';
 import { useRememberSearch } from '@/hooks/useRememberSearch';
+import { useHasProvider } from '@/hooks/useService';
 import { useWording } from '@/hooks/useWording';
-import type { Ticket } from '@/src/api/pnrQuery';
-import { trueNowMs } from '@/src/device/clock';
-import { istDate } from '@/src/domain/time';
-import { openPnrStore } from '@/src/stores/openPnr';
+import { tripOn, withTicket } from '@/src/domain/trip/updates';
 import { ticketQuery } from '@/src/queries/ticketQuery';
-import { savedPnrsStore } from '@/src/stores/savedPnrs';
+import { openPnrStore } from '@/src/stores/openPnr';
+import { findTrip, tripsStore } from '@/src/stores/trips';
 import type { ScreenProps } from './routes';
-import { useTicketRun } from './useTicketRun';
+import { useTripNavigation } from './useTripNavigation';
 
-function seatSearch({ trainNumber, boardingCode, destCode, journeyDate, classCode }: Ticket) {
-  const today = istDate(trueNowMs());
-  const date = journeyDate > today ? journeyDate : today;
-  return {
-    train: trainNumber,
-    from: boardingCode,
-    to: destCode,
-    date,
-    quota: 'GN',
-    ...(classCode && { class: classCode }),
-  };
+function usePnrCheck(pnr: string | null) {
+  const result = useRailQuery(pnr === null ? null : ticketQuery(pnr));
+  const saved = useStore(tripsStore, ({ trips }) => trips.get(pnr ?? ''));
+  const isNotFound = result.error?.kind === 'notFound';
+  const ticket = isNotFound ? null : result.data;
+  const trip = useMemo(() => {
+    if (!saved) return ticket && tripOn(ticket);
+    // With a full disk, the saved copy stays behind the check.
+    return ticket && ticket.fetchedAt !== saved.ticket?.fetchedAt
+      ? withTicket(saved, ticket)
+      : saved;
+  }, [saved, ticket]);
+
+  // A saved PNR has a row of its own, and removing it must not leave it among the searches.
+  const wasSaved = useMemo(() => findTrip(pnr ?? '') !== undefined, [pnr]);
+  useRememberSearch(
+    ticket && !wasSaved ? { kind: 'pnr', params: { pnr: ticket.pnr } } : null,
+    ticket?.trainName ?? undefined,
+  );
+  return { result, trip, isNotFound };
 }
 
 export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {
   const { t } = useWording();
+  const hasProvider = useHasProvider();
   const [pnr, setPnr] = useState(openPnrStore.getState().pnr);
   useEffect(() => openPnrStore.setState({ pnr: null }), []);
-
-  const result = useRailQuery(pnr === null ? null : ticketQuery(pnr));
-  const saved = useStore(savedPnrsStore, (state) => state.saved.get(pnr ?? ''));
-  const isUnknown = result.error?.kind === 'notFound' && !saved;
-  const ticket = isUnknown ? null : (result.data ?? saved?.ticket ?? null);
-  const { openRun, runQuestion } = useTicketRun(navigation);
-  useRememberSearch(
-    ticket && { kind: 'pnr', params: { pnr: ticket.pnr } },
-    ticket?.trainName ?? undefined,
-  );
+  const { result, trip, isNotFound } = usePnrCheck(pnr);
+  const { open, runQuestion } = useTripNavigation();
 
   const form = usePnrForm(pnr ?? '', (asked) => {
     setPnr(asked);
@@ -57,24 +58,28 @@ export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {
     if (asked === pnr) result.refresh();
   });
 
-  if (ticket) {
+  if (trip) {
     return (
       <>
-        <TicketView
-          ticket={ticket}
-          saved={saved}
+        <TripView
+          key={trip.id}
+          trip={trip}
           result={result}
           onBack={navigation.goBack}
-          onOpenRun={(screen, leg) => openRun(screen, { ticket, leg })}
-          onOpenSchedule={() => navigation.navigate('Schedule', { train: ticket.trainNumber })}
-          onOpenSeats={() => navigation.navigate('Seats', seatSearch(ticket))}
-          onCheckAnother={() => form.change('')}
+          onOpen={open}
+          onCheckPnr={() => form.change('')}
         />
         {runQuestion}
       </>
     );
   }
-
+  if (!hasProvider) {
+    return (
+      <Screen title={t('title_pnr')} onBack={navigation.goBack}>
+        <NeedsProvider feature="pnr" />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('title_pnr')}
@@ -82,10 +87,8 @@ export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {
       footer={<Button fill size="large" label={t('pnr_check')} onPress={form.submit} />}
     >
       <PnrForm form={form} />
-      {isUnknown && (
-        <EmptyState icon={SearchX} title={t('not_found')} hint={t('pnr_not_found_hint')} />
-      )}
-      {pnr !== null && !isUnknown && <NoAnswer result={result} skeletonHeights={[180, 120]} />}
+      {isNotFound && <NotFound hint={t('pnr_not_found_hint')} />}
+      {pnr !== null && !isNotFound && <NoAnswer result={result} skeletonHeights={[180, 120]} />}
       <SampleExamples kind="pnr" onPick={(example) => form.pick(example.pnr ?? '')} />
     </Screen>
   );

@@ -1,5 +1,7 @@
 import { AlarmSetupScreen } from './AlarmSetupScreen';
 import { BoardScreen } from './BoardScreen';
+import { JourneyScreen } from './JourneyScreen';
+import { JourneysScreen } from './JourneysScreen';
 import { LiveScreen } from './LiveScreen';
 import { MetroMapScreen } from './MetroMapScreen';
 import { PnrScreen } from './PnrScreen';
@@ -21,6 +23,8 @@ export const laterParts = {
   Settings: () => SettingsScreen,
   Live: () => LiveScreen,
   Pnr: () => PnrScreen,
+  Journeys: () => JourneysScreen,
+  Journey: () => JourneyScreen,
   Seats: () => SeatsScreen,
   Trains: () => TrainsScreen,
   Board: () => BoardScreen,

@@ -21,6 +21,8 @@ export type StackParams = {
   Live: LinkParams<'train' | 'date'>;
   /** No parameters: they would put the PNR in the address bar and the history. */
   Pnr: undefined;
+  Journeys: undefined;
+  Journey: { ride: string };
   Seats: LinkParams<'train' | 'from' | 'to' | 'date' | 'quota' | 'class'>;
   Trains: LinkParams<'from' | 'to' | 'date'>;
   Board: LinkParams<'station'>;
@@ -45,6 +47,8 @@ export const linking: LinkingOptions<StackParams> = {
       Tabs: { screens: { Home: '', Alarm: 'alarm', Metro: 'metro', Settings: 'settings' } },
       Live: 'live/:train?',
       Pnr: 'pnr',
+      Journeys: 'journeys',
+      Journey: 'journeys/:ride',
       Seats: 'seats',
       Trains: 'trains',
       Board: 'board/:station?',

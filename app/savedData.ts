@@ -5,11 +5,11 @@ import { abandonRequests } from '@/src/api/client';
 import { forgetCacheLedger } from '@/src/api/responseCache';
 import { loadClockOffset } from '@/src/device/clock';
 import { eraseStorage } from '@/src/device/storage';
-import { loadRecents } from '@/src/stores/recents';
 import { loadRunNotes } from '@/src/stores/runNotes';
-import { loadSavedPnrs } from '@/src/stores/savedPnrs';
 import { loadSettings } from '@/src/stores/settings';
 import { loadStations } from '@/src/stores/stations';
+import { gateway } from '@/src/trips/context';
+import { loadSavedTrips } from '@/src/trips/runtime';
 
 /** Each store loads by itself, so that one failure spares the rest. */
 export const loadSavedData = () =>
@@ -17,9 +17,8 @@ export const loadSavedData = () =>
     loadSettings(),
     loadClockOffset(),
     loadActiveAlarm(),
-    loadRecents(),
     loadRunNotes(),
-    loadSavedPnrs(),
+    loadSavedTrips(),
     loadStations(),
   ]);
 
@@ -28,6 +27,7 @@ export async function clearSavedData() {
   abandonRequests();
   await forgetCacheLedger();
   await eraseStorage();
+  await gateway().withdrawAll();
   await loadSavedData();
   await queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'service' });
 }

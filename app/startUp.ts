@@ -56,7 +56,7 @@ async function finishStartUp() {
 /** An alarm must not wait, and a saved journey's card would move the tiles under the thumb. */
 async function prepareTilesOnly() {
   await loadWorld();
-  if ((await hasRecords('activeAlarm')) || (await hasRecords('pnrs'))) return false;
+  for (const name of ['activeAlarm', 'pnrs', 'pins']) if (await hasRecords(name)) return false;
   await loadSettings();
   return true;
 }

@@ -1,29 +1,42 @@
 import type { TextKey } from '@/constants/i18n';
-import { forgetSearch, recentsStore, restoreSearch, type RecentSearch } from '@/src/stores/recents';
-import { removePnr, type SavedPnr } from '@/src/stores/savedPnrs';
-import { showToast } from '@/src/stores/toast';
+import type { BookingReminder } from '@/src/domain/trip/reminders';
+import type { Trip } from '@/src/domain/trip/trip';
+import { forgetSearch, restoreSearch, type RecentSearch } from '@/src/stores/recents';
+import { cancelReminder, setReminder } from '@/src/stores/reminders';
+import { showToast, toastStore, type Toast } from '@/src/stores/toast';
 import { wordingStore } from '@/src/stores/wording';
+import { removeTrip } from '@/src/trips/actions';
 import { reportFailedSave } from './reportFailedSave';
 
-function offerUndo(messageKey: TextKey, undo: () => Promise<void>) {
+type Undo = () => Promise<void>;
+
+const undosByToast = new WeakMap<Toast, Undo[]>();
+
+/** While an earlier Undo is on show, the new one takes it over, so that nothing is lost unseen. */
+function offerUndo(messageKey: TextKey, undo: Undo) {
   const { t } = wordingStore.getState();
-  const action = { label: t('undo'), onPress: () => undo().catch(reportFailedSave) };
-  showToast({ message: t(messageKey), action });
+  const { toast: shown } = toastStore.getState();
+  const undos = [undo, ...((shown && undosByToast.get(shown)) ?? [])];
+  const onPress = () => void Promise.all(undos.map((each) => each())).catch(reportFailedSave);
+  const toast = {
+    message: undos.length > 1 ? t('trip_removed', { count: undos.length }) : t(messageKey),
+    action: { label: t('undo'), onPress },
+  };
+  undosByToast.set(toast, undos);
+  showToast(toast);
 }
 
-/** Its recent search goes too, or the number would only move further down Home. */
-export function removePnrWithUndo(saved: SavedPnr) {
-  const recent = recentsStore
-    .getState()
-    .recents.find(({ params }) => params.pnr === saved.ticket.pnr);
-  return Promise.all([removePnr(saved), recent && forgetSearch(recent.id)]).then(
-    ([undo]) => offerUndo('pnr_removed', undo),
-    reportFailedSave,
-  );
-}
+export const removeTripWithUndo = (trip: Trip) =>
+  removeTrip(trip).then((undo) => offerUndo('pnr_removed', undo), reportFailedSave);
 
 export const removeSearchWithUndo = (recent: RecentSearch) =>
   forgetSearch(recent.id).then(
     () => offerUndo('home_search_removed', () => restoreSearch(recent)),
+    reportFailedSave,
+  );
+
+export const removeReminderWithUndo = (reminder: BookingReminder) =>
+  cancelReminder(reminder).then(
+    () => offerUndo('trip_reminder_removed', () => setReminder(reminder)),
     reportFailedSave,
   );

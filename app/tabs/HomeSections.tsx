@@ -5,31 +5,26 @@ import { useStore } from 'zustand';
 import { Examples } from '@/components/home/Examples';
 import { JourneyHero } from '@/components/home/JourneyHero';
 import { SavedAndRecent } from '@/components/home/SavedAndRecent';
-import { useJourneyNews } from '@/components/home/useJourneyNews';
+import { ConnectionNotice } from '@/components/shared/ConnectionNotice';
 import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { useExamples } from '@/hooks/useExamples';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
+import { useIsSampleWorld } from '@/hooks/useService';
+import { useStandings, useTripsKeptCurrent } from '@/hooks/useStandings';
 import { useWording } from '@/hooks/useWording';
-import { leadingJourney, sortJourneys } from '@/src/domain/pnr/journey';
-import { recentsStore } from '@/src/stores/recents';
-import { savedPnrsStore } from '@/src/stores/savedPnrs';
-import { useTicketRun } from '../useTicketRun';
+import { connectionsOf } from '@/src/domain/trip/connections';
+import { leadingStanding } from '@/src/domain/trip/standing';
+import { allTrips, tripsStore } from '@/src/stores/trips';
+import { useTripNavigation } from '../useTripNavigation';
 import { useHomeNavigation } from './useHomeNavigation';
-
-function useJourneys() {
-  const nowMs = useNow();
-  const { saved } = useStore(savedPnrsStore);
-  return { nowMs, saved, journeys: sortJourneys([...saved.values()], nowMs) };
-}
 
 export function SampleBadge() {
   const { t } = useWording();
-  const examples = useExamples();
-  const { saved } = useStore(savedPnrsStore);
-  const isSample = examples.length > 0 || [...saved.values()].some(({ ticket }) => ticket.sample);
-  if (!isSample) return null;
+  const hasSampleTicket = useStore(tripsStore, () =>
+    allTrips().some(({ ticket }) => ticket?.sample),
+  );
+  if (!useIsSampleWorld() && !hasSampleTicket) return null;
   return (
     <View style={styles.sample}>
       <Badge icon={FlaskConical} status="info" label={t('sample_data')} />
@@ -39,13 +34,14 @@ export function SampleBadge() {
 
 export function AboveTiles() {
   const { t, moment } = useWording();
-  const { navigation, openPnr } = useHomeNavigation();
-  const { openRun, runQuestion } = useTicketRun(navigation);
-  const { journeys, nowMs } = useJourneys();
+  const { navigation } = useHomeNavigation();
+  const { open, runQuestion } = useTripNavigation();
+  const { standings, connections, nowMs } = useStandings();
+  useTripsKeptCurrent(nowMs);
   const isOnline = useIsOnline();
-  const leading = leadingJourney(journeys, nowMs);
-  const live = useJourneyNews(leading, nowMs);
-  const fetchedAt = (live ?? (leading ?? journeys[0])?.ticket)?.fetchedAt;
+  const leading = leadingStanding(standings);
+  const { news, ticket } = (leading ?? standings[0])?.trip ?? {};
+  const fetchedAt = news?.fetchedAt ?? ticket?.fetchedAt;
 
   return (
     <>
@@ -58,31 +54,31 @@ export function AboveTiles() {
       )}
       {leading && (
         <JourneyHero
-          journey={leading}
-          live={live}
+          standing={leading}
           nowMs={nowMs}
-          onOpenTicket={() => openPnr(leading.ticket.pnr)}
-          onOpenRun={(screen) => openRun(screen, leading)}
+          onOpen={open}
           onOpenAlarm={() => navigation.navigate('Alarm')}
         />
       )}
+      {leading &&
+        connectionsOf(leading.trip, connections).map((connection) => (
+          <ConnectionNotice key={connection.onward.trip.id} connection={connection} onOpen={open} />
+        ))}
       {runQuestion}
     </>
   );
 }
 
 export function BelowTiles() {
-  const { open } = useHomeNavigation();
-  const { journeys, saved, nowMs } = useJourneys();
-  const { recents } = useStore(recentsStore);
+  const { navigation, open } = useHomeNavigation();
+  const { openTrip } = useTripNavigation();
   const examples = useExamples();
   return (
     <>
       <SavedAndRecent
-        journeys={journeys}
-        recents={recents.filter(({ params }) => !saved.has(params.pnr ?? ''))}
-        nowMs={nowMs}
         onOpen={open}
+        onOpenTrip={openTrip}
+        onShowAll={() => navigation.navigate('Journeys')}
       />
       <Examples examples={examples} onOpen={open} />
     </>

@@ -1,63 +1,53 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { AlarmBadge } from '@/components/shared/AlarmBadge';
 import { ChanceBadge } from '@/components/shared/ChanceBadge';
+import type { OpenTrip } from '@/components/shared/tripLinks';
 import { Badge } from '@/components/ui/Badge';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { heroPalette } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
 import { useWording } from '@/hooks/useWording';
-import { isAlarmFor, phaseOf, type Journey } from '@/src/domain/pnr/journey';
-import { outlookOf } from '@/src/domain/pnr/outlook';
-import { runToFollow } from '@/src/domain/pnr/refresh';
-import { chanceOf, mayTravel, worstPlaced } from '@/src/domain/pnr/standing';
-import type { LiveStatus } from '@/src/domain/records/live';
-import type { Reply } from '@/src/domain/records/reply';
+import { chanceOf, worstPlaced } from '@/src/domain/pnr/party';
+import { isAlarmFor } from '@/src/domain/trip/alarms';
+import { needsOtherTrain, offersAlarm, type Standing } from '@/src/domain/trip/standing';
 import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
 import { dotted, ticketSummary } from '@/src/wording/ticketWording';
 import { NextStop } from './NextStop';
 
 interface Props {
-  journey: Journey;
-  live: Reply<LiveStatus> | null;
+  standing: Standing;
   nowMs: number;
-  onOpenTicket: () => void;
-  onOpenRun: (screen: 'Live' | 'AlarmSetup') => void;
+  onOpen: OpenTrip;
   onOpenAlarm: () => void;
 }
 
-export function JourneyHero({ journey, live, nowMs, onOpenTicket, onOpenRun, onOpenAlarm }: Props) {
+export function JourneyHero(props: Props) {
+  const { standing, nowMs, onOpen } = props;
   const { t, km, ago } = useWording();
-  const activeAlarm = useStore(alarmsStore, selectActiveAlarm);
-  const alarm = activeAlarm && isAlarmFor(journey, activeAlarm) ? activeAlarm : null;
-  const { ticket } = journey;
-  const outlook = outlookOf(journey, live, nowMs);
-  const { stage, covered, platform, oldReportAt } = outlook;
-  const isAboard = stage === 'riding' || stage === 'arrived';
-  const isNear = runToFollow(journey, nowMs) !== null || phaseOf(journey, nowMs) === 'underWay';
-  const offersAlarm = isNear && mayTravel(ticket) && (stage === 'awaited' || stage === 'riding');
-  const worst = worstPlaced(ticket);
-  const chance = worst && stage === 'awaited' ? chanceOf(ticket, worst, nowMs) : null;
+  const { trip, stage, setback, covered, oldReportAtMs, isAhead } = standing;
+  const { ticket } = trip;
+  const worst = ticket && worstPlaced(ticket);
+  const chance = worst && isAhead ? chanceOf(ticket, worst, nowMs) : null;
   const remark = dotted(
-    stage === 'arrived'
-      ? t('home_arrived')
-      : covered && t('home_km_to_go', { distance: km(covered.kmToGo) }),
-    stage === 'riding' && platform && t('home_platform', { platform }),
-    oldReportAt && t('home_reported', { ago: ago(oldReportAt, nowMs) }),
+    trip.role === 'meeting' ? t('trip_role_meeting') : !ticket && t('trip_no_pnr'),
+    covered && stage === 'underWay' && t('home_km_to_go', { distance: km(covered.kmToGo) }),
+    oldReportAtMs !== null && t('home_reported', { ago: ago(oldReportAtMs, nowMs) }),
   );
 
   return (
     <HeroCard testID="journey-hero" style={styles.card}>
       <Tappable
         style={styles.main}
-        onPress={isAboard || live ? () => onOpenRun('Live') : onOpenTicket}
+        onPress={() => onOpen(isAhead || setback ? 'trip' : 'live', standing)}
       >
-        <NextStop {...{ ticket, outlook, isAboard, nowMs }} />
+        <NextStop standing={standing} nowMs={nowMs} />
       </Tappable>
       {covered ? (
         <ProgressBar fraction={covered.fraction} label={t('home_progress')} />
@@ -65,40 +55,54 @@ export function JourneyHero({ journey, live, nowMs, onOpenTicket, onOpenRun, onO
         <View style={styles.rule} />
       )}
       <Row wrap style={styles.foot}>
-        {!isAboard && (
-          <Text weight="semibold" style={styles.words}>
-            {ticketSummary(t, ticket)}
-          </Text>
-        )}
+        <Column style={styles.words}>
+          {ticket && (
+            <Text variant={isAhead ? 'body' : 'label'} weight="semibold">
+              {ticketSummary(t, ticket)}
+            </Text>
+          )}
+          {remark ? (
+            <Text variant="caption" tone={oldReportAtMs === null ? 'quiet' : 'warning'}>
+              {remark}
+            </Text>
+          ) : null}
+        </Column>
         {chance !== null && (
           <Row wrap style={styles.chance}>
             <Text variant="caption" tone="quiet">
-              {t('home_estimate')}
+              {t(ticket?.passengers.length === 1 ? 'home_estimate' : 'home_estimate_all')}
             </Text>
             <ChanceBadge probability={chance} />
           </Row>
         )}
-        {remark ? (
-          <Text variant="caption" tone={oldReportAt ? 'warning' : 'quiet'} style={styles.words}>
-            {remark}
-          </Text>
-        ) : null}
-        {(alarm || offersAlarm) && (
-          <Tappable
-            style={styles.alarm}
-            onPress={alarm ? onOpenAlarm : () => onOpenRun('AlarmSetup')}
-          >
-            <Badge
-              icon={alarm ? AlarmClockCheck : AlarmClock}
-              status={alarm ? 'good' : 'neutral'}
-              label={
-                alarm ? t('home_alarm_at', { distance: km(alarm.triggerKm) }) : t('pnr_set_alarm')
-              }
-            />
-          </Tappable>
-        )}
+        <HeroAction {...props} />
       </Row>
     </HeroCard>
+  );
+}
+
+function HeroAction({ standing, onOpen, onOpenAlarm }: Props) {
+  const { t, km } = useWording();
+  const alarm = useStore(alarmsStore, selectActiveAlarm);
+  if (needsOtherTrain(standing)) {
+    return (
+      <Tappable style={styles.action} onPress={() => onOpen('otherTrains', standing)}>
+        <Badge icon={ArrowLeftRight} label={t('trip_other_trains')} />
+      </Tappable>
+    );
+  }
+  if (alarm && isAlarmFor(standing.trip, alarm)) {
+    return (
+      <Tappable style={styles.action} onPress={onOpenAlarm}>
+        <AlarmBadge label={t('home_alarm_at', { distance: km(alarm.triggerKm) })} />
+      </Tappable>
+    );
+  }
+  if (!standing.isNear || !offersAlarm(standing)) return null;
+  return (
+    <Tappable style={styles.action} onPress={() => onOpen('alarm', standing)}>
+      <Badge icon={AlarmClock} label={t('pnr_set_alarm')} />
+    </Tappable>
   );
 }
 
@@ -107,7 +111,7 @@ const styles = StyleSheet.create({
   main: { gap: space.sm, paddingBottom: space.md },
   rule: { height: 1, backgroundColor: heroPalette.line },
   foot: { minHeight: size.touch, marginTop: space.xs, rowGap: 0, alignContent: 'center' },
-  words: { flexGrow: 1, flexBasis: 112, paddingVertical: space.xs },
-  chance: { maxWidth: '100%', rowGap: 0, paddingVertical: space.sm },
-  alarm: { justifyContent: 'center', maxWidth: '100%', marginLeft: 'auto' },
+  words: { flexGrow: 1, maxWidth: '100%', paddingVertical: space.xs },
+  chance: { maxWidth: '100%', rowGap: 0, paddingVertical: space.xs },
+  action: { justifyContent: 'center', maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -1,5 +1,8 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { memo, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
-import { TONE_BY_KIND } from '@/components/shared/ticketTone';
+import { delayStatus } from '@/components/shared/DelayBadge';
+import { partyTone, TONE_BY_RISK } from '@/components/shared/ticketTone';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
@@ -7,89 +10,130 @@ import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { size, space } from '@/constants/spacing';
-import { removePnrWithUndo } from '@/hooks/removeWithUndo';
-import { useStationName } from '@/hooks/useStationName';
+import { removeTripWithUndo } from '@/hooks/removeWithUndo';
 import { useStyles } from '@/hooks/useStyles';
-import { useWording } from '@/hooks/useWording';
-import { phaseOf } from '@/src/domain/pnr/journey';
-import { setbackOf } from '@/src/domain/pnr/notes';
-import { standingOf, worstPlaced } from '@/src/domain/pnr/standing';
-import type { Search } from '@/src/domain/records/search';
-import type { SavedPnr } from '@/src/stores/savedPnrs';
-import { pnrTitle, shortStatus, statusAsItCame } from '@/src/wording/ticketWording';
+import { gravestRisk, type Connection } from '@/src/domain/trip/connections';
+import type { Standing } from '@/src/domain/trip/standing';
+import type { Trip } from '@/src/domain/trip/trip';
+import { isWatching } from '@/src/domain/trip/watchPlan';
+import { disruptionWords } from '@/src/wording/disruption';
+import type { WordingContext } from '@/src/wording/runWording';
+import { dotted, partyStatus, pnrTitle } from '@/src/wording/ticketWording';
+import { nightBefore } from '@/src/wording/tripWording';
 import { RemoveButton } from './RemoveButton';
 
 interface Props {
-  journey: SavedPnr;
-  nowMs: number;
-  onOpen: (search: Search) => void;
+  standing: Standing;
+  connections: readonly Connection[];
+  context: WordingContext;
+  onOpen: (trip: Trip) => void;
 }
 
-export function JourneyRow({ journey, nowMs, onOpen }: Props) {
-  const styles = useStyles(makeStyles);
-  const { t, dayMonth, moment } = useWording();
-  const stationName = useStationName();
-  const { ticket } = journey;
-  const isFinished = phaseOf(journey, nowMs) === 'finished';
-  const tone = isFinished ? 'quiet' : 'text';
-  const [day, month] = dayMonth(ticket.journeyDate).split(' ');
-  const number = pnrTitle(t, ticket.pnr);
+type BadgeProps = ComponentProps<typeof Badge>;
 
+function badgesOf({ standing, connections, context }: Props): BadgeProps[] {
+  const { t, delay } = context.wording;
+  const { trip, setback, disruption, isPast, leadingEnd } = standing;
+  if (setback) return [{ status: isPast ? 'neutral' : 'bad', label: t(`pnr_${setback}`) }];
+  if (isPast) return [{ label: t('home_finished') }];
+
+  const { ticket, ride, isGone } = trip;
+  const delayMin = standing[leadingEnd].delayMin ?? 0;
+  const warning = disruption && disruptionWords(disruption, ride, context);
+  const risk = gravestRisk(trip, connections);
+  const badges: (BadgeProps | false | null | undefined)[] = [
+    ticket && { status: partyTone(ticket), label: partyStatus(t, ticket) },
+    isGone && { status: 'warning', label: t('home_last_copy') },
+    warning && { status: warning.isGrave ? 'bad' : 'warning', label: warning.title },
+    delayMin > 0 && { status: delayStatus(delayMin), label: delay(delayMin) },
+    risk && { status: TONE_BY_RISK[risk], label: t(`trip_risk_${risk}`) },
+    trip.role === 'meeting' && { label: t('trip_role_meeting') },
+    isWatching(standing) && { icon: Bell, label: t('trip_watching') },
+  ];
+  return badges.flatMap((badge) => badge || []);
+}
+
+function contentOf(props: Props) {
+  const { trip, from, to, isPast } = props.standing;
+  const { wording, stationName, nowMs } = props.context;
+  const { t } = wording;
+  const { ticket, ride, leg } = trip;
+  const number = ticket && pnrTitle(t, ticket.pnr);
+  return {
+    tone: isPast ? ('quiet' as const) : ('text' as const),
+    date: wording.dayMonth(ride.boardingDate).split(' '),
+    stations: [`${stationName(from.code, from.name)}\u00a0→`, stationName(to.code, to.name)],
+    train: dotted(
+      trip.name,
+      ride.trainNumber,
+      leg && wording.time(leg.departsAtMs),
+      leg && nightBefore(wording, leg.departsAtMs),
+    ),
+    check:
+      ticket && dotted(number, t('pnr_checked', { time: wording.moment(ticket.fetchedAt, nowMs) })),
+    badges: badgesOf(props),
+    name: number ?? dotted(ride.trainNumber, wording.date(ride.boardingDate)),
+  };
+}
+
+export function JourneyRow(props: Props) {
+  return <RowBody trip={props.standing.trip} content={contentOf(props)} onOpen={props.onOpen} />;
+}
+
+type BodyProps = Pick<Props, 'onOpen'> & { trip: Trip; content: ReturnType<typeof contentOf> };
+
+/** The clock ticks every few seconds, and seldom changes what a row says. */
+const saysTheSame = (before: BodyProps, now: BodyProps) =>
+  before.trip === now.trip &&
+  before.onOpen === now.onOpen &&
+  JSON.stringify(before.content) === JSON.stringify(now.content);
+
+const RowBody = memo(function RowBody({ trip, content, onOpen }: BodyProps) {
+  const styles = useStyles(makeStyles);
+  const { tone, date, stations, train, check, badges, name } = content;
   return (
     <Row gap="xs">
-      <Tappable
-        testID="saved-journey"
-        onPress={() => onOpen({ kind: 'pnr', params: { pnr: ticket.pnr } })}
-        style={styles.opener}
-      >
+      <Tappable testID="saved-journey" onPress={() => onOpen(trip)} style={styles.opener}>
         <Column align="center" justify="center" style={styles.date}>
           <Text weight="bold" tone={tone}>
-            {day}
+            {date[0]}
           </Text>
           <Text variant="caption" tone="quiet">
-            {month}
+            {date[1]}
           </Text>
         </Column>
         <Column fill>
           {/* In two parts, so that a long line breaks between the stations. */}
           <Row wrap style={styles.stations}>
-            <Text variant="label" tone={tone}>
-              {`${stationName(ticket.boardingCode, ticket.boardingName)}\u00a0→`}
-            </Text>
-            <Text variant="label" tone={tone}>
-              {stationName(ticket.destCode, ticket.destName)}
-            </Text>
+            {stations.map((station) => (
+              <Text key={station} variant="label" tone={tone}>
+                {station}
+              </Text>
+            ))}
           </Row>
-          <Row wrap gap="xs" justify="space-between" style={styles.details}>
-            <Text variant="caption" tone="quiet">
-              {`${number}\n${t('pnr_checked', { time: moment(ticket.fetchedAt, nowMs) })}`}
-            </Text>
-            {isFinished ? <Badge label={t('home_finished')} /> : <TicketBadge {...journey} />}
-          </Row>
+          <Text variant="caption" tone="quiet">
+            {check ? `${train}\n${check}` : train}
+          </Text>
+          {badges.length > 0 && (
+            <Row wrap gap="xs" style={styles.badges}>
+              {badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </Row>
+          )}
         </Column>
       </Tappable>
-      <RemoveButton name={number} onPress={() => removePnrWithUndo(journey)} />
+      <RemoveButton name={name} onPress={() => removeTripWithUndo(trip)} />
     </Row>
   );
-}
-
-function TicketBadge({ ticket, isGone }: SavedPnr) {
-  const { t } = useWording();
-  const setback = setbackOf(ticket);
-  const worst = worstPlaced(ticket);
-  if (isGone) return <Badge status="warning" label={t('home_last_copy')} />;
-  if (setback || !worst) return setback && <Badge status="bad" label={t(`pnr_${setback}`)} />;
-  const standing = standingOf(worst);
-  const label = standing.kind === 'unknown' ? statusAsItCame(t, worst) : shortStatus(t, standing);
-  return <Badge status={TONE_BY_KIND[standing.kind]} label={label} />;
-}
+}, saysTheSame);
 
 const makeStyles = (palette: Palette) =>
   StyleSheet.create({
     opener: {
       flex: 1,
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       gap: space.md,
       paddingVertical: space.sm,
     },
@@ -100,5 +144,5 @@ const makeStyles = (palette: Palette) =>
       backgroundColor: palette.well,
     },
     stations: { columnGap: space.xs, rowGap: 0 },
-    details: { marginTop: 2 },
+    badges: { marginTop: space.xs },
   });

@@ -1,54 +1,57 @@
 import { StyleSheet } from 'react-native';
 import { DelayBadge } from '@/components/shared/DelayBadge';
+import { DisruptionBadge } from '@/components/shared/DisruptionBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import type { TextKey } from '@/constants/i18n';
 import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
-import { setbackOf } from '@/src/domain/pnr/notes';
-import type { Outlook } from '@/src/domain/pnr/outlook';
-import type { PnrRecord } from '@/src/domain/records/pnr';
 import { DAY_MS, daysBetween, istDate, minutesBetween } from '@/src/domain/time';
-import { dotted, ticketSummary } from '@/src/wording/ticketWording';
+import type { Standing } from '@/src/domain/trip/standing';
+import { ownEnd } from '@/src/domain/trip/trip';
+import { dotted } from '@/src/wording/ticketWording';
+import { nightBefore, platformWords } from '@/src/wording/tripWording';
 import type { Wording } from '@/src/wording/wording';
 
 /** Any larger, and "Thiruvananthapuram" breaks in two. */
 const NAME_MAX_SCALE = 1.2;
 
-function countdown({ t, duration }: Wording, day: string, atMs: number | undefined, nowMs: number) {
-  if (atMs !== undefined && atMs - nowMs < DAY_MS) {
+function countdown({ t, duration }: Wording, day: string, atMs: number | null, nowMs: number) {
+  if (atMs !== null && atMs - nowMs < DAY_MS) {
     const leftMin = minutesBetween(nowMs, atMs);
-    return leftMin > 0 ? t('home_in', { duration: duration(leftMin) }) : t('home_due_out');
+    return leftMin > 0 ? t('home_in', { duration: duration(leftMin) }) : t('home_due');
   }
   const days = daysBetween(istDate(nowMs), day);
   if (days > 1) return t('home_in_days', { days });
   return days < 0 ? null : t(days === 1 ? 'tomorrow' : 'today');
 }
 
-function setbackKey(ticket: PnrRecord, { stage }: Outlook) {
-  if (stage === 'skipped') return 'home_skips';
-  const setback = stage === 'cancelled' ? 'train_cancelled' : setbackOf(ticket);
-  return setback && (`pnr_${setback}` as const);
-}
-
-interface Props {
-  ticket: PnrRecord;
-  outlook: Outlook;
-  isAboard: boolean;
-  nowMs: number;
+/** What kind of time the large one is. */
+function basisKey(standing: Standing): TextKey | null {
+  const { stage, source, leadingEnd, trip } = standing;
+  if (stage === 'finished' && source !== 'timetable') return 'home_arrived';
+  if (stage === 'overdue' || stage === 'finished') return 'trip_was_due';
+  if (standing[leadingEnd].delayMin !== null) return 'home_expected';
+  if (trip.leg?.timetable) return 'trip_by_timetable';
+  return leadingEnd === 'to' ? 'home_scheduled' : null;
 }
 
 /** The station where the traveller next has to act, and when. */
-export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
+export function NextStop({ standing, nowMs }: { standing: Standing; nowMs: number }) {
   const wording = useWording();
   const stationName = useStationName();
   const { t } = wording;
-  const { time, platform } = outlook;
-  const day = time ? istDate(time.atMs) : ticket.journeyDate;
-  const delayMin = time?.delayMin ?? null;
-  const setback = setbackKey(ticket, outlook);
-  const wait = !setback && !isAboard && countdown(wording, day, time?.atMs, nowMs);
+  const { trip, setback, disruption, stage, leadingEnd, from, to } = standing;
+  const { ride } = trip;
+  const stop = standing[leadingEnd];
+  const { atMs, delayMin } = stop;
+  const day = atMs === null ? ride.boardingDate : istDate(atMs);
+  const isToCome = stage === 'upcoming' || stage === 'underWay';
+  const isAwaited = !setback && isToCome && leadingEnd === ownEnd(trip);
+  const wait = isAwaited && countdown(wording, day, atMs, nowMs);
+  const basis = !setback && atMs !== null && basisKey(standing);
 
   return (
     <>
@@ -60,17 +63,19 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
           numberOfLines={2}
           style={styles.train}
         >
-          {dotted(ticket.trainNumber, ticket.trainName)}
+          {dotted(trip.name, ride.trainNumber, ride.trainName)}
         </Text>
         <Row wrap style={styles.badges}>
           {wait ? <Badge label={wait} /> : null}
-          {(isAboard || delayMin !== null) && <DelayBadge delayMin={delayMin} />}
+          {!setback && (stage !== 'upcoming' || delayMin !== null) && (
+            <DelayBadge delayMin={delayMin} />
+          )}
         </Row>
       </Row>
       <Column>
         {setback && (
           <Text variant="title" tone="bad">
-            {t(setback)}
+            {t(`pnr_${setback}`)}
           </Text>
         )}
         <Row wrap align="flex-end" style={styles.row}>
@@ -79,33 +84,42 @@ export function NextStop({ ticket, outlook, isAboard, nowMs }: Props) {
             maxFontSizeMultiplier={setback ? undefined : NAME_MAX_SCALE}
             style={styles.lead}
           >
-            {stationName(outlook.stationCode, outlook.stationName)}
+            {stationName(stop.code, stop.name)}
           </Text>
-          {time && !setback && (
-            <Text variant="display" tabular maxFontSizeMultiplier={1.4} style={styles.trail}>
-              {wording.time(time.atMs)}
+          {atMs !== null && (
+            <Text
+              variant={setback ? 'label' : 'display'}
+              tabular
+              maxFontSizeMultiplier={1.4}
+              style={styles.trail}
+            >
+              {wording.time(atMs)}
             </Text>
           )}
         </Row>
         <Row style={styles.details}>
           <Text variant="caption" tone="quiet" style={styles.lead}>
             {dotted(
-              isAboard
-                ? ticketSummary(t, ticket)
-                : outlook.stage !== 'skipped' &&
-                    t('home_to', { station: stationName(ticket.destCode, ticket.destName) }),
-              platform && !setback && !isAboard && t('home_platform', { platform }),
+              leadingEnd === 'from'
+                ? t('home_to', { station: stationName(to.code, to.name) })
+                : t('trip_from', { station: stationName(from.code, from.name) }),
+              !setback && platformWords(wording, stop),
             )}
           </Text>
           <Text variant="caption" tone="quiet" style={styles.trail}>
             {dotted(
-              time?.basis === 'forecast' && t('home_expected'),
-              time?.basis === 'timetable' && isAboard && t('home_scheduled'),
-              day !== istDate(nowMs) && (isAboard ? wording.weekday(day) : wording.date(day)),
+              basis && t(basis),
+              day !== istDate(nowMs) && wording.date(day),
+              isAwaited && atMs !== null && nightBefore(wording, atMs),
             )}
           </Text>
         </Row>
       </Column>
+      {disruption && (
+        <Row>
+          <DisruptionBadge disruption={disruption} ends={ride} />
+        </Row>
+      )}
     </>
   );
 }

@@ -1,52 +1,71 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { space } from '@/constants/spacing';
-import { useWording } from '@/hooks/useWording';
+import { useHasProvider } from '@/hooks/useService';
+import { useStandings } from '@/hooks/useStandings';
+import { useWordingContext } from '@/hooks/useWordingContext';
 import type { Search } from '@/src/domain/records/search';
-import type { RecentSearch } from '@/src/stores/recents';
-import type { SavedPnr } from '@/src/stores/savedPnrs';
+import { bookingId } from '@/src/domain/trip/reminders';
+import type { Trip } from '@/src/domain/trip/trip';
+import { recentsStore } from '@/src/stores/recents';
+import { remindersStore } from '@/src/stores/reminders';
+import { findTrip } from '@/src/stores/trips';
 import { JourneyRow } from './JourneyRow';
 import { RecentRow } from './RecentRow';
+import { ReminderRow } from './ReminderRow';
 
-/** The rest wait for a tap, so that start-up takes no longer with many tickets than with few. */
-const SHOWN_AT_FIRST = 5;
+/** The rest have a screen of their own, so that Home takes no longer with many than with few. */
+const SHOWN_ON_HOME = 5;
 
 interface Props {
-  journeys: SavedPnr[];
-  recents: RecentSearch[];
-  nowMs: number;
   onOpen: (search: Search) => void;
+  onOpenTrip: (trip: Trip) => void;
+  onShowAll: () => void;
 }
 
-export function SavedAndRecent({ journeys, recents, ...row }: Props) {
-  const { t } = useWording();
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? journeys : journeys.slice(0, SHOWN_AT_FIRST);
-  if (journeys.length === 0 && recents.length === 0) {
-    return <EmptyState icon={Ticket} title={t('home_empty')} hint={t('home_empty_hint')} />;
+export function SavedAndRecent({ onOpen, onOpenTrip, onShowAll }: Props) {
+  const context = useWordingContext();
+  const { t } = context.wording;
+  const hasProvider = useHasProvider();
+  const { standings, connections, nowMs } = useStandings();
+  const { reminders } = useStore(remindersStore);
+  const recents = useStore(recentsStore).recents.filter(
+    ({ params }) => !findTrip(params.pnr ?? ''),
+  );
+
+  if (standings.length + reminders.length + recents.length === 0) {
+    const hint = t(hasProvider ? 'home_empty_hint' : 'home_empty_hint_pin');
+    return <EmptyState icon={Ticket} title={t('home_empty')} hint={hint} />;
   }
   return (
     <>
       <SectionTitle>{t('home_saved_and_recent')}</SectionTitle>
       <Card padding="list">
-        {shown.map((journey) => (
-          <JourneyRow key={journey.ticket.pnr} journey={journey} {...row} />
+        {standings.slice(0, SHOWN_ON_HOME).map((standing) => (
+          <JourneyRow
+            key={standing.trip.id}
+            {...{ standing, connections, context }}
+            onOpen={onOpenTrip}
+          />
         ))}
-        {shown.length < journeys.length && (
+        {standings.length > SHOWN_ON_HOME && (
           <Button
             variant="secondary"
-            label={t('home_show_all', { count: journeys.length })}
-            onPress={() => setShowsAll(true)}
+            label={t('home_show_all', { count: standings.length })}
+            onPress={onShowAll}
             style={styles.showAll}
           />
         )}
+        {reminders.map((reminder) => (
+          <ReminderRow key={bookingId(reminder.booking)} {...{ reminder, context, onOpen }} />
+        ))}
         {recents.map((recent) => (
-          <RecentRow key={recent.id} recent={recent} {...row} />
+          <RecentRow key={recent.id} {...{ recent, nowMs, onOpen }} />
         ))}
       </Card>
     </>

@@ -9,11 +9,11 @@ import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
-import { standingThen } from '@/src/domain/pnr/movement';
-import { chanceOf, standingOf } from '@/src/domain/pnr/standing';
+import { statusThen } from '@/src/domain/pnr/movement';
+import { chanceOf, statusOf } from '@/src/domain/pnr/party';
 import { isCancelled, parseStatus, type Status } from '@/src/domain/pnr/status';
 import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
-import type { SavedPnr } from '@/src/stores/savedPnrs';
+import type { Standing } from '@/src/domain/trip/standing';
 import {
   codeInWords,
   dotted,
@@ -24,12 +24,18 @@ import {
 import { MovementLine } from './MovementLine';
 
 /** What the status means for the passenger, where the headline has not said it already. */
-function meaningKey({ kind, coach }: Status, ticket: PnrRecord): TextKey | null {
+function meaningKey(
+  { kind, coach }: Status,
+  ticket: PnrRecord,
+  standing: Standing,
+): TextKey | null {
   if (kind === 'unknown') return 'pnr_kind_unknown';
   if (isCancelled(kind)) return null;
-  if (ticket.trainCancelled) return 'pnr_train_cancelled';
+  if (standing.setback === 'train_cancelled') return 'pnr_train_cancelled';
+  if (standing.setback) return 'pnr_cannot_board';
+  if (standing.stage === 'finished') return null;
   if (kind === 'waitlisted')
-    return ticket.chartPrepared ? 'pnr_may_not_board' : 'pnr_kind_waitlisted';
+    return ticket.chartPrepared ? 'pnr_cannot_board' : 'pnr_kind_waitlisted';
   if (kind === 'rac') return 'pnr_may_board_sharing';
   if (coach) return null;
   return kind === 'confirmed' && !ticket.chartPrepared ? 'pnr_berth_with_chart' : 'pnr_may_board';
@@ -38,19 +44,23 @@ function meaningKey({ kind, coach }: Status, ticket: PnrRecord): TextKey | null 
 interface Props {
   ticket: PnrRecord;
   passenger: Passenger;
-  earlier: SavedPnr['earlier'];
+  standing: Standing;
   nowMs: number;
 }
 
-export function PassengerRow({ ticket, passenger, earlier, nowMs }: Props) {
+export function PassengerRow({ ticket, passenger, standing, nowMs }: Props) {
   const { t, moment } = useWording();
   const palette = usePalette();
   const { index, bookingStatus, currentStatus } = passenger;
-  const now = standingOf(passenger);
+  const now = statusOf(passenger);
   const booked = parseStatus(bookingStatus);
   const tone = TONE_BY_KIND[now.kind];
-  const chance = chanceOf(ticket, passenger, nowMs);
-  const meaning = currentStatus ? meaningKey(now, ticket) : null;
+  const chance = standing.isAhead ? chanceOf(ticket, passenger, nowMs) : null;
+  // Places gained are no comfort to someone who was left on the list.
+  const isLeftBehind = now.kind === 'waitlisted' && (ticket.chartPrepared || !standing.isAhead);
+  const showsMovement = !standing.setback && !isLeftBehind;
+  const { earlier } = standing.trip;
+  const meaning = currentStatus ? meaningKey(now, ticket, standing) : null;
   const headline =
     now.kind === 'unknown' ? statusAsItCame(t, passenger) : placeOrStatus(t, now, ticket);
   const isCodeInHeadline = currentStatus.replace('/', ' ') === headline;
@@ -77,17 +87,17 @@ export function PassengerRow({ ticket, passenger, earlier, nowMs }: Props) {
               !isCodeInHeadline && currentStatus,
             )}
           </Text>
-          <MovementLine ticket={ticket} before={booked} now={now} />
+          {showsMovement && <MovementLine ticket={ticket} before={booked} now={now} />}
         </Row>
         {bookingStatus ? (
           <Text variant="caption" tone="quiet">
             {t('pnr_booked', { status: dotted(bookedInWords, bookingStatus) })}
           </Text>
         ) : null}
-        {earlier && (
+        {showsMovement && earlier && (
           <MovementLine
             ticket={ticket}
-            before={standingThen(earlier.passengers, passenger)}
+            before={statusThen(earlier.passengers, passenger)}
             now={now}
             checkedAt={moment(earlier.fetchedAt, nowMs)}
           />

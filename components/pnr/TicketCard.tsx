@@ -6,27 +6,28 @@ import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
-import { useNow } from '@/hooks/useNow';
 import { usePalette } from '@/hooks/usePalette';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { notesFor } from '@/src/domain/pnr/notes';
-import type { SavedPnr } from '@/src/stores/savedPnrs';
 import { PassengerRow } from './PassengerRow';
-import { TicketHead } from './TicketHead';
+import { TicketHead, type TicketProps } from './TicketHead';
 
 const NOTCH_PX = 24;
 
-export function TicketCard({ ticket, leg, earlier }: Pick<SavedPnr, 'ticket' | 'leg' | 'earlier'>) {
+export function TicketCard(props: TicketProps) {
   const styles = useStyles(makeStyles);
   const palette = usePalette();
   const { t } = useWording();
-  const nowMs = useNow();
-  const notes = notesFor(ticket, nowMs);
+  const { standing, nowMs } = props;
+  const { ticket } = standing.trip;
+  if (!ticket) return <TicketHead {...props} />;
+  const isStillToLeave = standing.stage === 'upcoming' && standing.setback !== 'train_cancelled';
+  const notes = isStillToLeave ? notesFor(ticket) : [];
 
   return (
     <View testID="ticket">
-      <TicketHead ticket={ticket} leg={leg} />
+      <TicketHead {...props} />
       <View style={styles.stub}>
         <Row aria-hidden style={styles.perforation}>
           <View style={[styles.notch, styles.leftNotch]} />
@@ -47,7 +48,7 @@ export function TicketCard({ ticket, leg, earlier }: Pick<SavedPnr, 'ticket' | '
         </Row>
         <Column role="list" gap="lg" style={styles.inset}>
           {ticket.passengers.map((passenger) => (
-            <PassengerRow key={passenger.index} {...{ ticket, passenger, earlier, nowMs }} />
+            <PassengerRow key={passenger.index} {...{ ticket, passenger, standing, nowMs }} />
           ))}
         </Column>
         {notes.length > 0 && (

@@ -1,140 +1,107 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import TrainFront from 'lucide-react-native/icons/train-front';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
-import { TONE_BY_KIND } from '@/components/shared/ticketTone';
+import { DisruptionBadge } from '@/components/shared/DisruptionBadge';
+import { partyTone, TONE_BY_RISK } from '@/components/shared/ticketTone';
 import { Badge } from '@/components/ui/Badge';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text, type Tone } from '@/components/ui/Text';
 import type { Translate } from '@/constants/i18n';
-import { space } from '@/constants/spacing';
-import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
-import type { Leg } from '@/src/domain/pnr/journey';
-import { berthSeekers, setbackOf } from '@/src/domain/pnr/notes';
-import type { PnrRecord } from '@/src/domain/records/pnr';
-import { istDate, minutesBetween } from '@/src/domain/time';
-import { codeInWords, dotted, shortStatus } from '@/src/wording/ticketWording';
+import { berthSeekers } from '@/src/domain/pnr/party';
+import { minutesBetween } from '@/src/domain/time';
+import { gravestRisk, type Connection } from '@/src/domain/trip/connections';
+import type { Standing } from '@/src/domain/trip/standing';
+import { codeInWords, dotted, partyPlaces, partyStatus } from '@/src/wording/ticketWording';
+import { TicketEnds } from './TicketEnds';
 
 /** Any larger, and "Confirmed" breaks in two. */
 const LARGE_TYPE_MAX_SCALE = 1.4;
 const ONE_LINE_CHARS = 14;
 
-/** The whole ticket's answer, in a few words. */
-function verdictOn(t: Translate, ticket: PnrRecord): { text: string; tone: Tone } | null {
-  const setback = setbackOf(ticket);
+/** The whole trip's answer, in a few words. */
+function verdictOn(t: Translate, { trip, setback }: Standing): { text: string; tone: Tone } {
+  const { ticket, name, ride } = trip;
   if (setback) return { text: t(`pnr_${setback}`), tone: 'bad' };
-
-  const seekers = berthSeekers(ticket);
-  const [first] = seekers;
-  if (!first || seekers.some(({ kind }) => kind === 'unknown')) return null;
-  if (seekers.every(({ kind }) => kind === first.kind)) {
-    const wlNumber = seekers.length === 1 ? first.wlNumber : null;
-    const isUnnumberedWait = first.kind === 'waitlisted' && wlNumber === null;
-    const text = isUnnumberedWait
-      ? t('pnr_kind_waitlisted')
-      : shortStatus(t, { ...first, wlNumber });
-    return { text, tone: TONE_BY_KIND[first.kind] };
-  }
-  const counts = (['confirmed', 'released', 'rac', 'waitlisted'] as const).flatMap((counted) => {
-    const count = seekers.filter(({ kind }) => kind === counted).length;
-    return count > 0 ? t(`pnr_count_${counted}`, { count }) : [];
-  });
-  return { text: counts.join(', '), tone: 'text' };
+  if (!ticket) return { text: name ?? ride.trainName ?? ride.trainNumber, tone: 'text' };
+  const isMixed = new Set(berthSeekers(ticket).map(({ kind }) => kind)).size > 1;
+  return { text: partyStatus(t, ticket), tone: isMixed ? 'text' : partyTone(ticket) };
 }
 
-export function TicketHead({ ticket, leg }: { ticket: PnrRecord; leg: Leg | null }) {
-  const { t, date, time, duration, className } = useWording();
-  const stationName = useStationName();
-  const { classCode, chartPrepared, passengers } = ticket;
-  const verdict = verdictOn(t, ticket);
-  const when = (atMs: number) => dotted(date(istDate(atMs)), time(atMs).replace(' ', '\u00a0'));
-  const quota = passengers[0]?.quota ?? null;
-  const specialQuota = quota === 'GN' ? null : codeInWords(t, 'quota', quota);
+export interface TicketProps {
+  standing: Standing;
+  connections: readonly Connection[];
+  nowMs: number;
+}
+
+export function TicketHead({ standing, connections, nowMs }: TicketProps) {
+  const { t, duration, className, ago } = useWording();
+  const { trip, setback, disruption, oldReportAtMs } = standing;
+  const { ticket, ride, leg } = trip;
+  const verdict = verdictOn(t, standing);
+  const places = ticket && !setback && partyPlaces(t, ticket);
+  const quota = ticket?.passengers[0]?.quota ?? null;
+  const risk = gravestRisk(trip, connections);
+  const about = [trip.name, ride.trainNumber, ride.trainName].filter(
+    (part) => part !== verdict.text,
+  );
 
   return (
-    <HeroCard style={styles.head}>
+    <HeroCard style={ticket && styles.head}>
       <Column>
-        {verdict && (
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={verdict.text.length > ONE_LINE_CHARS ? 'title' : 'display'}
+          tone={verdict.tone}
+          maxFontSizeMultiplier={LARGE_TYPE_MAX_SCALE}
+        >
+          {verdict.text}
+        </Text>
+        {places ? (
           <Text
-            role="heading"
-            aria-level={2}
-            variant={verdict.text.length > ONE_LINE_CHARS ? 'title' : 'display'}
-            tone={verdict.tone}
+            testID="party-places"
+            variant="heading"
             maxFontSizeMultiplier={LARGE_TYPE_MAX_SCALE}
           >
-            {verdict.text}
+            {places}
           </Text>
-        )}
-        <Row wrap justify="space-between">
-          <Text variant="caption" weight="semibold" tone="quiet">
-            {dotted(ticket.trainNumber, ticket.trainName, specialQuota)}
-          </Text>
-          {leg && (
-            <Text variant="caption" tone="quiet">
-              {duration(minutesBetween(leg.departsAtMs, leg.arrivesAtMs))}
-            </Text>
+        ) : null}
+        <Text variant="caption" weight="semibold" tone="quiet">
+          {dotted(
+            ...about,
+            quota !== 'GN' && codeInWords(t, 'quota', quota),
+            leg && duration(minutesBetween(leg.departsAtMs, leg.arrivesAtMs)),
           )}
-        </Row>
+        </Text>
       </Column>
-      {/* Long names put one end below the other, since half the width would split their words. */}
-      <Row wrap align="flex-start">
-        <Column align="center" style={styles.train}>
-          <Icon glyph={TrainFront} />
-        </Column>
-        <End
-          side="left"
-          code={ticket.boardingCode}
-          name={stationName(ticket.boardingCode, ticket.boardingName)}
-          when={leg ? when(leg.departsAtMs) : date(ticket.journeyDate)}
-        />
-        <End
-          side="right"
-          code={ticket.destCode}
-          name={stationName(ticket.destCode, ticket.destName)}
-          when={leg && when(leg.arrivesAtMs)}
-        />
-      </Row>
+      <TicketEnds standing={standing} />
       <Row wrap>
-        <Badge
-          icon={chartPrepared ? CircleCheck : Clock}
-          label={t(chartPrepared ? 'pnr_chart_prepared' : 'pnr_chart_pending')}
-        />
-        {classCode ? <Badge label={dotted(...new Set([classCode, className(classCode)]))} /> : null}
+        <DisruptionBadge disruption={disruption} ends={ride} />
+        {risk && (
+          <Badge icon={TriangleAlert} status={TONE_BY_RISK[risk]} label={t(`trip_risk_${risk}`)} />
+        )}
+        {oldReportAtMs !== null && (
+          <Badge status="warning" label={t('home_reported', { ago: ago(oldReportAtMs, nowMs) })} />
+        )}
+        {ticket ? (
+          <Badge
+            icon={ticket.chartPrepared ? CircleCheck : Clock}
+            label={t(ticket.chartPrepared ? 'pnr_chart_prepared' : 'pnr_chart_pending')}
+          />
+        ) : (
+          <Badge label={t('trip_no_pnr')} />
+        )}
+        {ticket?.classCode ? (
+          <Badge label={dotted(...new Set([ticket.classCode, className(ticket.classCode)]))} />
+        ) : null}
       </Row>
     </HeroCard>
   );
 }
 
-interface EndProps {
-  side: 'left' | 'right';
-  code: string;
-  name: string;
-  when: string | null;
-}
-
-function End({ side, code, name, when }: EndProps) {
-  return (
-    <Column style={styles.end}>
-      <Text variant="title" align={side} maxFontSizeMultiplier={LARGE_TYPE_MAX_SCALE}>
-        {code}
-      </Text>
-      <Text variant="label" weight="regular" align={side} maxFontSizeMultiplier={1.7}>
-        {name}
-      </Text>
-      {when ? (
-        <Text variant="caption" tone="quiet" align={side}>
-          {when}
-        </Text>
-      ) : null}
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   head: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  train: { position: 'absolute', top: space.xs, left: 0, right: 0 },
-  end: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -9,25 +9,25 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useSchedule } from '@/hooks/useSchedule';
 import { useWording } from '@/hooks/useWording';
-import { legOf, possibleStartDates } from '@/src/domain/pnr/journey';
-import type { PnrRecord } from '@/src/domain/records/pnr';
+import { possibleStartDates } from '@/src/domain/run/run';
 import { istDate } from '@/src/domain/time';
+import { legOn, type Ride } from '@/src/domain/trip/ride';
 import { dotted } from '@/src/wording/ticketWording';
 
 interface Props {
-  ticket: PnrRecord;
-  isForAlarm: boolean;
+  ride: Ride;
+  offersNoTrain: boolean;
   /** Null asks for an alarm with no train. */
   onAnswer: (startDate: string | null) => void;
   onClose: () => void;
 }
 
 /** Asks for the route again, and answers by itself if that comes before the traveller's choice. */
-export function UnknownRunSheet({ ticket, isForAlarm, onAnswer, onClose }: Props) {
+export function UnknownRunSheet({ ride, offersNoTrain, onAnswer, onClose }: Props) {
   const { t, date } = useWording();
   const today = istDate(useNow());
-  const route = useSchedule(ticket.trainNumber, { isQuiet: true });
-  const foundDate = route.data && legOf(ticket, route.data.stops)?.startDate;
+  const route = useSchedule(ride.trainNumber, { isQuiet: true });
+  const foundDate = route.data && legOn(ride, route.data)?.startDate;
   const answer = useEffectEvent(onAnswer);
   useEffect(() => {
     if (foundDate) answer(foundDate);
@@ -37,7 +37,7 @@ export function UnknownRunSheet({ ticket, isForAlarm, onAnswer, onClose }: Props
     <Sheet
       visible
       title={t('pnr_run_question')}
-      subtitle={dotted(ticket.trainNumber, ticket.trainName)}
+      subtitle={dotted(ride.trainNumber, ride.trainName)}
       onClose={onClose}
       footer={
         !route.data && (
@@ -54,17 +54,17 @@ export function UnknownRunSheet({ ticket, isForAlarm, onAnswer, onClose }: Props
         {t(route.data ? 'pnr_run_off_route' : 'pnr_run_no_route')}
       </Text>
       <Column>
-        {possibleStartDates(ticket).map((startDate) => (
+        {possibleStartDates(ride.boardingDate).map((startDate) => (
           <ListRow
             key={startDate}
             icon={CalendarDays}
             title={date(startDate)}
-            subtitle={startDate === ticket.journeyDate ? t('pnr_run_boarding_day') : undefined}
+            subtitle={startDate === ride.boardingDate ? t('pnr_run_boarding_day') : undefined}
             onPress={() => onAnswer(startDate)}
           />
         ))}
         {/* With no train an alarm lapses after 24 hours, so it is no use before the day. */}
-        {isForAlarm && ticket.journeyDate <= today && (
+        {offersNoTrain && ride.boardingDate <= today && (
           <ListRow
             icon={MapPin}
             title={t('pnr_run_unsure')}

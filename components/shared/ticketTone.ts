@@ -1,5 +1,7 @@
 import type { Status } from '@/constants/colors';
+import { statusOf, worstPlaced } from '@/src/domain/pnr/party';
 import type { StatusKind } from '@/src/domain/pnr/status';
+import type { PnrRecord } from '@/src/domain/records/pnr';
 
 export const TONE_BY_KIND: Record<StatusKind, Status> = {
   confirmed: 'good',
@@ -11,3 +13,11 @@ export const TONE_BY_KIND: Record<StatusKind, Status> = {
   released: 'neutral',
   unknown: 'neutral',
 };
+
+export const TONE_BY_RISK = { none: 'neutral', atRisk: 'warning', gone: 'bad' } as const;
+
+/** A party is as well off as its worst-placed member. */
+export function partyTone(ticket: PnrRecord): Status {
+  const worst = worstPlaced(ticket);
+  return worst ? TONE_BY_KIND[statusOf(worst).kind] : 'neutral';
+}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { fetchPnr } from '@/proxy/providers/railradar/pnr';
-import { chanceOf, standingOf } from '@/src/domain/pnr/standing';
+import { chanceOf, statusOf } from '@/src/domain/pnr/party';
 import { DAY_MS } from '@/src/domain/time';
 import { pnrReply } from './pnr';
 import { SAMPLE_TICKETS } from './pnrTickets';
@@ -18,7 +18,7 @@ test.each(Object.keys(SAMPLE_TICKETS))(
     const { trainNumber, classCode, passengers } = await check(pnr, MONDAY_MS);
     const { classes, coaches } = findTrain(trainNumber);
     expect(classes).toContain(classCode);
-    for (const { kind, coach } of passengers.map(standingOf)) {
+    for (const { kind, coach } of passengers.map(statusOf)) {
       expect(kind).not.toBe('unknown');
       expect([null, ...coaches]).toContain(coach);
     }

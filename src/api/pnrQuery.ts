@@ -1,18 +1,18 @@
-import type { z } from 'zod';
-import { pnrRecordSchema } from '@/src/domain/records/pnr';
-import { replyOf } from '@/src/domain/records/reply';
+import { ticketSchema, type Ticket } from '@/src/domain/records/pnr';
 import { MINUTE_MS } from '@/src/domain/time';
 import { askProxy } from './client';
 import { purposeParams } from './purpose';
 import type { RailQuery } from './query';
-import { cacheResponse, readCachedResponse } from './responseCache';
+import { cacheResponse, forgetResponses, readCachedResponse } from './responseCache';
 
-export const ticketSchema = replyOf(pnrRecordSchema);
-export type Ticket = z.infer<typeof ticketSchema>;
+const KEY_PREFIX = 'pnr ';
+
+export const forgetPnrReply = (pnr: string) => forgetResponses(KEY_PREFIX + pnr);
+export const forgetOldPnrReplies = (beforeMs: number) => forgetResponses(KEY_PREFIX, beforeMs);
 
 /** A POST, which keeps the number out of every URL. */
 export function pnrQuery(pnr: string): RailQuery<Ticket> {
-  const key = `pnr ${pnr}`;
+  const key = KEY_PREFIX + pnr;
   return {
     key,
     freshForMs: MINUTE_MS,

@@ -26,7 +26,7 @@ const newestFirst = (recents: RecentSearch[]) =>
 
 /** The same train or route, asked for another day, class or quota, is the same search. */
 const subjectOf = ({ kind, params: { train, station, pnr, from, to } }: Search) =>
-  [kind, train, station, pnr, from, to].join();
+  [kind, train, station, pnr, ...(kind === 'trains' || kind === 'seats' ? [from, to] : [])].join();
 
 export async function loadRecents() {
   recentsStore.setState({ recents: newestFirst([...(await stored.readAll()).values()]) });

@@ -1,9 +1,10 @@
 import { isTextKey, type Translate } from '@/constants/i18n';
 import type { PnrReading } from '@/src/domain/pnr/readPnr';
-import { standingOf, worstPlaced } from '@/src/domain/pnr/standing';
+import { berthSeekers, statusOf, worstPlaced } from '@/src/domain/pnr/party';
 import { isQueued, type Status } from '@/src/domain/pnr/status';
 import type { Passenger, PnrRecord } from '@/src/domain/records/pnr';
 
+const COUNTED_KINDS = ['confirmed', 'released', 'rac', 'waitlisted', 'unknown'] as const;
 const SEATED_CLASSES = ['CC', 'EC', '2S', 'EV', 'EA', 'VS', 'VC', 'CH'];
 
 /** Joins the parts that are known. */
@@ -23,7 +24,7 @@ export const statusAsItCame = (t: Translate, { currentStatus }: Passenger) =>
   currentStatus || t('pnr_no_status');
 
 /** `WL 12`, `RAC 6` or `Confirmed`. */
-export function shortStatus(t: Translate, { kind, wlNumber }: Status) {
+export function shortStatus(t: Translate, { kind, wlNumber }: Pick<Status, 'kind' | 'wlNumber'>) {
   if (!isQueued(kind)) return t(`pnr_kind_${kind}`);
   return [kind === 'rac' ? 'RAC' : 'WL', wlNumber].filter(Boolean).join(' ');
 }
@@ -36,21 +37,45 @@ export function placeOrStatus(t: Translate, status: Status, { classCode }: PnrRe
   return dotted(t('pnr_coach', { coach }), berth && t(berthKey, { berth }));
 }
 
-/** The ticket in one line: `WL 12`, or `Coach B2 · Berth 17, 20`. */
-export function ticketSummary(t: Translate, ticket: PnrRecord) {
-  const passenger = worstPlaced(ticket);
-  if (!passenger) return '';
-  const worst = standingOf(passenger);
-  if (worst.kind === 'unknown') return statusAsItCame(t, passenger);
+/** The whole party: `WL 12`, `Confirmed`, `WL 3, 4`, or `1 confirmed, 1 RAC, 2 waiting`. */
+export function partyStatus(t: Translate, ticket: PnrRecord) {
+  const seekers = berthSeekers(ticket);
+  const worst = worstPlaced(ticket);
+  if (!worst) return '';
+  const status = statusOf(worst);
+  if (seekers.every(({ kind }) => kind === status.kind)) {
+    if (status.kind === 'unknown') return statusAsItCame(t, worst);
+    const places = seekers.flatMap(({ wlNumber }) => wlNumber ?? []).sort((a, b) => a - b);
+    if (status.kind === 'waitlisted' && places.length === 0) return t('pnr_kind_waitlisted');
+    const listed = places.length > 2 ? `${places[0]}–${places.at(-1)}` : places.join(', ');
+    return `${shortStatus(t, { ...status, wlNumber: null })} ${listed}`.trim();
+  }
+  return COUNTED_KINDS.flatMap((counted) => {
+    const count = seekers.filter(({ kind }) => kind === counted).length;
+    return count > 0 ? t(`pnr_count_${counted}`, { count }) : [];
+  }).join(', ');
+}
 
-  const placed = ticket.passengers.map(standingOf).filter(({ coach }) => coach);
-  // Until the chart, the news is whoever still waits. After it, where everyone sits.
-  const coaches = worst.coach || ticket.chartPrepared ? placed.map(({ coach }) => coach) : [];
-  const places = [...new Set(coaches)].map((coach) => {
-    const berths = placed.flatMap((each) => (each.coach === coach && each.berth) || []);
-    return placeOrStatus(t, { ...worst, coach, berth: [...new Set(berths)].join(', ') }, ticket);
-  });
-  return dotted(...places, (worst.kind !== 'confirmed' || !worst.coach) && shortStatus(t, worst));
+/** `Coach B2 · Berth 17, 20`. Empty while nobody has a place. */
+export function partyPlaces(t: Translate, ticket: PnrRecord) {
+  const placed = berthSeekers(ticket).filter(({ coach }) => coach);
+  const places = [...new Map(placed.map((status) => [status.coach, status])).values()].map(
+    (first) => {
+      const berths = placed.flatMap(({ coach, berth }) => (coach === first.coach && berth) || []);
+      return placeOrStatus(t, { ...first, berth: [...new Set(berths)].join(', ') }, ticket);
+    },
+  );
+  return dotted(...places);
+}
+
+/** The ticket in one line. Berths for everyone need no word that they are confirmed. */
+export function ticketSummary(t: Translate, ticket: PnrRecord) {
+  const places = partyPlaces(t, ticket);
+  const seekers = berthSeekers(ticket);
+  const isAllPlaced = places && seekers.every(({ coach }) => coach);
+  if (isAllPlaced && seekers.every(({ kind }) => kind === 'confirmed')) return places;
+  // Until the chart, the news is whoever still waits.
+  return dotted(partyStatus(t, ticket), (isAllPlaced || ticket.chartPrepared) && places);
 }
 
 /** Why a text cannot be checked as it stands. */

@@ -21,15 +21,21 @@ jest.mock('expo-notifications', () => ({
   AndroidNotificationVisibility: {},
   SchedulableTriggerInputTypes: {},
   getPermissionsAsync: jest.fn(mockGranted),
-  requestPermissionsAsync: mockDone,
+  requestPermissionsAsync: jest.fn(mockGranted),
   setNotificationHandler() {},
-  addNotificationResponseReceivedListener() {},
+  addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: () => null,
   setNotificationChannelAsync: mockDone,
   setNotificationCategoryAsync: mockDone,
-  scheduleNotificationAsync: mockDone,
+  scheduleNotificationAsync: jest.fn(mockDone),
   cancelScheduledNotificationAsync: mockDone,
   dismissNotificationAsync: mockDone,
+  cancelAllScheduledNotificationsAsync: mockDone,
+  dismissAllNotificationsAsync: mockDone,
+}));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(mockDone),
+  unregisterTaskAsync: mockDone,
 }));
 jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: mockDone }));
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { localPushGateway } from '@/dev/localPushGateway';
 import { startAlarmRuntime } from '@/src/alarm/runtime';
 import { setRailClient } from '@/src/api/client';
+import { startTripRuntime } from '@/src/trips/runtime';
 
 export * from '@/src/alarm/actions';
 export * from '@/src/alarm/prepare';
@@ -11,6 +12,8 @@ export * from '@/src/alarm/soundCheck';
 export { eraseStorage } from '@/src/device/storage';
 export { alarmsStore, removePastAlarm } from '@/src/stores/alarms';
 export { changeSettings } from '@/src/stores/settings';
+export * from '../trips/screenActions';
 
 setRailClient(axios.create());
 startAlarmRuntime({ pushGateway: localPushGateway });
+startTripRuntime({ pushGateway: localPushGateway });

@@ -11,6 +11,8 @@ export const home = {
   home_empty: 'No saved journeys yet',
   home_empty_hint:
     'Paste your ticket SMS above and save it. It then opens here, even with no signal.',
+  home_empty_hint_pin:
+    'Find your train above and save it. It then opens here, even with no signal.',
   home_saved_and_recent: 'Saved and recent',
   home_show_all: 'Show all {count} journeys',
   home_remove: 'Remove {name}',
@@ -22,14 +24,14 @@ export const home = {
   home_in_days: 'In {days} days',
   home_in: 'In {duration}',
   home_platform: 'likely\u00a0PF\u00a0{platform}',
-  home_due_out: 'Due to leave',
+  home_due: 'Due now',
   home_km_to_go: '{distance} to go',
   home_estimate: 'Estimate',
+  home_estimate_all: 'Estimate for the last in line',
   home_arrived: 'Arrived',
   home_expected: 'Expected',
   home_scheduled: 'Scheduled',
   home_reported: 'Reported {ago}',
-  home_skips: 'Not stopping here',
   home_progress: 'Journey covered',
   home_alarm_at: 'Alarm at {distance}',
 };

@@ -14,6 +14,7 @@ import { settings } from './settings';
 import { sources } from './sources';
 import { stations } from './stations';
 import { trains } from './trains';
+import { trip } from './trip';
 
 export const en = {
   ...common,
@@ -28,6 +29,7 @@ export const en = {
   ...coaches,
   ...seats,
   ...trains,
+  ...trip,
   ...board,
   ...schedule,
   ...metro,

@@ -8,7 +8,7 @@ export const pnr = {
     'A check sends the number to our rail data provider, which may log it. Names never leave this phone.',
   pnr_error_length: 'A PNR has exactly 10 digits. This has {count}.',
   pnr_error_missing: 'Type the PNR’s 10 digits, or paste the ticket SMS.',
-  pnr_error_too_long: 'That text is too long. Paste only the ticket SMS, or type the PNR.',
+  pnr_error_too_long: 'That text is too long. Paste only the ticket or its SMS, or type the PNR.',
   pnr_which: 'Which of these is the PNR?',
   pnr_not_found_hint: 'Check the digits. The railway deletes a PNR a few days after the journey.',
 
@@ -17,7 +17,7 @@ export const pnr = {
   pnr_save: 'Save on Home',
   pnr_saved: 'Saved on Home. It needs no signal to open.',
   pnr_removed: 'Removed from Home',
-  pnr_gone: 'No longer with the railway',
+  pnr_gone: 'The railway didn’t find this PNR',
   pnr_gone_hint: 'This is your last saved copy.',
   pnr_chart_prepared: 'Chart prepared',
   pnr_chart_pending: 'Chart not prepared',
@@ -31,6 +31,7 @@ export const pnr = {
   pnr_count_released: '{count}\u00a0moved',
   pnr_count_rac: '{count}\u00a0RAC',
   pnr_count_waitlisted: '{count}\u00a0waiting',
+  pnr_count_unknown: '{count}\u00a0unclear',
   pnr_train_cancelled: 'Train cancelled',
   pnr_ticket_cancelled: 'Ticket cancelled',
   pnr_ticket_modified: 'Ticket cancelled or changed',
@@ -52,7 +53,7 @@ export const pnr = {
   pnr_no_status: 'Status not given',
   pnr_may_board: 'May board',
   pnr_may_board_sharing: 'May board, shares a berth',
-  pnr_may_not_board: 'May not board',
+  pnr_cannot_board: 'Cannot board',
   pnr_berth_with_chart: 'Berth comes with the chart',
   pnr_berth_lb: 'Lower berth',
   pnr_berth_mb: 'Middle berth',
@@ -79,8 +80,8 @@ export const pnr = {
   pnr_note_estimate:
     'The chance of a confirmed berth is an estimate from the waitlist number, quota and days left.',
   pnr_note_waiting: 'Only confirmed and RAC passengers may board.',
-  pnr_note_left_behind:
-    'Passengers still waitlisted after the chart may not board. A second chart, made shortly before departure, can change that.',
+  pnr_note_second_chart:
+    'Passengers still waitlisted after the chart cannot board. A second chart, made shortly before departure, can change that.',
   pnr_note_rac:
     'RAC is reservation against cancellation: two people share a berth until one comes free.',
   pnr_note_first_ac: 'First AC cabins and berths are given out only when the chart is made.',

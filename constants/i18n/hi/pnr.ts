@@ -10,7 +10,7 @@ export const pnr: typeof english = {
     'जाँचने पर नंबर हमारे रेल डेटा प्रदाता को जाता है, जो उसे दर्ज कर सकता है। नाम इस फ़ोन से बाहर नहीं जाते।',
   pnr_error_length: 'PNR में ठीक 10 अंक होते हैं। इसमें {count} हैं।',
   pnr_error_missing: 'PNR के 10 अंक लिखें, या टिकट का SMS पेस्ट करें।',
-  pnr_error_too_long: 'यह बहुत लंबा है। केवल टिकट का SMS पेस्ट करें, या PNR लिखें।',
+  pnr_error_too_long: 'यह बहुत लंबा है। केवल टिकट या उसका SMS पेस्ट करें, या PNR लिखें।',
   pnr_which: 'इनमें से PNR कौन-सा है?',
   pnr_not_found_hint: 'अंक जाँच लें। यात्रा के कुछ दिन बाद रेलवे PNR हटा देता है।',
 
@@ -19,7 +19,7 @@ export const pnr: typeof english = {
   pnr_save: 'होम पर सहेजें',
   pnr_saved: 'होम पर सहेजा गया। यह बिना सिग्नल भी खुलेगा।',
   pnr_removed: 'होम से हटाया गया',
-  pnr_gone: 'यह PNR अब रेलवे के रिकॉर्ड में नहीं है',
+  pnr_gone: 'रेलवे को यह PNR नहीं मिला',
   pnr_gone_hint: 'यह आपकी आख़िरी सहेजी हुई प्रति है।',
   pnr_chart_prepared: 'चार्ट तैयार',
   pnr_chart_pending: 'चार्ट तैयार नहीं',
@@ -33,6 +33,7 @@ export const pnr: typeof english = {
   pnr_count_released: '{count}\u00a0दूसरी\u00a0जगह',
   pnr_count_rac: '{count}\u00a0RAC',
   pnr_count_waitlisted: '{count}\u00a0वेटिंग',
+  pnr_count_unknown: '{count}\u00a0अस्पष्ट',
   pnr_train_cancelled: 'ट्रेन रद्द',
   pnr_ticket_cancelled: 'टिकट रद्द',
   pnr_ticket_modified: 'टिकट रद्द या बदला गया',
@@ -54,7 +55,7 @@ export const pnr: typeof english = {
   pnr_no_status: 'स्थिति नहीं बताई गई',
   pnr_may_board: 'यात्रा कर सकते हैं',
   pnr_may_board_sharing: 'यात्रा कर सकते हैं, बर्थ साझा होगी',
-  pnr_may_not_board: 'यात्रा नहीं कर सकते',
+  pnr_cannot_board: 'यात्रा नहीं कर सकते',
   pnr_berth_with_chart: 'बर्थ चार्ट बनने पर मिलेगी',
   pnr_berth_lb: 'नीचे की बर्थ',
   pnr_berth_mb: 'बीच की बर्थ',
@@ -81,7 +82,7 @@ export const pnr: typeof english = {
   pnr_note_estimate:
     'बर्थ कन्फ़र्म होने की संभावना एक अनुमान है, जो प्रतीक्षा संख्या, कोटा और बचे दिनों से निकला है।',
   pnr_note_waiting: 'केवल कन्फ़र्म और RAC यात्री ही यात्रा कर सकते हैं।',
-  pnr_note_left_behind:
+  pnr_note_second_chart:
     'चार्ट बनने के बाद भी जो प्रतीक्षा सूची में हैं, वे यात्रा नहीं कर सकते। ट्रेन छूटने से कुछ पहले बनने वाले दूसरे चार्ट में यह बदल सकता है।',
   pnr_note_rac: 'RAC यानी रद्दीकरण पर आरक्षण: कोई बर्थ ख़ाली होने तक दो लोग एक बर्थ साझा करते हैं।',
   pnr_note_first_ac: 'फ़र्स्ट एसी के केबिन और बर्थ चार्ट बनने पर ही दिए जाते हैं।',

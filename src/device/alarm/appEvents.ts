@@ -11,4 +11,4 @@ export function onAppLeft(listener: () => void) {
 }
 
 /** A phone runs one copy of the app. */
-export function onStoredByAnotherCopy(_listener: () => void) {}
+export function onStoredByAnotherCopy(_listener: () => void, _keys?: RegExp) {}

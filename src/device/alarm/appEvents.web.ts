@@ -8,6 +8,6 @@ export function onAppLeft(listener: () => void) {
 }
 
 /** Without this, a second tab would go on ringing for an alarm dismissed in the first. */
-export function onStoredByAnotherCopy(listener: () => void) {
-  window.addEventListener('storage', ({ key }) => (!key || /alarm/i.test(key)) && listener());
+export function onStoredByAnotherCopy(listener: () => void, keys = /alarm/i) {
+  window.addEventListener('storage', ({ key }) => (!key || keys.test(key)) && listener());
 }

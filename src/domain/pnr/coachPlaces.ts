@@ -1,11 +1,12 @@
 import type { PnrRecord } from '../records/pnr';
 import { ENGINE, type Schedule } from '../records/schedule';
-import { ticketStops } from './journey';
-import { standingOf } from './standing';
+import { journeyStops } from '../run/journey';
+import { statusOf } from './party';
 
 /** The train's coaches as they stand at the boarding station, since a train can reverse. */
 export function coachOrderAtBoarding(ticket: PnrRecord, { stops, coachOrders }: Schedule) {
-  const index = ticketStops(ticket, stops)?.boarding.coachOrder ?? null;
+  const ends = { fromCode: ticket.boardingCode, toCode: ticket.destCode };
+  const index = journeyStops(stops, ends)?.from.coachOrder ?? null;
   return (index !== null && coachOrders[index]) || [];
 }
 
@@ -20,7 +21,7 @@ export function coachPlaces({ passengers }: PnrRecord, order: readonly string[])
 
   const places = new Map<string, { coach: string; place: number; count: number | null }>();
   for (const passenger of passengers) {
-    const { coach } = standingOf(passenger);
+    const { coach } = statusOf(passenger);
     const counted = fromEngine.indexOf(coach ?? '') + 1;
     const place = counted || passenger.coachPlace;
     if (coach && place)

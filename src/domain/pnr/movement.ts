@@ -1,5 +1,5 @@
 import type { Passenger } from '../records/pnr';
-import { standingOf } from './standing';
+import { statusOf } from './party';
 import type { Status } from './status';
 
 type Movement =
@@ -22,13 +22,13 @@ export function movementBetween(before: Status, now: Status): Movement | null {
 }
 
 /** Where the same passenger stood at an earlier check. */
-export function standingThen(earlier: readonly Passenger[], { index }: Passenger): Status | null {
+export function statusThen(earlier: readonly Passenger[], { index }: Passenger): Status | null {
   const passenger = earlier.find((each) => each.index === index);
-  return passenger ? standingOf(passenger) : null;
+  return passenger ? statusOf(passenger) : null;
 }
 
 export const hasAnyoneMoved = (earlier: readonly Passenger[], now: readonly Passenger[]) =>
   now.some((passenger) => {
-    const before = standingThen(earlier, passenger);
-    return before && movementBetween(before, standingOf(passenger));
+    const before = statusThen(earlier, passenger);
+    return before && movementBetween(before, statusOf(passenger));
   });

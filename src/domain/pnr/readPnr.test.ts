@@ -47,6 +47,20 @@ test.each(['', 'Train 12432 is late', 'Call 9876543210', '+91 98765 43210'])(
   (text) => expect(readPnr(text)).toEqual({ kind: 'missing' }),
 );
 
+const SMALL_PRINT = 'Carry proof of identity. Refunds follow the rules of 2015. '.repeat(120);
+
+test.each([
+  'PNR No. : 4000000001 Train No. / Name : 12432 / RAJDHANI',
+  'PNR Train No./Name Class\n4000000001 12432 / RAJDHANI THIRD AC (3A)',
+  'PNR\tTrain No./Name\tClass\r\n4000000001\t12432/RAJDHANI\t3A',
+])('finds the PNR in a whole e-ticket that has %j, and in ten of them', (heading) => {
+  const eTicket = `Reservation slip\n${heading}\nTransaction 1000055555 Passenger 9876543210\n${SMALL_PRINT} SMS PNR 139. Care 0755 661066`;
+  expect(eTicket.length).toBeGreaterThan(7000);
+  for (const text of [eTicket, eTicket.repeat(10)]) {
+    expect(readPnr(text)).toEqual({ kind: 'found', pnr: '4000000001' });
+  }
+});
+
 test('refuses a 1 MB paste by its length alone', () => {
   expect(readPnr('PNR:4000000001 '.padEnd(1_000_000, '1 '))).toEqual({ kind: 'tooLong' });
 });

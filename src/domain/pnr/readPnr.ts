@@ -1,7 +1,9 @@
 import { plainText } from '../typedText';
 
-/** Room for a booking e-mail. Anything longer is refused unread. */
-const PASTE_MAX_CHARS = 5000;
+/** A whole e-ticket has about 7,000 characters. Anything past this is refused unread. */
+const PASTE_MAX_CHARS = 200_000;
+/** A text with more ten-digit numbers than this is a list of something else. */
+const MOST_CANDIDATES = 50;
 const PNR_DIGITS = 10;
 export const TRAIN_DIGITS = 5;
 
@@ -19,6 +21,8 @@ const LABEL_MAX_CHARS = 32;
 const PNR_LABEL = /(?:P\.?N\.?R|पी\.? ?एन\.? ?आर)(?:[\s:.#=*_"'(-]|no|num|number|is|नंबर|नं|संख्या)*$/i;
 const OTHER_LABEL =
   /(?:\+91|\b(?:call|mob|mobile|ph|phone|tel|helpline|id|txn|ref)|मोबाइल|फ़?ोन)(?:[\s:.#-]|no|number|नंबर)*$/i;
+/** An e-ticket's table has its headings in one row ("PNR, Train No., Class") and values in the next. */
+const PNR_COLUMN = /\bPNR\b\D{0,12}\b(?:train|class|quota)\b\D{0,80}?(\d{10})(?!\d)/gi;
 const ONLY_DIGITS = /^[\d\s.,-]*$/;
 
 const digitsOf = (text: string) => text.replace(/\D/g, '');
@@ -49,11 +53,14 @@ export function readPnr(typed: string): PnrReading {
   const text = plainText(typed).replace(/\s+/g, ' ');
   const numbers = numbersIn(text);
   const labelled = numbers.filter(({ label }) => PNR_LABEL.test(label));
-  const fitting = (labelled.length > 0 ? labelled : numbers).filter(
+  const inColumn = new Set([...text.matchAll(PNR_COLUMN)].map(([, digits]) => digits));
+  const named = [...labelled, ...numbers.filter(({ digits }) => inColumn.has(digits))];
+  const fitting = (named.length > 0 ? named : numbers).filter(
     ({ digits }) => digits.length === PNR_DIGITS,
   );
 
   const candidates = [...new Set(fitting.map(({ digits }) => digits))];
+  if (candidates.length > MOST_CANDIDATES) return { kind: 'missing' };
   if (candidates.length > 1) return { kind: 'ambiguous', candidates };
   if (isOneNumber(text)) return asPnr(digitsOf(text));
   // A phone number must not be sent off as a PNR, least of all in place of a mistyped one.

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { currentCodeSchema } from '../stations/currentStationInput';
-import { dateSchema } from './reply';
+import { dateSchema, replyOf } from './reply';
 
 // Saved tickets are parsed with this schema too, so a field added later needs a default.
 const optionalText = z.string().nullable().default(null);
@@ -41,3 +41,6 @@ export const pnrRecordSchema = z.object({
   passengers: z.array(passengerSchema),
 });
 export type PnrRecord = z.infer<typeof pnrRecordSchema>;
+
+export const ticketSchema = replyOf(pnrRecordSchema);
+export type Ticket = z.infer<typeof ticketSchema>;

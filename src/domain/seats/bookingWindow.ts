@@ -12,7 +12,10 @@ type Booking = Pick<SeatSearch, 'date' | 'classCode' | 'quota'>;
 export const hasQuota = ({ classCode, quota }: Booking) => quota === 'GN' || classCode !== '1A';
 
 /** Both windows count from the day the train leaves its origin, wherever one boards. */
-export function bookingOpensMs({ date, classCode, quota }: Booking, { dayOffset }: Leg): number {
+export function bookingOpensMs(
+  { date, classCode, quota }: Booking,
+  { dayOffset }: Pick<Leg, 'dayOffset'>,
+): number {
   if (quota === 'GN') return istMoment(date, '08:00', -dayOffset - BOOKING_OPENS_DAYS_AHEAD);
   return istMoment(date, NON_AC_CLASSES.includes(classCode) ? '11:00' : '10:00', -dayOffset - 1);
 }

@@ -4,6 +4,7 @@ import type { RailRequest } from '@/src/api/client';
 import type { AppProcess } from '../appProcess';
 import type { SystemSettings } from '../options';
 import { alarmClockModule } from './alarmClock';
+import { expoBackgroundTask } from './expoBackgroundTask';
 import { expoLocation, expoTaskManager } from './expoLocation';
 import { expoNotifications } from './expoNotifications';
 import { notifyKitModule } from './notifyKit';
@@ -84,6 +85,7 @@ export const libraries = (process: AppProcess) => ({
   '@/src/stores/stations': stationList(process),
   './stations': stationList(process),
   axios: axios(process),
+  'expo-background-task': expoBackgroundTask(process),
   'expo-constants': { expoConfig: expo },
   'expo-location': expoLocation(process),
   'expo-notifications': expoNotifications(process),

@@ -1,6 +1,6 @@
 import { aPassenger, aTicket } from '@/test/builders/pnr';
 import { movementBetween } from './movement';
-import { chanceOf, leftBehind, mayTravel, standingOf, worstPlaced } from './standing';
+import { chanceOf, setbackOf, statusOf, worstPlaced } from './party';
 import { parseStatus } from './status';
 
 const TEN_DAYS_BEFORE = Date.parse('2025-09-28T23:59+05:30');
@@ -12,8 +12,8 @@ test('the prediction counts days from today in India', () => {
 });
 
 test('the queue number comes from the record, or else from the text', () => {
-  expect(standingOf(aPassenger('WL', { wlNumber: 28 })).wlNumber).toBe(28);
-  expect(standingOf(aPassenger('RAC 9')).wlNumber).toBe(9);
+  expect(statusOf(aPassenger('WL', { wlNumber: 28 })).wlNumber).toBe(28);
+  expect(statusOf(aPassenger('RAC 9')).wlNumber).toBe(9);
 });
 
 test.each([{ quota: 'TQ' }, { quota: 'PT' }, { quota: 'CK' }, { bookingStatus: 'TQWL/20' }])(
@@ -33,7 +33,7 @@ test.each([
 
 test('a cancelled passenger has no berth, whatever the record holds', () => {
   const passenger = aPassenger('CAN', { coach: 'B2', berth: '17' });
-  expect(standingOf(passenger)).toMatchObject({ coach: null, berth: null });
+  expect(statusOf(passenger)).toMatchObject({ coach: null, berth: null });
 });
 
 test('the worst-placed traveller speaks for the ticket', () => {
@@ -41,12 +41,17 @@ test('the worst-placed traveller speaks for the ticket', () => {
   expect(worstPlaced(aTicket(['CAN', 'NOSB', 'CNF/B2/17'])).index).toBe(3);
 });
 
-test('only the chart leaves a waitlisted passenger behind', () => {
-  const charted = (passengers) => aTicket(passengers, { chartPrepared: true });
-  expect(mayTravel(aTicket(['WL 3']))).toBe(true);
-  expect(mayTravel(charted(['WL 3', 'CAN']))).toBe(false);
-  expect(mayTravel(charted(['WL 3', 'RAC 1']))).toBe(true);
-  expect(leftBehind(charted(['RAC 1', 'WL 3'])).map(({ index }) => index)).toEqual([2]);
+test.each([
+  [['WL 3'], false, null],
+  [['WL 3', 'CAN'], true, 'not_cleared'],
+  [['WL 7', 'NOSB'], true, 'not_cleared'],
+  [['WL 3', 'RAC 1'], true, null],
+  [['CAN', 'CAN', 'NOSB'], false, 'ticket_cancelled'],
+  [['CAN', 'CAN/MOD'], false, 'ticket_modified'],
+  [['CAN', 'XWL/7'], true, null],
+  [['NOSB'], true, null],
+])('%j, charted %s, has the setback %s', (passengers, chartPrepared, setback) => {
+  expect(setbackOf(aTicket(passengers, { chartPrepared }))).toBe(setback);
 });
 
 test.each([

@@ -1,0 +1,44 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { TripView } from '@/components/pnr/TripView';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useRailQuery } from '@/hooks/useRailQuery';
+import { useWording } from '@/hooks/useWording';
+import { ticketQuery } from '@/src/queries/ticketQuery';
+import { tripsOnRide, tripsStore } from '@/src/stores/trips';
+import type { ScreenProps } from './routes';
+import { useTripNavigation } from './useTripNavigation';
+
+/** A saved journey, named by its ride, so that a link or a notice can open it without its PNR. */
+export function JourneyScreen({ navigation, route }: ScreenProps<'Journey'>) {
+  const { t } = useWording();
+  const saved = useStore(tripsStore, () => tripsOnRide(route.params.ride)[0]);
+  // One that is removed here stays on show, so that it can be saved again.
+  const [trip, setTrip] = useState(saved);
+  if (saved && saved !== trip) setTrip(saved);
+  const result = useRailQuery(saved?.ticket ? ticketQuery(saved.id) : null);
+  const { open, runQuestion } = useTripNavigation();
+
+  if (!trip) {
+    return (
+      <Screen title={t('trip_title')} onBack={navigation.goBack}>
+        <EmptyState icon={SearchX} title={t('trip_missing')} hint={t('trip_missing_hint')} />
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <TripView
+        key={trip.id}
+        trip={trip}
+        result={result}
+        onBack={navigation.goBack}
+        onOpen={open}
+        onCheckPnr={() => navigation.navigate('Pnr')}
+      />
+      {runQuestion}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Bell from 'lucide-react-native/icons/bell';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import type { OpenTrip } from '@/components/shared/tripLinks';
+import { useHasProvider } from '@/hooks/useService';
+import { useWording } from '@/hooks/useWording';
+import { needsOtherTrain, offersAlarm, type Standing } from '@/src/domain/trip/standing';
+import { saveOnHome } from './SaveToggle';
+import { canBeWatched, watchTrip } from './watchTrip';
+
+/** What can be done at this stage of the trip, the main thing first. */
+export function useTripActions(standing: Standing, isSaved: boolean, onOpen: OpenTrip) {
+  const { t } = useWording();
+  const hasProvider = useHasProvider();
+  const { trip, isAhead, isPast, setback } = standing;
+
+  const otherTrains = needsOtherTrain(standing) && {
+    icon: ArrowLeftRight,
+    label: t('trip_other_trains'),
+    onPress: () => onOpen('otherTrains', standing),
+  };
+  const save = !isSaved &&
+    !isPast &&
+    !setback && {
+      icon: Bookmark,
+      label: t('trip_save'),
+      onPress: () => saveOnHome(trip),
+    };
+  const watch = isSaved &&
+    isAhead &&
+    !trip.watch &&
+    hasProvider &&
+    canBeWatched(standing) && {
+      icon: Bell,
+      label: t('trip_watch'),
+      onPress: () => watchTrip(trip),
+    };
+  const live = {
+    icon: TrainFront,
+    label: t('title_live'),
+    onPress: () => onOpen('live', standing),
+  };
+  const alarm = offersAlarm(standing) && {
+    icon: AlarmClock,
+    label: t('pnr_set_alarm'),
+    onPress: () => onOpen('alarm', standing),
+  };
+  const onTheTrain = isAhead ? [live, alarm] : [alarm, live];
+  return [otherTrains, save, watch, ...onTheTrain].flatMap((action) => action || []);
+}

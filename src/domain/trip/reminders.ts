@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { clamp } from '../clamp';
+import { berthSeekers } from '../pnr/party';
+import { dateSchema } from '../records/reply';
+import { bookingOpensMs, hasQuota } from '../seats/bookingWindow';
+import { daysBetween, MINUTE_MS } from '../time';
+import type { Standing } from './standing';
+import { ownEnd } from './trip';
+
+export const LEAVE_LEADS_MIN = [45, 60, 90, 120] as const;
+/** A late train can make up time, so the reminder follows a delay by this much less. */
+export const RECOVERY_MIN = 20;
+/** Time to sign in wherever the traveller books. */
+const BOOKING_LEAD_MS = 10 * MINUTE_MS;
+
+const bookingSchema = z.object({
+  trainNumber: z.string(),
+  fromCode: z.string(),
+  toCode: z.string(),
+  date: dateSchema,
+  classCode: z.string(),
+  quota: z.enum(['GN', 'TQ']),
+});
+type Booking = z.infer<typeof bookingSchema>;
+
+export const bookingReminderSchema = z.object({ booking: bookingSchema, opensAtMs: z.number() });
+export type BookingReminder = z.infer<typeof bookingReminderSchema>;
+
+export const bookingId = ({ trainNumber, date, fromCode, toCode, classCode, quota }: Booking) =>
+  [trainNumber, date, fromCode, toCode, classCode, quota].join('-');
+
+export const bookingReminderMs = ({ opensAtMs }: BookingReminder) => opensAtMs - BOOKING_LEAD_MS;
+
+/** Seat & Fare's parameters. */
+export const seatParams = ({ trainNumber, fromCode, toCode, date, classCode, quota }: Booking) => ({
+  train: trainNumber,
+  from: fromCode,
+  to: toCode,
+  date,
+  quota,
+  ...(classCode && { class: classCode }),
+});
+
+/** Tatkal on the same train is a waitlisted party's second chance. */
+export function tatkalFallback({ trip, isAhead }: Standing): BookingReminder | null {
+  const { ticket, ride, leg } = trip;
+  const isWaiting = ticket && berthSeekers(ticket).some(({ kind }) => kind === 'waitlisted');
+  if (!isAhead || !isWaiting || !ticket.classCode || !leg) return null;
+  const { classCode } = ticket;
+  const booking = bookingSchema.parse({ ...ride, date: ride.boardingDate, classCode, quota: 'TQ' });
+  const dayOffset = daysBetween(leg.startDate, ride.boardingDate);
+  return hasQuota(booking) ? { booking, opensAtMs: bookingOpensMs(booking, { dayOffset }) } : null;
+}
+
+/** When to leave for the station. Null when there is no train to catch or meet. */
+export function leaveAtMs(standing: Standing, leadMin: number): number | null {
+  const { trip, setback, missedEnd, stage, isAhead } = standing;
+  const end = ownEnd(trip);
+  const { atMs, delayMin } = standing[end];
+  const isAwaited = end === 'from' ? isAhead : stage === 'upcoming' || stage === 'underWay';
+  if (atMs === null || !isAwaited || setback || missedEnd === end) return null;
+  return atMs - (leadMin + clamp(delayMin ?? 0, 0, RECOVERY_MIN)) * MINUTE_MS;
+}
