@@ -11,7 +11,9 @@ const ID_DIGITS = 6;
 export function metroSearch<Found extends MetroStation>(stations: Found[], lists: StationLists) {
   const rows = stations.map(({ name, railwayCode }, index) => ({
     id: String(index).padStart(ID_DIGITS, '0'),
-    names: railwayCode ? [name, railwayCode, ...everyNameOf(lists, railwayCode)] : [name],
+    names: [name, name.replace(/\./g, '')].concat(
+      railwayCode ? [railwayCode, ...everyNameOf(lists, railwayCode)] : [],
+    ),
   }));
   const list = nameList(packRows(rows));
   return (text: string) => searchLists([list], text).flatMap((id) => stations[Number(id)] ?? []);
