@@ -119,7 +119,7 @@ export function MapViewer({ map, selection, onShowLegend }: Props) {
             />
           </Row>
         </Row>
-        <Text variant="caption" tone="quiet" align="center">
+        <Text variant="caption" tone="quiet" align="center" maxFontSizeMultiplier={1.4}>
           {t('metro_credit')}
         </Text>
       </Column>

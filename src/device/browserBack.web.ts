@@ -20,7 +20,8 @@ export function listenForBrowserBack() {
 }
 
 export function noteFirstHistoryEntry() {
-  firstEntryState = currentEntryState();
+  // The navigator says that it is ready just before it marks the entry.
+  queueMicrotask(() => (firstEntryState = currentEntryState()));
 }
 
 /** Gives the browser's Back to `onBack`, and keeps the screen, until the result is called. */
