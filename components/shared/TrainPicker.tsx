@@ -1,13 +1,11 @@
 import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/IconButton';
-import { recentTrainName, useTrainSuggestions } from '@/hooks/useTrainSuggestions';
+import { useTrainNames } from '@/hooks/useTrainNames';
+import { useTrainSuggestions } from '@/hooks/useTrainSuggestions';
 import { useWording } from '@/hooks/useWording';
 import { isNumeric } from '@/src/domain/stations/trainNumber';
-import { recentsStore } from '@/src/stores/recents';
-import { stationsStore } from '@/src/stores/stations';
 import { PickerRow, type PickerProps } from './PickerRow';
 import { SearchSheet, type PickerSheetProps } from './SearchSheet';
 
@@ -20,11 +18,7 @@ interface Props extends PickerProps {
 
 export function TrainPicker({ value, name, isOptional, ...row }: Props) {
   const { t } = useWording();
-  const listedName = useStore(stationsStore, ({ trains }) => value && trains.nameOf(value));
-  const recentName = useStore(
-    recentsStore,
-    ({ recents }) => value && recentTrainName(recents, value),
-  );
+  const names = useTrainNames();
   return (
     <PickerRow
       action={
@@ -41,7 +35,7 @@ export function TrainPicker({ value, name, isOptional, ...row }: Props) {
       icon={TrainFront}
       title={
         value
-          ? [value, name ?? listedName ?? recentName].filter(Boolean).join(' · ')
+          ? [value, name ?? names.find(value)?.name].filter(Boolean).join(' · ')
           : t('stations_train_choose')
       }
       renderSheet={(sheet) => <TrainSheet {...sheet} />}

@@ -6,13 +6,7 @@ import { directorySchema } from '@/src/domain/records/directory';
 import { replyOf } from '@/src/domain/records/reply';
 import { packDirectory } from '@/src/domain/stations/directory';
 import { DAY_MS, MINUTE_MS } from '@/src/domain/time';
-import {
-  forgetSampleLists,
-  keepList,
-  readLists,
-  stationsStore,
-  type ListRecord,
-} from '@/src/stores/stationLists';
+import { keepList, readLists, stationsStore, type ListRecord } from '@/src/stores/stationLists';
 
 const FRESH_FOR_MS = 7 * DAY_MS;
 
@@ -24,9 +18,8 @@ const isWithin = (spanMs: number, atMs: number) => Math.abs(trueNowMs() - atMs) 
 
 const replySchema = replyOf(directorySchema);
 
-/** Sample names are always asked for again, which is how a switch of provider gets noticed. */
-const isFresh = ({ rows, savedAtMs, isSample }: ListRecord) =>
-  rows !== '' && !isSample && isWithin(FRESH_FOR_MS, savedAtMs);
+const isFresh = ({ rows, savedAtMs }: ListRecord) =>
+  rows !== '' && isWithin(FRESH_FOR_MS, savedAtMs);
 
 async function refresh() {
   await readLists('directory', 'renamed', 'trains');
@@ -41,18 +34,14 @@ async function refresh() {
   }).catch((error: RailError) => error);
   if (reply instanceof Error) {
     if (!isWithin(REQUEST_TIMEOUT_MS, askedAtMs)) timedOutAtMs = trueNowMs();
-    // The sample provider always has its names, so a proxy that answers without any has left it.
-    if (reply.details.code) await forgetSampleLists();
     return;
   }
-  const isSample = reply.sample ?? false;
-  if (!isSample) await forgetSampleLists();
   const packed = packDirectory(reply, main.rows);
   const kept = stationsStore.getState();
   await Promise.all([
-    keepList('directory', packed.directory || kept.directory.rows, isSample),
-    keepList('renamed', packed.directory ? packed.renamed : kept.renamed.rows, isSample),
-    keepList('trains', packed.trains || kept.trains.rows, isSample),
+    keepList('directory', packed.directory || kept.directory.rows),
+    keepList('renamed', packed.directory ? packed.renamed : kept.renamed.rows),
+    keepList('trains', packed.trains || kept.trains.rows),
   ]);
 }
 

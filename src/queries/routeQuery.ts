@@ -13,7 +13,7 @@ export function routeQuery(trainNumber: string, startDate?: string): RailQuery<R
     readSaved: async () => (await query.readSaved()) ?? savedRoutes.read(trainNumber),
     async fetch(options) {
       const route = await query.fetch(options);
-      void learnStations(route.path, route);
+      void learnStations(route.path);
       return route;
     },
   };

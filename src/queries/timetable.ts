@@ -7,7 +7,10 @@ import {
   readDownloadedTimetable,
   siteTimetable,
 } from '@/src/device/timetableFile';
-import { isWholeTimetable, openTimetable } from '@/src/domain/timetable/file';
+import { nameList } from '@/src/domain/stations/nameList';
+import { isWholeTimetable, openTimetable, type Timetable } from '@/src/domain/timetable/file';
+import { timetableStationRows } from '@/src/domain/timetable/names';
+import { stationsStore } from '@/src/stores/stationLists';
 
 /** Of two published on the same day, the first given. */
 const newest = <Edition extends { publishedOn: string }>(editions: (Edition | null)[]) =>
@@ -29,12 +32,17 @@ function wantedDownload(inUse = timetableStore.getState().timetable?.edition) {
   return !inUse || (offer.id !== inUse.id && offer.publishedOn >= inUse.publishedOn) ? offer : null;
 }
 
+function putInUse(timetable: Timetable) {
+  stationsStore.setState({ timetable: nameList(timetableStationRows(timetable)) });
+  timetableStore.setState({ timetable });
+}
+
 async function openLocalFile() {
   timetableStore.setState({ status: 'opening' });
   const local = newest(
     await Promise.all([readDownloadedTimetable, readBundledTimetable].map(open)),
   );
-  if (local) timetableStore.setState({ timetable: local.timetable });
+  if (local) putInUse(local.timetable);
 }
 
 let opening: Promise<void> | undefined;
@@ -52,7 +60,7 @@ async function update() {
       throw new Error('This is not the timetable that was offered.');
     // With no room to keep it, it serves until the app closes.
     await keepTimetable(bytes).catch(() => false);
-    timetableStore.setState({ timetable });
+    putInUse(timetable);
   }
 }
 

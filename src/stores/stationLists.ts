@@ -6,12 +6,11 @@ import { collection } from '@/src/device/storage';
 import { bundledLists } from '@/src/domain/stations/catalogue';
 import { nameList, type NameList } from '@/src/domain/stations/nameList';
 
-const recordSchema = z.object({ rows: z.string(), savedAtMs: z.number(), isSample: z.boolean() });
+const recordSchema = z.looseObject({ rows: z.string(), savedAtMs: z.number() });
 export type ListRecord = z.infer<typeof recordSchema>;
 
 /** The lists that come from the provider. Each is one stored record. */
-const KEPT_LISTS = ['directory', 'renamed', 'learned', 'trains'] as const;
-type KeptList = (typeof KEPT_LISTS)[number];
+type KeptList = 'directory' | 'renamed' | 'learned' | 'trains';
 
 /** Android writes a row of over 2 MB, and then cannot read it. */
 const RECORD_MAX_BYTES = 1_500_000;
@@ -20,7 +19,6 @@ const stored = collection('stationLists', recordSchema);
 
 const listOf = (record: ListRecord | null): ListRecord & NameList => ({
   savedAtMs: 0,
-  isSample: false,
   ...record,
   ...nameList(record?.rows),
 });
@@ -58,26 +56,12 @@ export function loadStations() {
 const utf8Bytes = (text: string) => text.length + 2 * text.replace(/[\t-~]+/g, '').length;
 
 /** Resolves to whether it was saved. If not, it serves until the app closes, and is fetched again. */
-export async function keepList(name: KeptList, rows: string, isSample: boolean) {
-  const record = { rows, isSample, savedAtMs: trueNowMs() };
+export async function keepList(name: KeptList, rows: string) {
+  const record = { rows, savedAtMs: trueNowMs() };
   stationsStore.setState({ [name]: listOf(record) });
   if (utf8Bytes(JSON.stringify(record)) > RECORD_MAX_BYTES) return false;
   return stored.write(name, record).then(
     () => true,
     () => false,
-  );
-}
-
-/** For when a real provider has answered. */
-export async function forgetSampleLists() {
-  await readLists('directory', 'learned');
-  const sampleLists = () => KEPT_LISTS.filter((name) => stationsStore.getState()[name].isSample);
-  if (sampleLists().length === 0) return;
-  await readLists(...KEPT_LISTS);
-  await Promise.allSettled(
-    sampleLists().map((name) => {
-      stationsStore.setState({ [name]: listOf(null) });
-      return stored.remove(name);
-    }),
   );
 }
