@@ -1,7 +1,8 @@
 import { LANGUAGES } from '@/constants/i18n';
 import { boardQuery } from '@/src/api/boardQuery';
 import { RailError } from '@/src/api/client';
-import { savedOrFetched, type RailQuery } from '@/src/api/query';
+import { readOffline, savedOrFetched, type RailQuery } from '@/src/api/query';
+import { hasProvider } from '@/src/api/service';
 import { liveQuery } from '@/src/api/trainQueries';
 import { trueNowMs } from '@/src/device/clock';
 import { usesLocation, type Alarm, type AlarmDraft } from '@/src/domain/alarm/alarm';
@@ -53,6 +54,8 @@ type PreparedAlarm =
       isPositionUnconfirmed: boolean;
       /** Nothing could say that there is such a train, or that it calls at the station. */
       isTrainUnconfirmed: boolean;
+      /** Set when the run's times are the bundled timetable's. */
+      timetable: Provenance['timetable'];
     };
 
 /** What Setup opens with, to edit an alarm. */
@@ -76,7 +79,7 @@ function createAsker() {
       } catch (error) {
         const refusal = error instanceof RailError ? error.kind : null;
         asker.isUnreachable = refusal === 'unavailable';
-        return { reply: await query.readSaved().catch(() => null), refusal };
+        return { reply: await readOffline(query), refusal };
       }
     },
   };
@@ -107,6 +110,10 @@ async function locateStation(destCode: string, schedule: Schedule | null, asker:
   };
 }
 
+/** The bundled timetable may be out of date, so it rules out nothing that a provider could know. */
+const canRuleOut = (schedule: Reply<Schedule> | null): schedule is Reply<Schedule> =>
+  schedule !== null && !(schedule.timetable && (hasProvider() || schedule.timetable.isOlder));
+
 interface Known {
   schedule: Reply<Schedule> | null;
   ends: Ends;
@@ -123,18 +130,18 @@ async function withRun(draft: AlarmDraft, run: Run, known: Known, asker: Asker) 
     if (!stops) return runWithoutRoute(startDate, trueNowMs());
     const from = ends.fromCode ? stops.from : null;
     const [station = null] = stationPositions(draft);
-    const facts = { ...confidence, startDate, isBundled: false };
+    const facts = { ...confidence, startDate, isBundled: Boolean(schedule.timetable) };
     return linkRun(schedule, { ...facts, from, to: stops.to, station }, trueNowMs());
   }
 
   const timetabled = link(null);
   const hasReport = trueNowMs() >= nearlyDueAtMs(timetabled);
-  if (!hasReport && schedule && !mayRunOn(schedule.train.runDays, startDate)) return null;
   const [live, listed] = await Promise.all([
     hasReport ? asker.ask(liveQuery(trainNumber, startDate)) : null,
-    listedEntry(run, { mayFetch: !asker.isUnreachable && !timetabled.isFarOff }),
+    listedEntry(run, draft.isSample, { mayFetch: !asker.isUnreachable && !timetabled.isFarOff }),
   ]);
-  if (live?.refusal === 'doesNotRun') return null;
+  const isRestDay = canRuleOut(schedule) && !mayRunOn(schedule.train.runDays, startDate);
+  if (live?.refusal === 'doesNotRun' || (isRestDay && !live?.reply)) return null;
   const status = runStatus({ startDate, schedule, report: live?.reply, listed }, trueNowMs());
   const linked = { ...draft, run: link(live?.reply ?? null) };
   const hasNews = status && (live?.reply ?? listed);
@@ -145,16 +152,19 @@ async function withRun(draft: AlarmDraft, run: Run, known: Known, asker: Asker) 
 export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm> {
   const { stationCode, trainNumber = null, isBooked = false, isMeeting = false } = request;
   const asker = createAsker();
-  const route = trainNumber ? await asker.ask(routeQuery(trainNumber)) : null;
+  const route = trainNumber
+    ? await asker.ask(routeQuery(trainNumber, request.startDate ?? undefined))
+    : null;
   const schedule = route?.reply ?? null;
   if (!schedule && route?.refusal === 'notFound') return { problem: 'trainNotFound' };
 
   // A boarding station left over from another choice of train or stop is dropped.
-  const ends = [
-    { fromCode: request.boardingCode, toCode: stationCode },
-    { toCode: stationCode },
-  ].find((each) => !schedule || journeyStops(schedule.stops, each));
-  if (!ends) return { problem: 'notOnRoute' };
+  const onlyStop: Ends = { toCode: stationCode };
+  const served = [{ ...onlyStop, fromCode: request.boardingCode }, onlyStop].find(
+    (each) => schedule && journeyStops(schedule.stops, each),
+  );
+  if (!served && canRuleOut(schedule)) return { problem: 'notOnRoute' };
+  const ends = served ?? onlyStop;
 
   const { isPositionUnconfirmed, ...destination } = await locateStation(
     stationCode,
@@ -171,7 +181,7 @@ export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm
     report: null,
   };
   const clues = { ...ends, position: isMeeting ? null : request.position };
-  const guess = schedule && !request.startDate ? await findRun(schedule, clues) : null;
+  const guess = schedule && served && !request.startDate ? await findRun(schedule, clues) : null;
   const startDate = request.startDate ?? guess?.startDate;
   const confidence = {
     isCertain: isBooked && !isMeeting && !guess,
@@ -187,6 +197,12 @@ export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm
   if (!usesLocation(draft) && !draft.run?.notBeforeMs) {
     return { problem: isMeeting ? 'needsTrain' : 'noPosition' };
   }
-  const isTrainUnconfirmed = trainNumber !== null && !schedule;
-  return { problem: null, draft, isPositionUnconfirmed, isTrainUnconfirmed };
+  const isTrainUnconfirmed = trainNumber !== null && !served;
+  return {
+    problem: null,
+    draft,
+    isPositionUnconfirmed,
+    isTrainUnconfirmed,
+    timetable: schedule?.timetable,
+  };
 }

@@ -2,6 +2,7 @@ import { clamp } from '../clamp';
 import { LONGEST_DELAY_MS } from '../run/run';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { usesLocation, type Alarm } from './alarm';
+import { oncePerAlarm } from './oncePerAlarm';
 import { fastestRunMs, kmToStation, leastKmToStation, runMs, TOP_SPEED_KMH } from './reach';
 import { agreesWithPhone } from './report';
 import { nearlyBoardingAtMs, watchingSinceMs } from './sleep';
@@ -119,10 +120,11 @@ function isOfLaterRun(alarm: Alarm): boolean {
 }
 
 /** The latest of what the last fix, the timetable and the train's report each allow. */
-export const earliestArrival = (alarm: Alarm) =>
+export const earliestArrival = oncePerAlarm((alarm) =>
   [earliestByPhone(alarm), earliestByTimetable(alarm), earliestByReport(alarm)].reduce(
     (latest, limit) => (limit.atMs > latest.atMs ? limit : latest),
-  );
+  ),
+);
 
 /** A guess, the sooner of the phone's and the run's. It never holds back a ring. */
 export function likelyArrivalMs(alarm: Alarm): number | null {

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import type { Alarm, Fix, Watch } from './alarm';
+import { oncePerAlarm } from './oncePerAlarm';
 import { errorKm, kmToStation, TOP_SPEED_KMH } from './reach';
 
 const TRAIL = { stepMs: 20 * MINUTE_MS, points: DAY_MS / (20 * MINUTE_MS) };
@@ -22,7 +23,7 @@ const speedKmh = ([fromMs, fromKm]: Point, [toMs, toKm]: Point) =>
 
 const pointOf = (alarm: Alarm, fix: Fix): Point => [
   fix.atMs,
-  Number(kmToStation(alarm, fix).toFixed(2)),
+  Math.round(kmToStation(alarm, fix) * 100) / 100,
 ];
 
 export function extendTrail(alarm: Alarm, fix: Fix): Pick<Watch, 'trail' | 'recent'> {
@@ -67,12 +68,12 @@ export const bestSpeedKmh = (alarm: Alarm) =>
   }, presentSpeedKmh(alarm));
 
 /** In either direction, because a line can lead away from its destination for hours. */
-function travelledKm(alarm: Alarm): number {
+const travelledKm = oncePerAlarm((alarm) => {
   const { lastFix, trail } = alarm.watch;
   if (!lastFix) return 0;
   const distancesKm = [...trail.map(([, km]) => km), kmToStation(alarm, lastFix)];
   return Math.max(...distancesKm) - Math.min(...distancesKm);
-}
+});
 
 const wasSeenForAnHour = ({ watch: { lastFix, trail } }: Alarm) =>
   lastFix !== null && lastFix.atMs - (trail[0]?.[0] ?? Infinity) >= PACE_WINDOW_MS;
