@@ -1,6 +1,6 @@
 import { interpolate, fractionBetween, positionAtKm } from '@/src/domain/run/path';
 import { HOUR_MS, istInstant, istMoment, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
-import { moved } from '../journeys/generate';
+import { moved } from '../journeys/generateRide';
 import { adaptSchedule } from '../live/adapted';
 import { rajdhani, wireSchedule } from '../live/wireTrain';
 import { TravellersPhone } from '../phone/traveller';

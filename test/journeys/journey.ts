@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { Position } from '@/src/domain/geo';
 import { fractionBetween, interpolate } from '@/src/domain/run/path';
+import { currentStationCode } from '@/src/domain/stations/formerCodes';
+import { istDate, SECOND_MS } from '@/src/domain/time';
 
 /** Far beyond any real run. It keeps a slip of the unit from running for ever. */
 const LONGEST_JOURNEY_S = 14 * 24 * 3600;
@@ -8,7 +10,7 @@ const LONGEST_JOURNEY_S = 14 * 24 * 3600;
 const time = z.number().min(-LONGEST_JOURNEY_S).max(LONGEST_JOURNEY_S);
 const lat = z.number().min(-90).max(90);
 const lng = z.number().min(-180).max(180);
-const code = z.string().trim().toUpperCase().min(1);
+const code = z.string().trim().toUpperCase().min(1).overwrite(currentStationCode);
 const instant = z
   .string()
   .trim()
@@ -51,6 +53,10 @@ const journeySchema = z.object({
   noLocation: spans,
   noNetwork: spans,
   reboots: z.array(time).default([]),
+  lockedReboots: z.array(time).default([]),
+  fixErrorM: z.number().nonnegative().nullish(),
+  reportAgeS: time.nonnegative().nullish(),
+  runOffsetDays: z.int().min(-7).max(7).nullish(),
   strayFixes: z.array(z.tuple([time, lat, lng, z.number().nonnegative()])).default([]),
   entersAt: time.nullish(),
   arrivesAt: time.nullish(),
@@ -76,6 +82,13 @@ export const parseJourneys = (text: string): Journey[] =>
       throw new Error(`line ${index + 1}: ${hint}${(error as Error).message}`);
     }
   });
+
+export const momentMs = (journey: Journey, atS: number) =>
+  Date.parse(journey.startsAt) + Math.round(atS * SECOND_MS);
+
+/** The day on which the traveller's run left its origin. */
+export const runDate = (journey: Journey) =>
+  istDate(momentMs(journey, journey.stops[0]?.scheduled ?? 0));
 
 export function truePosition(track: Journey['track'], atS: number): Position {
   const nextIndex = track.findIndex(([pointS]) => pointS > atS);

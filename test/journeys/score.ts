@@ -1,50 +1,76 @@
-import { endsAtS, type Journey } from './journey';
+import { endsAtS, isWithin, type Journey } from './journey';
 import type { Replay } from './replay';
 
 const EARLY_S = 30 * 60;
 const LAST_USEFUL_S = 60;
 const LATE_S = 15;
 const CLEAR_VIEW_S = 10 * 60;
+/** With no sight of the train for most of the way, a ring in time is bound to be early. */
+const BOUND_TO_BE_EARLY = ['blind-at-once', 'locked-reboot'];
+
+type Result = [Journey, Replay];
 
 interface Score {
   journeys: number;
   missed: number;
   late: number;
   early: number;
+  overTwoRings: number;
   fixesAnHour: number;
 }
 
-/** A journey without `entersAt` and `arrivesAt` cannot be judged, and counts as no fault. */
-export function faultsOf({ entersAt, arrivesAt, noLocation }: Journey, { rings }: Replay) {
-  if (entersAt == null || arrivesAt == null) return { missed: false, late: false, early: false };
-  const useful = rings.find((atS) => atS >= entersAt - EARLY_S && atS <= arrivesAt - LAST_USEFUL_S);
-  const hadLocation = noLocation.every(
-    ([from, to]) => to <= entersAt - CLEAR_VIEW_S || from > entersAt + LATE_S,
+/** Whether there was any moment with a location between the two times. */
+const hadLocationBetween = ({ noLocation }: Journey, fromS: number, toS: number) =>
+  [fromS, ...noLocation.map(([, endS]) => endS)].some(
+    (atS) => atS >= fromS && atS < toS && !isWithin(noLocation, atS),
   );
+
+/** A journey without `entersAt` and `arrivesAt` is judged only by its number of rings. */
+export function faultsOf(journey: Journey, { rings, ups }: Replay) {
+  const { entersAt, arrivesAt, noLocation, lockedReboots } = journey;
+  const overTwoRings = rings.length > 2;
+  if (entersAt == null || arrivesAt == null) {
+    return { missed: false, late: false, early: false, overTwoRings };
+  }
+  const isEarly = (atS: number) => atS < entersAt - EARLY_S;
+  const upAtS = ups.find(
+    (atS) =>
+      atS <= arrivesAt - LAST_USEFUL_S &&
+      !(isEarly(atS) && hadLocationBetween(journey, atS, arrivesAt)),
+  );
+  const couldSee =
+    lockedReboots.length === 0 &&
+    noLocation.every(([from, to]) => to <= entersAt - CLEAR_VIEW_S || from > entersAt + LATE_S);
   return {
-    missed: useful === undefined,
-    late: useful !== undefined && hadLocation && useful > entersAt + LATE_S,
-    early: rings.some((atS) => atS < entersAt - EARLY_S),
+    missed: upAtS === undefined,
+    late: upAtS !== undefined && couldSee && upAtS > entersAt + LATE_S,
+    early: rings.some(isEarly),
+    overTwoRings,
   };
 }
 
-/** Up to the last ring, after which a dismissed alarm costs nothing and must not dilute the rate. */
+/** Up to the last ring, after which a dismissed alarm costs little and must not dilute the rate. */
 const hoursWatched = (journey: Journey, { rings }: Replay) =>
   (rings.at(-1) ?? endsAtS(journey)) / 3600;
 
-function total(results: [Journey, Replay][]): Score {
-  const sum = (amount: (...result: [Journey, Replay]) => number | boolean) =>
+function total(results: Result[]): Score {
+  const sum = (amount: (...result: Result) => number | boolean) =>
     results.reduce((soFar, result) => soFar + Number(amount(...result)), 0);
+  const count = (fault: keyof ReturnType<typeof faultsOf>) =>
+    sum((...result) => faultsOf(...result)[fault]);
   return {
     journeys: results.length,
-    missed: sum((...result) => faultsOf(...result).missed),
-    late: sum((...result) => faultsOf(...result).late),
-    early: sum((...result) => faultsOf(...result).early),
+    missed: count('missed'),
+    late: count('late'),
+    early: count('early'),
+    overTwoRings: count('overTwoRings'),
     fixesAnHour: Number((sum((_, { fixes }) => fixes) / sum(hoursWatched) || 0).toFixed(1)),
   };
 }
 
-export function scoreByKind(results: [Journey, Replay][]): Record<string, Score> & { all: Score } {
+export type Scores = Record<string, Score> & { all: Score };
+
+export function scoreByKind(results: Result[]): Scores {
   const kinds = new Set(results.flatMap(([{ kind }]) => kind ?? []));
   const rows = [...kinds].map((name) => [
     name,
@@ -53,18 +79,30 @@ export function scoreByKind(results: [Journey, Replay][]): Record<string, Score>
   return { ...Object.fromEntries(rows), all: total(results) };
 }
 
-/** Each goal, what was measured, and whether that meets it. */
-export function goalsOf({ all, ...kinds }: ReturnType<typeof scoreByKind>) {
-  const earlyPercent = (100 * all.early) / all.journeys;
-  const mostFixes = Math.max(...Object.values(kinds).map(({ fixesAnHour }) => fixesAnHour));
+const atMost = (most: number, what: string, measured: number) => ({
+  goal: `at most ${most}${what}`,
+  measured: `${Number(measured.toFixed(1))}`,
+  isMet: measured <= most,
+});
+
+/** Each of Android's goals for a set of journeys, what was measured, and whether that meets it. */
+export function goalsOf(scores: Scores, set: 'usual' | 'hard') {
+  const { all } = scores;
+  const avoidable = (column: 'early' | 'journeys') =>
+    BOUND_TO_BE_EARLY.reduce((rest, kind) => rest - (scores[kind]?.[column] ?? 0), all[column]);
   return [
-    { goal: 'no stop missed', measured: `${all.missed}`, isMet: all.missed === 0 },
-    { goal: 'no ring late', measured: `${all.late}`, isMet: all.late === 0 },
-    { goal: 'at most 4% early', measured: `${earlyPercent.toFixed(1)}%`, isMet: earlyPercent <= 4 },
-    {
-      goal: 'at most 24 fixes an hour in each kind',
-      measured: `${mostFixes}`,
-      isMet: mostFixes <= 24,
-    },
+    atMost(0, ' missed', all.missed),
+    atMost(0, ' late', all.late),
+    atMost(set === 'hard' ? 5 : 4, '% early', (100 * avoidable('early')) / avoidable('journeys')),
+    atMost(1, '% with over two rings', (100 * all.overTwoRings) / all.journeys),
+    ...(set === 'hard' ? [] : [atMost(12, ' fixes an hour', all.fixesAnHour)]),
   ];
 }
+
+/** Nothing can ring on an iPhone on silent between a restart and the first unlock. */
+export const iosGoalOf = (scores: Scores) =>
+  atMost(
+    0,
+    ' missed on iOS, locked restarts apart',
+    scores.all.missed - (scores['locked-reboot']?.missed ?? 0),
+  );
