@@ -10,9 +10,12 @@ export interface FeedZip {
   zip: Buffer;
 }
 
-function readEdition({ name, zip }: FeedZip) {
+/** The all-India feed takes seven, with its stations and names. */
+const LEAST_BYTES_PER_HALT = 3;
+
+function readEdition({ name, zip }: FeedZip, maxBytes: number) {
   try {
-    return { name, ...readFeed(zip) };
+    return { name, ...readFeed(zip, Math.floor(maxBytes / LEAST_BYTES_PER_HALT)) };
   } catch (error) {
     throw new Error(`${name}: ${(error as Error).message.replace('ADM-ZIP: ', '')}`);
   }
@@ -21,7 +24,7 @@ function readEdition({ name, zip }: FeedZip) {
 /** From the editions of a GTFS feed, in any order, to the packed file. */
 export function importFeeds(zips: readonly FeedZip[], maxBytes = MAX_TIMETABLE_BYTES) {
   const [newest, ...older] = zips
-    .map(readEdition)
+    .map((zip) => readEdition(zip, maxBytes))
     .sort(
       (a, b) =>
         b.feed.publishedOn.localeCompare(a.feed.publishedOn) || b.name.localeCompare(a.name),

@@ -41,22 +41,27 @@ function busiestFirst(trips: readonly NamedTrip[]): string[] {
 
 /** Adds what a feed does not say: readable names, types, places passed and walks. */
 export function networkOf(feed: MergedFeed, report: Report): Network {
+  const main = new Map(readStarterStations().map((station) => [station.code, station]));
   const names = new Map(
     [...feed.stations].map(([code, { name }]) => [code, [readableStationName(name) || code]]),
   );
-  for (const { code, name } of readStarterStations()) {
-    names.get(code)?.unshift(plainName(name));
-  }
+  for (const [code, { name }] of main) names.get(code)?.unshift(plainName(name));
+
   const trips = namedTrips(feed.trips, names);
   const served = busiestFirst(trips).map((code) => feed.stations.get(code)!);
   const links = linksOf(trips);
-  const positions = trustedPositions(served, links);
+  const positions = trustedPositions(served, links, (code) => main.get(code)?.position ?? null);
 
-  const stations = served.map(({ code, position }) => {
-    if (!positions.has(code))
-      addFinding(report, position ? 'doubtfulPosition' : 'noPosition', code);
-    const isPositionDoubtful = !positions.has(code);
-    return { id: code, names: names.get(code)!.slice(0, 1), position, isPositionDoubtful };
+  const stations = served.map(({ code, position: stated }) => {
+    const position = positions.get(code);
+    if (!position) addFinding(report, stated ? 'doubtfulPosition' : 'noPosition', code);
+    else if (position !== stated) addFinding(report, 'movedPosition', code);
+    return {
+      id: code,
+      names: names.get(code)!.slice(0, 1),
+      position: position ?? stated,
+      isPositionDoubtful: !position,
+    };
   });
 
   const compiler = plainName(feed.publisher ?? '');

@@ -15,6 +15,11 @@ interface Step {
 const costOf = (km: number) => km * (1 + km / 100);
 const longestDetourKm = (km: number) => km * 1.1 + 3;
 
+/** Positions are seldom further out than this, so the track is at least the rest of a straight line. */
+const POSITION_ERROR_KM = 15;
+const leastKm = (positions: Positions, code: string, otherCode: string) =>
+  Math.max(0, straightKm(positions, code, otherCode) - POSITION_ERROR_KM);
+
 /** Dijkstra's search. Few lines branch, so a plain list serves for the frontier. */
 function cheapestWay(track: Track, positions: Positions, link: Link, maxKm: number) {
   const frontier: Step[] = [{ code: link.from, km: 0, cost: 0, previous: null }];
@@ -24,7 +29,7 @@ function cheapestWay(track: Track, positions: Positions, link: Link, maxKm: numb
     if (settled.has(step.code)) continue;
     settled.add(step.code);
     for (const { to, km } of track.get(step.code) ?? []) {
-      if (settled.has(to) || step.km + km + straightKm(positions, to, link.to) > maxKm) continue;
+      if (settled.has(to) || step.km + km + leastKm(positions, to, link.to) > maxKm) continue;
       const next = { code: to, km: step.km + km, cost: step.cost + costOf(km), previous: step };
       frontier.splice(frontier.findLastIndex(({ cost }) => cost > next.cost) + 1, 0, next);
     }
@@ -42,7 +47,7 @@ export function placesPassed(links: Links, positions: Positions): Map<Link, stri
   const measured = undirected(links).map((link) => ({
     link,
     // A km that is far too small would be a short cut for every other train.
-    km: Math.max(link.km, Math.floor(straightKm(positions, link.from, link.to))),
+    km: Math.max(link.km, leastKm(positions, link.from, link.to)),
   }));
 
   for (const { link, km } of measured.sort((a, b) => a.km - b.km)) {

@@ -8,6 +8,7 @@ export type Positions = Map<string, Position>;
 
 /** Km are rounded at both ends of a link, and a platform is half a km long. */
 const SLACK_KM = 2;
+const GROSS_KM = 10;
 const KM_PER_DEGREE = 111;
 
 export function straightKm(positions: Positions, code: string, otherCode: string): number {
@@ -34,32 +35,43 @@ const isLongerThanWalk = (links: Links, [code, otherCode]: [string, string]) =>
 /**
  * A straight line cannot be longer than the track, so where it is, one end is misplaced. The blame
  * goes to the station with most such links. A single one may be a wrong km, so it counts only
- * against a station that also lies on top of its neighbour, the feed's usual slip.
+ * when it is gross, or the station also lies on top of its neighbour, the feed's usual slip.
  */
-export function trustedPositions(stations: readonly FeedStation[], links: Links): Positions {
-  const positions: Positions = new Map(
-    stations.flatMap(({ code, position }) => (position ? [[code, position]] : [])),
-  );
+export function trustedPositions(
+  stations: readonly FeedStation[],
+  links: Links,
+  checkedPosition: (code: string) => Position | null,
+): Positions {
+  const positions: Positions = new Map();
+  for (const { code, position: stated } of stations) {
+    const checked = checkedPosition(code);
+    const agrees = stated && (!checked || haversineKm(stated, checked) <= SLACK_KM);
+    const position = agrees ? stated : checked;
+    if (position) positions.set(code, position);
+  }
   const stacked = new Set(
     pairsWithin(positions, WALK_KM)
       .filter((pair) => isLongerThanWalk(links, pair))
       .flat(),
   );
-  const stretched = undirected(links)
-    .filter(({ from, to, km }) => straightKm(positions, from, to) > km * 1.05 + SLACK_KM)
-    .flatMap(({ from, to }) => [
-      { code: from, other: to },
-      { code: to, other: from },
-    ]);
+  const stretched = undirected(links).flatMap(({ from, to, km }) => {
+    const excessKm = straightKm(positions, from, to) - km * 1.05;
+    const against = (code: string, other: string) => {
+      const weight = excessKm > GROSS_KM || stacked.has(code) ? 2 : 1;
+      return { code, other, weight };
+    };
+    return excessKm > SLACK_KM ? [against(from, to), against(to, from)] : [];
+  });
   const suspects = [...groupBy(stretched, ({ code }) => code)].map(([code, own]) => {
     const evidence = () =>
-      own.filter(({ other }) => positions.has(other)).length * (stacked.has(code) ? 2 : 1);
+      own.reduce((sum, { other, weight }) => (positions.has(other) ? sum + weight : sum), 0);
     return { code, evidence, share: evidence() / links.get(code)!.size };
   });
 
-  for (const { code, evidence, share } of suspects.sort((a, b) => b.share - a.share)) {
+  suspects.sort((a, b) => b.share - a.share || b.evidence() - a.evidence());
+  for (const { code, evidence, share } of suspects) {
     // A junction has dozens of links, and a few of them have wrong km.
-    if (evidence() >= 2 && share >= 0.25) positions.delete(code);
+    if (evidence() >= 2 && share >= 0.25 && !checkedPosition(code)) positions.delete(code);
   }
   return positions;
 }

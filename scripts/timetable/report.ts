@@ -12,6 +12,7 @@ const FINDINGS = {
   tooFewHalts: 'trains have fewer than two halts, and were left out',
   haltsLeftOut: 'trains lost a halt that has no time, or where nobody may get on or off',
   withdrawn: 'trains are in an older edition only, and were left out',
+  movedPosition: "main stations were moved to where Seeti's own list has them",
   noPosition: 'stations have no position in India',
   doubtfulPosition: 'stations lie further from their neighbours than the track: marked doubtful',
 };

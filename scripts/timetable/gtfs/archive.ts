@@ -4,6 +4,7 @@ import { plainText } from '@/src/domain/typedText';
 
 /** Fifteen times the all-India stop_times.txt. */
 export const MAX_TABLE_BYTES = 160_000_000;
+const CHUNK_CHARS = 1_000_000;
 const SHOWN_CHARS = 40;
 
 /** A cell as a message can show it: short, and with no control character. */
@@ -68,7 +69,8 @@ function readRows(
   }
 
   try {
-    Papa.parse(text.replace(/\r\n?/g, '\n'), { delimiter: ',', newline: '\n', step });
+    const config = { delimiter: ',', newline: '\n', chunkSize: CHUNK_CHARS, step } as const;
+    Papa.parse(text.replace(/\r\n?/g, '\n'), config);
   } catch (error) {
     throw rowError(file, row, (error as Error).message);
   }
@@ -84,7 +86,7 @@ export function openArchive(zip: Buffer) {
   };
 
   return {
-    has: (file: string) => entryOf(file) !== undefined,
+    has: (file: string) => Boolean(entryOf(file)?.header.size),
     savedAt: (file: string) => entryOf(file)?.header.time,
 
     read(file: string, required: readonly string[], onRow: (cell: Cell, row: number) => void) {
@@ -99,6 +101,7 @@ export function openArchive(zip: Buffer) {
       } catch (error) {
         throw new Error(`${file} is damaged: ${(error as Error).message}`);
       }
+      if (text.trim() === '') throw new Error(`${file} is empty.`);
       readRows(file, text, required, onRow);
     },
   };

@@ -112,7 +112,7 @@ function readFeedInfo(archive: Archive) {
 }
 
 /** Reads a GTFS zip. What it mends or leaves out goes in the report; anything worse is thrown. */
-export function readFeed(zip: Buffer): { feed: Feed; report: Report } {
+export function readFeed(zip: Buffer, maxHalts: number): { feed: Feed; report: Report } {
   const archive = openArchive(zip);
   if (archive.has('frequencies.txt')) {
     archive.read('frequencies.txt', [], () => {
@@ -122,7 +122,7 @@ export function readFeed(zip: Buffer): { feed: Feed; report: Report } {
   const report: Report = {};
   const stops = readStops(archive);
   const listed = readTrips(archive, report);
-  readStopTimes(archive, listed, stops);
+  readStopTimes(archive, listed, stops, maxHalts);
 
   const trips = [...listed.values()].flatMap((trip) => usableTrip(trip, report));
   if (trips.length === 0) {

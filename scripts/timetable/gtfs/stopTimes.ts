@@ -24,8 +24,12 @@ export function readStopTimes(
   archive: Archive,
   trips: Map<string, { stopTimes: StopTime[] }>,
   stops: Map<string, FeedStation | null>,
+  maxHalts: number,
 ) {
+  let count = 0;
   archive.read(FILE, COLUMNS, (cell, row) => {
+    if (++count > maxHalts)
+      throw new Error(`no more than ${maxHalts} halts fit in the packed file.`);
     const station = referenceIn(cell, 'stop_id', stops, 'stops.txt');
     if (!station) {
       throw cellError(cell, 'stop_id', 'Its stop_id or stop_code must be 1 to 5 letters.');
@@ -77,7 +81,7 @@ export function haltsFrom(stopTimes: StopTime[], onMended: (finding: Finding) =>
     let km = stopTime.km ?? 0;
     if (last && (stopTime.km === null || km < last.km)) {
       onMended('kmEstimated');
-      km = last.km + (stopTime.km === null ? straightKm(last.station, station) : 0);
+      km = last.km + straightKm(last.station, station);
     }
     halts.push({ code: station.code, ...times, km });
     last = { station, km, departureMin: times.departureMin };

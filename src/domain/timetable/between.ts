@@ -9,7 +9,10 @@ import { haltsOf, tripAt, type Halt } from './trips';
 
 export type { TimetabledTrain };
 
-/** Each call at one station with the next call at the other. A train can call at either twice. */
+/**
+ * Each call at one station with the next call at the other, as a train can call at either twice.
+ * The earlier arrival comes first, and then the later boarding.
+ */
 function haltPairs(halts: readonly Halt[], fromStation: number, toStation: number) {
   const pairs: { from: Halt; to: Halt }[] = [];
   let to: Halt | undefined;
@@ -18,10 +21,10 @@ function haltPairs(halts: readonly Halt[], fromStation: number, toStation: numbe
     if (halt.station === toStation) to = halt;
     else if (to && halt.station === fromStation) pairs.push({ from: halt, to });
   }
-  return pairs;
+  return pairs.sort((a, b) => a.to.arrivalMin - b.to.arrivalMin);
 }
 
-/** For the most wanted two stations that the train joins. The later boarding comes first. */
+/** For the most wanted two stations that the train joins. */
 function preferredHaltPairs(halts: readonly Halt[], ends: Ends) {
   const stations = halts.map(({ station }) => station);
   const calledAt = (end: End) => end.filter((station) => stations.includes(station));
