@@ -71,7 +71,7 @@ export async function createServer(options: ServerOptions) {
     settings,
     store,
     recordsVersion: fingerprint(openApi),
-    connect: (onQuota) => railRadar(railRadarCall({ url, key, now, onQuota })),
+    connect: (onQuota) => railRadar(railRadarCall({ url, key, now, onQuota }), now),
     log,
     now,
   });

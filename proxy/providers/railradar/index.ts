@@ -9,14 +9,14 @@ import { fetchPnr } from './pnr';
 import { fetchSchedule } from './schedule';
 import { fetchFare, fetchSeats } from './seats';
 
-export const railRadar = (call: RailRadarCall): RailProvider => ({
+export const railRadar = (call: RailRadarCall, now = Date.now): RailProvider => ({
   live: (trainNumber, startDate) => fetchLive(call, trainNumber, startDate),
   schedule: (trainNumber) => fetchSchedule(call, trainNumber),
   pnr: (pnr) => fetchPnr(call, pnr),
   between: (search) => fetchBetween(call, search),
   seats: (search) => fetchSeats(call, search),
   fare: (search) => fetchFare(call, search),
-  board: (stationCode) => fetchBoard(call, stationCode),
+  board: (stationCode) => fetchBoard(call, stationCode, now()),
   disruptions: () => fetchDisruptions(call),
   stationNames: () => fetchStationNames(call),
   trainNames: () => fetchTrainNames(call),

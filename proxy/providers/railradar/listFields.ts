@@ -16,3 +16,12 @@ export const clockField = z
 
 /** Counts from 1, the day that the train leaves its origin. */
 export const optionalDayNumber = orNull(z.int().min(1).max(31));
+
+/** A special's number loses its leading zero when it is sent as a number. */
+export const trainNumberField = z.union([
+  z.string().trim().min(1),
+  z
+    .int()
+    .positive()
+    .transform((number) => String(number).padStart(5, '0')),
+]);

@@ -6,7 +6,7 @@ const boardEntrySchema = z.object({
   name: z.string(),
   /** The day this run left its origin. */
   startDate: dateSchema,
-  /** The arrival, or the departure of a train that starts here. */
+  /** The arrival, or the departure of a train that starts here or has come in. */
   schTime: instantSchema,
   expTime: instantSchema,
   /** Null when the train is not being tracked. */
@@ -14,7 +14,8 @@ const boardEntrySchema = z.object({
   platform: z.string().nullable(),
   state: z.enum(['due', 'atPlatform', 'cancelled']).optional(),
   startsHere: z.boolean().optional(),
-  /** Null for a train that ends here. */
+  /** Both null for a train that ends here. */
+  schDep: instantSchema.nullish(),
   expDep: instantSchema.nullish(),
   /** The ends of the whole run. */
   fromCode: z.string().nullish(),
