@@ -36,6 +36,7 @@ export function Navigation() {
         <Stack.Screen name="Journey" component={LaterScreen} />
         <Stack.Screen name="Seats" component={LaterScreen} />
         <Stack.Screen name="Trains" component={LaterScreen} />
+        <Stack.Screen name="SeatsAcross" component={LaterScreen} />
         <Stack.Screen name="Board" component={LaterScreen} />
         <Stack.Screen name="Schedule" component={LaterScreen} />
         <Stack.Screen name="AlarmSetup" component={LaterScreen} />

@@ -1,51 +1,44 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { NoSeatService } from '@/components/seats/NoSeatService';
 import { SeatForm } from '@/components/seats/SeatForm';
 import { SeatResults } from '@/components/seats/SeatResults';
 import { useSeatGrid } from '@/components/seats/useSeatGrid';
 import { useNow } from '@/hooks/useNow';
 import { useRememberSearch } from '@/hooks/useRememberSearch';
 import { useSchedule } from '@/hooks/useSchedule';
-import { chosenJourney, readChoices, type SeatChoices } from '@/src/domain/seats/choices';
+import { useHasProvider } from '@/hooks/useService';
+import { useTravelDate } from '@/hooks/useTravelDate';
+import { chosenJourney, readChoices } from '@/src/domain/seats/choices';
 import { istDate } from '@/src/domain/time';
 import type { ScreenProps } from './routes';
+import { useSearchSteps } from './useSearchSteps';
 
-export function SeatsScreen({ navigation, route }: ScreenProps<'Seats'>) {
+export function SeatsScreen(props: ScreenProps<'Seats'>) {
+  const { navigation, route } = props;
   const nowMs = useNow();
-  const [isEditing, setIsEditing] = useState(false);
   const today = istDate(nowMs);
-  const [openedOn] = useState(today);
   const linked = readChoices(route.params, today);
-  // A grid that is open at midnight moves on with the day, where a link to the past gets an error.
-  const isOvertaken = linked.date >= openedOn && linked.date < today;
-  const choices = isOvertaken ? { ...linked, date: today } : linked;
+  const choices = { ...linked, date: useTravelDate(linked.date, today) };
   const asked = route.params?.date ? chosenJourney(choices, today) : null;
 
   // The stops are checked before seats are asked for, so until they come their state is the
-  // screen's. Offline there is nothing to wait for, and a saved grid can be shown.
-  const trainNumber = asked?.trainNumber ?? null;
-  const schedule = useSchedule(trainNumber, { isQuiet: true });
-  const isAwaitingStops = !schedule.data && !schedule.isOffline;
-  const awaited = useSchedule(isAwaitingStops ? trainNumber : null);
+  // screen's. If they cannot be had, the proxy checks them, and a saved grid can be shown.
+  const schedule = useSchedule(asked?.trainNumber ?? null, { isQuiet: true });
+  const isAwaitingStops =
+    !schedule.data && !schedule.isOffline && (schedule.error?.isFinal ?? true);
 
-  const journey = asked && chosenJourney(choices, today, schedule.data?.stops);
-  const grid = useSeatGrid(isAwaitingStops ? null : journey);
+  const journey = asked && chosenJourney(choices, today, schedule.data);
+  const grid = useSeatGrid(isAwaitingStops ? null : journey, today);
   useRememberSearch(grid.data && { kind: 'seats', params: choices }, grid.data?.train.name);
-  // The phone's own Back leads from the form to the grid too.
-  usePreventRemove(isEditing && journey !== null, () => setIsEditing(false));
+  const { isEditing, edit, submit } = useSearchSteps(props, journey !== null);
 
-  function choose(change: Partial<SeatChoices>) {
-    navigation.setParams(change);
-    setIsEditing(false);
-  }
-
+  if (!useHasProvider()) return <NoSeatService onBack={navigation.goBack} />;
   if (!journey || isEditing) {
     return (
       <SeatForm
         key={JSON.stringify(route.params)}
         initial={choices}
         today={today}
-        onSubmit={choose}
+        onSubmit={submit}
         onBack={navigation.goBack}
       />
     );
@@ -55,10 +48,10 @@ export function SeatsScreen({ navigation, route }: ScreenProps<'Seats'>) {
       journey={journey}
       chosenClass={choices.class}
       schedule={schedule.data}
-      result={isAwaitingStops ? { ...awaited, data: null, isMending: false } : grid}
+      result={isAwaitingStops ? { ...schedule, data: null, willRetry: false } : grid}
       nowMs={nowMs}
-      onChange={choose}
-      onEdit={() => setIsEditing(true)}
+      onChange={navigation.setParams}
+      onEdit={edit}
       onBack={navigation.goBack}
     />
   );

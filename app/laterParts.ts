@@ -6,6 +6,7 @@ import { LiveScreen } from './LiveScreen';
 import { MetroMapScreen } from './MetroMapScreen';
 import { PnrScreen } from './PnrScreen';
 import { ScheduleScreen } from './ScheduleScreen';
+import { SeatsAcrossScreen } from './SeatsAcrossScreen';
 import { SeatsScreen } from './SeatsScreen';
 import { AlarmScreen } from './tabs/AlarmScreen';
 import { MetroScreen } from './tabs/MetroScreen';
@@ -27,6 +28,7 @@ export const laterParts = {
   Journey: () => JourneyScreen,
   Seats: () => SeatsScreen,
   Trains: () => TrainsScreen,
+  SeatsAcross: () => SeatsAcrossScreen,
   Board: () => BoardScreen,
   Schedule: () => ScheduleScreen,
   AlarmSetup: () => AlarmSetupScreen,

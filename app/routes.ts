@@ -25,7 +25,8 @@ export type StackParams = {
   Journey: { ride: string };
   Seats: LinkParams<'train' | 'from' | 'to' | 'date' | 'quota' | 'class'>;
   Trains: LinkParams<'from' | 'to' | 'date'>;
-  Board: LinkParams<'station'>;
+  SeatsAcross: LinkParams<'from' | 'to' | 'date' | 'class' | 'quota' | 'trains'>;
+  Board: LinkParams<'station' | 'to'>;
   Schedule: LinkParams<'train'>;
   AlarmSetup: LinkParams<'station' | 'train' | 'date'>;
   MetroMap: { city: string; from?: string; to?: string };
@@ -51,6 +52,7 @@ export const linking: LinkingOptions<StackParams> = {
       Journey: 'journeys/:ride',
       Seats: 'seats',
       Trains: 'trains',
+      SeatsAcross: 'trains/seats',
       Board: 'board/:station?',
       Schedule: 'schedule/:train?',
       AlarmSetup: 'alarm/new',

@@ -11,28 +11,26 @@ import type { RailResult } from '@/hooks/useRailQuery';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import type { Availability } from '@/src/domain/records/seats';
-import type { SeatRow } from '@/src/domain/seats/grid';
+import { isOffered, type SeatRow } from '@/src/domain/seats/grid';
 import { CELL_GAP, type GridLayout } from './gridLayout';
-import { SeatCell } from './SeatCell';
-import { classTitle, isOffered } from './seatWording';
+import { SeatCells } from './SeatCells';
+import { classTitle } from './seatWording';
 
 interface Props {
   row: SeatRow;
+  firstDate: string;
   layout: GridLayout;
   /** The proxy has the other classes cached, so asking for the grid again costs only this one. */
   retry: Pick<RailResult<unknown>, 'isRefreshing' | 'refresh'>;
   onOpen: (cell: Availability) => void;
 }
 
-export function ClassRow({ row, layout, retry, onOpen }: Props) {
+export function ClassRow({ row, firstDate, layout, retry, onOpen }: Props) {
   const styles = useStyles(makeStyles);
   const wording = useWording();
   const { t } = wording;
   const { classCode, cells, failure } = row;
   const name = wording.className(classCode);
-  const lines = Array.from({ length: cells.length / layout.columns }, (_, index) =>
-    cells.slice(index * layout.columns, (index + 1) * layout.columns),
-  );
 
   return (
     <Column role="group" aria-label={classTitle(wording, classCode)} style={styles.cells}>
@@ -47,13 +45,9 @@ export function ClassRow({ row, layout, retry, onOpen }: Props) {
         </Row>
         <FareLine {...row} />
       </Row>
-      {lines.map((line, index) => (
-        <Row key={index} align="stretch" style={styles.cells}>
-          {line.map((cell) => (
-            <SeatCell key={cell.date} cell={cell} layout={layout} onPress={() => onOpen(cell)} />
-          ))}
-        </Row>
-      ))}
+      {cells.length > 0 && (
+        <SeatCells cells={cells} firstDate={firstDate} layout={layout} onOpen={onOpen} />
+      )}
       {failure && (
         <Row wrap style={styles.failure}>
           <Icon glyph={CloudOff} size={18} tone="quiet" />

@@ -1,7 +1,7 @@
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
 import type { Availability } from '@/src/domain/records/seats';
-import { isOffered } from './seatWording';
+import { isOffered } from '@/src/domain/seats/grid';
 
 const NOTE = { variant: 'caption', tone: 'quiet', align: 'center' } as const;
 

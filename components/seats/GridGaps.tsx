@@ -4,14 +4,14 @@ import { hasGaps, unloadedClasses } from '@/src/domain/seats/grid';
 import type { SeatGridResult } from './useSeatGrid';
 
 /** Says what the earliest and the cheapest seat were chosen without. */
-export function GridGaps({ result: { data, isMending } }: { result: SeatGridResult }) {
+export function GridGaps({ result: { data, willRetry } }: { result: SeatGridResult }) {
   const { t } = useWording();
   if (!data || !hasGaps(data)) return null;
   const classes = unloadedClasses(data).join(', ');
   return (
     <Text role="status" variant="caption" tone="warning" align="center">
       {classes ? t('seats_not_counted', { classes }) : t('seats_fares_missing')}
-      {isMending && ` ${t('seats_trying_again')}`}
+      {willRetry && ` ${t('seats_trying_again')}`}
     </Text>
   );
 }

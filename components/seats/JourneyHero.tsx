@@ -9,6 +9,7 @@ import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { TrainSummary } from '@/src/domain/records/train';
+import { timesText } from './seatWording';
 
 /** These lines repeat what was chosen, and must not push the answer off the screen. */
 const RECAP = { maxFontSizeMultiplier: 1.35 };
@@ -20,7 +21,8 @@ interface Props {
 }
 
 export function JourneyHero({ train, onEdit, children }: Props) {
-  const { t, clock, duration } = useWording();
+  const wording = useWording();
+  const { t, duration } = wording;
   const nameOf = useStationName();
   const { fromCode, toCode } = train;
   return (
@@ -38,7 +40,7 @@ export function JourneyHero({ train, onEdit, children }: Props) {
           </Row>
           <Row wrap style={styles.phrases}>
             <Text {...RECAP} variant="caption" tone="quiet">
-              {`${fromCode} ${clock(train.departs)} → ${toCode} ${clock(train.arrives)}`}
+              {timesText(wording, train)}
             </Text>
             <Text {...RECAP} variant="caption" tone="quiet">
               {`(${duration(train.durationMin)})`}

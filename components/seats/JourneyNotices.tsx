@@ -3,7 +3,8 @@ import Info from 'lucide-react-native/icons/info';
 import { Notice } from '@/components/ui/Notice';
 import { useWording } from '@/hooks/useWording';
 import type { TrainSummary } from '@/src/domain/records/train';
-import { lacksClass, mayRunOn } from '@/src/domain/seats/journey';
+import { mayRunOn } from '@/src/domain/runDays';
+import { lacksClass } from '@/src/domain/seats/journey';
 
 interface Props {
   train: TrainSummary;
@@ -16,7 +17,7 @@ export function JourneyNotices({ train, date, chosenClass }: Props) {
   const { t, runDays, className, date: dateText } = useWording();
   return (
     <>
-      {!mayRunOn(train, date) && (
+      {!mayRunOn(train.runDays, date) && (
         <Notice
           icon={CalendarOff}
           title={`${dateText(date)}: ${t('does_not_run')}`}

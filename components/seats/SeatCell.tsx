@@ -3,13 +3,14 @@ import { Column } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/radius';
-import { space } from '@/constants/spacing';
+import { size, space } from '@/constants/spacing';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 import type { Availability } from '@/src/domain/records/seats';
+import { isOffered } from '@/src/domain/seats/grid';
 import { istDate } from '@/src/domain/time';
 import type { GridLayout } from './gridLayout';
-import { classTitle, fareFigure, isOffered, offerText, seatLook } from './seatWording';
+import { classTitle, fareFigure, offerText, seatLook } from './seatWording';
 
 interface Props {
   cell: Availability;
@@ -79,7 +80,7 @@ export function SeatCell({ cell, layout, onPress }: Props) {
 const styles = StyleSheet.create({
   cell: {
     flex: 1,
-    minHeight: 62,
+    minHeight: size.largeControl,
     paddingVertical: 6,
     borderRadius: radius.md,
   },

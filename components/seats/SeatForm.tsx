@@ -1,8 +1,6 @@
-import { useMemo } from 'react';
 import { Controller } from 'react-hook-form';
 import { DateField } from '@/components/shared/DateField';
 import { SampleExamples } from '@/components/shared/SampleExamples';
-import { StationPicker } from '@/components/shared/StationPicker';
 import { TrainPicker } from '@/components/shared/TrainPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,11 +10,11 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useWording } from '@/hooks/useWording';
 import { dateInput } from '@/src/domain/inputs';
-import type { ScheduleStop } from '@/src/domain/records/schedule';
 import type { SeatChoices } from '@/src/domain/seats/choices';
-import { stopsAfter } from '@/src/domain/seats/journey';
+import { boardingStops, stopsAfter } from '@/src/domain/seats/journey';
 import { ClassChoice } from './ClassChoice';
 import { QuotaSwitch } from './QuotaSwitch';
+import { StopPicker } from './StopPicker';
 import { useSeatForm } from './useSeatForm';
 
 interface Props {
@@ -26,22 +24,16 @@ interface Props {
   onBack: () => void;
 }
 
-const asStation = (stop: ScheduleStop) => ({ code: stop.stationCode, name: stop.stationName });
-
 export function SeatForm({ initial, today, onSubmit, onBack }: Props) {
   const { t } = useWording();
   const { controlled, handleSubmit, schedule, from } = useSeatForm(initial, today);
   const { train, stops } = schedule.data ?? {};
   const unknownTrain =
     schedule.error?.kind === 'notFound' ? t('seats_error_unknown_train') : undefined;
-  const among = useMemo(
-    () =>
-      stops && {
-        from: stops.slice(0, -1).map(asStation),
-        to: stopsAfter(stops, from).map(asStation),
-      },
-    [stops, from],
-  );
+  const routes = stops && {
+    from: { stops, fitting: boardingStops(stops) },
+    to: { stops, fitting: stopsAfter(stops, from) },
+  };
 
   return (
     <Screen
@@ -68,9 +60,9 @@ export function SeatForm({ initial, today, onSubmit, onBack }: Props) {
             key={end}
             {...controlled(end)}
             render={({ field: { value, onChange }, fieldState: { error } }) => (
-              <StationPicker
+              <StopPicker
                 label={t(`seats_${end}`)}
-                among={among?.[end]}
+                route={routes?.[end]}
                 value={value}
                 onChange={onChange}
                 error={error?.message}

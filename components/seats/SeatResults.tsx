@@ -1,7 +1,7 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DataNotices } from '@/components/shared/DataNotices';
 import { DateSheet } from '@/components/shared/DateSheet';
 import { RefreshButton } from '@/components/shared/RefreshButton';
@@ -17,8 +17,8 @@ import type { Reply } from '@/src/domain/records/reply';
 import type { Schedule } from '@/src/domain/records/schedule';
 import type { Availability, SeatJourney } from '@/src/domain/records/seats';
 import type { SeatChoices } from '@/src/domain/seats/choices';
-import { findCell, seatRows } from '@/src/domain/seats/grid';
-import { findLeg } from '@/src/domain/seats/journey';
+import { awaitedOpening, findCell, gridAt, seatRows } from '@/src/domain/seats/grid';
+import { bookedLeg } from '@/src/domain/seats/journey';
 import { istDate } from '@/src/domain/time';
 import { BestSeats } from './BestSeats';
 import { ClassRow } from './ClassRow';
@@ -26,13 +26,14 @@ import { DateHeader } from './DateHeader';
 import { Footnotes } from './Footnotes';
 import { GridControls } from './GridControls';
 import { GridGaps } from './GridGaps';
-import { GRID_EDGE, gridLayout } from './gridLayout';
+import { GRID_EDGE } from './gridLayout';
 import { JourneyHero } from './JourneyHero';
 import { JourneyNotices } from './JourneyNotices';
 import { NoGrid } from './NoGrid';
+import { OpeningReminder } from './OpeningReminder';
 import { SeatSheet } from './SeatSheet';
-import { TextScaleGauge } from './TextScaleGauge';
 import { useCheckedFares } from './useCheckedFares';
+import { useGridLayout } from './useGridLayout';
 import type { SeatGridResult } from './useSeatGrid';
 
 interface Props {
@@ -49,26 +50,26 @@ interface Props {
 
 export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...on }: Props) {
   const { t, moment } = useWording();
-  const { width, fontScale } = useWindowDimensions();
-  const [drawnScale, setDrawnScale] = useState(1);
-  const layout = gridLayout({ width, fontScale: Math.max(fontScale, drawnScale) });
+  const { layout, gauge } = useGridLayout();
   const [tapped, setTapped] = useState<Availability | null>(null);
   const [isPickingDate, setIsPickingDate] = useState(false);
 
   const today = istDate(nowMs);
-  const grid = result.data;
-  const train = grid?.train ?? (schedule && findLeg(schedule, journey.from, journey.to)?.train);
+  const grid = result.data && gridAt(result.data, journey.date, nowMs);
+  const train = grid?.train ?? (schedule && bookedLeg(schedule, journey)?.train);
   const isReserved = Boolean(train) && train?.classes?.length !== 0;
-  const { priced, keepFare } = useCheckedFares(grid);
+  const fares = useCheckedFares(result.data);
+  const priced = fares.priced && gridAt(fares.priced, journey.date, nowMs);
   const rows = priced ? seatRows(priced, chosenClass) : [];
   const isLoading = !grid && !result.error && !result.isOffline;
   const hasCells = isLoading || Boolean(grid?.cells.length);
   const hasDateHeader = layout.hasDateHeader && (hasCells || isReserved);
+  const awaited = grid && awaitedOpening(grid.cells, chosenClass);
   // Looked up afresh, so that a reload reaches the open sheet.
   const openCell = grid && tapped && findCell(grid.cells, tapped);
 
   function closeSheet(shown: Availability) {
-    keepFare(shown);
+    fares.keepFare(shown);
     setTapped(null);
   }
 
@@ -95,21 +96,30 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
         {grid ? <DataNotices result={result} /> : schedule?.sample && <SampleNotice />}
         {train && (
           <JourneyHero train={train} onEdit={on.onEdit}>
-            {hasCells && <BestSeats grid={priced} nowMs={nowMs} onOpen={setTapped} />}
+            {hasCells && (
+              <BestSeats
+                grid={priced}
+                isComparing={fares.isComparing}
+                onOpen={setTapped}
+                onCompare={fares.compareFares}
+              />
+            )}
+            {grid && awaited && <OpeningReminder cell={awaited} grid={grid} nowMs={nowMs} />}
             <GridGaps result={result} />
           </JourneyHero>
         )}
-        {train && hasCells && (
+        {train && hasCells && (grid || !schedule?.timetable) && (
           <JourneyNotices train={train} date={journey.date} chosenClass={chosenClass} />
         )}
       </Column>
       <Column>{hasDateHeader && <DateHeader firstDate={journey.date} today={today} />}</Column>
       <Column gap="sm">
-        <TextScaleGauge onMeasure={setDrawnScale} />
+        {gauge}
         {rows.map((row) => (
           <ClassRow
             key={row.classCode}
             row={row}
+            firstDate={journey.date}
             layout={layout}
             retry={result}
             onOpen={setTapped}
@@ -131,7 +141,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
         </Column>
       </Column>
       {grid && openCell && (
-        <SeatSheet cell={openCell} grid={grid} today={today} onClose={closeSheet} />
+        <SeatSheet cell={openCell} grid={grid} nowMs={nowMs} onClose={closeSheet} />
       )}
       <DateSheet
         visible={isPickingDate}

@@ -8,33 +8,36 @@ import { useRailQuery } from '@/hooks/useRailQuery';
 import { useStationName } from '@/hooks/useStationName';
 import { useTextSharing } from '@/hooks/useTextSharing';
 import { useWording } from '@/hooks/useWording';
-import { fareQuery } from '@/src/api/seatQueries';
+import { cellFareQuery } from '@/src/api/seatQueries';
 import type { Reply } from '@/src/domain/records/reply';
 import type { Availability, SeatGrid } from '@/src/domain/records/seats';
 import { needsOwnFare } from '@/src/domain/seats/cell';
+import { isOffered } from '@/src/domain/seats/grid';
 import { istDate } from '@/src/domain/time';
 import { FareBreakdown } from './FareBreakdown';
+import { OpeningReminder } from './OpeningReminder';
 import { SeatMeaning } from './SeatMeaning';
-import { classTitle, isOffered, offerText, quotaName } from './seatWording';
+import { classTitle, offerText, quotaName } from './seatWording';
 
 interface Props {
   cell: Availability;
   grid: Reply<SeatGrid>;
-  today: string;
+  nowMs: number;
   /** Hands the cell back with the fare that the sheet showed. */
   onClose: (shown: Availability) => void;
 }
 
-export function SeatSheet({ cell, grid, today, onClose }: Props) {
+export function SeatSheet({ cell, grid, nowMs, onClose }: Props) {
   const wording = useWording();
   const nameOf = useStationName();
   const { copy, share } = useTextSharing();
   const { t } = wording;
   const { train, fetchedAt } = grid;
-  const { trainNumber, classCode, quota, date } = cell;
+  const { classCode, quota, date } = cell;
 
-  const search = { trainNumber, from: train.fromCode, to: train.toCode, date, quota, classCode };
-  const own = useRailQuery(needsOwnFare(cell) ? fareQuery(search) : null, { isQuiet: true });
+  const own = useRailQuery(needsOwnFare(cell) ? cellFareQuery(cell, train) : null, {
+    isQuiet: true,
+  });
   const fare = own.data ?? grid.fares.find((quote) => quote.classCode === classCode);
   const isFareApproximate = own.data
     ? own.isFetching || own.error !== null || own.data.stale === true
@@ -84,7 +87,8 @@ export function SeatSheet({ cell, grid, today, onClose }: Props) {
       footer={isOffered(cell) && footer}
       onClose={close}
     >
-      <SeatMeaning cell={cell} runDays={train.runDays} today={today} />
+      <SeatMeaning cell={cell} runDays={train.runDays} today={istDate(nowMs)} />
+      <OpeningReminder cell={cell} grid={grid} nowMs={nowMs} />
       {isOffered(cell) && (
         <FareBreakdown fare={fare} isApproximate={isFareApproximate} isChecking={own.isFetching} />
       )}

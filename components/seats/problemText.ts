@@ -7,6 +7,7 @@ const BY_PROBLEM: Record<JourneyProblem, TextKey> = {
   sameStation: 'error_same_station',
   offRoute: 'seats_error_off_route',
   wrongOrder: 'seats_error_wrong_order',
+  endsHere: 'seats_error_ends_here',
   dateOutOfRange: 'seats_error_date',
 };
 

@@ -2,6 +2,8 @@ import type { Status } from '@/constants/colors';
 import type { TextKey } from '@/constants/i18n';
 import type { Quota } from '@/src/domain/inputs';
 import type { Availability } from '@/src/domain/records/seats';
+import type { TrainSummary } from '@/src/domain/records/train';
+import { isOffered } from '@/src/domain/seats/grid';
 import type { NoSeatReason } from '@/src/domain/seats/seatStatus';
 import { istDate } from '@/src/domain/time';
 import type { Wording } from '@/src/wording/wording';
@@ -30,9 +32,9 @@ export function seatLook({ status, reason, opensAt, quota }: Availability) {
   return { tone, word, meaning: opensAt && quota === 'TQ' ? 'seats_means_opens_tq' : meaning };
 }
 
-/** False where there is no such run or quota, and so nothing to put a price on. */
-export const isOffered = ({ reason }: Availability) =>
-  reason !== 'doesNotRun' && reason !== 'noTatkal';
+/** `MMCT 17:00 → NDLS 08:32` */
+export const timesText = ({ clock }: Wording, train: TrainSummary) =>
+  `${train.fromCode} ${clock(train.departs)} → ${train.toCode} ${clock(train.arrives)}`;
 
 export const quotaName = ({ t }: Wording, quota: Quota) =>
   t(quota === 'TQ' ? 'seats_quota_tq' : 'seats_quota_gn');

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSchedule } from '@/hooks/useSchedule';
 import { useWording } from '@/hooks/useWording';
@@ -9,7 +9,6 @@ import {
   type SeatChoices,
   type SeatField,
 } from '@/src/domain/seats/choices';
-import { fitToRoute } from '@/src/domain/seats/journey';
 import { problemText } from './problemText';
 
 /** The form's values, checked against the chosen train's stops as soon as those are known. */
@@ -23,17 +22,18 @@ export function useSeatForm(linked: SeatChoices, today: string) {
   const [train, from] = useWatch({ control, name: ['train', 'from'] });
   const schedule = useSchedule(trainNumberInput.safeParse(train).data ?? null, { isQuiet: true });
   const stops = schedule.data?.stops;
+  const chosenFields = useRef(new Set(SEAT_FIELDS.filter((field) => initial[field])));
 
+  // A station that the traveller chose stays, with its error. The others are the route's ends.
   useEffect(() => {
-    if (!stops) return;
-    const choices = getValues();
-    const fitted = fitToRoute(choices, stops);
-    // A link's wrong station stays, with its error. One left over from another train gives way.
-    for (const end of ['from', 'to'] as const) {
-      const isLinked = choices.train === initial.train && choices[end] === initial[end];
-      if (!isLinked || !choices[end]) setValue(end, fitted[end]);
+    for (const [end, index] of [
+      ['from', 0],
+      ['to', -1],
+    ] as const) {
+      const code = stops?.at(index)?.stationCode;
+      if (code && !chosenFields.current.has(end)) setValue(end, code);
     }
-  }, [stops, initial, getValues, setValue]);
+  }, [stops, setValue]);
 
   useEffect(() => {
     void trigger(SEAT_FIELDS.filter((field) => getValues(field)));
@@ -44,8 +44,9 @@ export function useSeatForm(linked: SeatChoices, today: string) {
     name,
     control,
     rules: {
+      onChange: () => void chosenFields.current.add(name),
       validate: (_: string, choices: SeatChoices) =>
-        problemText(t, choiceProblems(choices, today, stops), name),
+        problemText(t, choiceProblems(choices, today, schedule.data), name),
     },
   });
 

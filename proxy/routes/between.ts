@@ -1,32 +1,37 @@
 import { z } from 'zod';
-import { withClassesOf } from '@/src/domain/between/trainList';
+import { isLocal, withClassesOf } from '@/src/domain/between/trainList';
 import { dateInput } from '@/src/domain/inputs';
-import { MAX_CLASS_LOOKUPS, trainsBetweenSchema } from '@/src/domain/records/between';
+import {
+  MAX_CLASS_LOOKUPS,
+  trainsBetweenSchema,
+  type BetweenSearch,
+  type ListedTrain,
+} from '@/src/domain/records/between';
 import { replyOf } from '@/src/domain/records/reply';
 import type { Schedule } from '@/src/domain/records/schedule';
-import type { TrainSummary } from '@/src/domain/records/train';
 import { currentStationInput } from '@/src/domain/stations/currentStationInput';
 import { istDate } from '@/src/domain/time';
 import { betweenLookup, scheduleLookup } from '../data/lookups';
 import type { Source } from '../data/source';
 import { defineRoute } from './route';
 
-const isLocal = ({ type }: TrainSummary) => type === 'EMU' || type === 'Passenger';
-
-async function withClassesIn(trains: TrainSummary[], schedules: Promise<Schedule | null>[]) {
+async function withClassesIn(trains: ListedTrain[], schedules: Promise<Schedule | null>[]) {
   const described = (await Promise.all(schedules)).flatMap((schedule) => schedule?.train ?? []);
   return withClassesOf(described, trains);
 }
 
-const withCachedClasses = (trains: TrainSummary[], source: Source) =>
-  withClassesIn(
-    trains,
-    trains.map(({ number }) => source.peek<Schedule>(scheduleLookup(number).key)),
+/** With the classes of the schedules that are cached. */
+export async function listTrains(source: Source, search: BetweenSearch) {
+  const found = await source.get(betweenLookup(search));
+  const cached = found.trains.map(({ number }) =>
+    source.peek<Schedule>(scheduleLookup(number).key),
   );
+  return { ...found, trains: await withClassesIn(found.trains, cached) };
+}
 
 /** The `first` trains lead. Other locals seldom have classes, so they get what budget is left. */
-function withFetchedClasses(trains: TrainSummary[], first: string[], source: Source) {
-  const turnOf = (train: TrainSummary) =>
+function withFetchedClasses(trains: ListedTrain[], first: string[], source: Source) {
+  const turnOf = (train: ListedTrain) =>
     first.includes(train.number)
       ? first.indexOf(train.number)
       : first.length + Number(isLocal(train));
@@ -58,13 +63,10 @@ const betweenRoute = defineRoute({
     }),
   reply: replyOf(trainsBetweenSchema),
   async answer({ from, to, date, classes, first = '' }, source) {
-    const found = await source.get(
-      betweenLookup({ from, to, date: date ?? istDate(source.now()) }),
-    );
-    const trains = await withCachedClasses(found.trains, source);
-    if (!classes) return { ...found, trains };
+    const found = await listTrains(source, { from, to, date: date ?? istDate(source.now()) });
+    if (!classes) return found;
     const leading = first.split(',', MAX_CLASS_LOOKUPS);
-    return { ...found, trains: await withFetchedClasses(trains, leading, source) };
+    return { ...found, trains: await withFetchedClasses(found.trains, leading, source) };
   },
 });
 

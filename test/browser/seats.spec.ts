@@ -1,6 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { HOUR_MS } from '@/src/domain/time';
-import { BROKEN } from '../support/seatRailway';
+import { BROKEN, success } from '../support/seatRailway';
 import { expect } from './fixtures';
 import { doubleTextSize } from './largeText';
 import { button, cells, link, test } from './seatSteps';
@@ -8,6 +9,12 @@ import { button, cells, link, test } from './seatSteps';
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 const labels = (locator) => locator.evaluateAll((all) => all.map((one) => one.ariaLabel));
+
+async function reminderFile(page) {
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^Remind me/ }).click();
+  return readFile(await (await download).path(), 'utf8');
+}
 
 test('every class has a row, the chosen one first, under dates that stay in view', async ({
   page,
@@ -87,6 +94,28 @@ test('a tapped cell explains itself, gets its own fare and can be copied', async
   await expect(button(page, '3A Third AC, Fri 10 Oct, RAC 80, ₹2,545')).toBeVisible();
 });
 
+test('no flexi fare is called cheapest until its rivals’ own fares are known', async ({
+  page,
+  railway,
+}) => {
+  const dynamicByDate = { '2025-10-10': 600, '2025-10-14': 240 };
+  railway.answer = ({ kind, classCode, journeyDate }) => {
+    const dynamicFare = dynamicByDate[journeyDate];
+    if (kind === 'seats')
+      return success({
+        calendar: Object.keys(dynamicByDate).map((date) => ({ date, status: 'AVL 9' })),
+      });
+    return (
+      classCode === '3A' &&
+      success({ breakdown: { baseFare: 2245, dynamicFare, totalFare: 2245 + dynamicFare } })
+    );
+  };
+  await page.goto(link({ train: '12432', from: 'QLN', date: '2025-10-10' }));
+  await button(page, 'Cheapest seat Compare Fares vary by date').click();
+  await expect(button(page, 'Cheapest seat ₹2,485 3A · Tue 14 Oct')).toBeVisible();
+  expect(railway.calls.filter(({ kind }) => kind === 'fare')).toHaveLength(3 + 1);
+});
+
 test('one tap moves six days, never before today, and reuses what was fetched', async ({
   page,
   railway,
@@ -112,6 +141,14 @@ test('a date 90 days ahead can be picked, and says when booking opens', async ({
   await expect(
     button(page, 'SL Sleeper, Mon 5 Jan, Booking opens on Thu 6 Nov at 08:00, ₹860'),
   ).toHaveText('OPENS6 Nov₹860');
+  expect(await reminderFile(page)).toContain('DTSTART:20251106T02');
+});
+
+test('a waitlisted date says when its Tatkal opens, and offers a reminder', async ({ page }) => {
+  await page.goto(link());
+  await button(page, 'SL Sleeper, Mon 13 Oct, WL 12, ₹860').click();
+  await expect(page.getByRole('dialog')).toContainText('Tatkal opens at 11:00 on Sun 12 Oct');
+  expect(await reminderFile(page)).toContain('DTSTART:20251012T05');
 });
 
 test('a failed class has its own Retry, and a failed fare hides no seats', async ({
@@ -212,6 +249,8 @@ test('the train narrows the stations and classes, and Home keeps the search', as
   await expect(page.getByRole('button', { name: /ALLP From$/ })).toBeVisible();
   await button(page, 'Back').click();
   await expect(cells(page)).toHaveCount(12);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: /QLN To$/ })).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('button', { name: /^(?!Remove).*(16002|Alappuzha)/ }).click();
   await expect(cells(page)).toHaveCount(12);

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
-import { BROKEN, NO_DATA } from '../support/seatRailway';
+import { BROKEN, NO_DATA, scheduleData, success } from '../support/seatRailway';
 import { expect } from './fixtures';
 import { button, cells, link, test } from './seatSteps';
 
@@ -92,13 +92,62 @@ test.describe('just before Tatkal opens', () => {
   });
 });
 
-test.describe('just before midnight', () => {
-  test.use({ startsAt: '2025-10-07T23:58:00+05:30' });
+test.describe('as Tatkal opens', () => {
+  test.use({ startsAt: '2025-10-07T10:00:10+05:30' });
 
-  test('a grid that starts today moves on with the day', async ({ page, clock }) => {
-    await page.goto(link({ date: '2025-10-07' }));
-    await expect(cells(page).first()).toHaveAccessibleName(/Tue 7 Oct/);
-    await clock.forward(3 * MINUTE_MS);
-    await expect(cells(page).first()).toHaveAccessibleName(/Wed 8 Oct/);
+  for (const failing of [
+    ['seats', 'fare'],
+    ['schedule', 'seats', 'fare'],
+  ]) {
+    test(`a grid fills by itself after ${failing.join(', ')} fail for 10 s`, async ({
+      page,
+      clock,
+      railway,
+    }) => {
+      railway.answer = ({ kind }) => failing.includes(kind) && BROKEN;
+      await page.goto(link({ quota: 'TQ' }));
+      await expect(page.getByText('These dates will load by themselves')).toBeVisible();
+      const failsUntilMs = clock.now() + 10 * SECOND_MS;
+      railway.answer = ({ kind }) => clock.now() < failsUntilMs && failing.includes(kind) && BROKEN;
+
+      await expect(async () => {
+        await clock.forward(5 * SECOND_MS);
+        await expect(cells(page)).toHaveCount(36, { timeout: 600 });
+      }).toPass({ intervals: [0] });
+      await expect(button(page, '3A Third AC, Wed 8 Oct, AVAILABLE-16, ₹2,545')).toBeVisible();
+    });
+  }
+});
+
+test.describe('just before midnight', () => {
+  test.use({ startsAt: '2025-10-07T23:35:00+05:30' });
+
+  test('the 23:40 is seen to leave, and five dates stay while no new grid can be had', async ({
+    page,
+    clock,
+    railway,
+  }) => {
+    const { train, route } = scheduleData('16002');
+    const lateStart = { train, route: [{ ...route[0], departure: '23:40' }, ...route.slice(2)] };
+    railway.answer = ({ kind }) => kind === 'schedule' && success(lateStart);
+    await page.goto(link({ train: '16002', date: '2025-10-07', quota: 'TQ' }));
+    await expect(cells(page).first()).toHaveAccessibleName(/Tue 7 Oct, AVAILABLE/);
+    await cells(page).first().click();
+
+    await clock.forward(15 * MINUTE_MS);
+    await expect(page.getByRole('dialog')).toContainText('Its departure time has passed.');
+    await button(page, 'Close').click();
+
+    await page.route('**/availability?*', (request) => request.abort());
+    await clock.forward(11 * MINUTE_MS);
+    await expect(cells(page).first()).toHaveAccessibleName(/Wed 8 Oct, AVAILABLE/);
+    await expect(cells(page)).toHaveCount(2 * 5);
+    await expect(page.getByText(/^Not refreshed — showing data from 7 Oct, 23:3/)).toBeVisible();
+
+    await page.unrouteAll();
+    await expect(async () => {
+      await clock.forward(25 * SECOND_MS);
+      await expect(cells(page)).toHaveCount(2 * 6, { timeout: 1000 });
+    }).toPass();
   });
 });

@@ -1,9 +1,9 @@
 import { fetchSchedule } from '@/proxy/providers/railradar/schedule';
-import { findLeg } from '@/src/domain/seats/journey';
+import { bookedLeg } from '@/src/domain/seats/journey';
 import { scheduleData } from './seatRailway';
 
 export const seatSchedule = (number) =>
   fetchSchedule(async (_path, schema) => schema.parse(scheduleData(number)), number);
 
 export const seatLeg = async (number, from = 'NZM') =>
-  findLeg(await seatSchedule(number), from, 'TVC');
+  bookedLeg(await seatSchedule(number), { from, to: 'TVC' });

@@ -63,7 +63,7 @@ export const seats = {
   seats_means_available: 'There are empty seats. A ticket booked now is confirmed.',
   seats_means_rac: 'You may board, and share a berth until a cancellation frees a whole one.',
   seats_means_wl:
-    'A ticket booked now joins the waiting list. You may not board while it is waitlisted.',
+    'A ticket booked now joins the waiting list. You can’t board while it is waitlisted.',
   seats_means_regret: 'Sold out, and the waiting list is full too.',
   seats_means_closed: 'Booking is closed, or this quota has no seats.',
   seats_means_charted: 'The chart is prepared, so booking has closed.',
@@ -97,4 +97,23 @@ export const seats = {
   seats_fare_checking: 'Checking this date’s fare…',
   seats_fare_quoted_for: 'Last quoted for {date}. Yours may differ.',
   seats_departs: '{date}, departs {time}',
+
+  seats_compare: 'Compare',
+  seats_comparing: 'Checking…',
+  seats_compare_hint: 'Fares vary by date',
+  seats_no_reply: 'The railway’s system is not answering',
+  seats_date_unloaded: 'Not loaded',
+  seats_stops_other_way: 'This train runs the other way',
+  seats_stops_off_route: 'Not among its stops',
+  seats_error_ends_here: 'This train runs the other way. It ends here.',
+
+  seats_across_title: '{name} in every train',
+  seats_across_hint: 'Tap a seat for its fare, or a train for its other classes.',
+  seats_across_lacking: 'The railway lists no {name} in {trains}.',
+  seats_across_none: 'None of these trains has {name}',
+  seats_across_none_hint: 'Choose another class above.',
+  seats_across_bad_link:
+    'The link needs two station codes and a class. Start from the list of trains.',
+  seats_train_awaited: 'Waiting its turn. It fills in by itself.',
+  seats_train_failed: 'Couldn’t load this train. Refresh to try again.',
 };

@@ -97,4 +97,22 @@ export const seats: typeof english = {
   seats_fare_checking: 'इस तारीख़ का किराया जाँच रहे हैं…',
   seats_fare_quoted_for: 'यह किराया {date} के लिए बताया गया था। आपका अलग हो सकता है।',
   seats_departs: '{date}, प्रस्थान {time}',
+
+  seats_compare: 'तुलना करें',
+  seats_comparing: 'जाँच जारी…',
+  seats_compare_hint: 'किराया रोज़ अलग है',
+  seats_no_reply: 'रेलवे का सिस्टम जवाब नहीं दे रहा',
+  seats_date_unloaded: 'लोड नहीं हुई',
+  seats_stops_other_way: 'यह ट्रेन दूसरी दिशा में जाती है',
+  seats_stops_off_route: 'इसके ठहरावों में नहीं',
+  seats_error_ends_here: 'यह ट्रेन दूसरी दिशा में जाती है। यह इसका आख़िरी स्टेशन है।',
+
+  seats_across_title: 'सभी ट्रेनों में {name}',
+  seats_across_hint: 'किराए के लिए सीट दबाएँ, और बाक़ी श्रेणियों के लिए ट्रेन।',
+  seats_across_lacking: 'रेलवे के अनुसार {trains} में {name} नहीं है।',
+  seats_across_none: 'इनमें से किसी ट्रेन में {name} नहीं है',
+  seats_across_none_hint: 'ऊपर से दूसरी श्रेणी चुनें।',
+  seats_across_bad_link: 'लिंक में दो स्टेशन कोड और श्रेणी चाहिए। ट्रेनों की सूची से शुरू करें।',
+  seats_train_awaited: 'बारी का इंतज़ार है। अपने आप लोड होगी।',
+  seats_train_failed: 'यह ट्रेन लोड नहीं हुई। ताज़ा करके फिर देखें।',
 };

@@ -221,7 +221,8 @@ describe('answers', () => {
     [{ days: -1 }, /between today and 120 days/, {}],
     [{ days: 121 }, /between today and 120 days/, {}],
     [{ quota: 'LD' }, /GN or TQ/, {}],
-    [{ from: 'TVC', to: 'NZM' }, /^to: .* before the boarding station/, { schedule: 1 }],
+    [{ from: 'TVC', to: 'NZM' }, /^from: .* runs the other way/, { schedule: 1 }],
+    [{ from: 'QLN', to: 'NZM' }, /^to: .* before the boarding station/, { schedule: 1 }],
     [{ from: 'HWH' }, /^from: .* does not halt/, { schedule: 1 }],
   ])('%j is refused', async (params, message, expectedCalls) => {
     const { httpStatus, error, calls } = await ask(params);

@@ -46,11 +46,16 @@ async function loadFare(
 }
 
 /** One class's seats and fare, side by side. With an `error` it has no cells. */
-export async function loadClassRow(source: Source, search: SeatSearch, leg: Leg) {
+export async function loadClassRow(
+  source: Source,
+  search: SeatSearch,
+  leg: Leg,
+  { needsFare }: { needsFare: boolean },
+) {
   const seatDays = loadSeatDays(source, search, leg);
   const [seats, quote] = await Promise.allSettled([
     seatDays,
-    loadFare(source, search, leg, seatDays),
+    needsFare ? loadFare(source, search, leg, seatDays) : null,
   ]);
   const fare = quote.status === 'fulfilled' ? quote.value : null;
   const hasFareFailed = quote.status === 'rejected' && !isNegativeAnswer(quote.reason);

@@ -1,5 +1,5 @@
-import { isNegativeAnswer, ProxyError } from '@/proxy/errors';
 import type { Source } from '@/proxy/data/source';
+import { isNegativeAnswer, ProxyError } from '@/proxy/errors';
 import type { Provenance } from '@/src/domain/records/reply';
 import type { SeatGrid, SeatJourney } from '@/src/domain/records/seats';
 import { MAIN_CLASSES } from '@/src/domain/records/train';
@@ -12,6 +12,12 @@ function oldestOf(replies: Provenance[]): Provenance | undefined {
   return fetchedAt ? { fetchedAt, stale: replies.find(({ stale }) => stale)?.stale } : undefined;
 }
 
+const faresOf = (rows: ClassRow[]) => rows.flatMap(({ fare }) => fare ?? []);
+
+/** A fixed fare is kept for hours, so it dates only a grid that has no seats from the railway. */
+export const oldestSeats = (rows: ClassRow[]) =>
+  oldestOf(rows.flatMap(({ days }) => days)) ?? oldestOf(faresOf(rows));
+
 const isProven = ({ fare, days }: ClassRow) => fare || days.some(({ text }) => text !== null);
 
 /** Where the timetable names no classes, the railway's answers tell which ones the train has. */
@@ -21,6 +27,30 @@ function withoutLacking(rows: ClassRow[]) {
   return rows.some((row) => !row.error && isProven(row)) ? rows.filter(mayExist) : rows;
 }
 
+/** A reply in which every row failed is an error, so that the app keeps the copy it has saved. */
+export function throwIfNoNews(rows: ClassRow[]) {
+  const hasNews = rows.some(({ days }) => days.length > 0);
+  for (const { error } of rows) {
+    const isFatal = !(error instanceof ProxyError) || (!hasNews && !isNegativeAnswer(error));
+    if (error && isFatal) throw error;
+  }
+}
+
+export const gridOfRows = (leg: Leg, rows: ClassRow[]): SeatGrid => ({
+  ...leg,
+  fares: faresOf(rows),
+  cells: rows.flatMap(({ cells }) => cells),
+  failedClasses: rows.flatMap(({ classCode, error }) =>
+    error ? { classCode, reason: isNegativeAnswer(error) ? 'notOffered' : 'unavailable' } : [],
+  ),
+  failedFares: rows.filter((row) => row.hasFareFailed).map((row) => row.classCode),
+});
+
+export const withoutClass = (leg: Leg, classCode: string): SeatGrid => ({
+  ...gridOfRows(leg, []),
+  failedClasses: [{ classCode, reason: 'notOffered' }],
+});
+
 /** Every class side by side. `oldest` dates the grid, unless the timetable alone answered it. */
 export async function loadGrid(
   source: Source,
@@ -29,38 +59,15 @@ export async function loadGrid(
   onlyClass?: string,
 ): Promise<{ grid: SeatGrid; oldest?: Provenance }> {
   const { train } = leg;
-  if (onlyClass && lacksClass(train, onlyClass)) {
-    const failedClasses = [{ classCode: onlyClass, reason: 'notOffered' as const }];
-    return { grid: { train, cells: [], fares: [], failedClasses, failedFares: [] } };
-  }
+  if (onlyClass && lacksClass(train, onlyClass)) return { grid: withoutClass(leg, onlyClass) };
 
   const classCodes = onlyClass ? [onlyClass] : train.classes;
   const tried = await Promise.all(
     sortClasses(classCodes ?? MAIN_CLASSES).map((classCode) =>
-      loadClassRow(source, { ...journey, classCode }, leg),
+      loadClassRow(source, { ...journey, classCode }, leg, { needsFare: true }),
     ),
   );
   const rows = classCodes ? tried : withoutLacking(tried);
-  const days = rows.flatMap((row) => row.days);
-  const fares = rows.flatMap(({ fare }) => fare ?? []);
-  for (const { error } of rows) {
-    // A grid with no news is an error, so that the app keeps showing the copy it has saved.
-    const isFatal =
-      !(error instanceof ProxyError) || (days.length === 0 && !isNegativeAnswer(error));
-    if (error && isFatal) throw error;
-  }
-
-  return {
-    // A fixed fare is kept for hours, which says nothing of the seats' age.
-    oldest: oldestOf(days) ?? oldestOf(fares),
-    grid: {
-      train,
-      fares,
-      cells: rows.flatMap(({ cells }) => cells),
-      failedClasses: rows.flatMap(({ classCode, error }) =>
-        error ? { classCode, reason: isNegativeAnswer(error) ? 'notOffered' : 'unavailable' } : [],
-      ),
-      failedFares: rows.filter((row) => row.hasFareFailed).map((row) => row.classCode),
-    },
-  };
+  throwIfNoNews(rows);
+  return { grid: gridOfRows(leg, rows), oldest: oldestSeats(rows) };
 }

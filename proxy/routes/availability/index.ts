@@ -2,49 +2,27 @@ import { z } from 'zod';
 import { ProxyError } from '@/proxy/errors';
 import { scheduleLookup } from '@/proxy/data/lookups';
 import type { Source } from '@/proxy/data/source';
-import {
-  classCodeInput,
-  dateInput,
-  quotaInput,
-  stationCodeInput,
-  trainNumberInput,
-} from '@/src/domain/inputs';
+import { classCodeInput, dateInput, quotaInput, trainNumberInput } from '@/src/domain/inputs';
 import { replyOf } from '@/src/domain/records/reply';
 import { fareSchema, seatGridSchema, type SeatJourney } from '@/src/domain/records/seats';
+import { mayRunOn } from '@/src/domain/runDays';
 import { hasQuota } from '@/src/domain/seats/bookingWindow';
-import {
-  findLeg,
-  journeyProblems,
-  lacksClass,
-  mayRunOn,
-  type JourneyProblem,
-  type JourneyProblems,
-} from '@/src/domain/seats/journey';
+import { bookedLeg, journeyProblems, lacksClass } from '@/src/domain/seats/journey';
+import { currentStationInput } from '@/src/domain/stations/currentStationInput';
 import { istDate } from '@/src/domain/time';
-import { MAX_DAYS_AHEAD } from '@/src/domain/travelDate';
 import { defineRoute } from '../route';
+import { acrossTrainsRoute } from './acrossTrains';
 import { loadGrid } from './grid';
 import { fareLookup } from './lookups';
+import { refuseAny } from './refusals';
 
 const journeyInput = z.object({
   number: trainNumberInput,
-  from: stationCodeInput,
-  to: stationCodeInput,
+  from: currentStationInput,
+  to: currentStationInput,
   date: dateInput,
   quota: quotaInput.default('GN'),
 });
-
-const MESSAGES: Record<JourneyProblem, string> = {
-  sameStation: 'From and to must be different stations.',
-  offRoute: 'The train does not halt at this station.',
-  wrongOrder: 'The train halts at this station before the boarding station, not after it.',
-  dateOutOfRange: `The date must fall between today and ${MAX_DAYS_AHEAD} days ahead, in India.`,
-};
-
-function refuseAny(problems: JourneyProblems) {
-  const messages = Object.entries(problems).map(([field, kind]) => `${field}: ${MESSAGES[kind]}`);
-  if (messages.length > 0) throw new ProxyError('BAD_INPUT', { message: messages.join(' ') });
-}
 
 async function checkJourney(input: z.infer<typeof journeyInput>, source: Source) {
   const { number: trainNumber, from, to, date, quota } = input;
@@ -53,10 +31,9 @@ async function checkJourney(input: z.infer<typeof journeyInput>, source: Source)
   const schedule = await source.get(scheduleLookup(trainNumber));
   refuseAny(journeyProblems(input, today, schedule.stops));
 
-  const leg = findLeg(schedule, from, to);
+  const leg = bookedLeg(schedule, input);
   if (!leg) throw new ProxyError('PROVIDER_FAILED', { note: 'A halt has no times' });
-  const { fromCode, toCode } = leg.train;
-  const journey: SeatJourney = { trainNumber, from: fromCode, to: toCode, date, quota };
+  const journey: SeatJourney = { trainNumber, from, to, date, quota };
   return { journey, leg, schedule };
 }
 
@@ -82,9 +59,9 @@ const fareRoute = defineRoute({
     const search = { ...journey, classCode: input.class };
     const { runDays } = leg.train;
     if (lacksClass(leg.train, input.class) || !hasQuota(search)) throw new ProxyError('NOT_FOUND');
-    if (!mayRunOn(leg.train, search.date)) throw new ProxyError('DOES_NOT_RUN', { runDays });
+    if (!mayRunOn(runDays, search.date)) throw new ProxyError('DOES_NOT_RUN', { runDays });
     return source.get(fareLookup(search, leg));
   },
 });
 
-export const availabilityRoutes = [gridRoute, fareRoute];
+export const availabilityRoutes = [gridRoute, fareRoute, acrossTrainsRoute];

@@ -2,8 +2,9 @@ import { isNegativeAnswer, ProxyError } from '@/proxy/errors';
 import type { Source } from '@/proxy/data/source';
 import type { Reply } from '@/src/domain/records/reply';
 import type { SeatSearch } from '@/src/domain/records/seats';
+import { mayRunOn } from '@/src/domain/runDays';
 import { bookingOpensMs, datesToAsk, isOnSale } from '@/src/domain/seats/bookingWindow';
-import { datesFrom, mayRunOn, type Leg } from '@/src/domain/seats/journey';
+import { datesFrom, type Leg } from '@/src/domain/seats/journey';
 import { daysBetween } from '@/src/domain/time';
 import { MAX_DAYS_AHEAD } from '@/src/domain/travelDate';
 import { seatDayKey, seatsFreshForMs, seatsLookup } from './lookups';
@@ -21,7 +22,7 @@ async function askFrom(source: Source, search: SeatSearch, leg: Leg, mayRefuse: 
   const texts = new Map(days.map(({ date, text }) => [date, text]));
   const lastOffset = Math.max(0, ...days.map(({ date }) => daysBetween(search.date, date)));
   const settled = datesFrom(search.date, Math.min(lastOffset + 1, MAX_DAYS_AHEAD))
-    .filter((date) => texts.has(date) || mayRunOn(leg.train, date))
+    .filter((date) => texts.has(date) || mayRunOn(leg.train.runDays, date))
     .map((date): [string, SeatDay] => [date, { ...provenance, text: texts.get(date) ?? null }]);
 
   if (!provenance.stale) {

@@ -1,4 +1,5 @@
 import type { TrainSummary } from '../records/train';
+import { MAX_TRAINS_COMPARED } from '../seats/comparison';
 import { DAY_MIN } from '../time';
 
 /** From midnight to `HH:mm`. */
@@ -9,10 +10,22 @@ export const clockMinutes = (clock: string) =>
 export const daysOnBoard = ({ departs, arrives, durationMin }: TrainSummary) =>
   Math.max(0, Math.round((clockMinutes(departs) + durationMin - clockMinutes(arrives)) / DAY_MIN));
 
+export const isLocal = ({ type }: Pick<TrainSummary, 'type'>) =>
+  type === 'EMU' || type === 'Passenger';
+
+/** Those worth a call for their seats. A local has none, unless it is known to have classes. */
+export const trainsWithSeats = <Train extends TrainSummary>(trains: readonly Train[]) =>
+  trains
+    .filter((train) => (train.classes ? train.classes.length > 0 : !isLocal(train)))
+    .slice(0, MAX_TRAINS_COMPARED);
+
 export const TRAIN_ORDERS = ['departure', 'duration'] as const;
 export type TrainOrder = (typeof TRAIN_ORDERS)[number];
 
-export const sortedTrains = (trains: readonly TrainSummary[], order: TrainOrder) =>
+export const sortedTrains = <Train extends TrainSummary>(
+  trains: readonly Train[],
+  order: TrainOrder,
+) =>
   [...trains].sort((a, b) => {
     const byDeparture = clockMinutes(a.departs) - clockMinutes(b.departs);
     const byDuration = a.durationMin - b.durationMin;
@@ -20,7 +33,10 @@ export const sortedTrains = (trains: readonly TrainSummary[], order: TrainOrder)
   });
 
 /** Fills in the unknown classes of `trains` from other records of the same trains. */
-export function withClassesOf(described: readonly TrainSummary[], trains: readonly TrainSummary[]) {
+export function withClassesOf<Train extends TrainSummary>(
+  described: readonly TrainSummary[],
+  trains: readonly Train[],
+): Train[] {
   const classesByNumber = new Map(described.map(({ number, classes }) => [number, classes]));
   return trains.map((train) => {
     const classes = classesByNumber.get(train.number);

@@ -91,6 +91,8 @@ export type FailedClass = z.infer<typeof failedClassSchema>;
 export const seatGridSchema = z.object({
   /** Its times, distance and run days are those between the two stations asked for. */
   train: trainSummarySchema,
+  /** Days from leaving the origin to boarding, by which booking opens earlier. */
+  dayOffset: z.int().optional(),
   cells: z.array(availabilitySchema),
   /** One for each class whose fare is known. */
   fares: z.array(fareSchema),
@@ -99,3 +101,6 @@ export const seatGridSchema = z.object({
   failedFares: z.array(z.string()).optional(),
 });
 export type SeatGrid = z.infer<typeof seatGridSchema>;
+
+/** A grid for each train, with one class and no fares. */
+export const seatComparisonSchema = z.object({ grids: z.array(seatGridSchema) });

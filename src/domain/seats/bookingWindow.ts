@@ -1,6 +1,7 @@
-import type { SeatSearch } from '../records/seats';
-import { addDays, DAY_MS, istDate, istMoment } from '../time';
-import { datesFrom, mayRunOn, type Leg } from './journey';
+import type { Availability, SeatGrid, SeatSearch } from '../records/seats';
+import { mayRunOn } from '../runDays';
+import { addDays, DAY_MS, istDate, istInstant, istMoment } from '../time';
+import { datesFrom, type Leg } from './journey';
 
 /** Since 1 November 2024. The day of travel is not counted. */
 export const BOOKING_OPENS_DAYS_AHEAD = 60;
@@ -20,8 +21,18 @@ export function bookingOpensMs(
   return istMoment(date, NON_AC_CLASSES.includes(classCode) ? '11:00' : '10:00', -dayOffset - 1);
 }
 
+/** A cell's own opening, or else Tatkal's where the general quota has no seat left. */
+export function nextSale(cell: Availability, { train, dayOffset }: SeatGrid, nowMs: number) {
+  if (cell.opensAt) return { quota: cell.quota, opensAt: cell.opensAt };
+  const tatkal = { ...cell, quota: 'TQ' as const };
+  const isFull = cell.status === 'NA' ? cell.reason === 'closed' : cell.status !== 'AVAILABLE';
+  if (!isFull || !hasQuota(tatkal) || dayOffset === undefined) return null;
+  const opensMs = bookingOpensMs(tatkal, { train, dayOffset });
+  return opensMs > nowMs ? { quota: tatkal.quota, opensAt: istInstant(opensMs) } : null;
+}
+
 export const isOnSale = (booking: Booking, leg: Leg, nowMs: number) =>
-  mayRunOn(leg.train, booking.date) &&
+  mayRunOn(leg.train.runDays, booking.date) &&
   bookingOpensMs(booking, leg) <= nowMs &&
   nowMs < istMoment(booking.date, leg.train.departs);
 
@@ -33,7 +44,8 @@ export const isFarFromOpening = (booking: Booking, leg: Leg, nowMs: number) =>
 export function datesToAsk(booking: Booking, leg: Leg, nowMs: number): string[] {
   if (!hasQuota(booking)) return [];
   const near = datesFrom(booking.date).filter(
-    (date) => mayRunOn(leg.train, date) && !isFarFromOpening({ ...booking, date }, leg, nowMs),
+    (date) =>
+      mayRunOn(leg.train.runDays, date) && !isFarFromOpening({ ...booking, date }, leg, nowMs),
   );
   return near.filter(
     (date, index) => index === 0 || bookingOpensMs({ ...booking, date }, leg) <= nowMs,

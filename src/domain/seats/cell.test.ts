@@ -3,7 +3,7 @@ import { NOW_MS, TODAY } from '@/test/support/seatRailway';
 import { seatLeg } from '@/test/support/seatRecords';
 import { runsOn } from '../runDays';
 import { addDays, HOUR_MS, istDate, istMoment } from '../time';
-import { bookingOpensMs, fareDate } from './bookingWindow';
+import { bookingOpensMs, fareDate, nextSale } from './bookingWindow';
 import { seatCell } from './cell';
 
 async function cellOf({ train = '16001', from = 'NZM', days, text = null, ...rest }) {
@@ -59,6 +59,24 @@ test.each([
   [{ days: 1, quota: 'TQ', classCode: '1A' }, 'noTatkal'],
 ])('%j has no seat: %s', async (given, reason) => {
   expect(await cellOf(given)).toMatchObject({ status: 'NA', reason, opensAt: null });
+});
+
+test.each([
+  [{ days: 90 }, { quota: 'GN', opensAt: '2025-11-06T08:00:00+05:30' }],
+  [
+    { days: 9, text: 'GNWL56/WL32' },
+    { quota: 'TQ', opensAt: '2025-10-15T10:00:00+05:30' },
+  ],
+  [
+    { days: 9, text: 'REGRET', from: 'QLN', classCode: 'SL' },
+    { quota: 'TQ', opensAt: '2025-10-13T11:00:00+05:30' },
+  ],
+  [{ days: 9, text: 'AVL 7' }, null],
+  [{ days: 9, text: 'TRAIN CANCELLED' }, null],
+  [{ days: 9, text: 'GNWL5/WL3', classCode: '1A' }, null],
+  [{ days: 2, text: 'GNWL5/WL3', from: 'QLN' }, null],
+])('the sale worth a reminder for %j is %j', async (given, sale) => {
+  expect(nextSale(await cellOf(given), await seatLeg('16001', given.from), NOW_MS)).toEqual(sale);
 });
 
 describe('a fare quoted for tomorrow', () => {

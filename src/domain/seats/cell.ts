@@ -1,9 +1,10 @@
 import type { Reply } from '../records/reply';
 import type { Availability, Fare, SeatSearch } from '../records/seats';
 import type { TrainSummary, TrainType } from '../records/train';
+import { mayRunOn } from '../runDays';
 import { istInstant, istMoment } from '../time';
 import { bookingOpensMs, hasQuota, isFarFromOpening } from './bookingWindow';
-import { mayRunOn, type Leg } from './journey';
+import { type Leg } from './journey';
 import { noSeat, parseSeatStatus, type SeatStatus } from './seatStatus';
 
 const FLEXI_FARE_TRAINS: TrainType[] = ['Rajdhani', 'Shatabdi', 'Duronto'];
@@ -17,11 +18,17 @@ export const isFareDynamic = (fare: Fare, train: TrainSummary) =>
   (FLEXI_FARE_TRAINS.includes(train.type) && !FIXED_FARE_CLASSES.includes(fare.classCode));
 
 function statusByRule(search: SeatSearch, leg: Leg, nowMs: number): SeatStatus {
-  if (!mayRunOn(leg.train, search.date)) return noSeat('doesNotRun');
+  if (!mayRunOn(leg.train.runDays, search.date)) return noSeat('doesNotRun');
   if (!hasQuota(search)) return noSeat('noTatkal');
   if (bookingOpensMs(search, leg) > nowMs) return noSeat('notOpen');
   return noSeat(istMoment(search.date, leg.train.departs) < nowMs ? 'departed' : 'unlisted');
 }
+
+/** The railway's count outlives the departure, in its own replies and in copies of them. */
+export const unlessDeparted = (cell: Availability, { departs }: TrainSummary, nowMs: number) =>
+  cell.status !== 'NA' && istMoment(cell.date, departs) < nowMs
+    ? { ...cell, ...noSeat('departed'), opensAt: null }
+    : cell;
 
 interface Knowledge {
   leg: Leg;
@@ -42,7 +49,7 @@ export function seatCell(search: SeatSearch, { leg, text, fare, nowMs }: Knowled
   const isYetToOpen =
     byRule.reason === 'notOpen' && (seat.reason === 'notOpen' || seat.status === 'AVAILABLE');
 
-  return {
+  const cell = {
     trainNumber,
     classCode,
     quota,
@@ -54,6 +61,7 @@ export function seatCell(search: SeatSearch, { leg, text, fare, nowMs }: Knowled
     isFareApproximate:
       fare !== null && (fare.stale || (fare.date !== date && isFareDynamic(fare, leg.train))),
   };
+  return unlessDeparted(cell, leg.train, nowMs);
 }
 
 /** The row's quote does not settle this date's fare, and the run is one that the railway quotes. */

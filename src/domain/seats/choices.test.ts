@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { TODAY } from '@/test/support/seatRailway';
+import { seatSchedule } from '@/test/support/seatRecords';
 import { choiceProblems, chosenJourney, readChoices, SEAT_FIELDS } from './choices';
 
 const link = { train: '12951', from: 'MMCT', to: 'NDLS', date: '2025-10-19' };
@@ -27,6 +28,14 @@ test.each([
   const choices = readChoices({ ...link, [field]: text }, TODAY);
   expect(choiceProblems(choices, TODAY)).toEqual({ [field]: 'unreadable' });
   expect(chosenJourney(choices, TODAY)).toBeNull();
+});
+
+test('the provider’s stops rule a station out, and the bundled timetable’s do not', async () => {
+  const choices = readChoices({ ...link, from: 'NZM', to: 'MAO' }, TODAY);
+  const schedule = await seatSchedule('12432');
+  expect(choiceProblems(choices, TODAY, schedule)).toEqual({ to: 'offRoute' });
+  const bundled = { ...schedule, timetable: { month: '2026-08', isOlder: false } };
+  expect(choiceProblems(choices, TODAY, bundled)).toEqual({});
 });
 
 test('reading a link that was already read gives the same journey', () => {

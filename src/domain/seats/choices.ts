@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { classCodeInput, cleanOrKept, dateInput, quotaInput, trainNumberInput } from '../inputs';
-import type { ScheduleStop } from '../records/schedule';
+import type { Reply } from '../records/reply';
+import type { Schedule } from '../records/schedule';
 import type { SeatJourney } from '../records/seats';
 import { currentStationInput } from '../stations/currentStationInput';
 import { journeyProblems, type JourneyProblem } from './journey';
@@ -32,7 +33,13 @@ export function readChoices(link: Partial<SeatChoices> | undefined, today: strin
   return choices;
 }
 
-export function choiceProblems(choices: SeatChoices, today: string, stops?: ScheduleStop[]) {
+/** Only the provider's schedule rules a station out: the bundled one may lack a new halt. */
+export function choiceProblems(
+  choices: SeatChoices,
+  today: string,
+  schedule?: Reply<Schedule> | null,
+) {
+  const stops = schedule?.timetable ? undefined : schedule?.stops;
   const problems: ChoiceProblems = journeyProblems(choices, today, stops);
   for (const field of SEAT_FIELDS) {
     const isOptional = field === 'class' && choices.class === '';
@@ -47,9 +54,9 @@ export function choiceProblems(choices: SeatChoices, today: string, stops?: Sche
 export function chosenJourney(
   choices: SeatChoices,
   today: string,
-  stops?: ScheduleStop[],
+  schedule?: Reply<Schedule> | null,
 ): SeatJourney | null {
-  if (Object.keys(choiceProblems(choices, today, stops)).length > 0) return null;
+  if (Object.keys(choiceProblems(choices, today, schedule)).length > 0) return null;
   const { train, from, to, date, quota } = choices;
   return { trainNumber: train, from, to, date, quota: quotaInput.parse(quota) };
 }

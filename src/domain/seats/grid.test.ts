@@ -1,6 +1,6 @@
 import { NOW_MS, TODAY } from '@/test/support/seatRailway';
 import { addDays } from '../time';
-import { bestSeats, queueChance, reloadAfterMs, seatRows, sortClasses } from './grid';
+import { gridAt, queueChance, reloadAfterMs, seatRows, sortClasses } from './grid';
 
 const cell = (classCode, days, fareInr, more = {}) => ({
   classCode,
@@ -22,23 +22,12 @@ test('the chosen class leads, and one that we have no name for still gets a row'
   expect(sortClasses(['VA', '1A', 'SL', '2A', '3E', 'SL'], '2A').join(' ')).toBe('2A SL 3E 1A VA');
 });
 
-test('ties go to the cheaper of the earliest and the earlier of the cheapest', () => {
-  const cells = [cell('SL', 4, 860), cell('SL', 3, 860), cell('1A', 1, 5590), cell('2A', 1, 3260)];
-  expect(bestSeats(gridOf(cells), NOW_MS)).toEqual({ earliest: cells[3], cheapest: cells[1] });
-});
-
-test('a queue, a seat not yet on sale and a train that has left are not open seats', () => {
-  const cells = [
-    cell('SL', 0, 860),
-    cell('SL', 1, 860, { status: 'RAC' }),
-    cell('SL', 2, 860, { opensAt: '2025-10-08T11:00:00+05:30' }),
-  ];
-  expect(bestSeats(gridOf(cells), NOW_MS)).toEqual({});
-});
-
-test('no seat is called cheapest while an open one has no fare', () => {
-  const cells = [cell('SL', 1, null), cell('3A', 1, 2245)];
-  expect(bestSeats(gridOf(cells), NOW_MS)).toEqual({ earliest: cells[1] });
+test('a grid loses the dates gone by, and the seats of a train that has left', () => {
+  const grid = gridOf([-1, 0, 1].map((days) => cell('SL', days, 860, { count: 9 })));
+  expect(gridAt(grid, TODAY, NOW_MS).cells).toMatchObject([
+    { date: TODAY, status: 'NA', reason: 'departed', count: null },
+    { status: 'AVAILABLE', count: 9 },
+  ]);
 });
 
 test('a failed class keeps its place among the rows', () => {
@@ -67,6 +56,5 @@ test.each([
   ['08:50', 60_000],
   ['07:00', Infinity],
 ])('at 09:00, a grid that opens at %s reloads after %s ms', (clock, waitMs) => {
-  const grid = gridOf([cell('SL', 1, 860, { opensAt: `${TODAY}T${clock}:00+05:30` })]);
-  expect(reloadAfterMs(grid, NOW_MS)).toBe(waitMs);
+  expect(reloadAfterMs(`${TODAY}T${clock}:00+05:30`, NOW_MS)).toBe(waitMs);
 });

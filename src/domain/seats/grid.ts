@@ -1,6 +1,7 @@
 import type { Availability, FailedClass, Fare, SeatGrid } from '../records/seats';
-import { DAY_MS, daysBetween, HOUR_MS, istMoment, MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, daysBetween, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { confirmProbability } from '../waitlist';
+import { unlessDeparted } from './cell';
 
 /** Berths and then chairs, each from the cheapest up. */
 const CLASS_ORDER = ['SL', '3E', '3A', '2A', 'FC', '1A', '2S', 'CC', 'EC', 'EV', 'EA'];
@@ -31,8 +32,15 @@ export const seatRows = (grid: SeatGrid, chosenClass?: string): SeatRow[] =>
     };
   });
 
-export const findCell = (cells: Availability[], { classCode, date }: Availability) =>
-  cells.find((cell) => cell.classCode === classCode && cell.date === date);
+export const findCell = (
+  cells: Availability[],
+  { classCode, date }: Pick<Availability, 'classCode' | 'date'>,
+) => cells.find((cell) => cell.classCode === classCode && cell.date === date);
+
+export const withCells = (grid: SeatGrid, newer: Availability[]): SeatGrid => ({
+  ...grid,
+  cells: grid.cells.map((cell) => findCell(newer, cell) ?? cell),
+});
 
 export const unloadedClasses = ({ failedClasses }: SeatGrid) =>
   failedClasses.filter(({ reason }) => reason === 'unavailable').map(({ classCode }) => classCode);
@@ -41,31 +49,30 @@ export const unloadedClasses = ({ failedClasses }: SeatGrid) =>
 export const hasGaps = (grid: SeatGrid) =>
   unloadedClasses(grid).length > 0 || Boolean(grid.failedFares?.length);
 
-const UNKNOWN_FARE_LAST = Number.MAX_SAFE_INTEGER;
-const byDate = (a: Availability, b: Availability) => Date.parse(a.date) - Date.parse(b.date);
-const byFare = (a: Availability, b: Availability) =>
-  (a.fareInr ?? UNKNOWN_FARE_LAST) - (b.fareInr ?? UNKNOWN_FARE_LAST);
+/** A grid of any age as it stands now: its dates from `firstDate` on, less the trains that have left. */
+export const gridAt = <Grid extends SeatGrid>(grid: Grid, firstDate: string, nowMs: number) => ({
+  ...grid,
+  cells: grid.cells
+    .filter(({ date }) => date >= firstDate)
+    .map((cell) => unlessDeparted(cell, grid.train, nowMs)),
+});
 
-/**
- * Among seats that can be had now, which a saved grid's first dates may no longer be. None is
- * called cheapest while one of them has no fare.
- */
-export function bestSeats({ cells, train }: SeatGrid, nowMs: number) {
-  const open = cells.filter(
-    ({ status, opensAt, date }) =>
-      status === 'AVAILABLE' && opensAt === null && istMoment(date, train.departs) > nowMs,
-  );
-  const priced = open.every(({ fareInr }) => fareInr !== null) ? [...open] : [];
-  return {
-    earliest: open.sort((a, b) => byDate(a, b) || byFare(a, b))[0],
-    cheapest: priced.sort((a, b) => byFare(a, b) || byDate(a, b))[0],
-  };
-}
-
-export const nextOpening = ({ cells }: SeatGrid) =>
+export const nextOpening = (cells: Availability[]) =>
   cells
-    .flatMap(({ opensAt, quota }) => (opensAt ? [{ opensAt, quota }] : []))
+    .flatMap((cell) => (cell.opensAt ? [{ ...cell, opensAt: cell.opensAt }] : []))
     .sort((a, b) => Date.parse(a.opensAt) - Date.parse(b.opensAt))[0];
+
+/** False where there is no such run or quota, and so nothing to put a price on. */
+export const isOffered = ({ reason }: Availability) =>
+  reason !== 'doesNotRun' && reason !== 'noTatkal';
+
+/** Where nothing is on sale yet, the first cell to open: in the chosen class, if there is one. */
+export function awaitedOpening(cells: Availability[], chosenClass?: string) {
+  if (cells.some((cell) => isOffered(cell) && cell.opensAt === null)) return undefined;
+  return (
+    nextOpening(cells.filter(({ classCode }) => classCode === chosenClass)) ?? nextOpening(cells)
+  );
+}
 
 export const isQueued = ({ status }: Availability) => status === 'WL' || status === 'RAC';
 
@@ -84,9 +91,8 @@ const OPENING_GRACE_MS = 5 * SECOND_MS;
 const CLOCK_ERROR_MS = 2 * MINUTE_MS;
 
 /** A grid on screen reloads when a booking opens, so nobody watches a stale "opens at 10:00". */
-export function reloadAfterMs(grid: SeatGrid | null, nowMs: number): number {
-  const opening = grid && nextOpening(grid);
-  const waitMs = opening ? Date.parse(opening.opensAt) - nowMs : Infinity;
+export function reloadAfterMs(opensAt: string, nowMs: number): number {
+  const waitMs = Date.parse(opensAt) - nowMs;
   if (waitMs > DAY_MS || waitMs < -HOUR_MS) return Infinity;
   return waitMs < -CLOCK_ERROR_MS ? MINUTE_MS : Math.max(0, waitMs) + OPENING_GRACE_MS;
 }
