@@ -1,16 +1,33 @@
+import { useCallback } from 'react';
 import { BoardSearch } from '@/components/board/BoardSearch';
 import { BoardView } from '@/components/board/BoardView';
+import { stationsNamed } from '@/src/domain/between/places';
+import { journeyParams, type Journey } from '@/src/domain/run/journey';
 import { currentStationInput } from '@/src/domain/stations/currentStationInput';
+import { searchStations } from '@/src/stores/stations';
 import type { ScreenProps } from './routes';
 
+/** Null where the link holds a place's name, or nothing that could be a code. */
+const linkedCode = (text: unknown) =>
+  (stationsNamed(text, searchStations).length === 0 && currentStationInput.safeParse(text).data) ||
+  null;
+
 export function BoardScreen({ navigation, route: { params = {} } }: ScreenProps<'Board'>) {
-  const stationCode = currentStationInput.safeParse(params.station).data;
-  if (!stationCode) {
+  const stationCode = linkedCode(params.station);
+  const toCode = linkedCode(params.to);
+  const openJourney = useCallback(
+    (journey: Journey) => navigation.navigate('Live', journeyParams(journey)),
+    [navigation],
+  );
+
+  if (!stationCode || (params.to && !toCode)) {
+    const field = stationCode ? 'to' : 'station';
     return (
       <BoardSearch
-        key={params.station}
-        linkedText={params.station}
-        onPick={(station) => navigation.push('Board', { station })}
+        key={params[field]}
+        isForDestination={field === 'to'}
+        linkedText={params[field]}
+        onPick={(code) => navigation.push('Board', { ...params, [field]: code })}
         onBack={navigation.goBack}
       />
     );
@@ -19,10 +36,10 @@ export function BoardScreen({ navigation, route: { params = {} } }: ScreenProps<
     <BoardView
       key={stationCode}
       stationCode={stationCode}
-      onOpenRun={({ trainNumber, startDate }) =>
-        navigation.navigate('Live', { train: trainNumber, date: startDate })
-      }
-      onSearch={() => navigation.push('Board')}
+      toCode={toCode === stationCode ? null : toCode}
+      onChange={navigation.setParams}
+      onOpenJourney={openJourney}
+      onOpenTrains={(to) => navigation.navigate('Trains', { from: stationCode, to })}
       onBack={navigation.goBack}
     />
   );

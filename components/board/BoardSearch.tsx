@@ -9,22 +9,27 @@ import { useWording } from '@/hooks/useWording';
 interface Props {
   /** What a link held in place of a station code. */
   linkedText?: string;
+  isForDestination: boolean;
   onPick: (stationCode: string) => void;
   onBack: () => void;
 }
 
-export function BoardSearch({ linkedText, onPick, onBack }: Props) {
+export function BoardSearch({ linkedText, isForDestination, onPick, onBack }: Props) {
   const { t } = useWording();
   const [text, setText] = useState(String(linkedText ?? ''));
   const suggestions = useStationSuggestions(text);
   return (
-    <Screen title={t('title_board')} subtitle={t('board_subtitle')} onBack={onBack}>
+    <Screen
+      title={t('title_board')}
+      subtitle={t(isForDestination ? 'board_going_where' : 'board_subtitle')}
+      onBack={onBack}
+    >
       <SearchField
         hideLabel
         label={t('stations_search')}
         placeholder={t('stations_search')}
         value={text}
-        error={text && text === linkedText ? t('board_error_link') : undefined}
+        error={text && text === linkedText && !suggestions.best ? t('board_error_link') : undefined}
         suggestions={suggestions}
         onChangeText={setText}
         onPick={onPick}

@@ -3,13 +3,20 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
 
-/** The week's initials, with a dash for each day without a run. */
+/** "Daily", or the week's initials with a dash for each day without a run. */
 export function RunDays({ days }: { days: readonly boolean[] }) {
   const { t, runDays } = useWording();
   if (!days.includes(true)) {
     return (
       <Text variant="caption" tone="quiet">
         {t('trains_run_days_unknown')}
+      </Text>
+    );
+  }
+  if (days.every(Boolean)) {
+    return (
+      <Text variant="caption" weight="semibold">
+        {t('trains_daily')}
       </Text>
     );
   }

@@ -28,7 +28,7 @@ export function StationPicker({ value, among, ...row }: PickerProps & Among) {
   );
 }
 
-function StationSheet({ among, ...sheet }: PickerSheetProps & Among) {
+export function StationSheet({ among, ...sheet }: PickerSheetProps & Among) {
   const { t } = useWording();
   const [text, setText] = useState('');
   return (

@@ -28,5 +28,7 @@ export const daysBetween = (from: string, to: string) => (istMoment(to) - istMom
 export const minutesBetween = (fromMs: number, toMs: number) =>
   Math.round((toMs - fromMs) / MINUTE_MS) || 0;
 
+export const wholeMinute = (atMs: number) => atMs - (atMs % MINUTE_MS);
+
 /** Monday is 0, as in `runDays`. */
 export const weekdayIndex = (date: string) => (new Date(`${date}T00:00:00Z`).getUTCDay() + 6) % 7;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { byExpectedTime } from '@/src/domain/board/dueTrains';
 import type { Board, BoardEntry } from '@/src/domain/records/board';
 import { dateSchema } from '@/src/domain/records/reply';
 import {
@@ -156,7 +157,7 @@ function withoutRepeats(entries: BoardEntry[]) {
   return [...byCall.values()];
 }
 
-/** Every train that has not left, by expected time. The route cuts the list to two hours. */
+/** `entries` holds every train that has not left, by expected time. The route cuts it to two hours. */
 export async function fetchBoard(
   call: RailRadarCall,
   stationCode: string,
@@ -165,11 +166,15 @@ export async function fetchBoard(
   const { station, trains } = await call(`/stations/${stationCode}/live`, replySchema, {
     hours: HOURS_ASKED,
   });
-  const entries = trains
-    .filter((row) => row.stop.isHalt && !hasLeft(row, nowMs))
-    .map((row) => toEntry(row, stationCode, nowMs));
+  const entriesWhere = (isGone: boolean) =>
+    trains
+      .filter((row) => row.stop.isHalt && hasLeft(row, nowMs) === isGone)
+      .map((row) => toEntry(row, stationCode, nowMs));
   return {
     station: { code: stationCode, name: station?.name ?? stationCode, ...positionOrNulls(station) },
-    entries: withoutRepeats(entries).sort((a, b) => Date.parse(a.expTime) - Date.parse(b.expTime)),
+    entries: withoutRepeats(entriesWhere(false)).sort(byExpectedTime),
+    departed: entriesWhere(true).flatMap(({ trainNumber, schDep }) =>
+      schDep ? { trainNumber, schDep } : [],
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { istInstant, istMoment, MINUTE_MS } from '../time';
-import { boardAt } from './dueTrains';
+import { boardAt, standingDelayMin } from './dueTrains';
 
 const FETCHED_MS = istMoment('2025-10-08', '23:10');
 const at = (minutes) => istInstant(FETCHED_MS + minutes * MINUTE_MS);
@@ -53,4 +53,16 @@ test('a saved board never lists a train that has long gone', () => {
       expect(isListed(dueInMin, entry, Math.max(0, dueInMin) + goneMin)).toBe(false);
     }),
   );
+});
+
+test('a train beyond the window joins the board as its time nears, even on a saved copy', () => {
+  const { later } = boardWith(150);
+  const saved = { fetchedAt: at(0), entries: [], later };
+  expect(boardAt(saved, FETCHED_MS + 40 * MINUTE_MS).entries).toHaveLength(1);
+});
+
+test('a train is no longer on time once it is well past its forecast', () => {
+  const dueAgo = (minutes) => ({ expTime: at(-minutes), expDep: at(-minutes), delayMin: 0 });
+  expect(standingDelayMin(dueAgo(5), FETCHED_MS)).toBe(0);
+  expect(standingDelayMin(dueAgo(30), FETCHED_MS)).toBeNull();
 });

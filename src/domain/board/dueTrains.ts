@@ -1,12 +1,11 @@
 import type { Board, BoardEntry } from '../records/board';
 import type { Reply } from '../records/reply';
+import { isOldReport } from '../run/progress';
 import { MINUTE_MS } from '../time';
 
 export const WINDOW_MIN = 120;
 /** With no word of its leaving, a train counts as due this long past its time. */
 const LINGER_MIN = 10;
-/** An older board cannot say that a train is at the platform, or that none is due. */
-const CURRENT_MIN = 5;
 
 /** Whole minutes, so that the window agrees with the times on show. */
 const minuteOf = (at: string | number) => Math.floor(new Date(at).getTime() / MINUTE_MS);
@@ -16,19 +15,23 @@ const leavingMinute = (entry: BoardEntry) => minuteOf(entry.expDep ?? entry.expT
 /** A tracked train that the provider still lists had not left when the board was fetched. */
 function lastMinuteHere(entry: BoardEntry, fetchedMinute: number) {
   const isAtPlatform = entry.state === 'atPlatform';
-  const isAwaited = isAtPlatform ? entry.expDep !== null : entry.delayMin !== null;
+  const isAwaited = isAtPlatform ? !endsHere(entry) : entry.delayMin !== null;
   return isAwaited ? Math.max(leavingMinute(entry), fetchedMinute) : leavingMinute(entry);
 }
 
 /**
  * The board as it stands now, however old it is. `entries` are at the station or due within two
- * hours. `unreported` were due in the last two, latest first, and nothing says that they have left.
+ * hours, and `later` after that. `unreported` were due in the last two, latest first, and nothing
+ * says that they have left.
  */
-export function boardAt({ entries, unreported = [], fetchedAt }: Reply<Board>, nowMs: number) {
-  const [nowMinute, fetchedMinute] = [minuteOf(nowMs), minuteOf(fetchedAt)];
+export function boardAt(board: Reply<Board>, nowMs: number) {
+  const { entries, later = [], unreported = [], fetchedAt, timetable } = board;
+  const nowMinute = minuteOf(nowMs);
+  const fetchedMinute = timetable ? nowMinute : minuteOf(fetchedAt);
   const isPast = (minute: number) => minute + LINGER_MIN <= nowMinute;
+  const isLater = (entry: BoardEntry) => minutesUntilDue(entry, nowMs) > WINDOW_MIN;
   const isDue = (entry: BoardEntry) =>
-    minutesUntilDue(entry, nowMs) <= WINDOW_MIN && !isPast(lastMinuteHere(entry, fetchedMinute));
+    !isLater(entry) && !isPast(lastMinuteHere(entry, fetchedMinute));
   const mayBeLate = (entry: BoardEntry) =>
     entry.state === 'due' &&
     entry.delayMin === null &&
@@ -36,15 +39,33 @@ export function boardAt({ entries, unreported = [], fetchedAt }: Reply<Board>, n
     !isPast(fetchedMinute) &&
     minutesUntilDue(entry, nowMs) >= -WINDOW_MIN;
 
+  const listed = [...entries, ...later];
   return {
-    entries: entries.filter(isDue),
-    unreported: [...entries].reverse().concat(unreported).filter(mayBeLate),
+    entries: listed.filter(isDue),
+    later: listed.filter(isLater),
+    unreported: listed.reverse().concat(unreported).filter(mayBeLate),
   };
 }
+
+export const byExpectedTime = (a: BoardEntry, b: BoardEntry) =>
+  Date.parse(a.expTime) - Date.parse(b.expTime);
+
+export const endsHere = ({ expDep }: BoardEntry) => expDep === null;
+
+/** The timetabled departure, or the arrival of a train that ends here. */
+export const scheduledLeavingMs = ({ schDep, expDep, schTime, delayMin }: BoardEntry) =>
+  Date.parse(schDep ?? (delayMin === null ? expDep : null) ?? schTime);
 
 /** Negative once the expected time has gone by. */
 export const minutesUntilDue = (entry: BoardEntry, nowMs: number) =>
   minuteOf(entry.expTime) - minuteOf(nowMs);
 
-export const isCurrent = ({ fetchedAt }: Reply<Board>, nowMs: number) =>
-  minuteOf(nowMs) - minuteOf(fetchedAt) <= CURRENT_MIN;
+/** Null once the train is well past the time that its delay promised, as the delay has then grown. */
+export function standingDelayMin(entry: BoardEntry, nowMs: number) {
+  const hasEnded = entry.state === 'atPlatform' && endsHere(entry);
+  return hasEnded || minutesUntilDue(entry, nowMs) > -LINGER_MIN ? entry.delayMin : null;
+}
+
+/** An old board cannot say that a train is at the platform, or that none is due. */
+export const isLiveBoard = ({ fetchedAt, timetable }: Reply<Board>, nowMs: number) =>
+  !timetable && !isOldReport(Date.parse(fetchedAt), nowMs);

@@ -2,7 +2,7 @@ import type { Board } from '../records/board';
 import type { Reply } from '../records/reply';
 import { isSameRun } from '../run/run';
 import { MINUTE_MS } from '../time';
-import { isCurrent, WINDOW_MIN } from './dueTrains';
+import { byExpectedTime, isLiveBoard, WINDOW_MIN } from './dueTrains';
 
 /**
  * A saved board knows only the two hours after it was fetched. As it ages the timetable supplies
@@ -10,12 +10,13 @@ import { isCurrent, WINDOW_MIN } from './dueTrains';
  */
 export function extendedBoard(saved: Reply<Board>, timetabled: Reply<Board>, nowMs: number) {
   const knownUntilMs = Date.parse(saved.fetchedAt) + WINDOW_MIN * MINUTE_MS;
-  if (isCurrent(saved, nowMs)) return saved;
+  if (isLiveBoard(saved, nowMs)) return saved;
   if (nowMs > knownUntilMs) return timetabled;
-  const later = timetabled.entries.filter(
+  const { entries, later = [] } = saved;
+  const unheardOf = timetabled.entries.filter(
     (entry) =>
       Date.parse(entry.schTime) > knownUntilMs &&
-      !saved.entries.some((reported) => isSameRun(reported, entry)),
+      ![...entries, ...later].some((reported) => isSameRun(reported, entry)),
   );
-  return { ...saved, entries: [...saved.entries, ...later] };
+  return { ...saved, later: [...later, ...unheardOf].sort(byExpectedTime) };
 }

@@ -33,5 +33,9 @@ export const boardSchema = z.object({
   entries: z.array(boardEntrySchema),
   /** Untracked trains past their time, which may be late or may have left. */
   unreported: z.array(boardEntrySchema).optional(),
+  /** Trains expected after the two hours, as far ahead as the provider was asked. */
+  later: z.array(boardEntrySchema).optional(),
+  /** Trains that are reported to have left. */
+  departed: z.array(z.object({ trainNumber: z.string(), schDep: instantSchema })).optional(),
 });
 export type Board = z.infer<typeof boardSchema>;
