@@ -1,34 +1,47 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import type { OpenTrain } from '@/components/trains/trainLinks';
 import { TrainResults } from '@/components/trains/TrainResults';
 import { TrainsForm } from '@/components/trains/TrainsForm';
 import { useNow } from '@/hooks/useNow';
+import { useTravelDate } from '@/hooks/useTravelDate';
 import { NO_FILTERS, type TrainView } from '@/src/domain/between/filters';
+import { runParams, seatParams } from '@/src/domain/between/links';
 import { isSearchable, readSearch } from '@/src/domain/between/search';
-import type { BetweenSearch } from '@/src/domain/records/between';
-import { MINUTE_MS } from '@/src/domain/time';
+import { istDate, wholeMinute } from '@/src/domain/time';
+import { searchStations } from '@/src/stores/stations';
 import type { ScreenProps } from './routes';
+import { useSearchSteps } from './useSearchSteps';
 
-export function TrainsScreen({ navigation, route: { params = {} } }: ScreenProps<'Trains'>) {
-  const nowMs = useNow(MINUTE_MS);
-  const [isEditing, setIsEditing] = useState(false);
+export function TrainsScreen(props: ScreenProps<'Trains'>) {
+  const {
+    navigation,
+    route: { params = {} },
+  } = props;
+  const nowMs = wholeMinute(useNow());
   const [view, setView] = useState<TrainView>({ filters: NO_FILTERS, order: 'departure' });
-  const search = readSearch(params, nowMs);
-  // The phone's own Back leads from the form to the list too.
-  usePreventRemove(isEditing, () => setIsEditing(false));
+  const linked = readSearch(params, nowMs, searchStations);
+  const search = { ...linked, date: useTravelDate(linked.date, istDate(nowMs)) };
+  const hasAnswer = isSearchable(search, nowMs);
+  const { isEditing, edit, submit } = useSearchSteps(props, hasAnswer);
 
-  function ask(change: Partial<BetweenSearch>) {
-    setIsEditing(false);
-    navigation.setParams(change);
-  }
+  const { classCode } = view.filters;
+  const openTrain = useCallback<OpenTrain>(
+    (screen, timed) =>
+      navigation.navigate(
+        screen,
+        screen === 'Seats' ? seatParams(timed, classCode) : runParams(timed),
+      ),
+    [navigation, classCode],
+  );
 
-  if (isEditing || !isSearchable(search, nowMs)) {
+  if (isEditing || !hasAnswer) {
     return (
       <TrainsForm
         key={JSON.stringify(params)}
         initial={search}
+        link={params}
         nowMs={nowMs}
-        onSearch={ask}
+        onSearch={submit}
         onBack={navigation.goBack}
       />
     );
@@ -37,11 +50,18 @@ export function TrainsScreen({ navigation, route: { params = {} } }: ScreenProps
     <TrainResults
       search={search}
       view={view}
-      onChange={ask}
+      nowMs={nowMs}
+      onChange={navigation.setParams}
       onView={(change) => setView({ ...view, ...change })}
-      onEdit={() => setIsEditing(true)}
-      onOpenSchedule={(train) => navigation.navigate('Schedule', { train })}
-      onOpenSeats={(journey) => navigation.navigate('Seats', journey)}
+      onEdit={edit}
+      onOpenTrain={openTrain}
+      onCompareSeats={(chosenClass, numbers) =>
+        navigation.navigate('SeatsAcross', {
+          ...search,
+          class: chosenClass,
+          trains: numbers.join(),
+        })
+      }
       onBack={navigation.goBack}
     />
   );

@@ -5,6 +5,8 @@ import { abandonRequests } from '@/src/api/client';
 import { forgetCacheLedger } from '@/src/api/responseCache';
 import { loadClockOffset } from '@/src/device/clock';
 import { eraseStorage } from '@/src/device/storage';
+import { loadChangeTime } from '@/src/stores/changeTime';
+import { loadCommutes } from '@/src/stores/commutes';
 import { loadRunNotes } from '@/src/stores/runNotes';
 import { loadSettings } from '@/src/stores/settings';
 import { loadStations } from '@/src/stores/stations';
@@ -17,6 +19,8 @@ export const loadSavedData = () =>
     loadSettings(),
     loadClockOffset(),
     loadActiveAlarm(),
+    loadCommutes(),
+    loadChangeTime(),
     loadRunNotes(),
     loadSavedTrips(),
     loadStations(),

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useWording } from '@/hooks/useWording';
 import { useStartUpStage } from '../startUp';
 import { AboveTiles, BelowTiles, SampleBadge } from './HomeSections';
+import { PinnedCommutes } from './PinnedCommutes';
 import { useHomeNavigation } from './useHomeNavigation';
 
 export function HomeScreen() {
@@ -24,6 +25,7 @@ export function HomeScreen() {
           onOpen={(screen) => (screen === 'Pnr' ? openPnr(null) : navigation.navigate(screen))}
         />
         {isLoaded && <TimetableProgress />}
+        {isLoaded && <PinnedCommutes />}
         {isLoaded && <BelowTiles />}
         {isLoaded && <SampleSwitch />}
       </SearchBox>

@@ -11,9 +11,12 @@ import type { Choice } from '@/hooks/suggestions';
 import { useStationSuggestions } from '@/hooks/useStationSuggestions';
 import { useTrainSuggestions } from '@/hooks/useTrainSuggestions';
 import { useWording } from '@/hooks/useWording';
+import { stationPairsIn, type StationPair } from '@/src/domain/between/places';
 import { groupPnr } from '@/src/domain/pnr/readPnr';
 import type { Search } from '@/src/domain/records/search';
 import { trainNumberIn } from '@/src/domain/stations/trainNumber';
+import { searchStations } from '@/src/stores/stations';
+import { SearchRoutes } from './SearchRoutes';
 
 /** Few enough that the second kind of result still shows above the keyboard. */
 const LEADING_COUNT = 3;
@@ -49,6 +52,8 @@ const spellsOut = (choice: Choice | undefined, text: string) =>
     .toLowerCase()
     .includes(text.trim().toLowerCase());
 
+const searchBetween = (pair: StationPair): Search => ({ kind: 'trains', params: { ...pair } });
+
 /** `bestRef` is given the search that the keyboard's Enter key opens. */
 export function NameResults({
   text,
@@ -75,13 +80,16 @@ export function NameResults({
   const groups = (meansTrain ? [trains, stations] : [stations, trains]).filter(
     (group) => choicesOf(group).length > 0,
   );
-  useImperativeHandle(bestRef, () => groups[0]?.best && groups[0].searchFor(groups[0].best.id));
+  const pairs = stationPairsIn(text, searchStations);
+  useImperativeHandle(bestRef, () =>
+    pairs[0] ? searchBetween(pairs[0]) : groups[0]?.best && groups[0].searchFor(groups[0].best.id),
+  );
 
-  if (groups.length === 0) {
+  if (pairs.length + groups.length === 0) {
     if (trains.whenEmpty === 'loading') return <Skeleton heights={[64, 64]} />;
     return <EmptyState icon={SearchX} title={t('home_no_match')} hint={t('home_no_match_hint')} />;
   }
-  return groups.map((group) => {
+  const lists = groups.map((group) => {
     const { title, searchFor } = group;
     const choices = choicesOf(group).slice(
       0,
@@ -96,4 +104,10 @@ export function NameResults({
       />
     );
   });
+  return (
+    <>
+      <SearchRoutes pairs={pairs} onPick={(pair) => onOpen(searchBetween(pair))} />
+      {lists}
+    </>
+  );
 }

@@ -65,7 +65,11 @@ function StopSheet({ stops, fitting, ...sheet }: PickerSheetProps & Route) {
       label={t('stations_search')}
       value={text}
       onChangeText={setText}
-      suggestions={{ sections, best: isTyped ? usable[0] : undefined, whenEmpty: onRoute.whenEmpty }}
+      suggestions={{
+        sections,
+        best: isTyped ? usable[0] : undefined,
+        whenEmpty: onRoute.whenEmpty,
+      }}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Row } from '@/components/ui/Layout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useHasProvider } from '@/hooks/useService';
 import { useWording } from '@/hooks/useWording';
 import {
   durationScale,
@@ -29,6 +30,8 @@ interface Props {
 /** Each choice takes effect at once, so closing the sheet in any way loses nothing. */
 export function FilterSheet({ trains, matchCount, filters, onChange, onClose }: Props) {
   const { t, className } = useWording();
+  // The timetable has none.
+  const knowsClasses = useHasProvider();
   const { types, classCode } = filters;
   const change = (part: Partial<TrainFilters>) => onChange({ ...filters, ...part });
   const toggle = (type: TrainType) =>
@@ -71,20 +74,24 @@ export function FilterSheet({ trains, matchCount, filters, onChange, onClose }: 
           />
         ))}
       </Row>
-      <Row wrap justify="space-between" align="baseline">
-        <SectionTitle>{t('trains_filter_class')}</SectionTitle>
-        <Text variant="label">{classCode ? className(classCode) : t('trains_class_any')}</Text>
-      </Row>
-      <Row wrap>
-        {OFFERED_CLASSES.map((code) => (
-          <Chip
-            key={code}
-            label={code}
-            selected={code === classCode}
-            onPress={() => change({ classCode: code === classCode ? null : code })}
-          />
-        ))}
-      </Row>
+      {knowsClasses && (
+        <>
+          <Row wrap justify="space-between" align="baseline">
+            <SectionTitle>{t('trains_filter_class')}</SectionTitle>
+            <Text variant="label">{classCode ? className(classCode) : t('trains_class_any')}</Text>
+          </Row>
+          <Row wrap>
+            {OFFERED_CLASSES.map((code) => (
+              <Chip
+                key={code}
+                label={code}
+                selected={code === classCode}
+                onPress={() => change({ classCode: code === classCode ? null : code })}
+              />
+            ))}
+          </Row>
+        </>
+      )}
       <DurationSlider
         scale={durationScale(trains, filters)}
         limitMin={filters.maxDurationMin}

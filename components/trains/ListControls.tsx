@@ -1,7 +1,10 @@
+import Armchair from 'lucide-react-native/icons/armchair';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
+import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
 import { useWording } from '@/hooks/useWording';
 import { TRAIN_ORDERS, type TrainOrder } from '@/src/domain/between/trainList';
@@ -11,10 +14,19 @@ interface Props {
   filterCount: number;
   onOrder: (order: TrainOrder) => void;
   onFilter: () => void;
+  /** Left out where there are no seats to compare. */
+  onCompareSeats?: () => void;
 }
 
-export function ListControls({ order, filterCount, onOrder, onFilter }: Props) {
+export function ListControls({ order, filterCount, onOrder, onFilter, onCompareSeats }: Props) {
   const { t } = useWording();
+  const isFiltered = filterCount > 0;
+  const filter = {
+    icon: SlidersHorizontal,
+    label: t(isFiltered ? 'trains_filters_in_use' : 'trains_filters', { count: filterCount }),
+    onPress: onFilter,
+    style: styles.button,
+  };
   return (
     <>
       <View style={styles.order}>
@@ -25,21 +37,26 @@ export function ListControls({ order, filterCount, onOrder, onFilter }: Props) {
           onChange={onOrder}
         />
       </View>
-      <Button
-        fill
-        icon={SlidersHorizontal}
-        variant={filterCount > 0 ? 'accent' : 'secondary'}
-        label={t(filterCount > 0 ? 'trains_filters_in_use' : 'trains_filters', {
-          count: filterCount,
-        })}
-        onPress={onFilter}
-        style={styles.filter}
-      />
+      {onCompareSeats ? (
+        <>
+          <IconButton {...filter} variant={isFiltered ? 'filled' : 'outlined'} />
+          <Button
+            fill
+            icon={Armchair}
+            variant="accent"
+            label={t('trains_seats')}
+            onPress={onCompareSeats}
+            style={styles.button}
+          />
+        </>
+      ) : (
+        <Button {...filter} fill variant={isFiltered ? 'accent' : 'secondary'} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  order: { flexGrow: 3, flexShrink: 1 },
-  filter: { paddingHorizontal: space.xs },
+  order: { flexGrow: 2, flexShrink: 1 },
+  button: { paddingHorizontal: space.xs, borderRadius: radius.lg },
 });

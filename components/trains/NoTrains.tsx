@@ -1,21 +1,57 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useWording } from '@/hooks/useWording';
+import type { Plan } from '@/src/domain/planner/plan';
 import type { BetweenSearch } from '@/src/domain/records/between';
+import { isTravelDate } from '@/src/domain/travelDate';
 import { findStation } from '@/src/stores/stations';
+import { ChangeTimeChoice } from './ChangeTimeChoice';
 
-/** The provider gives a mistyped code no error, only an empty list. */
-export function NoTrains({ search, onEdit }: { search: BetweenSearch; onEdit: () => void }) {
-  const { t } = useWording();
-  const unlisted = [search.from, search.to].find((code) => findStation(code) === null);
+interface Props {
+  search: BetweenSearch;
+  /** Null with no timetable to search for journeys in. */
+  plan: Plan | null;
+  nowMs: number;
+  onDate: (date: string) => void;
+  onEdit: () => void;
+}
+
+/** A day with neither a direct train nor a journey. */
+export function NoTrains({ search, plan, nowMs, onDate, onEdit }: Props) {
+  const { t, date } = useWording();
+  const edit = <Button label={t('trains_change')} onPress={onEdit} />;
+
+  // The provider gives a mistyped code no error, only an empty list.
+  const code = [search.from, search.to].find((each) => findStation(each) === null);
+  if (code) {
+    return (
+      <EmptyState icon={SearchX} title={t('not_found')} hint={t('trains_code_unlisted', { code })}>
+        {edit}
+      </EmptyState>
+    );
+  }
+
+  const nextDate = plan?.nextDate;
+  const advice = nextDate
+    ? t('journeys_next_day', { date: date(nextDate) })
+    : t('trains_none_hint');
   return (
     <EmptyState
-      icon={SearchX}
-      title={t(unlisted ? 'not_found' : 'trains_none')}
-      hint={unlisted ? t('trains_code_unlisted', { code: unlisted }) : t('trains_none_hint')}
+      icon={CalendarOff}
+      title={t('trains_none')}
+      hint={plan ? `${t('journeys_none')} ${advice}` : advice}
     >
-      <Button label={t('trains_change')} onPress={onEdit} />
+      {nextDate && isTravelDate(nextDate, nowMs) ? (
+        <Button
+          label={t('trains_show_day', { date: date(nextDate) })}
+          onPress={() => onDate(nextDate)}
+        />
+      ) : (
+        edit
+      )}
+      {plan && <ChangeTimeChoice />}
     </EmptyState>
   );
 }

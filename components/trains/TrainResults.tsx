@@ -1,63 +1,85 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { AnswerList } from '@/components/shared/AnswerList';
+import { StyleSheet } from 'react-native';
 import { DateSheet } from '@/components/shared/DateSheet';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { space } from '@/constants/spacing';
+import { useHasProvider } from '@/hooks/useService';
+import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
-import {
-  filtersInUse,
-  NO_FILTERS,
-  type TrainFilters,
-  type TrainView,
-} from '@/src/domain/between/filters';
+import { filtersInUse, NO_FILTERS, type TrainView } from '@/src/domain/between/filters';
+import { trainsWithSeats } from '@/src/domain/between/trainList';
 import type { BetweenSearch } from '@/src/domain/records/between';
-import type { TrainSummary } from '@/src/domain/records/train';
+import { istDate } from '@/src/domain/time';
+import { ClassSheet } from './ClassSheet';
+import { DateStrip } from './DateStrip';
+import { DayList } from './DayList';
 import { FilterSheet } from './FilterSheet';
 import { ListControls } from './ListControls';
-import { NoTrains } from './NoTrains';
-import { SearchHero } from './SearchHero';
-import { TrainCard } from './TrainCard';
-import { TrainSheet, type TrainLinks } from './TrainSheet';
-import { UnknownClassesNotice } from './UnknownClassesNotice';
+import { PinCommuteButton } from './PinCommuteButton';
+import type { OpenTrain } from './trainLinks';
 import { useTrainsBetween } from './useTrainsBetween';
 
-interface Props extends TrainLinks {
+interface Props {
   search: BetweenSearch;
   view: TrainView;
+  nowMs: number;
   onChange: (change: Partial<BetweenSearch>) => void;
   onView: (change: Partial<TrainView>) => void;
   onEdit: () => void;
+  onOpenTrain: OpenTrain;
+  onCompareSeats: (classCode: string, trainNumbers: string[]) => void;
   onBack: () => void;
 }
 
-export function TrainResults({ search, view, onChange, onView, onEdit, onBack, ...links }: Props) {
+export function TrainResults({ search, view, nowMs, onChange, onView, onOpenTrain, ...on }: Props) {
   const { t } = useWording();
-  const { filters, order } = view;
-  const setFilters = (chosen: TrainFilters) => onView({ filters: chosen });
-  const [sheet, setSheet] = useState<'filters' | 'date' | TrainSummary | null>(null);
+  const nameOf = useStationName();
+  const [sheet, setSheet] = useState<'filters' | 'date' | 'class' | null>(null);
   const closeSheet = () => setSheet(null);
-  const chooseDate = () => setSheet('date');
 
   const { from, to, date } = search;
-  const { classCode } = filters;
-  const { result, trains, shown, isCheckingClasses } = useTrainsBetween(search, view);
+  const { filters, order } = view;
+  const day = useTrainsBetween(search, view, nowMs);
+  const { trains, departures } = day;
   const hasTrains = trains.length > 0;
+
+  const hasProvider = useHasProvider();
+  const comparable = hasProvider ? trainsWithSeats(departures.map(({ train }) => train)) : [];
+  function compareSeats(classCode: string | null) {
+    setSheet(classCode ? null : 'class');
+    if (classCode)
+      on.onCompareSeats(
+        classCode,
+        comparable.map(({ number }) => number),
+      );
+  }
+
   const tally =
-    shown.length < trains.length
-      ? t('trains_count_filtered', { count: shown.length, total: trains.length })
+    departures.length < trains.length
+      ? t('trains_count_filtered', { count: departures.length, total: trains.length })
       : t('trains_count', { count: trains.length });
 
   return (
     <Screen
       scroll={false}
-      title={t('title_trains')}
-      subtitle={hasTrains ? t(`trains_by_${order}`, { tally }) : undefined}
-      onBack={onBack}
-      actions={<IconButton icon={CalendarDays} label={t('date_choose')} onPress={chooseDate} />}
+      title={`${nameOf(from)} → ${nameOf(to).replaceAll(' ', '\u00A0')}`}
+      subtitle={`${from} → ${to}${hasTrains ? ` · ${tally}` : ''}`}
+      onBack={on.onBack}
+      actions={
+        <Row gap="xs">
+          <IconButton
+            icon={ArrowUpDown}
+            label={t('trains_swap')}
+            onPress={() => onChange({ from: to, to: from })}
+          />
+          <IconButton icon={Pencil} label={t('trains_change')} onPress={on.onEdit} />
+        </Row>
+      }
       footer={
         hasTrains && (
           <ListControls
@@ -65,50 +87,41 @@ export function TrainResults({ search, view, onChange, onView, onEdit, onBack, .
             filterCount={filtersInUse(filters)}
             onOrder={(chosen) => onView({ order: chosen })}
             onFilter={() => setSheet('filters')}
+            onCompareSeats={
+              comparable.length > 0 ? () => compareSeats(filters.classCode) : undefined
+            }
           />
         )
       }
     >
-      <AnswerList
+      <Row gap="xs" style={styles.dates}>
+        <DateStrip
+          today={istDate(nowMs)}
+          value={date}
+          onChange={(picked) => onChange({ date: picked })}
+        />
+        <IconButton icon={CalendarDays} label={t('date_choose')} onPress={() => setSheet('date')} />
+        <PinCommuteButton pair={search} />
+      </Row>
+      <DayList
         // A new search, order or filter is read from its top.
-        key={[from, to, date, order, filters.types, classCode, filtersInUse(filters)].join()}
-        result={result}
-        rows={shown}
-        keyOf={({ number }) => number}
-        renderRow={(train) => (
-          <TrainCard
-            train={train}
-            from={from}
-            to={to}
-            showsClasses={classCode !== null}
-            onOpen={setSheet}
-          />
-        )}
-        header={
-          <>
-            <SearchHero
-              search={search}
-              onSwap={() => onChange({ from: to, to: from })}
-              onEdit={onEdit}
-            />
-            {classCode !== null && (
-              <UnknownClassesNotice
-                trains={shown}
-                classCode={classCode}
-                isChecking={isCheckingClasses}
-              />
-            )}
-          </>
-        }
-        whenEmpty={
-          hasTrains ? (
-            <EmptyState icon={SlidersHorizontal} title={t('trains_none_match')}>
-              <Button label={t('trains_filters_clear')} onPress={() => setFilters(NO_FILTERS)} />
-            </EmptyState>
-          ) : (
-            <NoTrains search={search} onEdit={onEdit} />
-          )
-        }
+        key={[
+          from,
+          to,
+          date,
+          order,
+          filters.types,
+          filters.classCode,
+          filtersInUse(filters),
+        ].join()}
+        search={search}
+        day={day}
+        filters={filters}
+        nowMs={nowMs}
+        onChange={onChange}
+        onEdit={on.onEdit}
+        onClearFilters={() => onView({ filters: NO_FILTERS })}
+        onOpenTrain={onOpenTrain}
       />
       <DateSheet
         visible={sheet === 'date'}
@@ -119,21 +132,19 @@ export function TrainResults({ search, view, onChange, onView, onEdit, onBack, .
       {sheet === 'filters' && hasTrains && (
         <FilterSheet
           trains={trains}
-          matchCount={shown.length}
+          matchCount={departures.length}
           filters={filters}
-          onChange={setFilters}
+          onChange={(chosen) => onView({ filters: chosen })}
           onClose={closeSheet}
         />
       )}
-      {sheet !== null && typeof sheet === 'object' && (
-        <TrainSheet
-          {...links}
-          train={sheet}
-          date={date}
-          classCode={classCode}
-          onClose={closeSheet}
-        />
+      {sheet === 'class' && (
+        <ClassSheet trainCount={comparable.length} onPick={compareSeats} onClose={closeSheet} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  dates: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+});

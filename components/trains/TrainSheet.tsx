@@ -1,64 +1,60 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import Route from 'lucide-react-native/icons/route';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import { DisruptionNotice } from '@/components/shared/DisruptionNotice';
+import { PinJourneyButton } from '@/components/shared/PinJourneyButton';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
-import { daysOnBoard } from '@/src/domain/between/trainList';
-import type { TrainSummary } from '@/src/domain/records/train';
-import type { SeatChoices } from '@/src/domain/seats/choices';
-import { addDays } from '@/src/domain/time';
+import type { Departure } from '@/src/domain/between/departures';
+import { plannedLegs } from '@/src/domain/between/links';
+import { LegTimeline } from './LegTimeline';
+import { TRAIN_SCREENS, type OpenTrain } from './trainLinks';
 
-export interface TrainLinks {
-  onOpenSchedule: (trainNumber: string) => void;
-  onOpenSeats: (journey: Partial<SeatChoices>) => void;
-}
+const ICONS = { Live: TrainFront, Schedule: Route, Seats: Armchair };
 
-interface Props extends TrainLinks {
-  train: TrainSummary;
-  date: string;
-  classCode: string | null;
+interface Props {
+  departure: Departure;
+  onOpenTrain: OpenTrain;
   onClose: () => void;
 }
 
-export function TrainSheet({ train, date, classCode, onClose, ...links }: Props) {
-  const wording = useWording();
-  const { t } = wording;
-  const { number, fromCode: from, toCode: to } = train;
-  const hasClass = classCode !== null && train.classes?.includes(classCode);
+export function TrainSheet({ departure, onOpenTrain, onClose }: Props) {
+  const { t, duration, runDays } = useWording();
+  const { train, disruption } = departure;
+  const legs = plannedLegs([departure]);
+  const facts = [
+    duration(train.durationMin),
+    train.runDays.includes(true) && runDays(train.runDays),
+  ];
 
   return (
     <Sheet
       visible
-      title={`${number} · ${train.name}`}
-      subtitle={t('trains_arrives_on', { date: wording.date(addDays(date, daysOnBoard(train))) })}
+      title={`${train.number} · ${train.name}`}
+      footer={legs.length > 0 && <PinJourneyButton legs={legs} />}
       onClose={onClose}
     >
+      <DisruptionNotice disruption={disruption} ends={train} />
+      <LegTimeline leg={departure}>
+        <Text variant="caption" tone="quiet">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </LegTimeline>
       <Column>
-        <ListRow
-          icon={Route}
-          title={t('title_schedule')}
-          subtitle={t('trains_schedule_hint')}
-          onPress={() => {
-            onClose();
-            links.onOpenSchedule(number);
-          }}
-        />
-        <ListRow
-          icon={Armchair}
-          title={t('title_seats')}
-          subtitle={`${from} → ${to} · ${wording.date(date)}`}
-          onPress={() => {
-            onClose();
-            links.onOpenSeats({
-              train: number,
-              from,
-              to,
-              date,
-              ...(hasClass && { class: classCode }),
-            });
-          }}
-        />
+        {TRAIN_SCREENS.map(({ screen, titleKey }) => (
+          <ListRow
+            key={screen}
+            icon={ICONS[screen]}
+            title={t(titleKey)}
+            onPress={() => {
+              onClose();
+              onOpenTrain(screen, departure);
+            }}
+          />
+        ))}
       </Column>
     </Sheet>
   );

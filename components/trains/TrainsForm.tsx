@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { DateField } from '@/components/shared/DateField';
 import { SampleExamples } from '@/components/shared/SampleExamples';
-import { StationPicker } from '@/components/shared/StationPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,6 +15,8 @@ import { dateInput } from '@/src/domain/inputs';
 import type { BetweenSearch } from '@/src/domain/records/between';
 import { istDate } from '@/src/domain/time';
 import { MAX_DAYS_AHEAD } from '@/src/domain/travelDate';
+import { StationField } from './StationField';
+import { usePlannerWarmUp } from './usePlan';
 
 const PROBLEM_KEYS: Record<SearchProblem, TextKey> = {
   noStation: 'trains_error_station',
@@ -36,12 +37,13 @@ function useSearchField(control: Control<BetweenSearch>, name: keyof BetweenSear
 
 interface Props {
   initial: BetweenSearch;
+  link: Partial<BetweenSearch>;
   nowMs: number;
   onSearch: (search: Partial<BetweenSearch>) => void;
   onBack: () => void;
 }
 
-export function TrainsForm({ initial, nowMs, onSearch, onBack }: Props) {
+export function TrainsForm({ initial, link, nowMs, onSearch, onBack }: Props) {
   const { t } = useWording();
   const { control, handleSubmit, getValues, trigger, reset } = useForm({
     defaultValues: initial,
@@ -55,6 +57,8 @@ export function TrainsForm({ initial, nowMs, onSearch, onBack }: Props) {
   useEffect(() => {
     void trigger(SEARCH_FIELDS.filter((field) => getValues(field)));
   }, [from.value, to.value, getValues, trigger]);
+
+  usePlannerWarmUp();
 
   const swap = () => reset({ from: to.value, to: from.value, date: date.value });
 
@@ -74,8 +78,9 @@ export function TrainsForm({ initial, nowMs, onSearch, onBack }: Props) {
       }
     >
       <Card padding="list">
-        <StationPicker
+        <StationField
           {...from}
+          linkedText={link.from}
           label={t('trains_from')}
           action={
             <IconButton
@@ -86,7 +91,7 @@ export function TrainsForm({ initial, nowMs, onSearch, onBack }: Props) {
             />
           }
         />
-        <StationPicker {...to} label={t('trains_to')} />
+        <StationField {...to} linkedText={link.to} label={t('trains_to')} />
         <DateField
           {...date}
           label={t('date_label')}

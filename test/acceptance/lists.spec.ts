@@ -24,9 +24,9 @@ test('check 5: filtering 8 trains to Rajdhani lists only those, by departure', a
   await page.getByRole('checkbox', { name: 'Rajdhani' }).click();
   await page.getByRole('button', { name: 'Show 3 trains' }).click();
   await expect(page.getByTestId('train')).toHaveText([
-    /12432.*Rajdhani06:16/,
-    /12952.*Rajdhani16:55/,
-    /12954.*Rajdhani17:15/,
+    /1243206:16.*Rajdhani/,
+    /1295216:55.*Rajdhani/,
+    /1295417:15.*Rajdhani/,
   ]);
 });
 

@@ -14,7 +14,7 @@ async function choose(page, field, text) {
   await page.getByTestId('suggestion').first().click();
 }
 
-test('the form refuses blanks and one station twice, swaps, searches and is remembered', async ({
+test('the form refuses blanks and one station twice, searches, and is as it was after Back', async ({
   page,
   provider,
 }) => {
@@ -32,6 +32,9 @@ test('the form refuses blanks and one station twice, swaps, searches and is reme
   await press(page, 'Find trains');
   await expect(page).toHaveURL('/trains?from=NDLS&to=MMCT&date=2027-01-07');
   await expect(card(page, '12952')).toContainText('+1');
+  await page.goBack();
+  await expect(page.getByRole('button', { name: 'New Delhi · NDLS From' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mumbai Central · MMCT To' })).toBeVisible();
   await press(page, 'Back');
   await expect(page.getByTestId('recent-search')).toContainText('New Delhi → Mumbai Central');
 });
@@ -40,7 +43,7 @@ test('a train from another of the city’s stations says so, and opens its own s
   page,
 }) => {
   await page.goto(DELHI_TO_MUMBAI);
-  await expect(card(page, '12954')).toContainText(/Nizamuddin.*Instead of NDLS/);
+  await expect(card(page, '12954')).toContainText('From Hazrat Nizamuddin, not NDLS');
   await card(page, '12954').click();
   await press(page, /^Seat & Fare/);
   await expect(page).toHaveURL('/seats?train=12954&from=NZM&to=MMCT&date=2027-01-08');
@@ -49,6 +52,7 @@ test('a train from another of the city’s stations says so, and opens its own s
   await press(page, 'Back');
   await card(page, '12954').click();
   await press(page, /^Schedule/);
+  await expect(page).toHaveURL('/schedule/12954?date=2027-01-08&from=NZM&to=MMCT');
   await expect(page.getByTestId('schedule-stop').first()).toContainText('Nizamuddin');
 });
 
@@ -142,6 +146,34 @@ test('a link with a date that does not exist opens the form, with the cause', as
   await expect(page.getByRole('button', { name: /Mumbai Central · MMCT/ })).toBeVisible();
 });
 
+test('a link that names two places offers their stations', async ({ page }) => {
+  await page.goto('/trains?from=delhi&to=mumbai&date=2027-01-08');
+  await expect(page.getByText('Which station is “mumbai”?')).toBeVisible();
+  await press(page, 'New Delhi');
+  await press(page, 'Mumbai Central');
+  await press(page, 'Find trains');
+  await expect(page).toHaveURL(DELHI_TO_MUMBAI);
+  await expect(card(page, '12952')).toContainText('Daily');
+});
+
+test('two stations of one city with no train between them list none', async ({ page }) => {
+  await page.goto('/trains?from=CSMT&to=MMCT');
+  await expect(page.getByText('No direct trains on this day')).toBeVisible();
+});
+
+test('Home’s search takes two places', async ({ page }) => {
+  await page.goto('/');
+  const search = page.getByRole('textbox');
+  const first = page.getByTestId('route-suggestion').first();
+  await search.fill('दिल्ली से मुंबई');
+  await expect(first).toContainText(/Delhi.* → Mumbai/);
+  await search.fill('Bangalore to Patna');
+  await expect(first).toContainText('SBC → PNBE');
+  await search.fill('ndls mmct');
+  await search.press('Enter');
+  await expect(page).toHaveURL('/trains?from=NDLS&to=MMCT');
+});
+
 test('a mistyped code is not taken for a day without trains', async ({ page }) => {
   await page.goto('/trains?from=NDLS&to=ZZZZZ');
   await expect(page.getByText('ZZZZZ is not in the station list')).toBeVisible();
@@ -154,7 +186,7 @@ for (const clock24 of [true, false]) {
     test('no time breaks in two', async ({ page }) => {
       await doubleTextSize(page);
       await page.goto(DELHI_TO_MUMBAI);
-      const times = card(page, '12904').getByText(/^\d+:\d\d/);
+      const times = card(page, '12904').getByText(/\d+:\d\d/);
       await expect(times).toHaveCount(2);
       const lineCounts = await times.evaluateAll((texts) =>
         texts.map((text) => Math.round(text.clientHeight / parseFloat(text.style.lineHeight))),

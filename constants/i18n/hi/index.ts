@@ -3,6 +3,7 @@ import { board } from './board';
 import { coaches } from './coaches';
 import { common } from './common';
 import { home } from './home';
+import { journeys } from './journeys';
 import { live } from './live';
 import { metro } from './metro';
 import { pnr } from './pnr';
@@ -30,6 +31,7 @@ export const hi = {
   ...seats,
   ...trains,
   ...trip,
+  ...journeys,
   ...board,
   ...schedule,
   ...metro,

@@ -25,6 +25,7 @@ test('12432 leaves its origin on Tue, Wed and Sun, so it runs from QLN on Tue, T
   const [train] = await adapt([row], 'QLN', 'TVC');
   expect(train.runDays).toEqual([false, true, false, true, true, false, false]);
   expect(daysOnBoard(train)).toBe(0);
+  expect(train.startDate).toBe('2025-10-07');
 });
 
 test('a train listed from two of the city’s stations is shown from the one asked for', async () => {
@@ -45,6 +46,12 @@ test('a journey within one city does not list trains between its other stations'
   expect(numbersOf(await adapt([wireBetweenRow({ to }), elsewhere], 'NDLS', 'NZM'))).toEqual([
     '12952',
   ]);
+});
+
+test('two stations of one city with no train between them have none', async () => {
+  const mumbai = (code) => ({ code, city: 'Mumbai' });
+  const toDadar = wireBetweenRow({ from: mumbai('CSMT'), to: mumbai('DR') });
+  expect(await adapt([toDadar], 'CSMT', 'MMCT')).toEqual([]);
 });
 
 test('a missing duration is worked out from the days and times', () =>

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { clockMinutes, sortedTrains } from '@/src/domain/between/trainList';
-import type { BetweenSearch, TrainsBetween } from '@/src/domain/records/between';
-import type { TrainSummary } from '@/src/domain/records/train';
+import type { BetweenSearch, ListedTrain, TrainsBetween } from '@/src/domain/records/between';
 import { shiftRunDays } from '@/src/domain/runDays';
-import { DAY_MIN } from '@/src/domain/time';
+import { addDays, DAY_MIN } from '@/src/domain/time';
+import { isSameCity } from '@/src/domain/timetable/cities';
 import type { RailRadarCall } from './call';
-import { clockField, optionalDayNumber, trainRows } from './listFields';
+import { clockField, optionalDayNumber, trainNumberField, trainRows } from './listFields';
 import { optionalNumber, optionalText, orNull, stationCodeField } from './routeFields';
 import { originRunDays, trainType } from './train';
 
@@ -18,7 +18,7 @@ const endSchema = z.object({
 
 const rowSchema = z.object({
   train: z.object({
-    number: z.string(),
+    number: trainNumberField,
     name: optionalText,
     type: optionalText,
     runDays: orNull(z.array(z.string())),
@@ -39,7 +39,7 @@ function durationMinOf({ from, to, duration }: WireRow) {
   return midnights * DAY_MIN + clockMinutes(to.arrival) - clockMinutes(from.departure);
 }
 
-function toSummary(row: WireRow): TrainSummary {
+function toListed(row: WireRow, date: string): ListedTrain {
   const { train, from, to } = row;
   const name = train.name ?? train.number;
   return {
@@ -56,6 +56,7 @@ function toSummary(row: WireRow): TrainSummary {
     distanceKm: Math.round(row.distance ?? 0),
     runDays: shiftRunDays(originRunDays(train), (from.day ?? 1) - 1),
     classes: null,
+    startDate: from.day === null ? undefined : addDays(date, 1 - from.day),
   };
 }
 
@@ -65,7 +66,9 @@ function closestRows(rows: WireRow[], search: BetweenSearch) {
     Number(from.code === search.from) + Number(to.code === search.to);
   const exactRows = rows.filter((row) => endsMet(row) === 2);
   // Within one city, its other stations are another journey altogether.
-  const isWithinCity = exactRows.some(({ from, to }) => from.city && from.city === to.city);
+  const isWithinCity =
+    isSameCity(search.from, search.to) ||
+    rows.some(({ from, to }) => from.city && from.city === to.city);
 
   const closest = new Map<string, WireRow>();
   for (const row of isWithinCity ? exactRows : rows) {
@@ -83,5 +86,6 @@ export async function fetchBetween(
     date: search.date,
     byCity: true,
   });
-  return { trains: sortedTrains(closestRows(trains, search).map(toSummary), 'departure') };
+  const listed = closestRows(trains, search).map((row) => toListed(row, search.date));
+  return { trains: sortedTrains(listed, 'departure') };
 }

@@ -1,3 +1,5 @@
+import type { PlannedJourney } from '../planner/journey';
+import type { ListedTrain } from '../records/between';
 import { MAIN_CLASSES, TRAIN_TYPES, type TrainSummary, type TrainType } from '../records/train';
 import { sortedTrains, type TrainOrder } from './trainList';
 
@@ -14,12 +16,22 @@ export const filtersInUse = ({ types, classCode, maxDurationMin }: TrainFilters)
   [types.length, classCode, maxDurationMin].filter(Boolean).length;
 
 /** A train whose classes are not known may have the class, so it stays. */
-export const filteredTrains = (trains: readonly TrainSummary[], filters: TrainFilters) =>
+export const filteredTrains = (trains: readonly ListedTrain[], filters: TrainFilters) =>
   trains.filter(
     ({ type, classes, durationMin }) =>
       (filters.types.length === 0 || filters.types.includes(type)) &&
       (filters.classCode === null || (classes?.includes(filters.classCode) ?? true)) &&
       durationMin <= (filters.maxDurationMin ?? Infinity),
+  );
+
+export const filteredJourneys = (journeys: readonly PlannedJourney[], filters: TrainFilters) =>
+  journeys.filter(
+    ({ legs, durationMin }) =>
+      durationMin <= (filters.maxDurationMin ?? Infinity) &&
+      filteredTrains(
+        legs.map(({ train }) => train),
+        filters,
+      ).length === legs.length,
   );
 
 /** How the traveller wants the list, whatever the search. */
@@ -28,7 +40,7 @@ export interface TrainView {
   order: TrainOrder;
 }
 
-export const trainsInView = (trains: readonly TrainSummary[], { filters, order }: TrainView) =>
+export const trainsInView = (trains: readonly ListedTrain[], { filters, order }: TrainView) =>
   sortedTrains(filteredTrains(trains, filters), order);
 
 /** Those among the trains, and any still chosen from an earlier search. */

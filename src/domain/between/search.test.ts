@@ -4,7 +4,7 @@ import { isSearchable, problemWith, readSearch } from './search';
 const NOW_MS = Date.parse('2025-10-08T19:00:00Z');
 
 test('a loosely written link is cleaned, and is for today unless it says otherwise', () => {
-  const search = readSearch({ from: ' ndls', to: 'bct' }, NOW_MS);
+  const search = readSearch({ from: ' ndls', to: 'bct' }, NOW_MS, () => []);
   expect(search).toEqual({ from: 'NDLS', to: 'MMCT', date: '2025-10-09' });
   expect(isSearchable(search, NOW_MS)).toBe(true);
 });
@@ -19,6 +19,6 @@ test.each([
   ['date', '2026-02-06', null],
   ['date', '2026-02-07', 'dateOutOfRange'],
 ])('%s = %j has the problem %s', (field, text, problem) => {
-  const search = readSearch({ from: 'MMCT', to: 'NDLS', [field]: text }, NOW_MS);
+  const search = readSearch({ from: 'MMCT', to: 'NDLS', [field]: text }, NOW_MS, () => []);
   expect(problemWith(field, search, NOW_MS)).toBe(problem);
 });

@@ -3,13 +3,22 @@ import type { BetweenSearch } from '../records/between';
 import { currentStationInput } from '../stations/currentStationInput';
 import { istDate } from '../time';
 import { isTravelDate } from '../travelDate';
+import { stationsNamed, type StationSearch } from './places';
 
 export type SearchProblem = 'noStation' | 'sameStation' | 'unclearDate' | 'dateOutOfRange';
 
+/** Blank for the name of a place, whose station the traveller has yet to choose. */
+const readStation = (text: string, search: StationSearch) =>
+  stationsNamed(text, search).length > 0 ? '' : cleanOrKept(currentStationInput, text);
+
 /** What a link asks for. Anything unreadable is kept, to be shown beside its error. */
-export const readSearch = (link: Partial<BetweenSearch>, nowMs: number): BetweenSearch => ({
-  from: cleanOrKept(currentStationInput, link.from ?? ''),
-  to: cleanOrKept(currentStationInput, link.to ?? ''),
+export const readSearch = (
+  link: Partial<BetweenSearch>,
+  nowMs: number,
+  search: StationSearch,
+): BetweenSearch => ({
+  from: readStation(link.from ?? '', search),
+  to: readStation(link.to ?? '', search),
   date: cleanOrKept(dateInput, link.date || istDate(nowMs)),
 });
 

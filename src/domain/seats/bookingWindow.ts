@@ -22,12 +22,12 @@ export function bookingOpensMs(
 }
 
 /** A cell's own opening, or else Tatkal's where the general quota has no seat left. */
-export function nextSale(cell: Availability, { train, dayOffset }: SeatGrid, nowMs: number) {
+export function nextSale(cell: Availability, { dayOffset }: SeatGrid, nowMs: number) {
   if (cell.opensAt) return { quota: cell.quota, opensAt: cell.opensAt };
   const tatkal = { ...cell, quota: 'TQ' as const };
   const isFull = cell.status === 'NA' ? cell.reason === 'closed' : cell.status !== 'AVAILABLE';
   if (!isFull || !hasQuota(tatkal) || dayOffset === undefined) return null;
-  const opensMs = bookingOpensMs(tatkal, { train, dayOffset });
+  const opensMs = bookingOpensMs(tatkal, { dayOffset });
   return opensMs > nowMs ? { quota: tatkal.quota, opensAt: istInstant(opensMs) } : null;
 }
 
