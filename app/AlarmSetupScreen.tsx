@@ -13,37 +13,49 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Segmented } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAlarmDraft } from '@/hooks/useAlarmDraft';
-import { useAlarmForm } from '@/hooks/useAlarmForm';
+import { alarmLink, useAlarmForm } from '@/hooks/useAlarmForm';
+import { useAlarmSave } from '@/hooks/useAlarmSave';
 import { useWording } from '@/hooks/useWording';
+import { isFedPositions } from '@/src/alarm/positionFeed';
+import type { AlarmProblem } from '@/src/alarm/prepare';
 import { destinationName } from '@/src/alarm/texts';
 import { DEFAULT_TRIGGER_KM, TRIGGER_KMS } from '@/src/domain/alarm/alarm';
 import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
+import { settingsStore } from '@/src/stores/settings';
 import type { ScreenProps } from './routes';
 
 const ESTIMATE_HEIGHT = [140];
+const TRAIN_PROBLEMS: AlarmProblem[] = ['trainNotFound', 'notOnRoute', 'doesNotRun'];
 
-export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'>) {
+const lastTriggerKm = () =>
+  TRIGGER_KMS.find((km) => km === settingsStore.getState().triggerKm) ?? DEFAULT_TRIGGER_KM;
+
+export function AlarmSetupScreen({ navigation, route: { params } }: ScreenProps<'AlarmSetup'>) {
   const { t, km, language } = useWording();
   const active = useStore(alarmsStore, selectActiveAlarm);
-  const form = useAlarmForm(route.params);
-  const [triggerKm, setTriggerKm] = useState(DEFAULT_TRIGGER_KM);
-  const request = {
-    stationCode: form.station.value,
-    trainNumber: form.train.value || null,
-    startDate: form.date.value || null,
-  };
-  const { prepared, phone, result, ...alarm } = useAlarmDraft(request, triggerKm, {
+  // Read once, so that the form stays as it is if the alarm rings and ends meanwhile.
+  const [edited] = useState(params?.edit === '1' && active && !isFedPositions(active) && active);
+  const isEditing = edited ? edited.journeyId === active?.journeyId : false;
+  const [triggerKm, setTriggerKm] = useState(edited ? edited.triggerKm : lastTriggerKm);
+
+  const form = useAlarmForm({ ...(edited && alarmLink(edited)), ...params });
+  const draft = useAlarmDraft(form.request);
+  const saving = useAlarmSave(draft, {
+    triggerKm,
+    isEditing,
     isInView: navigation.isFocused,
     onArmed: () => navigation.popTo('Tabs', { screen: 'Alarm' }),
   });
-  const problem = prepared?.problem;
+  const problem = draft.prepared?.problem;
+  const ready = draft.prepared?.problem === null ? draft.prepared : null;
   const isTrainInTheWay = Boolean(
-    form.train.error ?? form.date.error ?? (problem && problem !== 'noPosition'),
+    form.train.error ?? form.date.error ?? (problem && TRAIN_PROBLEMS.includes(problem)),
   );
+  const { isMeeting } = form.request;
 
   return (
     <Screen
-      title={t('alarm_set')}
+      title={t(isEditing ? 'alarm_edit_title' : 'alarm_set')}
       subtitle={t('alarm_setup_subtitle')}
       onBack={navigation.goBack}
       footer={
@@ -51,16 +63,16 @@ export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'
           fill
           size="large"
           label={t('alarm_save')}
-          loading={alarm.isSaving}
-          onPress={form.handleSubmit(alarm.save)}
+          loading={saving.isSaving}
+          onPress={form.handleSubmit(saving.save)}
         />
       }
     >
       {/* What is on show during a slow save is what gets saved. */}
-      <Column gap="md" style={{ pointerEvents: alarm.isSaving ? 'none' : 'auto' }}>
+      <Column gap="md" style={{ pointerEvents: saving.isSaving ? 'none' : 'auto' }}>
         <JourneyFields
           form={form}
-          likelyStartDate={prepared?.problem === null ? prepared.draft.run?.startDate : undefined}
+          likelyStartDate={ready?.draft.run?.startDate}
           onChange={navigation.setParams}
         />
         <SectionTitle>{t('alarm_distance')}</SectionTitle>
@@ -70,26 +82,26 @@ export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'
           value={triggerKm}
           onChange={setTriggerKm}
         />
-        {!prepared && alarm.isPreparing && <Skeleton heights={ESTIMATE_HEIGHT} />}
-        {prepared?.problem === null && !form.date.error && (
+        {!draft.prepared && draft.isPreparing && <Skeleton heights={ESTIMATE_HEIGHT} />}
+        {ready && !form.date.error && (
           <DraftPreview
-            {...prepared}
-            phone={phone}
+            {...ready}
+            phone={draft.phone}
             triggerKm={triggerKm}
             onChangeTrigger={setTriggerKm}
-            onTravellingNow={() => navigation.setParams({ date: undefined })}
+            onOnBoard={() => navigation.setParams({ date: undefined, booked: undefined })}
           />
         )}
-        {problem && <DraftProblem problem={problem} request={request} />}
-        {problem === 'noPosition' && (
+        {problem && <DraftProblem problem={problem} request={form.request} />}
+        {(problem === 'noPosition' || (problem === 'needsTrain' && form.train.value !== '')) && (
           <Button
             variant="secondary"
             label={t('try_again')}
-            loading={alarm.isPreparing}
-            onPress={alarm.prepareAgain}
+            loading={draft.isPreparing}
+            onPress={draft.prepareAgain}
           />
         )}
-        {isTrainInTheWay && (
+        {isTrainInTheWay && !isMeeting && (
           <Button
             variant="secondary"
             label={t('alarm_without_train')}
@@ -97,24 +109,24 @@ export function AlarmSetupScreen({ navigation, route }: ScreenProps<'AlarmSetup'
           />
         )}
       </Column>
-      <Limits />
+      <Limits alarm={ready?.draft} />
 
       {active && (
         <Question
-          visible={result?.outcome === 'anotherIsActive'}
+          visible={saving.isAskingToReplace}
           title={t('alarm_replace_title')}
           message={t('alarm_replace_message', { station: destinationName(active, language) })}
           confirmLabel={t('alarm_replace')}
-          onConfirm={alarm.replace}
-          onCancel={alarm.clearResult}
+          onConfirm={saving.replace}
+          onCancel={saving.keepOldAlarm}
         />
       )}
-      {alarm.refused && (
+      {saving.refused && (
         <BlockedSheet
-          item={alarm.refused}
-          isRetrying={alarm.isSaving}
-          onRetry={alarm.saveAgain}
-          onClose={alarm.clearRefused}
+          item={saving.refused}
+          isRetrying={saving.isSaving}
+          onRetry={saving.saveAgain}
+          onClose={saving.clearRefused}
         />
       )}
     </Screen>

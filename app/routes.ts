@@ -5,6 +5,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AlarmLink } from '@/hooks/useAlarmForm';
 
 /** A link can leave any parameter out or spell it loosely, so each screen validates its own. */
 type LinkParams<Name extends string> = Partial<Record<Name, string>> | undefined;
@@ -28,7 +29,7 @@ export type StackParams = {
   SeatsAcross: LinkParams<'from' | 'to' | 'date' | 'class' | 'quota' | 'trains'>;
   Board: LinkParams<'station' | 'to'>;
   Schedule: LinkParams<'train'>;
-  AlarmSetup: LinkParams<'station' | 'train' | 'date'>;
+  AlarmSetup: AlarmLink | undefined;
   MetroMap: { city: string; from?: string; to?: string };
 };
 

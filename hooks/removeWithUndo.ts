@@ -1,6 +1,8 @@
 import type { TextKey } from '@/constants/i18n';
+import type { Alarm } from '@/src/domain/alarm/alarm';
 import type { BookingReminder } from '@/src/domain/trip/reminders';
 import type { Trip } from '@/src/domain/trip/trip';
+import { addPastAlarm, removePastAlarm } from '@/src/stores/alarms';
 import { forgetSearch, restoreSearch, type RecentSearch } from '@/src/stores/recents';
 import { cancelReminder, setReminder } from '@/src/stores/reminders';
 import { showToast, toastStore, type Toast } from '@/src/stores/toast';
@@ -38,5 +40,11 @@ export const removeSearchWithUndo = (recent: RecentSearch) =>
 export const removeReminderWithUndo = (reminder: BookingReminder) =>
   cancelReminder(reminder).then(
     () => offerUndo('trip_reminder_removed', () => setReminder(reminder)),
+    reportFailedSave,
+  );
+
+export const removePastAlarmWithUndo = (alarm: Alarm) =>
+  removePastAlarm(alarm).then(
+    () => offerUndo('alarm_past_removed', () => addPastAlarm(alarm)),
     reportFailedSave,
   );

@@ -4,5 +4,5 @@ import { readinessStore } from '@/src/alarm/readiness';
 /** The phone lacks something without which the alarm may not wake anyone. */
 export const useAlarmAtRisk = () =>
   useStore(readinessStore, ({ rows }) =>
-    rows.some(({ isRequired, isReady }) => isRequired && !isReady),
+    rows.some(({ isEssential, isReady }) => isEssential && !isReady),
   );

@@ -2,34 +2,60 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { TextKey } from '@/constants/i18n';
-import { dateInput, stationCodeInput, trainNumberInput } from '@/src/domain/inputs';
+import type { AlarmRequest } from '@/src/alarm/prepare';
+import type { Alarm } from '@/src/domain/alarm/alarm';
+import { dateInput, trainNumberInput } from '@/src/domain/inputs';
+import { currentStationInput } from '@/src/domain/stations/currentStationInput';
 import { useWording } from './useWording';
+
+/** `to` is another name for `station`, so that a journey's link works. A flag is `1` when set. */
+export type AlarmLink = Partial<
+  Record<'station' | 'to' | 'from' | 'train' | 'date' | 'booked' | 'meeting' | 'edit', string>
+>;
+
+export const linkFlag = (isSet?: boolean) => (isSet ? '1' : undefined);
+
+export const alarmLink = ({ destCode, trainNumber, run, isMeeting }: Alarm): AlarmLink => ({
+  station: destCode,
+  train: trainNumber ?? undefined,
+  date: run?.startDate,
+  from: run?.boardingCode ?? undefined,
+  booked: linkFlag(run?.isCertain),
+  meeting: linkFlag(isMeeting),
+});
 
 const blank = z.string().trim().length(0);
 const formSchema = z.object({
-  station: stationCodeInput,
+  station: currentStationInput,
   train: trainNumberInput.or(blank),
   date: dateInput.or(blank),
 });
-export type AlarmFields = z.infer<typeof formSchema>;
 
 /** Reads Alarm Setup's link. A field that cannot be read is blank, says why, and holds up the save. */
-export function useAlarmForm({ station = '', train = '', date = '' }: Partial<AlarmFields> = {}) {
+export function useAlarmForm({ to = '', station = to, train = '', date = '', ...link }: AlarmLink) {
   const { t } = useWording();
   // The date names a run, so it means nothing without a train.
   const values = { station, train, date: train.trim() && date };
   const { handleSubmit, formState } = useForm({ values, resolver: zodResolver(formSchema) });
 
-  function read(name: keyof AlarmFields, whenUnreadable: TextKey) {
+  function read(name: keyof typeof values, whenUnreadable: TextKey) {
     const { data = '', success } = formSchema.shape[name].safeParse(values[name]);
     const showsError = !success && Boolean(formState.errors[name] ?? values[name]);
     return { value: data, error: showsError ? t(whenUnreadable) : undefined };
   }
 
-  return {
-    handleSubmit,
+  const fields = {
     station: read('station', station ? 'alarm_station_unreadable' : 'alarm_station_missing'),
     train: read('train', 'error_train_number'),
     date: read('date', 'error_link_date'),
   };
+  const request: AlarmRequest = {
+    stationCode: fields.station.value,
+    trainNumber: fields.train.value || null,
+    startDate: fields.date.value || null,
+    boardingCode: currentStationInput.safeParse(link.from).data ?? null,
+    isBooked: link.booked === '1',
+    isMeeting: link.meeting === '1',
+  };
+  return { ...fields, request, handleSubmit };
 }

@@ -4,10 +4,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useStore } from 'zustand';
 import { ActiveAlarmCard } from '@/components/alarm/ActiveAlarmCard';
 import { Checklist } from '@/components/alarm/Checklist';
-import { Limits } from '@/components/alarm/Limits';
+import { ExpiryNote } from '@/components/alarm/ExpiryNote';
+import { Limits, SilentModeNotice } from '@/components/alarm/Limits';
 import { NoAlarmCard } from '@/components/alarm/NoAlarmCard';
 import { PastAlarms } from '@/components/alarm/PastAlarms';
 import { SoundLockNotice } from '@/components/alarm/SoundLockNotice';
+import { SuccessorCard } from '@/components/alarm/SuccessorCard';
 import { SampleNotice } from '@/components/shared/SampleNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,8 +17,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { alarmLink } from '@/hooks/useAlarmForm';
 import { useWording } from '@/hooks/useWording';
 import { dispatch } from '@/src/alarm/dispatch';
+import { isSuccessor } from '@/src/domain/alarm/alarm';
 import { alarmsStore } from '@/src/stores/alarms';
 import type { TabProps } from '../routes';
 import { slots } from '../slots';
@@ -51,7 +55,16 @@ export function AlarmScreen() {
         <>
           <SoundLockNotice />
           {active.isSample && <SampleNotice />}
-          <ActiveAlarmCard alarm={active} />
+          {isSuccessor(active) ? (
+            <SuccessorCard alarm={active} />
+          ) : (
+            <ActiveAlarmCard
+              alarm={active}
+              onEdit={() => navigation.navigate('AlarmSetup', { edit: '1' })}
+            />
+          )}
+          <SilentModeNotice alarm={active} />
+          <ExpiryNote alarm={active} />
         </>
       ) : isLoaded ? (
         <NoAlarmCard onSetAlarm={openSetup} />
@@ -70,10 +83,11 @@ export function AlarmScreen() {
       <Checklist />
       <PastAlarms
         alarms={past}
-        onSetAgain={({ destCode, trainNumber }) =>
+        onSetAgain={(alarm) =>
           navigation.navigate('AlarmSetup', {
-            station: destCode,
-            ...(trainNumber && { train: trainNumber }),
+            ...alarmLink(alarm),
+            date: undefined,
+            booked: undefined,
           })
         }
       />

@@ -5,12 +5,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { TextKey } from '@/constants/i18n';
 import { useWording } from '@/hooks/useWording';
-import { hasSettingsFor, openSettingsFor } from '@/src/alarm/readiness';
+import { hasSettingsFor, LOCATION_ITEMS, openSettingsFor } from '@/src/alarm/readiness';
 import type { ReadinessItem } from '@/src/domain/alarm/alarm';
 import { PrivacyRow } from './Limits';
 
 function explanation(item: ReadinessItem): TextKey {
   if (item === 'notifications') return 'alarm_blocked_notifications';
+  if (item === 'exactAlarms') return 'alarm_blocked_exact_alarms';
   if (item === 'locationOn') return 'alarm_blocked_location_on';
   return Platform.OS === 'web' ? 'alarm_blocked_browser' : 'alarm_blocked_location';
 }
@@ -47,7 +48,7 @@ export function BlockedSheet({ item, isRetrying, onRetry, onClose }: Props) {
   return (
     <Sheet visible title={t('alarm_not_saved')} onClose={onClose} footer={waysOn}>
       <Text>{t(explanation(item))}</Text>
-      {item !== 'notifications' && <PrivacyRow />}
+      {LOCATION_ITEMS.includes(item) && <PrivacyRow />}
     </Sheet>
   );
 }

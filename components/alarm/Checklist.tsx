@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Timer from 'lucide-react-native/icons/timer';
@@ -43,6 +43,12 @@ const ITEMS: Record<ReadinessItem, [icon: LucideIcon, title: TextKey, whenMissin
   battery: [BatteryMedium, 'alarm_ready_battery', 'alarm_ready_battery_missing'],
 };
 
+const WHEN_READY: Partial<Record<ReadinessItem, TextKey>> = {
+  locationOn: 'alarm_ready_on',
+  doNotDisturb: 'alarm_ready_dnd_met',
+  volume: 'alarm_ready_volume_met',
+};
+
 /** "Ready to wake you". What needs fixing comes first. */
 export function Checklist() {
   const { rows } = useStore(readinessStore);
@@ -62,13 +68,13 @@ function ReadyRow({ item }: Pick<ReadinessRow, 'item'>) {
     <ListRow
       icon={icon}
       title={t(title)}
-      subtitle={t(item === 'locationOn' ? 'alarm_ready_on' : 'alarm_ready_allowed')}
+      subtitle={t(WHEN_READY[item] ?? 'alarm_ready_allowed')}
       trailing={<Icon glyph={CircleCheck} tone="good" />}
     />
   );
 }
 
-function MissingRow({ item, isRequired }: ReadinessRow) {
+function MissingRow({ item, isEssential }: ReadinessRow) {
   const { t } = useWording();
   const [hasTried, setHasTried] = useState(false);
   const [icon, title, whenMissing] = ITEMS[item];
@@ -78,7 +84,7 @@ function MissingRow({ item, isRequired }: ReadinessRow) {
         icon={icon}
         title={t(title)}
         subtitle={t(whenMissing)}
-        trailing={<Badge label={t('alarm_ready_fix')} status={isRequired ? 'bad' : 'warning'} />}
+        trailing={<Badge label={t('alarm_ready_fix')} status={isEssential ? 'bad' : 'warning'} />}
         onPress={() => void fixReadiness(item).then(() => setHasTried(true))}
       />
       {/* A page cannot open the browser's settings, so it says where they are. */}

@@ -10,7 +10,12 @@ export function DeleteButton({ station }: { station: string }) {
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      <Button variant="secondary" label={t('alarm_delete')} onPress={() => setIsAsking(true)} />
+      <Button
+        fill
+        variant="secondary"
+        label={t('alarm_delete')}
+        onPress={() => setIsAsking(true)}
+      />
       <Question
         isDestructive
         visible={isAsking}

@@ -1,70 +1,78 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Moon from 'lucide-react-native/icons/moon';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { TimetableNotice } from '@/components/shared/TimetableNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { TextKey } from '@/constants/i18n';
 import { useNow } from '@/hooks/useNow';
 import { useWording } from '@/hooks/useWording';
 import { destinationName } from '@/src/alarm/texts';
-import type { AlarmDraft } from '@/src/domain/alarm/alarm';
+import { usesLocation, type AlarmDraft } from '@/src/domain/alarm/alarm';
 import { estimateRing } from '@/src/domain/alarm/estimate';
 import type { Position } from '@/src/domain/geo';
+import type { Provenance } from '@/src/domain/records/reply';
 import { EstimateCard } from './EstimateCard';
+import { SilentModeNotice } from './Limits';
+import { RunWarning } from './RunWarning';
 
 interface Props {
   draft: AlarmDraft;
+  timetable?: Provenance['timetable'] | null;
   isPositionUnconfirmed: boolean;
+  isTrainUnconfirmed: boolean;
   phone: Position | null;
   triggerKm: number;
   onChangeTrigger: (triggerKm: number) => void;
-  onTravellingNow: () => void;
+  onOnBoard: () => void;
+}
+
+function cautionsOf({ draft, isPositionUnconfirmed, isTrainUnconfirmed }: Props) {
+  const cautions = [
+    isTrainUnconfirmed && 'unknown_train',
+    draft.destLat === null && !draft.isMeeting && 'by_time',
+    usesLocation(draft) && draft.otherPosition !== null && 'two_positions',
+    usesLocation(draft) && isPositionUnconfirmed && 'unconfirmed',
+  ] as const;
+  return cautions.filter((caution) => caution !== false);
 }
 
 /** What saving would lead to: when it rings, after anything that is out of the ordinary. */
-export function DraftPreview({
-  draft,
-  isPositionUnconfirmed,
-  phone,
-  triggerKm,
-  onChangeTrigger,
-  onTravellingNow,
-}: Props) {
+export function DraftPreview(props: Props) {
+  const { draft, phone, triggerKm, onChangeTrigger } = props;
   const { t, km, moment, language } = useWording();
   const nowMs = useNow();
   const estimate = estimateRing(draft, triggerKm, phone, nowMs);
   const { distanceKm, shorterTriggerKm, sleepsUntilMs } = estimate;
   const { report } = draft;
   const station = destinationName(draft, language);
-  const warning = (title: TextKey, detail: TextKey) => (
-    <Notice
-      icon={TriangleAlert}
-      status="warning"
-      title={t(title, { station })}
-      detail={t(detail)}
-    />
-  );
+  const names = { station, train: draft.trainNumber ?? '' };
 
   return (
     <>
-      {sleepsUntilMs !== null && (
+      <RunWarning
+        warning={report?.change ?? (report?.hasReachedStop ? 'reached' : null)}
+        station={station}
+      />
+      {sleepsUntilMs !== null && !draft.isMeeting && (
         <Notice
           icon={Moon}
           status="warning"
           title={t('alarm_sleeps_title', { time: moment(sleepsUntilMs, nowMs) })}
           detail={t('alarm_sleeps_detail')}
         >
-          <Button variant="secondary" label={t('alarm_sleeps_fix')} onPress={onTravellingNow} />
+          <Button variant="secondary" label={t('alarm_sleeps_fix')} onPress={props.onOnBoard} />
         </Notice>
       )}
-      {report?.change &&
-        warning(
-          'alarm_changed_title',
-          report.change === 'cancelled' ? 'alarm_changed_cancelled' : 'alarm_changed_route',
-        )}
-      {report?.hasReachedStop && warning('alarm_reached_title', 'alarm_reached_detail')}
-      {draft.otherPosition && warning('alarm_two_positions_title', 'alarm_two_positions_detail')}
-      {isPositionUnconfirmed && warning('alarm_unconfirmed_title', 'alarm_unconfirmed_detail')}
+      {cautionsOf(props).map((caution) => (
+        <Notice
+          key={caution}
+          icon={TriangleAlert}
+          status="warning"
+          title={t(`alarm_${caution}_title`, names)}
+          detail={t(`alarm_${caution}_detail`, names)}
+        />
+      ))}
+      <SilentModeNotice alarm={draft} />
       {estimate.isInside && distanceKm !== null ? (
         <Notice
           icon={BellRing}
@@ -74,14 +82,22 @@ export function DraftPreview({
         >
           {shorterTriggerKm !== null && (
             <Button
-              label={t('alarm_inside_fix', { distance: km(shorterTriggerKm) })}
+              label={t('alarm_ring_at', { distance: km(shorterTriggerKm) })}
               onPress={() => onChangeTrigger(shorterTriggerKm)}
             />
           )}
         </Notice>
       ) : (
-        !report?.change && <EstimateCard estimate={estimate} nowMs={nowMs} />
+        !report?.change && (
+          <EstimateCard
+            draft={draft}
+            estimate={estimate}
+            nowMs={nowMs}
+            onChangeTrigger={onChangeTrigger}
+          />
+        )
       )}
+      <TimetableNotice timetable={props.timetable} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Notice } from '@/components/ui/Notice';
 import type { TextKey } from '@/constants/i18n';
+import { useNotFoundHint } from '@/hooks/useNotFoundHint';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { AlarmProblem, AlarmRequest } from '@/src/alarm/prepare';
@@ -24,7 +25,10 @@ export function DraftProblem({
   const nameOf = useStationName();
   const values = { station: nameOf(request.stationCode), train: request.trainNumber ?? '' };
   const [title, hint] = WORDS[problem];
-  return (
-    <Notice icon={CircleAlert} status="bad" title={t(title, values)} detail={t(hint, values)} />
-  );
+  const whyNotFound = useNotFoundHint();
+  const detail =
+    problem === 'trainNotFound' && whyNotFound
+      ? `${whyNotFound} ${t('alarm_needs_no_train')}`
+      : t(hint, values);
+  return <Notice icon={CircleAlert} status="bad" title={t(title, values)} detail={detail} />;
 }

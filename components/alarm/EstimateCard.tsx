@@ -1,15 +1,19 @@
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
+import { usesLocation, type AlarmDraft } from '@/src/domain/alarm/alarm';
 import type { RingEstimate } from '@/src/domain/alarm/estimate';
 import { istDate } from '@/src/domain/time';
 import type { Wording } from '@/src/wording/wording';
 
 interface Props {
+  draft: AlarmDraft;
   estimate: RingEstimate;
   nowMs: number;
+  onChangeTrigger: (triggerKm: number) => void;
 }
 
 function headline({ estimate, nowMs }: Props, { t, date, time, duration, km }: Wording) {
@@ -33,9 +37,12 @@ function headline({ estimate, nowMs }: Props, { t, date, time, duration, km }: W
 
 export function EstimateCard(props: Props) {
   const wording = useWording();
-  const { t } = wording;
+  const { t, km, duration } = wording;
   const { lead, figure, aside } = headline(props, wording);
-  const { timing } = props.estimate;
+  const { timing, leadMin, longerTriggerKm } = props.estimate;
+  const method = t(
+    usesLocation(props.draft) ? 'alarm_estimate_fallback' : 'alarm_no_location_used',
+  );
 
   return (
     <HeroCard testID="alarm-estimate" aria-live="polite">
@@ -51,8 +58,20 @@ export function EstimateCard(props: Props) {
         </Row>
       </Column>
       <Text variant="caption" tone="quiet">
-        {`${t(`alarm_estimate_${timing?.basis ?? 'pace'}`)} ${t('alarm_estimate_fallback')}`}
+        {`${t(`alarm_estimate_${timing?.basis ?? 'pace'}`)} ${method}`}
       </Text>
+      {longerTriggerKm !== null && (
+        <Column gap="sm">
+          <Text variant="caption" weight="semibold" tone="warning">
+            {t('alarm_too_short', { duration: duration(leadMin) })}
+          </Text>
+          <Button
+            variant="secondary"
+            label={t('alarm_ring_at', { distance: km(longerTriggerKm) })}
+            onPress={() => props.onChangeTrigger(longerTriggerKm)}
+          />
+        </Column>
+      )}
     </HeroCard>
   );
 }

@@ -6,11 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
-import { reportFailedSave } from '@/hooks/reportFailedSave';
+import { removePastAlarmWithUndo } from '@/hooks/removeWithUndo';
 import { useWording } from '@/hooks/useWording';
 import { destinationName } from '@/src/alarm/texts';
 import type { Alarm } from '@/src/domain/alarm/alarm';
-import { removePastAlarm } from '@/src/stores/alarms';
 import { howItEnded, trainLabel } from './alarmWords';
 import { StateBadge } from './StateBadge';
 
@@ -69,7 +68,7 @@ function PastAlarm({ alarm, onSetAgain }: Again & { alarm: Alarm }) {
           label={t('alarm_past_remove')}
           onPress={() => {
             setIsOpen(false);
-            removePastAlarm(alarm).catch(reportFailedSave);
+            void removePastAlarmWithUndo(alarm);
           }}
         />
       </Sheet>

@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { Months } from '@/components/shared/DateSheet';
+import { RunList } from '@/components/shared/RunList';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
@@ -11,22 +12,22 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useNow } from '@/hooks/useNow';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
-import { offeredRuns } from '@/src/domain/alarm/offeredRuns';
 import type { Schedule } from '@/src/domain/records/schedule';
+import type { Ends } from '@/src/domain/run/journey';
+import { possibleStartDates } from '@/src/domain/run/run';
 import { istDate } from '@/src/domain/time';
 
 interface Props {
   schedule: Schedule | null;
-  stationCode: string;
+  ends: Ends;
   /** The run's start date; empty until it is known. */
   value: string;
   onChange: (startDate: string) => void;
   error?: string;
 }
 
-/** People know when they arrive better than when the train set out, so each run says both. */
-export function RunField({ schedule, stationCode, value, onChange, error }: Props) {
-  const { t, date, time } = useWording();
+export function RunField({ schedule, ends, value, onChange, error }: Props) {
+  const { t, date } = useWording();
   const nameOf = useStationName();
   const nowMs = useNow();
   const [sheet, setSheet] = useState<'runs' | 'calendar' | null>(null);
@@ -40,24 +41,22 @@ export function RunField({ schedule, stationCode, value, onChange, error }: Prop
     onChange(startDate);
   }
 
-  const runs = offeredRuns(schedule, stationCode, nowMs).map(({ startDate, arrival }) => (
-    <ListRow
-      key={startDate}
-      role="radio"
-      aria-checked={startDate === value}
-      title={date(startDate)}
-      subtitle={
-        arrival &&
-        t('alarm_run_due', {
-          station: nameOf(stationCode, arrival.stationName),
-          date: date(istDate(arrival.atMs)),
-          time: time(arrival.atMs),
-        })
-      }
-      trailing={startDate === value && <Icon glyph={CircleCheck} tone="good" />}
-      onPress={() => pick(startDate)}
-    />
-  ));
+  const runs = schedule ? (
+    <RunList schedule={schedule} ends={ends} value={value || null} onChange={pick} />
+  ) : (
+    <Column role="radiogroup" aria-label={label}>
+      {possibleStartDates(istDate(nowMs)).map((startDate) => (
+        <ListRow
+          key={startDate}
+          role="radio"
+          aria-checked={startDate === value}
+          title={date(startDate)}
+          trailing={startDate === value && <Icon glyph={CircleCheck} tone="good" />}
+          onPress={() => pick(startDate)}
+        />
+      ))}
+    </Column>
+  );
 
   return (
     <>
@@ -71,8 +70,8 @@ export function RunField({ schedule, stationCode, value, onChange, error }: Prop
       {/* One sheet for both steps: iOS refuses a modal while another is closing. */}
       <Sheet
         visible={sheet !== null}
-        title={t(sheet === 'runs' ? 'alarm_run_choose' : 'date_choose')}
-        subtitle={label}
+        title={t(sheet === 'runs' ? 'run_choose' : 'date_choose')}
+        subtitle={sheet === 'runs' && schedule ? undefined : label}
         onClose={close}
         footer={
           sheet === 'runs' && (
@@ -85,13 +84,7 @@ export function RunField({ schedule, stationCode, value, onChange, error }: Prop
           )
         }
       >
-        {sheet === 'runs' ? (
-          <Column role="radiogroup" aria-label={label}>
-            {runs}
-          </Column>
-        ) : (
-          <Months value={value} onChange={pick} />
-        )}
+        {sheet === 'runs' ? runs : <Months value={value} onChange={pick} />}
       </Sheet>
     </>
   );

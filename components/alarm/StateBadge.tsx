@@ -12,7 +12,7 @@ const LOOKS: Record<Alarm['state'], [TextKey, Status]> = {
   Cancelled: ['alarm_state_cancelled', 'neutral'],
 };
 
-export function StateBadge({ state }: Pick<Alarm, 'state'>) {
+export function StateBadge({ state, isInDoubt }: Pick<Alarm, 'state'> & { isInDoubt?: boolean }) {
   const [label, status] = LOOKS[state];
-  return <Badge label={useWording().t(label)} status={status} />;
+  return <Badge label={useWording().t(label)} status={isInDoubt ? 'warning' : status} />;
 }

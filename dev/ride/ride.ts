@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@/constants/i18n';
 import { cancelAlarm, reportFix } from '@/src/alarm/actions';
 import { loadActiveAlarm, newAlarmId } from '@/src/alarm/dispatch';
+import { feedPositionsTo } from '@/src/alarm/positionFeed';
 import { trueNowMs } from '@/src/device/clock';
 import {
   createAlarm,
@@ -49,6 +50,7 @@ export async function startRide() {
   if (await loadActiveAlarm()) return;
   const id = ID_PREFIX + newAlarmId();
   const startedAtMs = trueNowMs();
+  feedPositionsTo(id);
   await storeNewAlarm(createAlarm(rideDraft(), DEFAULT_TRIGGER_KM, id, startedAtMs));
 
   function moveOn() {

@@ -10,8 +10,9 @@ import type { Alarm } from '@/src/domain/alarm/alarm';
 import { planFor, type AlarmPlan } from '@/src/domain/alarm/plan';
 import { alarmsStore } from '@/src/stores/alarms';
 import { layer } from './layer';
+import { lockedTexts, watchingStatus } from './lockScreenTexts';
+import { isFedPositions } from './positionFeed';
 import { requestItem } from './readiness';
-import { lockedTexts, watchingStatus } from './statusTexts';
 import { currentTone, ringAlert, statusMessage, testAlert } from './texts';
 
 /** A test ring or a preview that is playing. A real ring takes its place. */
@@ -22,7 +23,9 @@ export const soundCheckStore = createStore<{ playing: { tone: Tone; isTestRing: 
 /** One part of what the active alarm wants at this moment; null when there is no alarm. */
 export function planned<T>(pick: (plan: AlarmPlan, alarm: Alarm) => T): T | null {
   const { active } = alarmsStore.getState();
-  return active && pick(planFor(active, trueNowMs()), active);
+  if (!active) return null;
+  const plan = planFor(active, trueNowMs());
+  return pick(isFedPositions(active) ? { ...plan, fixIntervalMs: null, fences: [] } : plan, active);
 }
 
 export const wantedAlert = () =>

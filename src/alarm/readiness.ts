@@ -1,38 +1,42 @@
 import { createStore } from 'zustand/vanilla';
 import { requirements } from '@/src/device/alarm/requirements';
 import { READINESS_ITEMS, type ReadinessItem } from '@/src/domain/alarm/alarm';
+import { alarmsStore } from '@/src/stores/alarms';
 import { logFailure } from './layer';
+import { needsPhoneLocation } from './positionFeed';
 import { currentTone } from './texts';
 
-/** Without the rest an alarm still rings, only less surely. */
-const REQUIRED: readonly ReadinessItem[] = [
-  'location',
-  'locationOn',
-  'notifications',
-  'exactAlarms',
-];
-const FOR_LOCATION: readonly ReadinessItem[] = ['location', 'locationOn'];
-const ITEMS_HERE = READINESS_ITEMS.filter((item) => item in requirements);
+export const LOCATION_ITEMS: readonly ReadinessItem[] = ['location', 'locationOn'];
+/** An alarm cannot be saved without these. */
+const REQUIRED: readonly ReadinessItem[] = [...LOCATION_ITEMS, 'notifications', 'exactAlarms'];
+/** Do Not Disturb blocks no save, as it may well be over by the time of the ring. */
+const ESSENTIAL: readonly ReadinessItem[] = [...REQUIRED, 'doNotDisturb'];
+
+const itemsHere = (needsLocation: boolean) =>
+  READINESS_ITEMS.filter(
+    (item) => item in requirements && (needsLocation || !LOCATION_ITEMS.includes(item)),
+  );
 
 export interface ReadinessRow {
   item: ReadinessItem;
   isReady: boolean;
-  /** An alarm cannot be saved without it. */
-  isRequired: boolean;
+  /** Without it the alarm may wake nobody. Without the rest it still rings, only less surely. */
+  isEssential: boolean;
 }
 
-/** "Ready to wake you": this platform's items only. It is read again whenever the app is opened. */
+/** "Ready to wake you": what this platform and alarm need. It is read again at every event. */
 export const readinessStore = createStore<{ rows: ReadinessRow[] }>(() => ({ rows: [] }));
 
 const isMet = async (item: ReadinessItem) =>
   (await requirements[item]?.isMet(currentTone()).catch(logFailure)) ?? false;
 
 export async function readMissingItems(): Promise<ReadinessItem[]> {
+  const { active } = alarmsStore.getState();
   const rows = await Promise.all(
-    ITEMS_HERE.map(async (item) => ({
+    itemsHere(!active || needsPhoneLocation(active)).map(async (item) => ({
       item,
       isReady: await isMet(item),
-      isRequired: REQUIRED.includes(item),
+      isEssential: ESSENTIAL.includes(item),
     })),
   );
   readinessStore.setState({ rows });
@@ -50,8 +54,7 @@ export async function requestItem(item: ReadinessItem): Promise<boolean> {
 export async function requestPermissions({
   needsLocation = true,
 } = {}): Promise<ReadinessItem | null> {
-  for (const item of ITEMS_HERE) {
-    if (!needsLocation && FOR_LOCATION.includes(item)) continue;
+  for (const item of itemsHere(needsLocation)) {
     if (!(await requestItem(item)) && REQUIRED.includes(item)) return item;
   }
   return null;

@@ -13,6 +13,7 @@ const DEFAULTS = {
   sound: 'whistle',
   vibrate: true,
   clock24: true,
+  triggerKm: null,
   client: 'real',
 } as const;
 
@@ -25,6 +26,8 @@ const parse = (record: unknown) =>
       sound: z.enum(ALARM_SOUNDS).catch(DEFAULTS.sound),
       vibrate: z.boolean().catch(DEFAULTS.vibrate),
       clock24: z.boolean().catch(DEFAULTS.clock24),
+      /** The distance of the alarm that was saved last. */
+      triggerKm: z.number().nullable().catch(DEFAULTS.triggerKm),
       /** Has an effect in development builds only. */
       client: z.enum(CLIENT_CHOICES).catch(DEFAULTS.client),
     })

@@ -70,15 +70,17 @@ describe('on Android', () => {
     await phone.wait(61 * MINUTE_MS);
     const { title, body, progress } = phone.tray.onLockScreen;
     expect(title).toBe('60 km, about 1 h to Kota Jn');
-    expect(body).toBe('Seeti will ring 5 km before your stop.');
+    expect(body).toBe('Rings 5 km before, around 23:55');
     expect(progress.current / progress.max).toBe(0.5);
     expect([...phone.services]).toEqual(['notifyKit']);
 
     loseLocation(phone);
     await phone.wait(16 * MINUTE_MS);
     expect(phone.tray.onLockScreen).toMatchObject({
-      title: 'Alarm on for Kota Jn',
-      body: expect.stringMatching(/^6\d km away at 2\d:\d\d, and no location since. Rings by time/),
+      title: '60 km to Kota Jn',
+      body: expect.stringMatching(
+        /^No location since 23:00 · Without one, it rings by time at 23:/,
+      ),
     });
   });
 
@@ -138,3 +140,26 @@ describe('on Android', () => {
     expect([istClock(phone.nowMs), phone.alert.title]).toEqual(['22:20', 'Kota Jn is coming up']);
   });
 });
+
+test('a successor says so on Android’s lock screen, where one tap ends it', async () => {
+  const phone = await armedPhone('android', approaching(30, 60));
+  loseLocation(phone);
+  await phone.sleep(HOUR_MS);
+  await phone.tap('dismiss');
+  expect(phone.tray.onLockScreen.title).toBe('Still watching for Kota Jn');
+
+  await phone.tap('dismiss', phone.tray.onLockScreen);
+  expect(phone).toMatchObject({ isAtRest: true, storedAlarm: null });
+});
+
+test.each(PLATFORMS)(
+  'on %s, meeting a train neither asks for location nor misses it',
+  async (platform) => {
+    const phone = await phoneOnBoard(platform, { settings: { location: 'never' } });
+    expect(await phone.arm({ ...onRajdhani('KOTA'), isMeeting: true })).toEqual({
+      outcome: 'armed',
+    });
+    const { rows } = (await phone.open()).readinessStore.getState();
+    expect([rows.filter(({ isReady }) => !isReady), phone.prompts]).toEqual([[], []]);
+  },
+);

@@ -152,6 +152,11 @@ test('Delete asks first, and a past alarm can be set again or removed', async ({
   await alarm.tap('Save alarm');
   await alarm.past.click();
   await alarm.tap('Remove from the list');
+  await alarm.tap('Undo');
+  await expect(alarm.past).toHaveCount(1);
+  await page.reload();
+  await alarm.past.click();
+  await alarm.tap('Remove from the list');
   await page.reload();
   await expect(alarm.active).toContainText('Kota Jn');
   await expect(alarm.past).toHaveCount(0);
@@ -186,10 +191,14 @@ test.describe('the simulated ride', () => {
   }) => {
     await context.clearPermissions();
     await page.goto('/alarm');
+    await page.evaluate(() => {
+      navigator.geolocation.watchPosition = () => console.error('It asked for the location.');
+    });
     await alarm.tap(OFFER);
     const shownKm = async () => parseFloat(await page.getByTestId('alarm-distance').innerText());
     const firstKm = await shownKm();
     await expect.poll(shownKm).toBeLessThan(firstKm);
+    await expect(alarm.active).not.toContainText(/It may not wake you|Edit/);
 
     await clock.forward(16 * SECOND_MS);
     await expect(alarm.ringing).toContainText('Kota Jn is coming up');

@@ -54,6 +54,15 @@ export const test = base.extend({
         await tap('Save alarm');
         await expect(active).toContainText('Armed');
       },
+      /** Kota becomes ZZZZ, a halt of 12951 whose position nobody knows. */
+      hideKota: () =>
+        page.route('**/v1/trains/12951/**', async (route) => {
+          const reply = await (await route.fetch()).text();
+          const json = JSON.parse(reply.replaceAll('"KOTA"', '"ZZZZ"'), (_, value) =>
+            value?.code === 'ZZZZ' ? { ...value, lat: null, lng: null } : value,
+          );
+          await route.fulfill({ json });
+        }),
       async pickStation(text) {
         await tap(/Destination station/);
         await page.getByRole('textbox', { name: 'Station name or code' }).fill(text);

@@ -33,15 +33,15 @@ test('a train brings the run under way and its time, and the run can be changed'
   await expect(alarm.estimate).toContainText(
     /Fri 8 Jan.*0[34]:\d\d.*\d min before arrival.*live report/,
   );
-  await expect(page.getByText('Sample data')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Sample data')).toBeVisible();
 
   await alarm.tap(/Thu 7 Jan.*Start date at Mumbai Central/);
-  await page.getByRole('radio', { name: /^Sat 9 Jan.*Due at Kota Jn: Sun 10 Jan/ }).click();
+  await page.getByRole('radio', { name: /Kota Jn.*Sun 10 Jan/ }).click();
   await expect(alarm.estimate).toContainText(/Sun 10 Jan.*timetable/);
   await expect(page.getByText('It will not ring before 9 Jan, 16:30')).toBeVisible();
   await expect(page).toHaveURL(/date=2027-01-09/);
 
-  await alarm.tap('I am travelling today');
+  await alarm.tap('I am already on board');
   await expect(alarm.estimate).toContainText('Fri 8 Jan');
 });
 
@@ -141,7 +141,7 @@ test('a station with no position is never armed', async ({ alarm, page }) => {
 });
 
 for (const [query, explanation] of [
-  ['train=99999', 'No train has the number 99999'],
+  ['train=99999', 'The alarm works without a train'],
   ['train=1295', 'A train number has exactly 5 digits'],
   ['train=12127', '12127 does not arrive at Kota Jn'],
   ['train=12432&date=2027-01-07', 'Does not run on this day'],

@@ -53,8 +53,7 @@ export const ring = {
   ring_watching_body: 'Seeti will ring {distance} before your stop.',
   ring_watching_left: '{distance} to {station}',
   ring_watching_left_timed: '{distance}, about {duration} to {station}',
-  ring_watching_blind:
-    '{distance} away at {since}, and no location since. Rings by time at {time}.',
+  ring_watching_snoozed: 'Rings again at {time}',
   ring_restarted_title: 'Unlock your phone once',
   ring_restarted_body:
     'It has restarted. Until then, the alarm for {station} can only ring by time.',

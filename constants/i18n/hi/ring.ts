@@ -54,8 +54,7 @@ export const ring: typeof english = {
   ring_watching_body: 'सीटी आपके स्टेशन से {distance} पहले बजेगी।',
   ring_watching_left: '{station} तक {distance}',
   ring_watching_left_timed: '{station} तक {distance}, लगभग {duration}',
-  ring_watching_blind:
-    '{since} पर {distance} दूर था, उसके बाद लोकेशन नहीं मिली। समय के अंदाज़ से {time} पर बजेगा।',
+  ring_watching_snoozed: '{time} पर फिर बजेगा',
   ring_restarted_title: 'फ़ोन एक बार अनलॉक करें',
   ring_restarted_body: 'यह रीस्टार्ट हुआ है। तब तक {station} का अलार्म सिर्फ़ समय के अंदाज़ से बजेगा।',
   ring_locked_title: '{station} का आपका अलार्म',

@@ -10,7 +10,7 @@ import {
 } from 'react-native-notify-kit';
 import { toPhoneMs } from '../clock';
 import lockScreen from './lockScreen.json';
-import type { Message, RingAlert, Tone, WatchingStatus } from './types';
+import type { AlarmMessage, Message, RingAlert, Tone, WatchingStatus } from './types';
 import { VIBRATION_PATTERN } from './vibration';
 
 export const RING_ID = 'ring';
@@ -42,6 +42,20 @@ const notification = (
   },
 });
 
+const withButtons = (id: string, message: AlarmMessage, android: NotificationAndroid) => ({
+  ...notification(id, message, {
+    visibility: AndroidVisibility.PUBLIC,
+    ongoing: true,
+    autoCancel: false,
+    actions: message.buttons.map((button) => ({
+      title: button.label,
+      pressAction: { id: button.id },
+    })),
+    ...android,
+  }),
+  data: { journeyId: message.journeyId ?? '' },
+});
+
 export async function quietNotification(id: string, message: Message) {
   await Notifications.setNotificationChannelAsync(STATUS_CHANNEL, {
     name: message.channelName,
@@ -65,14 +79,11 @@ export async function progressChannel({ channelName }: Message) {
 }
 
 export const watchingNotification = async ({ progress, ...message }: WatchingStatus) =>
-  notification('watching', message, {
+  withButtons('watching', message, {
     channelId: await progressChannel(message),
     asForegroundService: true,
     foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
     category: AndroidCategory.PROGRESS,
-    visibility: AndroidVisibility.PUBLIC,
-    ongoing: true,
-    autoCancel: false,
     onlyAlertOnce: true,
     ...(progress && {
       progress: { max: 100, current: progress.percent },
@@ -101,24 +112,16 @@ export async function ringChannel(alert: RingAlert) {
   return channelId;
 }
 
-export async function ringNotification(alert: RingAlert): Promise<Notification> {
-  return {
-    ...notification(RING_ID, alert, {
-      channelId: await ringChannel(alert),
-      category: AndroidCategory.ALARM,
-      importance: AndroidImportance.HIGH,
-      visibility: AndroidVisibility.PUBLIC,
-      // Android 7 has no channels, and takes the sound from here.
-      sound: alert.tone.sound,
-      loopSound: true,
-      ongoing: true,
-      autoCancel: false,
-      lightUpScreen: true,
-      actions: alert.buttons.map(({ id, label }) => ({ title: label, pressAction: { id } })),
-      ...(alert.journeyId && {
-        fullScreenAction: { id: 'show', launchActivity: lockScreen.activityClass },
-      }),
+export const ringNotification = async (alert: RingAlert) =>
+  withButtons(RING_ID, alert, {
+    channelId: await ringChannel(alert),
+    category: AndroidCategory.ALARM,
+    importance: AndroidImportance.HIGH,
+    // Android 7 has no channels, and takes the sound from here.
+    sound: alert.tone.sound,
+    loopSound: true,
+    lightUpScreen: true,
+    ...(alert.journeyId && {
+      fullScreenAction: { id: 'show', launchActivity: lockScreen.activityClass },
     }),
-    data: { journeyId: alert.journeyId ?? '' },
-  };
-}
+  });

@@ -14,15 +14,18 @@ export interface Tone {
   vibrate: boolean;
 }
 
-export interface RingAlert extends Message {
+export interface AlarmMessage extends Message {
   /** Null for a test ring. */
   journeyId: string | null;
-  tone: Tone;
   /** The main one first. */
   buttons: { id: RingButton; label: string }[];
 }
 
-export interface WatchingStatus extends Message {
+export interface RingAlert extends AlarmMessage {
+  tone: Tone;
+}
+
+export interface WatchingStatus extends AlarmMessage {
   /** Null until the phone or the train has been seen. */
   progress: { percent: number; seenAtMs: number } | null;
 }
