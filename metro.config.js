@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const appConfig = require('./app.config');
 const { expo } = require('./app.json');
-const { requireSecureProxy } = require('./scripts/build/requireSecureProxy');
+const { requireReleaseSettings } = require('./scripts/build/requireReleaseSettings');
 
 const config = getDefaultConfig(__dirname);
 
@@ -27,7 +27,7 @@ config.transformer.minifierConfig.output.wrap_func_args = true;
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // Checked here because Gradle's and Xcode's release builds pass through Metro too.
-  if (!context.dev && ['android', 'ios'].includes(platform)) requireSecureProxy();
+  if (!context.dev && ['android', 'ios'].includes(platform)) requireReleaseSettings();
 
   // zod's error messages in dozens of languages would add a quarter of a megabyte.
   const isZodLocales =

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { ensureStations } from '../stations/ensureStations';
 import { expoExport } from './expoExport';
+import { filesUnder } from './filesUnder';
 
 export const WEB_BUILD = 'build/web';
 
@@ -36,15 +36,9 @@ function checkProxyUrl() {
 }
 
 function fingerprint() {
-  const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
-    readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) =>
-      path.join(folder, name),
-    ),
-  ).filter((file) => !NOT_BUILT_IN.test(file) && statSync(file).isFile());
-
+  const inFolders = SOURCE_FOLDERS.flatMap(filesUnder).filter((file) => !NOT_BUILT_IN.test(file));
   const hash = createHash('sha256').update(process.env.PROXY_URL ?? '');
-  for (const file of [...SOURCE_FILES, ...inFolders.sort()])
-    hash.update(file).update(readFileSync(file));
+  for (const file of [...SOURCE_FILES, ...inFolders]) hash.update(file).update(readFileSync(file));
   return hash.digest('hex');
 }
 
@@ -54,6 +48,8 @@ export async function ensureWebBuild() {
   await ensureStations();
   const current = fingerprint();
   if (existsSync(WEB_BUILD) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === current) return;
-  await expoExport('web', WEB_BUILD, { withSampleTools: true });
+  // A build that is cut short must not pass for the last one.
+  rmSync(STAMP, { force: true });
+  await expoExport('web', WEB_BUILD, { EXPO_PUBLIC_SAMPLE_TOOLS: '1' });
   writeFileSync(STAMP, current);
 }

@@ -1,5 +1,6 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { addServiceWorker } from '@/scripts/build/addServiceWorker';
 import { expect, test } from './fixtures';
 import { savePnr } from './pnrSteps';
 
@@ -46,18 +47,58 @@ test('opens with no network, with its saved PNRs and a map never seen before', a
     .toBeGreaterThan(1000);
 });
 
-test('a new release replaces it and keeps the saved data', async ({ page, webRoot }) => {
-  const edit = (file, from, to) =>
-    writeFileSync(
-      path.join(webRoot, file),
-      readFileSync(path.join(webRoot, file), 'utf8').replace(from, to),
-    );
-  edit('index.html', '<body', '<body data-release="next"');
-  edit('sw.js', /(url:"index\.html",revision:")\w+/, '$1next');
+/** Makes the next release in place. Gives its script's file. */
+async function releaseNext(webRoot) {
+  const pageFile = path.join(webRoot, 'index.html');
+  const html = readFileSync(pageFile, 'utf8');
+  const [, script] = html.match(/<script src="([^"]+)"/);
+  const nextScript = script.replace(/[\da-f]{32}/, '0'.repeat(32));
+  renameSync(path.join(webRoot, script), path.join(webRoot, nextScript));
+  writeFileSync(pageFile, html.replace(script, nextScript).replace('<body', '<body id="next"'));
+  rmSync(path.join(webRoot, 'sw.js'));
+  await addServiceWorker(webRoot);
+  return path.join(webRoot, nextScript);
+}
 
+/** Resolves to the state in which the host's service worker ends up. */
+const tryUpdate = (page) =>
+  page.evaluate(async () => {
+    const { installing } = await (await navigator.serviceWorker.ready).update();
+    while (!['activated', 'redundant'].includes(installing.state))
+      await new Promise((resolve) => (installing.onstatechange = resolve));
+    return installing.state;
+  });
+
+test('the old release carries on until the new one is whole, and saved data outlives both', async ({
+  page,
+  context,
+  webRoot,
+}) => {
+  async function expectOfflineStart(nextCount) {
+    await context.setOffline(true);
+    await page.goto('/');
+    await expect(page.getByTestId('journey-hero')).toContainText('WL 12');
+    await expect(page.locator('#next')).toHaveCount(nextCount);
+    await context.setOffline(false);
+  }
+
+  const pageFile = path.join(webRoot, 'index.html');
+  const oldPage = readFileSync(pageFile);
+  const scriptFile = await releaseNext(webRoot);
+  const [newPage, newScript] = [pageFile, scriptFile].map((file) => readFileSync(file));
+
+  // The host answers for a script that it lacks with its page.
+  writeFileSync(pageFile, oldPage);
+  writeFileSync(scriptFile, oldPage);
+  expect(await tryUpdate(page)).toBe('redundant');
+  writeFileSync(scriptFile, newScript);
+  expect(await tryUpdate(page)).toBe('redundant');
+  await expectOfflineStart(0);
+
+  writeFileSync(pageFile, newPage);
   await expect(async () => {
     await page.goto('/');
-    await expect(page.locator('body')).toHaveAttribute('data-release', 'next', { timeout: 4_000 });
+    await expect(page.locator('#next')).toHaveCount(1, { timeout: 4_000 });
   }).toPass();
-  await expect(page.getByTestId('journey-hero')).toContainText('WL 12');
+  await expectOfflineStart(1);
 });
