@@ -5,6 +5,7 @@ import { queryClient } from '@/hooks/queryClient';
 import { serviceOptions } from '@/hooks/useServiceUpdates';
 import { serviceStore, type ServiceState } from '@/src/api/service';
 import { loadWorld } from '@/src/api/world';
+import { saveOfflineCopy } from '@/src/device/appShell';
 import { hasRecords } from '@/src/device/storage';
 import { updateTimetable } from '@/src/queries/timetable';
 import { loadSettings } from '@/src/stores/settings';
@@ -51,6 +52,7 @@ async function finishStartUp() {
   await showWorld();
   stageStore.setState('loaded');
   hideSplashScreen();
+  void updateTimetable().then(saveOfflineCopy);
 }
 
 /** An alarm must not wait, and a saved journey's card would move the tiles under the thumb. */

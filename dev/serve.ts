@@ -1,7 +1,5 @@
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
-import fastifyStatic from '@fastify/static';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { ProxyError } from '@/proxy/errors';
 import { addServiceRoutes } from '@/proxy/http/service';
@@ -10,6 +8,7 @@ import { readSettings, withoutBlanks, type Environment } from '@/proxy/settings'
 import type { Service } from '@/src/domain/records/service';
 import { sampleExamples } from './provider/examples';
 import { startSampleProvider } from './provider/server';
+import { addWebApp, sendAppForLink } from './webApp';
 
 export interface ServeOptions extends Pick<ServerOptions, 'now' | 'writeLog'> {
   /** `PORT` unless given. 0 takes a free one. */
@@ -30,9 +29,6 @@ export const NO_LIMITS = {
   RAIL_API_CALLS_PER_MONTH: '1000000000000',
   CLIENT_REQUESTS_PER_MIN: '1000000000',
 };
-
-const isAppLink = ({ method, url }: FastifyRequest) =>
-  ['GET', 'HEAD'].includes(method) && !/^\/(v1|_expo|assets)\//.test(url);
 
 function modeOf(
   { SAMPLE_DATA = '0', RAIL_API_KEY }: Environment,
@@ -72,14 +68,13 @@ export async function serve(options: ServeOptions) {
     now,
     writeLog,
     sampleExamples: provider && sampleExamples,
-    fallback: (request, reply) =>
-      webRoot && isAppLink(request) ? reply.sendFile('index.html') : undefined,
+    fallback: webRoot ? sendAppForLink : undefined,
     forceCloseConnections: true,
   });
   addServiceRoutes(app, mode, timetable);
   if (mode === 'timetable') serveSamplesOnRequestOnly(app);
   app.addHook('onClose', async () => provider?.close());
-  if (webRoot) await app.register(fastifyStatic, { root: path.resolve(webRoot) });
+  if (webRoot) await addWebApp(app, webRoot);
 
   await app.listen({ port: port ?? settings.PORT, host: host ?? given.HOST ?? 'localhost' });
   return {

@@ -31,6 +31,14 @@
       #root {
         display: flex;
       }
+      #mark {
+        display: grid;
+        gap: 16px;
+        justify-items: center;
+        margin: auto;
+        font: 700 22px sans-serif;
+        accent-color: #55c49a;
+      }
       input {
         text-overflow: ellipsis;
       }
@@ -38,6 +46,13 @@
   </head>
   <body>
     <noscript>Seeti needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Shown until the app's script has arrived and replaces it. -->
+      <div id="mark">
+        <img src="/icon-192.png" alt="" width="96" height="96" fetchpriority="high" />
+        Seeti
+        <progress aria-label="Loading"></progress>
+      </div>
+    </div>
   </body>
 </html>

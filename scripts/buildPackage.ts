@@ -1,4 +1,5 @@
-import { ensureWebBuild } from './build/ensureWebBuild';
+import { ensureWebBuild, WEB_BUILD } from './build/ensureWebBuild';
+import { precompress } from './build/precompress';
 import { bundleProxy } from './bundleProxy';
 import { runCommand } from './runCommand';
 
@@ -11,5 +12,6 @@ const isCheckoutInstall =
 runCommand(async () => {
   if (isCheckoutInstall) return;
   await ensureWebBuild();
+  await precompress(WEB_BUILD);
   await bundleProxy('build/package/seeti.cjs', 'scripts/cli.ts');
 });

@@ -1,8 +1,8 @@
 import { SearchBox } from '@/components/home/SearchBox';
 import { Tiles } from '@/components/home/Tiles';
 import { ClockNotice } from '@/components/shared/ClockNotice';
+import { DownloadProgress } from '@/components/shared/DownloadProgress';
 import { SampleSwitch } from '@/components/shared/SampleSwitch';
-import { TimetableProgress } from '@/components/shared/TimetableProgress';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { useWording } from '@/hooks/useWording';
@@ -24,10 +24,11 @@ export function HomeScreen() {
         <Tiles
           onOpen={(screen) => (screen === 'Pnr' ? openPnr(null) : navigation.navigate(screen))}
         />
-        {isLoaded && <TimetableProgress />}
         {isLoaded && <PinnedCommutes />}
+        {isLoaded && <DownloadProgress withOfflineCopy />}
+        {isLoaded && <SampleSwitch to="real" />}
         {isLoaded && <BelowTiles />}
-        {isLoaded && <SampleSwitch />}
+        {isLoaded && <SampleSwitch to="sample" />}
       </SearchBox>
     </Screen>
   );

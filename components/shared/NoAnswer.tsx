@@ -10,9 +10,9 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { RailResult } from '@/hooks/useRailQuery';
 import { useHasProvider } from '@/hooks/useService';
 import { useWording } from '@/hooks/useWording';
+import { DownloadProgress } from './DownloadProgress';
 import { NeedsProvider } from './NeedsProvider';
 import { NotFound } from './NotFound';
-import { TimetableProgress } from './TimetableProgress';
 
 interface Props {
   result: RailResult<unknown>;
@@ -32,7 +32,7 @@ export function NoAnswer({ result, skeletonHeights }: Props) {
   if (!error || isRestoring || isRefreshing)
     return (
       <Column gap="md">
-        <TimetableProgress />
+        <DownloadProgress />
         <Skeleton heights={skeletonHeights} />
       </Column>
     );

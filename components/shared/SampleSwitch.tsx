@@ -5,24 +5,26 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useCanLeaveSampleWorld, useHasProvider } from '@/hooks/useService';
 import { useWording } from '@/hooks/useWording';
 import { enterWorld } from '@/src/api/world';
+import type { World } from '@/src/device/storageKeys';
 
-const WAY_IN = { world: 'sample', icon: FlaskConical, key: 'sample_enter' } as const;
-const WAY_BACK = { world: 'real', icon: TrainFront, key: 'sample_leave' } as const;
+const WAYS = {
+  sample: { icon: FlaskConical, key: 'sample_enter' },
+  real: { icon: TrainFront, key: 'sample_leave' },
+} as const;
 
-/** Home's way into the sample world and back. Draws nothing when the proxy has a key. */
-export function SampleSwitch() {
+/** Home's way into the sample world, or back. Draws nothing where that way is closed. */
+export function SampleSwitch({ to }: { to: World }) {
   const { t } = useWording();
-  const hasProvider = useHasProvider();
-  const canLeave = useCanLeaveSampleWorld();
-  if (hasProvider && !canLeave) return null;
-  const { world, icon, key } = canLeave ? WAY_BACK : WAY_IN;
+  const isOpen = { sample: !useHasProvider(), real: useCanLeaveSampleWorld() };
+  if (!isOpen[to]) return null;
+  const { icon, key } = WAYS[to];
   return (
     <Card padding="list">
       <ListRow
         icon={icon}
         title={t(key)}
         subtitle={t(`${key}_hint`)}
-        onPress={() => void enterWorld(world)}
+        onPress={() => void enterWorld(to)}
       />
     </Card>
   );

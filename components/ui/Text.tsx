@@ -14,9 +14,11 @@ export const toneColor = (palette: Palette, tone: Tone) =>
 export function fontStyle(content: string, variant: TextVariant, weight?: FontWeight): TextStyle {
   const { fontSize, weight: usualWeight } = typeScale[variant];
   const typeface = typefaceFor(content);
+  const family = typeface[weight ?? usualWeight];
   return {
     fontSize,
-    fontFamily: Platform.select<string>(typeface[weight ?? usualWeight]),
+    // A browser shows the second until it has downloaded the first.
+    fontFamily: Platform.select<string>({ ...family, web: `${family.default}, sans-serif` }),
     lineHeight: Math.round(fontSize * typeface.lineHeight),
     top: Math.round(fontSize * typeface.drop),
   };

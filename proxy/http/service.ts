@@ -7,9 +7,9 @@ import type { Service } from '@/src/domain/records/service';
 import { isWholeTimetable, openTimetable } from '@/src/domain/timetable/file';
 
 const ENCODERS = {
-  // Above 9, Brotli takes seconds.
+  // Only 11 is much smaller, and it takes seconds.
   br: (bytes: Uint8Array) =>
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
   gzip: (bytes: Uint8Array) => promisify(gzip)(bytes),
   identity: async (bytes: Uint8Array) => Buffer.from(bytes),
 };

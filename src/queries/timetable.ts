@@ -1,6 +1,7 @@
 import { downloadFile } from '@/src/api/proxyClient';
 import { isSampleWorld, serviceStore } from '@/src/api/service';
 import { timetableStore } from '@/src/api/timetable';
+import { downloadInTurn } from '@/src/device/downloads';
 import {
   keepTimetable,
   readBundledTimetable,
@@ -52,7 +53,7 @@ async function update() {
   for (let offer = wantedDownload(); offer; offer = wantedDownload()) {
     const { url, id, byteLength } = offer;
     timetableStore.setState({ status: 'downloading', progress: 0 });
-    const bytes = await downloadFile(url, (loaded) =>
+    const bytes = await downloadInTurn(downloadFile, url, (loaded: number) =>
       timetableStore.setState({ progress: loaded / byteLength }),
     );
     const timetable = isWholeTimetable(bytes) ? openTimetable(bytes) : null;

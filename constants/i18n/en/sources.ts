@@ -5,6 +5,7 @@ export const sources = {
   timetable_older: 'This train’s times are older, and may have changed.',
   timetable_replaced: 'Updated with the railway’s data',
   timetable_downloading: 'Saving the timetable for use offline',
+  offline_copy_downloading: 'Saving Seeti and its maps for use offline',
   timetable_lacks:
     'It isn’t in the timetable of {month}, which lacks newer trains, most specials and Mumbai’s locals.',
   provider_lacks: 'The railway’s data has nothing for this search.',

@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Vibration } from 'react-native';
+import { downloadInTurn } from '../downloads';
 import { SOUND_FILES } from './soundFiles';
 import type { Player } from './types';
 import { VIBRATION_PATTERN } from './vibration';
@@ -9,8 +10,10 @@ const PATTERN_MS = VIBRATION_PATTERN.reduce((sum, stepMs) => sum + stepMs);
 /** Each sound is copied into memory as the page opens: by the ring there may be no signal. */
 const copyUrls = new Map<string, string>();
 for (const [sound, file] of Object.entries(SOUND_FILES)) {
-  fetch(Asset.fromModule(file).uri, { priority: 'low' })
-    .then(async (reply) => reply.ok && copyUrls.set(sound, URL.createObjectURL(await reply.blob())))
+  downloadInTurn(async () => {
+    const reply = await fetch(Asset.fromModule(file).uri);
+    if (reply.ok) copyUrls.set(sound, URL.createObjectURL(await reply.blob()));
+  })
     // The ring then asks for the file itself.
     .catch(() => null);
 }
