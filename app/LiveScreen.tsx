@@ -1,32 +1,40 @@
+import { getPathFromState } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { LiveSearch } from '@/components/live/LiveSearch';
 import { RunView } from '@/components/live/RunView';
-import { dateInput, trainNumberInput } from '@/src/domain/inputs';
-import type { ScreenProps } from './routes';
+import { readJourneyLink, type JourneyParams } from '@/src/domain/run/link';
+import { linking, type ScreenProps } from './routes';
+
+function urlOf(params: JourneyParams) {
+  const path = getPathFromState({ routes: [{ name: 'Live', params }] }, linking.config);
+  return Platform.OS === 'web' ? location.origin + path : linking.prefixes[0] + path.slice(1);
+}
 
 export function LiveScreen({ navigation, route: { params = {} } }: ScreenProps<'Live'>) {
-  const train = trainNumberInput.safeParse(params.train).data;
-  const date = dateInput.safeParse(params.date).data ?? null;
-  const hasBadDate = Boolean(params.date) && date === null;
+  const { link, hasBadDate } = readJourneyLink(params);
 
-  if (!train || hasBadDate) {
+  if (!link.trainNumber || hasBadDate) {
+    const stations = { from: params.from, to: params.to };
     return (
       <LiveSearch
         key={params.train}
-        linked={{ train: params.train, date, hasBadDate }}
-        onSearch={(asked) => navigation.push('Live', asked)}
+        linked={{ train: params.train, date: link.startDate, hasBadDate }}
+        onSearch={(asked) =>
+          navigation.push('Live', { ...asked, ...(asked.train === link.trainNumber && stations) })
+        }
         onBack={navigation.goBack}
       />
     );
   }
   return (
     <RunView
-      key={train}
-      trainNumber={train}
-      date={date}
-      onChooseDate={(startDate) => navigation.setParams({ date: startDate })}
+      key={link.trainNumber}
+      link={link}
+      urlOf={urlOf}
+      onChange={navigation.setParams}
       onSetAlarm={(alarm) => navigation.navigate('AlarmSetup', alarm)}
       onOpenAlarm={() => navigation.popTo('Tabs', { screen: 'Alarm' })}
-      onOpenSchedule={() => navigation.navigate('Schedule', { train })}
+      onOpenSchedule={(journey) => navigation.navigate('Schedule', journey)}
       onSearch={() => navigation.push('Live')}
       onBack={navigation.goBack}
     />

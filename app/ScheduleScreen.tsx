@@ -1,11 +1,11 @@
 import { ScheduleSearch } from '@/components/schedule/ScheduleSearch';
 import { ScheduleView } from '@/components/schedule/ScheduleView';
-import { trainNumberInput } from '@/src/domain/inputs';
+import { readJourneyLink } from '@/src/domain/run/link';
 import type { ScreenProps } from './routes';
 
 export function ScheduleScreen({ navigation, route: { params = {} } }: ScreenProps<'Schedule'>) {
-  const train = trainNumberInput.safeParse(params.train).data;
-  if (!train) {
+  const { link, hasBadDate } = readJourneyLink(params);
+  if (!link.trainNumber) {
     return (
       <ScheduleSearch
         key={params.train}
@@ -17,9 +17,11 @@ export function ScheduleScreen({ navigation, route: { params = {} } }: ScreenPro
   }
   return (
     <ScheduleView
-      key={train}
-      trainNumber={train}
-      onOpenLive={(date) => navigation.navigate('Live', { train, ...(date && { date }) })}
+      key={link.trainNumber}
+      link={link}
+      hasBadDate={hasBadDate}
+      onChange={navigation.setParams}
+      onOpenLive={(journey) => navigation.navigate('Live', journey)}
       onSearch={() => navigation.push('Schedule')}
       onBack={navigation.goBack}
     />

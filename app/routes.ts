@@ -5,6 +5,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { JourneyParams } from '@/src/domain/run/link';
 import type { AlarmLink } from '@/hooks/useAlarmForm';
 
 /** A link can leave any parameter out or spell it loosely, so each screen validates its own. */
@@ -19,7 +20,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Live: LinkParams<'train' | 'date'>;
+  Live: JourneyParams | undefined;
   /** No parameters: they would put the PNR in the address bar and the history. */
   Pnr: undefined;
   Journeys: undefined;
@@ -28,7 +29,7 @@ export type StackParams = {
   Trains: LinkParams<'from' | 'to' | 'date'>;
   SeatsAcross: LinkParams<'from' | 'to' | 'date' | 'class' | 'quota' | 'trains'>;
   Board: LinkParams<'station' | 'to'>;
-  Schedule: LinkParams<'train'>;
+  Schedule: JourneyParams | undefined;
   AlarmSetup: AlarmLink | undefined;
   MetroMap: { city: string; from?: string; to?: string };
 };

@@ -1,135 +1,114 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { liveQuery } from '@/src/api/trainQueries';
 import { hasPosition } from '@/src/domain/geo';
-import { pathOfHalts } from '@/src/domain/live/mapScene';
-import { riddenStartDate, statusOnBoard } from '@/src/domain/live/onBoard';
-import { hasEnded, isOutdated, isSeenNow, isStillToCall, stopId } from '@/src/domain/run/progress';
+import { statusOnBoard } from '@/src/domain/live/onBoard';
 import { leadingReading, readingSpeed } from '@/src/domain/live/ride';
-import { runChoices, withShownRun } from '@/src/domain/live/runs';
 import { currentSpeed } from '@/src/domain/live/speed';
 import type { LiveStop } from '@/src/domain/records/live';
 import type { PathPoint } from '@/src/domain/records/schedule';
-import { currentStationCode } from '@/src/domain/stations/formerCodes';
+import { disruptionOf } from '@/src/domain/run/disruption';
+import { journeyStops } from '@/src/domain/run/journey';
+import type { JourneyLink, JourneyParams } from '@/src/domain/run/link';
+import { isHoursAway, ownStops } from '@/src/domain/run/ownStops';
+import { platformsOf } from '@/src/domain/run/platforms';
+import { isSeenNow, seenAtKm } from '@/src/domain/run/progress';
+import { haltOnPath, routeAsRun } from '@/src/domain/run/routeAsRun';
+import { runStatus, type RunStatus } from '@/src/domain/run/status';
 import { MINUTE_MS } from '@/src/domain/time';
 import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
-import { routeQuery } from '@/src/queries/routeQuery';
 import { findStation } from '@/src/stores/stations';
-import { showToast } from '@/src/stores/toast';
-import { useNow } from './useNow';
-import { useRailQuery } from './useRailQuery';
-import { useRememberSearch } from './useRememberSearch';
+import { useJourney, type OpenJourney } from './useJourney';
 import { useOnBoard } from './useOnBoard';
-import { useRunNotes } from './useRunNotes';
-import { useStartDate } from './useStartDate';
-import { useWording } from './useWording';
+import { useRiddenRun } from './useRiddenRun';
 
-/** Some schedules come without positions. The station list has most of them. */
+/** Some places come without positions. The station list has most of them. */
 const withListedPositions = (path: PathPoint[]) =>
   path.map((place) => {
     const station = hasPosition(place) ? null : findStation(place.code);
     return station ? { ...place, lat: station.lat, lng: station.lng } : place;
   });
 
-/** The active alarm, unless it is tied to another train or day. */
-function useAlarmOnRun(trainNumber: string, startDate: string) {
-  const alarm = useStore(alarmsStore, selectActiveAlarm);
-  const isOnRun =
-    (alarm?.trainNumber ?? trainNumber) === trainNumber &&
-    (alarm?.run?.startDate ?? startDate) === startDate;
-  return isOnRun ? alarm : null;
+function useRoute({ schedule, status }: OpenJourney) {
+  const timetabled = useMemo(
+    () => schedule && { ...schedule, path: withListedPositions(schedule.path) },
+    [schedule],
+  );
+  return useMemo(() => {
+    const asRun = timetabled && status ? routeAsRun(timetabled, status) : timetabled;
+    const path = withListedPositions(asRun?.path ?? status?.stops.map(haltOnPath) ?? []);
+    return { asRun: asRun && { ...asRun, path }, path, timetabledPath: timetabled?.path };
+  }, [timetabled, status]);
 }
 
-/** All that Live Status knows of one run: the provider's report, or the phone's when on board. */
-export function useLiveRun(
-  trainNumber: string,
-  chosenDate: string | null,
-  onChooseDate: (startDate: string) => void,
-) {
-  const { t } = useWording();
-  const nowMs = useNow();
-  // The route is asked for until it is saved, as "I'm on board" will need it with no signal.
-  const timetable = useRailQuery(routeQuery(trainNumber), {
-    isQuiet: true,
-    pollMs: (route) => (route ? false : MINUTE_MS),
+/** The active alarm and its stop, unless it is for another train or day, or the stop is behind. */
+function useAlarmOnRun(status: RunStatus | null, isSample: boolean) {
+  const alarm = useStore(alarmsStore, selectActiveAlarm);
+  if (!alarm || !status || (alarm.isSample && !isSample)) return null;
+  const { trainNumber, startDate, stops } = status;
+  const isOnRun =
+    (alarm.trainNumber ?? trainNumber) === trainNumber &&
+    (alarm.run?.startDate ?? startDate) === startDate;
+  const stop = journeyStops(stops, { toCode: alarm.destCode }, status)?.to;
+  const isBehind = status.isTracked && stop?.progress === 'passed';
+  return isOnRun && stop && !isBehind ? { stop, triggerKm: alarm.triggerKm } : null;
+}
+
+/** All that Live Status knows of a journey. On board, the phone's position outranks the report. */
+export function useLiveRun(link: JourneyLink, onChange: (params: JourneyParams) => void) {
+  const [isUnhurried, setIsUnhurried] = useState(false);
+  const journey = useJourney(link, onChange, {
+    pollMs: MINUTE_MS,
+    isUnhurried,
+    asksBeforeStart: true,
   });
-  const schedule = useMemo(
-    () => timetable.data && { ...timetable.data, path: withListedPositions(timetable.data.path) },
-    [timetable.data],
-  );
+  const { schedule, startDate, status: known, notes, nowMs } = journey;
+  const { asRun, ...paths } = useRoute(journey);
 
-  const { startDate: askedDate, isDeciding } = useStartDate(
-    chosenDate,
-    timetable,
-    nowMs,
-    onChooseDate,
-  );
-  const result = useRailQuery(isDeciding ? null : liveQuery(trainNumber, askedDate), {
-    pollMs: (latest) => (latest && hasEnded(latest) ? false : MINUTE_MS),
-  });
-  const report = result.data;
-  // Should the provider answer with another day's run, that run is named as what it is.
-  const startDate = report?.startDate ?? askedDate;
-  const { notes, setMyStop } = useRunNotes(trainNumber, startDate, report);
-  useRememberSearch(
-    report && { kind: 'live', params: { train: trainNumber, date: startDate } },
-    report?.trainName,
-  );
+  const onBoard = useOnBoard(asRun?.path, known && seenAtKm(known));
+  const reading = leadingReading(onBoard.ride, known);
+  useRiddenRun(journey, reading, onBoard.ride !== null);
+  const status = useMemo(() => {
+    if (!asRun || !reading) return known;
+    // Someone on board shows that the train runs, whatever was said of it.
+    const isRunning = known && known.runState !== 'cancelled';
+    const base = isRunning ? known : runStatus({ startDate, schedule }, reading.atMs);
+    return base && statusOnBoard(asRun, base, reading);
+  }, [asRun, reading, known, startDate, schedule]);
 
-  const onBoard = useOnBoard(schedule?.path, report?.positionKm ?? null);
-  const reading = leadingReading(onBoard.ride, report);
-  const live = useMemo(
-    () => (schedule && reading ? statusOnBoard(schedule, startDate, reading, report) : report),
-    [schedule, startDate, reading, report],
-  );
+  const own = status && ownStops(status, journey.ends, nowMs);
+  const isSeen = status !== null && isSeenNow(status, nowMs);
+  const canWait =
+    (reading !== null && isSeen) || Boolean(status && own && isHoursAway(status, own, nowMs));
+  if (canWait !== isUnhurried) setIsUnhurried(canWait);
 
-  const mapPath = useMemo(
-    () => schedule?.path ?? withListedPositions(pathOfHalts(report?.stops ?? [])),
-    [schedule, report],
-  );
-
-  const shownRun = { startDate, delayMin: report?.delayMin ?? null };
-  const riddenDate = schedule && reading ? riddenStartDate(schedule, shownRun, reading) : startDate;
-  const switchRun = useEffectEvent((date: string) => {
-    onChooseDate(date);
-    showToast({ message: t('live_run_switched') });
-  });
-  useEffect(() => {
-    if (riddenDate !== startDate) switchRun(riddenDate);
-  }, [riddenDate, startDate]);
-
-  const alarm = useAlarmOnRun(trainNumber, startDate);
-  const alarmStop = live?.stops.find(
-    (stop) =>
-      (stop.progress === 'here' || isStillToCall(live, stop)) &&
-      alarm?.destCode === currentStationCode(stop.stationCode),
-  );
-  const isRefused = result.error?.kind === 'doesNotRun';
-  const reportedState =
-    live && !isOutdated(live, nowMs) ? live.runState : isRefused ? 'noRun' : undefined;
-
+  const alarm = useAlarmOnRun(status, journey.isSample);
   return {
-    nowMs,
-    startDate,
-    isDeciding,
-    choices: withShownRun(runChoices(schedule?.train ?? null, nowMs), startDate, reportedState),
-    schedule,
-    mapPath,
-    result,
-    live,
-    isSeenNow: live !== null && isSeenNow(live, nowMs),
+    ...journey,
+    ...paths,
+    status,
+    own,
+    disruption: disruptionOf(status),
+    platforms: useMemo(
+      () => platformsOf(status?.stops ?? [], schedule?.stops, notes.platforms),
+      [status, schedule, notes.platforms],
+    ),
+    isSeenNow: isSeen,
     speed: reading
       ? readingSpeed(reading, nowMs)
-      : live && currentSpeed(live, notes.sightings, nowMs),
-    isFromPhone: reading !== null,
+      : status && currentSpeed(status, notes.sightings, nowMs),
     onBoard,
-    notes,
-    isSample: Boolean((report ?? schedule)?.sample),
-    myStop: live?.stops.find((stop) => stopId(stop) === notes.myStopId),
-    alarmStop,
-    alarmKmAt: (stop: LiveStop) => (alarm && stop === alarmStop ? alarm.triggerKm : null),
-    setMyStop,
+    chooseDate(date: string) {
+      // Otherwise the phone's position would choose the run again.
+      if (date !== startDate) onBoard.stop();
+      journey.chooseDate(date);
+    },
+    hasAlarm: alarm !== null,
+    alarmKmAt: (stop: LiveStop) => (stop === alarm?.stop ? alarm.triggerKm : null),
   };
 }
 
 export type LiveRun = ReturnType<typeof useLiveRun>;
+/** One that has a status to show. */
+export type ShownRun = LiveRun & { [Key in 'status' | 'own']: NonNullable<LiveRun[Key]> };
+
+export const isShown = (run: LiveRun): run is ShownRun => run.status !== null;

@@ -1,32 +1,32 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { withPlatforms } from '@/src/domain/live/platforms';
 import { withSighting } from '@/src/domain/live/speed';
 import type { LiveStatus } from '@/src/domain/records/live';
-import { blankNotes, runId, runNotesStore, saveRunNotes } from '@/src/stores/runNotes';
+import { withPlatforms } from '@/src/domain/run/platforms';
+import { runId, type Run } from '@/src/domain/run/run';
+import { runNotesStore, updateRunNotes } from '@/src/stores/runNotes';
 import { reportFailedSave } from './reportFailedSave';
 
-/** A run's notes, brought up to date with each report. */
-export function useRunNotes(trainNumber: string, startDate: string, report: LiveStatus | null) {
-  const saved = useStore(runNotesStore, ({ byRun }) => byRun[runId({ trainNumber, startDate })]);
+/** The platforms and places reported of a run so far, brought up to date with each report. */
+export function useRunNotes(run: Run, report: LiveStatus | null) {
+  const saved = useStore(runNotesStore, ({ byRun }) => byRun[runId(run)]);
 
   const notes = useMemo(() => {
-    const known = saved ?? blankNotes({ trainNumber, startDate });
-    if (!report) return known;
-    const platforms = withPlatforms(known.platforms, report.stops);
-    return { ...known, platforms, sightings: withSighting(known.sightings, report) };
-  }, [saved, trainNumber, startDate, report]);
+    const { platforms = {}, sightings = [] } = saved ?? {};
+    if (!report) return { platforms, sightings };
+    return {
+      platforms: withPlatforms(platforms, report.stops),
+      sightings: withSighting(sightings, report),
+    };
+  }, [saved, report]);
 
-  const saveNews = useEffectEvent(() => {
+  const saveChanges = useEffectEvent(() => {
     if (notes.platforms !== saved?.platforms || notes.sightings !== saved.sightings)
-      saveRunNotes(notes).catch(reportFailedSave);
+      updateRunNotes(run, notes).catch(reportFailedSave);
   });
   useEffect(() => {
-    if (report) saveNews();
+    if (report) saveChanges();
   }, [report]);
 
-  const setMyStop = (myStopId: string | null) =>
-    void saveRunNotes({ ...notes, myStopId }).catch(reportFailedSave);
-
-  return { notes, setMyStop };
+  return notes;
 }

@@ -1,57 +1,63 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useStore } from 'zustand';
-import { liveQuery } from '@/src/api/trainQueries';
-import { isOnItsWay } from '@/src/domain/run/progress';
-import { likeliestStartDate, overdueStartDate } from '@/src/domain/live/runs';
 import type { Schedule } from '@/src/domain/records/schedule';
+import { likeliestRun } from '@/src/domain/run/choice';
+import { journeyBoardingOn } from '@/src/domain/run/journey';
+import type { JourneyLink } from '@/src/domain/run/link';
+import { endsOnRoute } from '@/src/domain/run/ownStops';
+import type { RunStatus } from '@/src/domain/run/status';
 import { istDate, SECOND_MS } from '@/src/domain/time';
-import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
-import { markedStartDates } from '@/src/stores/runNotes';
-import { useRailQuery, type RailResult } from './useRailQuery';
+import { findRun } from '@/src/queries/findRun';
+import { markedJourneys } from '@/src/stores/markedJourneys';
+import type { RailResult } from './useRailQuery';
 
-const SCHEDULE_WAIT_MS = 1.5 * SECOND_MS;
+const LONGEST_WAIT_MS = 1.5 * SECOND_MS;
+
+interface Options {
+  route: Pick<RailResult<Schedule>, 'data' | 'error'>;
+  savedReports: readonly RunStatus[];
+  nowMs: number;
+  onChoose: (startDate: string) => void;
+}
 
 /**
- * The run to show. With none chosen, one is picked by the timetable and the report of any overdue
- * run, then made the choice so that it cannot change under the traveller. The best guess so
- * far stands in when an answer is slow or fails.
+ * The run to show. If the link names none, one is found and put in the link, so that it cannot
+ * change under the traveller. The best guess so far stands in while an answer is slow.
  */
-export function useStartDate(
-  chosenDate: string | null,
-  schedule: RailResult<Schedule>,
-  nowMs: number,
-  onChoose: (startDate: string) => void,
-) {
+export function useStartDate(link: JourneyLink, { route, savedReports, nowMs, onChoose }: Options) {
+  const { trainNumber, startDate: chosenDate, boardingDate } = link;
   const [hasWaited, setHasWaited] = useState(false);
   useEffect(() => {
     if (chosenDate) return;
-    const timer = setTimeout(() => setHasWaited(true), SCHEDULE_WAIT_MS);
+    const timer = setTimeout(() => setHasWaited(true), LONGEST_WAIT_MS);
     return () => clearTimeout(timer);
   }, [chosenDate]);
 
-  const train = chosenDate ? undefined : schedule.data?.train;
-  const alarm = useStore(alarmsStore, selectActiveAlarm);
-  const alarmDates = alarm?.run && alarm.trainNumber === train?.number ? [alarm.run.startDate] : [];
-  const marked = train ? [...markedStartDates(train.number), ...alarmDates] : [];
-
-  const overdueDate = train && overdueStartDate(train, nowMs, marked);
-  const overdue = useRailQuery(overdueDate ? liveQuery(train.number, overdueDate) : null, {
-    isQuiet: true,
+  const schedule = chosenDate ? null : route.data;
+  const clues = schedule && {
+    ...endsOnRoute(schedule.stops, link),
+    markedDates: markedJourneys(trainNumber).map(({ startDate }) => startDate),
+  };
+  const boardedDate =
+    clues && boardingDate && journeyBoardingOn(schedule.stops, boardingDate, clues)?.startDate;
+  const found = useQuery({
+    queryKey: ['run', trainNumber, clues],
+    queryFn: clues && !boardedDate ? () => findRun(schedule, clues) : skipToken,
+    gcTime: 0,
   });
-  const isAsking = overdue.isRestoring || overdue.isFetching;
-  const likeliestDate =
-    overdue.data && isOnItsWay(overdue.data)
-      ? overdueDate
-      : train && likeliestStartDate(train, nowMs, marked);
 
-  const pickedDate = isAsking ? null : likeliestDate;
+  const foundDate = boardedDate || found.data?.startDate;
   const choose = useEffectEvent(onChoose);
   useEffect(() => {
-    if (pickedDate) choose(pickedDate);
-  }, [pickedDate]);
+    if (foundDate) choose(foundDate);
+  }, [foundDate]);
 
+  const knownDate = chosenDate ?? foundDate;
+  const guess = clues && likeliestRun(schedule, { ...clues, reports: savedReports }, nowMs);
+  // The day of boarding is often not the start date, so it stands in only when nothing else can.
+  const mayGuess = hasWaited && !boardingDate;
   return {
-    startDate: chosenDate ?? likeliestDate ?? istDate(nowMs),
-    isDeciding: !chosenDate && !pickedDate && !hasWaited && !schedule.error,
+    startDate: knownDate ?? guess?.startDate ?? boardingDate ?? istDate(nowMs),
+    isDeciding: !knownDate && !mayGuess && (schedule !== null || !route.error),
   };
 }

@@ -4,22 +4,20 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Segmented } from '@/components/ui/Segmented';
-import type { LiveRun } from '@/hooks/useLiveRun';
+import type { ShownRun } from '@/hooks/useLiveRun';
 import { useWording } from '@/hooks/useWording';
 import { mapScene, type MapZoom } from '@/src/domain/live/mapScene';
-import type { LiveStatus } from '@/src/domain/records/live';
 import { TrainMap } from './TrainMap';
 
-export function MapPanel({
-  live,
-  run: { mapPath, isSeenNow },
-}: {
-  live: LiveStatus;
-  run: LiveRun;
-}) {
+export function MapPanel({ run }: { run: ShownRun }) {
+  const { status, path, timetabledPath, isSeenNow } = run;
+  const { fromCode, toCode } = run.ends;
   const { t } = useWording();
   const [zoom, setZoom] = useState<MapZoom>('whole');
-  const scene = useMemo(() => mapScene(live, mapPath, zoom), [live, mapPath, zoom]);
+  const scene = useMemo(
+    () => mapScene(status, { path, timetabledPath, fromCode, toCode }, zoom),
+    [status, path, timetabledPath, fromCode, toCode, zoom],
+  );
   if (!scene)
     return (
       <EmptyState

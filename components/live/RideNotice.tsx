@@ -10,12 +10,15 @@ import { useWording } from '@/hooks/useWording';
 import type { PositionTrouble } from '@/src/device/phoneFix';
 import type { Ride } from '@/src/domain/live/ride';
 
-const MESSAGES: Record<Ride['status'] | PositionTrouble, [Status, title: TextKey, hint: TextKey]> =
+type State = Ride['status'] | PositionTrouble | 'diverted';
+
+const MESSAGES: Record<State, [Status, title: TextKey, hint: TextKey]> =
   {
     onRoute: ['good', 'live_ride_on', 'live_ride_on_hint'],
     searching: ['neutral', 'live_ride_searching', 'live_ride_window_hint'],
     weakSignal: ['warning', 'live_ride_weak', 'live_ride_window_hint'],
     offRoute: ['warning', 'live_ride_off_route', 'live_ride_off_route_hint'],
+    diverted: ['warning', 'live_ride_diverted', 'live_ride_diverted_hint'],
     wrongWay: ['warning', 'live_ride_wrong_way', 'live_ride_wrong_way_hint'],
     noPath: ['warning', 'live_ride_no_path', 'live_ride_no_path_hint'],
     denied: ['bad', 'live_ride_denied', 'live_ride_denied_hint'],
@@ -23,21 +26,15 @@ const MESSAGES: Record<Ride['status'] | PositionTrouble, [Status, title: TextKey
   };
 
 /** Says whether the status on screen is the phone's own, and if not, why not. */
-export function RideNotice({
-  run: {
-    onBoard: { ride, trouble },
-    isFromPhone,
-    isSeenNow,
-  },
-}: {
-  run: LiveRun;
-}) {
+export function RideNotice({ run }: { run: LiveRun }) {
+  const { ride, trouble } = run.onBoard;
   const { t, km } = useWording();
   if (!ride) return null;
 
   const obstacle = trouble ?? (ride.status === 'onRoute' ? 'searching' : ride.status);
-  const state = isFromPhone && isSeenNow ? 'onRoute' : obstacle;
-  const [status, title, hint] = MESSAGES[state];
+  const state = run.status?.source === 'phone' && run.isSeenNow ? 'onRoute' : obstacle;
+  const mayBeDiverted = state === 'offRoute' && run.status?.isDiverted && !run.status.diversion;
+  const [status, title, hint] = MESSAGES[mayBeDiverted ? 'diverted' : state];
   const offset = ride.status === 'offRoute' ? { distance: km(ride.offsetKm) } : undefined;
   return (
     <Notice

@@ -8,33 +8,35 @@ import { Text, type Tone } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
-import type { LiveRun } from '@/hooks/useLiveRun';
+import type { ShownRun } from '@/hooks/useLiveRun';
 import { usePalette } from '@/hooks/usePalette';
+import { useHasProvider } from '@/hooks/useService';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
-import { formerPlatform } from '@/src/domain/live/platforms';
 import { isOnItsWay, staleReportMin } from '@/src/domain/run/progress';
-import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+import type { LiveStop } from '@/src/domain/records/live';
 import { isPlatformExpected } from './stopWords';
 
 const UNKNOWN = '–';
 const REFRESH_ICON_PX = 14;
 
 interface Props {
-  run: LiveRun;
-  live: LiveStatus;
+  run: ShownRun;
   /** The stop whose platform is shown. */
   stop?: LiveStop;
 }
 
 /** Speed, platform and the time of the last report, which is also the way to refresh. */
-export function RunFacts({ run: { speed, notes, result, nowMs }, live, stop }: Props) {
+export function RunFacts({ run, stop }: Props) {
+  const { status: live, speed, result, nowMs } = run;
   const styles = useStyles(makeStyles);
   const palette = usePalette();
   const { t, moment } = useWording();
-  const former = stop ? formerPlatform(notes.platforms, stop) : null;
-  const isExpected = stop?.platform && isPlatformExpected(live, stop);
-  const updated = live.updatedAt ? moment(live.updatedAt, nowMs) : UNKNOWN;
+  const hasProvider = useHasProvider();
+  const platform = stop && run.platforms.get(stop);
+  const isExpected = stop && platform && !platform.isUsual && isPlatformExpected(live, stop);
+  const updated = live.asOfMs === null ? UNKNOWN : moment(live.asOfMs, nowMs);
+  if (!hasProvider && live.source === 'timetable' && !platform) return null;
 
   return (
     <Row wrap align="stretch" style={styles.facts}>
@@ -47,40 +49,51 @@ export function RunFacts({ run: { speed, notes, result, nowMs }, live, stop }: P
           />
         </View>
       )}
-      {stop && (
+      {stop && (hasProvider || platform) && (
         <View accessible style={styles.fact}>
           <Fact
             label={t('live_platform')}
-            value={stop.platform ?? UNKNOWN}
+            value={
+              platform?.isUsual
+                ? t('live_platform_is_usual', { platform: platform.number })
+                : (platform?.number ?? UNKNOWN)
+            }
             unit={
-              former
+              platform?.former
                 ? t('live_platform_is_changed')
                 : isExpected
                   ? t('live_platform_is_expected')
                   : null
             }
-            tone={former ? 'warning' : undefined}
+            tone={platform?.former ? 'warning' : undefined}
           />
         </View>
       )}
-      <Tappable
-        aria-label={`${t('refresh')}. ${t('live_updated')} ${updated}`}
-        aria-busy={result.isRefreshing}
-        onPress={result.refresh}
-        style={styles.fact}
-      >
-        <Fact
-          label={t('live_updated')}
-          value={updated}
-          tone={staleReportMin(live, nowMs) ? 'warning' : undefined}
+      {hasProvider && (
+        <Tappable
+          aria-label={`${t('refresh')}. ${t('live_updated')} ${updated}`}
+          aria-busy={result.isRefreshing}
+          onPress={result.refresh}
+          style={styles.fact}
         >
-          {result.isRefreshing ? (
-            <ActivityIndicator aria-hidden size={REFRESH_ICON_PX} color={palette.text} />
-          ) : (
-            <Icon glyph={RefreshCw} size={REFRESH_ICON_PX} tone="good" />
-          )}
-        </Fact>
-      </Tappable>
+          <Fact
+            label={t('live_updated')}
+            value={updated}
+            tone={staleReportMin(live, nowMs) ? 'warning' : undefined}
+          >
+            {result.isRefreshing ? (
+              <ActivityIndicator aria-hidden size={REFRESH_ICON_PX} color={palette.text} />
+            ) : (
+              <Icon glyph={RefreshCw} size={REFRESH_ICON_PX} tone="good" />
+            )}
+          </Fact>
+        </Tappable>
+      )}
+      {!hasProvider && live.asOfMs !== null && (
+        <View accessible style={styles.fact}>
+          <Fact label={t('live_updated')} value={updated} />
+        </View>
+      )}
     </Row>
   );
 }

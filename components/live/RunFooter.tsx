@@ -2,7 +2,9 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import Check from 'lucide-react-native/icons/check';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button } from '@/components/ui/Button';
+import { useAlarmAtRisk } from '@/hooks/useAlarmAtRisk';
 import type { LiveRun } from '@/hooks/useLiveRun';
 import { useWording } from '@/hooks/useWording';
 
@@ -12,9 +14,10 @@ interface Props {
   onSetAlarm: () => void;
 }
 
-export function RunFooter({ run: { onBoard, alarmStop }, onOpenAlarm, onSetAlarm }: Props) {
+export function RunFooter({ run: { onBoard, hasAlarm }, onOpenAlarm, onSetAlarm }: Props) {
   const { ride, start, stop } = onBoard;
   const { t } = useWording();
+  const isAtRisk = useAlarmAtRisk();
   return (
     <>
       {ride ? (
@@ -35,8 +38,14 @@ export function RunFooter({ run: { onBoard, alarmStop }, onOpenAlarm, onSetAlarm
           onPress={start}
         />
       )}
-      {alarmStop ? (
-        <Button fill icon={AlarmClockCheck} label={t('live_alarm_on')} onPress={onOpenAlarm} />
+      {hasAlarm ? (
+        <Button
+          fill
+          variant={isAtRisk ? 'danger' : 'primary'}
+          icon={isAtRisk ? TriangleAlert : AlarmClockCheck}
+          label={t(isAtRisk ? 'alarm_may_not_ring' : 'live_alarm_on')}
+          onPress={onOpenAlarm}
+        />
       ) : (
         <Button fill icon={AlarmClock} label={t('live_set_alarm')} onPress={onSetAlarm} />
       )}

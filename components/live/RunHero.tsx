@@ -1,15 +1,18 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DelayBadge } from '@/components/shared/DelayBadge';
+import { DisruptionNotice } from '@/components/shared/DisruptionNotice';
+import { Badge } from '@/components/ui/Badge';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/spacing';
+import type { ShownRun } from '@/hooks/useLiveRun';
 import { useWording } from '@/hooks/useWording';
+import type { Disruption } from '@/src/domain/run/disruption';
 import { fractionBetween } from '@/src/domain/run/path';
 import { isOnItsWay, trainKm } from '@/src/domain/run/progress';
-import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import type { Headline } from './headline';
 
 /** Such as Thiruvananthapuram, which cannot wrap. */
@@ -17,24 +20,45 @@ const LONG_WORD = /\S{15}/;
 const TITLE_MAX_SCALE = 1.5;
 
 interface Props {
-  live: LiveStatus;
+  run: ShownRun;
   told: Headline;
-  myStop?: LiveStop;
+  disruption: Disruption | null;
   children?: ReactNode;
 }
 
-export function RunHero({ live, told, myStop, children }: Props) {
+/** Of the way to where the traveller boards, then of their own journey. */
+function fractionCovered({ status, own: { from, leading } }: ShownRun) {
+  const goal = leading && leading.progress !== 'passed' ? leading : status.stops.at(-1);
+  const startKm = from && from !== goal ? from.distanceKm : 0;
+  return fractionBetween(startKm, goal?.distanceKm ?? 0, trainKm(status));
+}
+
+export function RunHero({ run, told, disruption, children }: Props) {
+  const { status: live, isAwaitingReport } = run;
   const { t, time } = useWording();
-  const goal = myStop?.progress === 'ahead' ? myStop : live.stops.at(-1);
   const hasLongWord = LONG_WORD.test(told.title);
+  const isWaiting = isAwaitingReport && live.source === 'timetable';
+  // A report that needs less room than the timetable did must not pull the list up.
+  const [minHeight, setMinHeight] = useState(0);
 
   return (
-    <HeroCard testID="live-header" style={styles.card}>
-      <Row wrap justify="flex-end" style={styles.line}>
+    <HeroCard
+      testID="live-header"
+      aria-busy={isWaiting}
+      onLayout={({ nativeEvent }) => isWaiting && setMinHeight(nativeEvent.layout.height)}
+      style={[styles.card, isOnItsWay(live) && { minHeight }]}
+    >
+      <DisruptionNotice disruption={disruption} ends={run.ends} />
+      <Row wrap justify="flex-end" style={[styles.line, styles.lead]}>
         <Text variant="caption" weight="semibold" tone="quiet" style={styles.fill}>
           {told.lead}
         </Text>
-        {told.delayMin !== undefined && <DelayBadge delayMin={told.delayMin} />}
+        {told.delayMin !== undefined &&
+          (isWaiting ? (
+            <Badge label={t('live_asking')} />
+          ) : (
+            <DelayBadge delayMin={told.delayMin} />
+          ))}
       </Row>
 
       <Column>
@@ -64,11 +88,10 @@ export function RunHero({ live, told, myStop, children }: Props) {
       </Column>
 
       <Column style={styles.progress}>
-        {goal && isOnItsWay(live) && (
-          <ProgressBar
-            label={t('live_progress')}
-            fraction={fractionBetween(0, goal.distanceKm, trainKm(live))}
-          />
+        {isOnItsWay(live) ? (
+          <ProgressBar label={t('live_progress')} fraction={fractionCovered(run)} />
+        ) : (
+          live.runState === 'unknown' && <UnseenTrack />
         )}
         <Captions texts={told.notes} />
       </Column>
@@ -77,14 +100,23 @@ export function RunHero({ live, told, myStop, children }: Props) {
   );
 }
 
-function Captions({ texts }: { texts: (string | undefined)[] }) {
+/** Keeps the progress bar's place, so that a report moves nothing when it comes. */
+const UnseenTrack = () => (
+  <View aria-hidden>
+    <ProgressBar label="" fraction={0} />
+  </View>
+);
+
+function Captions({ texts }: { texts: Headline['notes'] }) {
   return (
     <Row wrap justify="space-between" style={styles.line}>
-      {texts.filter(Boolean).map((text) => (
-        <Text key={text} variant="caption" tone="quiet">
-          {text}
-        </Text>
-      ))}
+      {texts
+        .filter((text) => typeof text === 'string')
+        .map((text) => (
+          <Text key={text} variant="caption" tone="quiet">
+            {text}
+          </Text>
+        ))}
     </Row>
   );
 }
@@ -92,7 +124,8 @@ function Captions({ texts }: { texts: (string | undefined)[] }) {
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.lg },
   line: { rowGap: 0 },
+  lead: { minHeight: 24 },
   fill: { flexGrow: 1 },
   time: { marginLeft: 'auto' },
-  progress: { rowGap: 6 },
+  progress: { flexGrow: 1, rowGap: 6 },
 });

@@ -2,26 +2,25 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { DataNotices } from '@/components/shared/DataNotices';
-import { SampleNotice } from '@/components/shared/SampleNotice';
+import { RunChooser } from '@/components/shared/RunChooser';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useLiveRun } from '@/hooks/useLiveRun';
+import { isShown, useLiveRun } from '@/hooks/useLiveRun';
+import { useRememberSearch } from '@/hooks/useRememberSearch';
 import { useStationName } from '@/hooks/useStationName';
 import { useTextSharing } from '@/hooks/useTextSharing';
 import { useWording } from '@/hooks/useWording';
-import { hasEnded, isStillToCall, stopId } from '@/src/domain/run/progress';
 import type { LiveStop } from '@/src/domain/records/live';
-import { headline } from './headline';
+import { byCall } from '@/src/domain/run/calls';
+import { journeyParams, journeyStops } from '@/src/domain/run/journey';
+import type { JourneyLink, JourneyParams } from '@/src/domain/run/link';
+import { hasEnded, isStillToCall } from '@/src/domain/run/progress';
 import { MapPanel } from './MapPanel';
 import { NoRun } from './NoRun';
 import { RideNotice } from './RideNotice';
-import { RunChooser } from './RunChooser';
-import { RunFacts } from './RunFacts';
 import { RunFooter } from './RunFooter';
-import { RunHero } from './RunHero';
-import { RunNotices } from './RunNotices';
+import { RunSummary } from './RunSummary';
 import { shareText } from './shareText';
 import { StopSheet } from './StopSheet';
 import { Timeline } from './Timeline';
@@ -29,49 +28,51 @@ import { Timeline } from './Timeline';
 const FILL_HEIGHT = { contentContainerStyle: { flexGrow: 1 } };
 
 interface Props {
-  trainNumber: string;
-  /** Null leaves the choice of run to the timetable. */
-  date: string | null;
-  onChooseDate: (startDate: string) => void;
-  onSetAlarm: (params: { station?: string; train?: string; date?: string }) => void;
+  link: JourneyLink;
+  /** The address that opens this screen with the given parameters. */
+  urlOf: (params: JourneyParams) => string;
+  onChange: (params: JourneyParams) => void;
+  onSetAlarm: (params: JourneyParams & { station?: string }) => void;
   onOpenAlarm: () => void;
-  onOpenSchedule: () => void;
+  onOpenSchedule: (params: JourneyParams) => void;
   onSearch: () => void;
   onBack: () => void;
 }
 
-export function RunView({ trainNumber, date, ...go }: Props) {
+export function RunView({ link, urlOf, ...go }: Props) {
   const wording = useWording();
   const { t } = wording;
   const stationName = useStationName();
   const { share } = useTextSharing();
-  const run = useLiveRun(trainNumber, date, go.onChooseDate);
+  const run = useLiveRun(link, go.onChange);
   const [showsMap, setShowsMap] = useState(false);
-  const [openStopId, setOpenStopId] = useState<string | null>(null);
-  const { live, result, myStop, nowMs, onBoard } = run;
+  const [openCall, setOpenCall] = useState<string | null>(null);
+  const { trainNumber, status, result, ends } = run;
   const train = run.schedule?.train;
+  const params = journeyParams({ ...run, ...ends });
+  useRememberSearch(status && { kind: 'live', params }, status?.trainName);
+  // The first name stays: the provider's can take more lines or fewer, which would move the screen.
+  const [trainName, setTrainName] = useState<string>();
+  const givenName = status?.trainName ?? train?.name;
+  if (givenName && !trainName) setTrainName(givenName);
 
-  function chooseDate(startDate: string) {
-    // Otherwise the phone's position would choose the run again.
-    onBoard.stop();
-    go.onChooseDate(startDate);
-  }
+  const isToCome = (stop?: LiveStop) => Boolean(status && stop && isStillToCall(status, stop));
 
   /** A stop that this run will not call at again gets an alarm with no train. */
   function setAlarm(stop?: LiveStop) {
-    const isOnRun = !stop || (live && isStillToCall(live, stop));
-    setOpenStopId(null);
+    const station = stop?.stationCode;
+    const isAfterBoarding = journeyStops(run.stops, { ...ends, toCode: station }) !== null;
+    const journey = { ...run, fromCode: isAfterBoarding ? ends.fromCode : null };
+    setOpenCall(null);
     go.onSetAlarm({
-      ...(stop && { station: stop.stationCode }),
-      ...(isOnRun && { train: trainNumber, date: run.startDate }),
+      ...(station && { station }),
+      ...((!stop || isToCome(stop)) && journeyParams(journey)),
     });
   }
 
-  const canBeRidden = live
-    ? !hasEnded(live)
-    : train && (result.isOffline || result.error?.kind !== 'doesNotRun');
+  const canBeRidden = status ? !hasEnded(status) : train && result.error?.kind !== 'doesNotRun';
   const frame = {
-    title: live?.trainName ?? train?.name ?? t('title_live'),
+    title: trainName ?? t('title_live'),
     subtitle: train
       ? t('live_route', {
           train: trainNumber,
@@ -81,22 +82,14 @@ export function RunView({ trainNumber, date, ...go }: Props) {
       : trainNumber,
     onBack: go.onBack,
     pullToRefresh: result,
-    footer: (onBoard.ride || canBeRidden) && (
+    footer: (run.onBoard.ride || canBeRidden) && (
       <RunFooter
         run={run}
         onOpenAlarm={go.onOpenAlarm}
-        onSetAlarm={() => setAlarm(myStop?.progress === 'ahead' ? myStop : undefined)}
+        onSetAlarm={() => setAlarm(isToCome(run.own?.to) ? run.own?.to : undefined)}
       />
     ),
   };
-  const chooser = (
-    <RunChooser
-      choices={run.choices}
-      value={run.isDeciding ? null : run.startDate}
-      nowMs={nowMs}
-      onChange={chooseDate}
-    />
-  );
   const searchAgain = (
     <Button
       variant="secondary"
@@ -106,29 +99,18 @@ export function RunView({ trainNumber, date, ...go }: Props) {
     />
   );
 
-  if (!live) {
+  if (!isShown(run)) {
     return (
       <Screen {...frame}>
-        {(train || result.error?.kind !== 'notFound') && chooser}
+        {(train || run.route.error?.kind !== 'notFound') && <RunChooser journey={run} />}
         <RideNotice run={run} />
-        <NoRun run={run} onChooseDate={chooseDate} />
+        <NoRun run={run} />
         {result.error && searchAgain}
       </Screen>
     );
   }
 
-  const told = headline(live, myStop, { wording, stationName, nowMs });
-  const openStop = live.stops.find((stop) => stopId(stop) === openStopId);
-  const summary = (
-    <>
-      {run.isFromPhone ? run.isSample && <SampleNotice /> : <DataNotices result={result} />}
-      <RideNotice run={run} />
-      <RunHero live={live} told={told} myStop={myStop}>
-        {!showsMap && <RunFacts run={run} live={live} stop={told.stop} />}
-      </RunHero>
-      <RunNotices live={live} myStop={myStop} nowMs={nowMs} />
-    </>
-  );
+  const openStop = openCall === null ? undefined : byCall(run.status.stops).get(openCall);
   const mapToggle = (
     <IconButton
       icon={showsMap ? List : MapIcon}
@@ -141,33 +123,33 @@ export function RunView({ trainNumber, date, ...go }: Props) {
     <Screen {...frame} actions={mapToggle} scroll={showsMap} scrollProps={FILL_HEIGHT}>
       {showsMap ? (
         <>
-          {summary}
-          <MapPanel live={live} run={run} />
+          <RunSummary run={run} showsFacts={false} />
+          <MapPanel run={run} />
         </>
       ) : (
         <Timeline
           key={run.startDate}
           run={run}
-          live={live}
           header={
             <>
-              {chooser}
-              {summary}
+              <RunChooser journey={run} />
+              <RunSummary run={run} showsFacts />
             </>
           }
           footer={searchAgain}
-          onOpenStop={setOpenStopId}
-          onShare={() => share(shareText(live, told, run.isSample, wording))}
-          onOpenSchedule={go.onOpenSchedule}
+          onOpenStop={setOpenCall}
+          onShare={() =>
+            share(shareText(run, urlOf(params), { wording, stationName, nowMs: run.nowMs }))
+          }
+          onOpenSchedule={() => go.onOpenSchedule(params)}
         />
       )}
       {openStop && (
         <StopSheet
           run={run}
-          live={live}
           stop={openStop}
           onSetAlarm={() => setAlarm(openStop)}
-          onClose={() => setOpenStopId(null)}
+          onClose={() => setOpenCall(null)}
         />
       )}
     </Screen>

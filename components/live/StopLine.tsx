@@ -1,7 +1,7 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { delayStatus } from '@/components/shared/DelayBadge';
+import { OwnStopBadge } from '@/components/shared/OwnStopBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
@@ -13,7 +13,9 @@ import { useStationName } from '@/hooks/useStationName';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import type { StopRow } from '@/src/domain/live/timeline';
-import { AlarmBadge } from './AlarmBadge';
+import type { Platform } from '@/src/domain/run/platforms';
+import { shortPlatform } from '@/src/wording/runWording';
+import { StopAlarmBadge } from './StopAlarmBadge';
 import { FoldToggle } from './FoldToggle';
 import { joined, stopOutcome } from './stopWords';
 import { ROW_TEXT, TIME_TEXT, TimelineLine, Track } from './TimelineLine';
@@ -26,22 +28,21 @@ interface Props {
   row: StopRow;
   isTracked: boolean;
   isSeenNow: boolean;
-  isMyStop: boolean;
-  formerPlatform: string | null;
+  ownEnd?: 'from' | 'to';
+  platform?: Platform;
   alarmKm: number | null;
-  onOpen: (stopId: string) => void;
-  onToggleFold: (stopId: string) => void;
+  onOpen: (call: string) => void;
+  onToggleFold: (call: string) => void;
 }
 
 export const StopLine = memo(function StopLine(props: Props) {
-  const { row, isTracked, isMyStop, formerPlatform: former, alarmKm } = props;
+  const { row, isTracked, ownEnd, platform, alarmKm } = props;
   const { stop, time } = row;
   const styles = useStyles(makeStyles);
   const wording = useWording();
-  const { t, km, clock } = wording;
+  const { km, clock } = wording;
   const name = useStationName()(stop.stationCode, stop.stationName);
   const isSkipped = stop.progress === 'skipped';
-  const platform = isSkipped ? null : stop.platform;
   const scheduled = row.isDeparture ? stop.schDep : stop.schArr;
 
   const times = time && (
@@ -68,13 +69,14 @@ export const StopLine = memo(function StopLine(props: Props) {
       {!row.isLast && (
         <Track isCovered={row.isReached && stop.progress !== 'here'} top={DOT_CENTRE_PX} />
       )}
-      {stop.progress === 'here' ? (
+      {isTracked && stop.progress === 'here' ? (
         <TrainMarker isSeenNow={props.isSeenNow} style={styles.marker} />
       ) : (
         <View
           style={[
             styles.dot,
-            stop.progress === 'passed' && styles.passedDot,
+            isTracked && stop.progress === 'passed' && styles.passedDot,
+            ownEnd && styles.ownDot,
             isSkipped && styles.skippedDot,
           ]}
         />
@@ -99,22 +101,19 @@ export const StopLine = memo(function StopLine(props: Props) {
                 <Text variant="caption" tone="quiet">
                   {stop.stationCode}
                 </Text>
-                {platform && !former && <Badge label={t('platform_short', { platform })} />}
+                {platform && !platform.former && <Badge label={shortPlatform(platform, wording)} />}
               </Row>
             </Row>
             <Text variant="caption" tone="quiet">
-              {joined(km(stop.distanceKm), stopOutcome(row, isTracked, wording))}
+              {joined(!isSkipped && km(stop.distanceKm), stopOutcome(row, isTracked, wording))}
             </Text>
-            {(isMyStop || former || alarmKm) && (
+            {(ownEnd || platform?.former || alarmKm) && (
               <Row wrap gap="xs" style={styles.marks}>
-                {platform && former && (
-                  <Badge
-                    status="warning"
-                    label={t('live_platform_changed_short', { platform, former })}
-                  />
+                {platform?.former && (
+                  <Badge status="warning" label={shortPlatform(platform, wording)} />
                 )}
-                {isMyStop && <Badge status="info" icon={Flag} label={t('live_my_stop')} />}
-                <AlarmBadge triggerKm={alarmKm} />
+                {ownEnd && <OwnStopBadge end={ownEnd} />}
+                <StopAlarmBadge triggerKm={alarmKm} />
               </Row>
             )}
           </Column>
@@ -147,5 +146,6 @@ const makeStyles = (palette: Palette) =>
       backgroundColor: palette.card,
     },
     passedDot: { borderColor: palette.text, backgroundColor: palette.text },
+    ownDot: { borderWidth: 4, borderColor: palette.status.info.ink },
     skippedDot: { borderColor: palette.status.bad.ink, backgroundColor: palette.status.bad.fill },
   });

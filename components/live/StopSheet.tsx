@@ -1,8 +1,8 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet } from 'react-native';
 import { CoachOrder } from '@/components/shared/CoachOrder';
 import { DelayBadge } from '@/components/shared/DelayBadge';
+import { OWN_STOP_MARKS } from '@/components/shared/OwnStopBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
@@ -13,36 +13,49 @@ import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
-import type { LiveRun } from '@/hooks/useLiveRun';
+import type { ShownRun } from '@/hooks/useLiveRun';
 import { useStationName } from '@/hooks/useStationName';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { bestArrival, bestDeparture } from '@/src/domain/run/bestTimes';
-import { formerPlatform } from '@/src/domain/live/platforms';
-import { isStillToCall, stopId } from '@/src/domain/run/progress';
+import { isStillToCall } from '@/src/domain/run/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { istDate } from '@/src/domain/time';
-import { AlarmBadge } from './AlarmBadge';
+import { StopAlarmBadge } from './StopAlarmBadge';
 import { joined, platformWords } from './stopWords';
 
 interface Props {
-  run: LiveRun;
-  live: LiveStatus;
+  run: ShownRun;
   stop: LiveStop;
   onSetAlarm: () => void;
   onClose: () => void;
 }
 
-export function StopSheet({ run, live, stop, onSetAlarm, onClose }: Props) {
+export function StopSheet({ run, stop, onSetAlarm, onClose }: Props) {
+  const { status: live, own } = run;
   const wording = useWording();
   const { t, km, duration } = wording;
   const stationName = useStationName();
-  const former = formerPlatform(run.notes.platforms, stop);
+  const platform = run.platforms.get(stop);
   const isSkipped = stop.progress === 'skipped';
   const isToCome = isStillToCall(live, stop);
-  const isMyStop = stop === run.myStop;
   const coaches =
     isSkipped || stop.coachOrder === null ? undefined : live.coachOrders[stop.coachOrder];
+
+  const mayBe = {
+    from: (isToCome || stop.progress === 'here') && stop.schDep !== null,
+    to: isToCome && stop.schArr !== null,
+  };
+  const ownStopSwitch = (end: 'from' | 'to') =>
+    (mayBe[end] || stop === own[end]) && (
+      <SwitchRow
+        icon={OWN_STOP_MARKS[end].icon}
+        title={t(OWN_STOP_MARKS[end].key)}
+        subtitle={t(end === 'from' ? 'live_boarding_hint' : 'live_my_stop_hint')}
+        value={stop.stationCode === own[end]?.stationCode}
+        onChange={(isOn) => run.setEnds({ [`${end}Code`]: isOn ? stop.stationCode : null })}
+      />
+    );
 
   return (
     <Sheet
@@ -73,21 +86,16 @@ export function StopSheet({ run, live, stop, onSetAlarm, onClose }: Props) {
           <Badge status="bad" label={t('live_skipped')} />
         ) : (
           <Badge
-            status={former ? 'warning' : 'neutral'}
-            label={platformWords(live, stop, former, wording)}
+            status={platform?.former ? 'warning' : 'neutral'}
+            label={platformWords(live, stop, platform, wording)}
           />
         )}
-        <AlarmBadge triggerKm={run.alarmKmAt(stop)} />
+        <StopAlarmBadge triggerKm={run.alarmKmAt(stop)} />
       </Row>
-      {(isToCome || isMyStop) && (
-        <SwitchRow
-          icon={Flag}
-          title={t('live_my_stop')}
-          subtitle={t('live_my_stop_hint')}
-          value={isMyStop}
-          onChange={(isOn) => run.setMyStop(isOn ? stopId(stop) : null)}
-        />
-      )}
+      <Column>
+        {ownStopSwitch('from')}
+        {ownStopSwitch('to')}
+      </Column>
       {coaches && (
         <Column gap="sm">
           <SectionTitle>{t('coach_order')}</SectionTitle>
@@ -108,7 +116,11 @@ function CallTime({
   live,
   stop,
   isDeparture,
-}: Pick<Props, 'live' | 'stop'> & { isDeparture: boolean }) {
+}: {
+  live: LiveStatus;
+  stop: LiveStop;
+  isDeparture: boolean;
+}) {
   const styles = useStyles(makeStyles);
   const wording = useWording();
   const { t, clock, date } = wording;

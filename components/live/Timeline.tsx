@@ -5,17 +5,16 @@ import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { space } from '@/constants/spacing';
-import type { LiveRun } from '@/hooks/useLiveRun';
+import type { ShownRun } from '@/hooks/useLiveRun';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
-import { formerPlatform } from '@/src/domain/live/platforms';
 import {
   foldableStopCount,
   timelineRows,
   withoutFirstStops,
   type TimelineRow,
 } from '@/src/domain/live/timeline';
-import type { LiveStatus } from '@/src/domain/records/live';
+import { ownEndAt } from '@/src/domain/run/ownStops';
 import { DayLine, PlaceLine } from './MinorLines';
 import { StopLine } from './StopLine';
 import { TimelineHead } from './TimelineHead';
@@ -26,27 +25,26 @@ const SCROLLED_PX = 60;
 const HOLD_POSITION = { minIndexForVisible: 0 };
 
 interface Props {
-  run: LiveRun;
-  live: LiveStatus;
+  run: ShownRun;
   /** These scroll with the list, above and below it. */
   header: ReactNode;
   footer: ReactNode;
-  onOpenStop: (stopId: string) => void;
+  onOpenStop: (call: string) => void;
   onShare: () => void;
   onOpenSchedule: () => void;
 }
 
 /** It opens at the train because the halts behind it are folded away, not by scrolling. */
-export function Timeline({ run, live, header, footer, onOpenStop, ...links }: Props) {
+export function Timeline({ run, header, footer, onOpenStop, ...links }: Props) {
+  const { status: live, path } = run;
   const styles = useStyles(makeStyles);
   const { t } = useWording();
   const [unfolded, setUnfolded] = useState<ReadonlySet<string>>(new Set());
   const [showsEarlier, setShowsEarlier] = useState(false);
   const [heldFoldCount, setHeldFoldCount] = useState<number | null>(null);
 
-  const path = run.schedule?.path;
   const foldCount = showsEarlier ? 0 : (heldFoldCount ?? foldableStopCount(live));
-  const allRows = useMemo(() => timelineRows(live, path ?? [], unfolded), [live, path, unfolded]);
+  const allRows = useMemo(() => timelineRows(live, path, unfolded), [live, path, unfolded]);
   const rows = useMemo(() => withoutFirstStops(allRows, foldCount), [allRows, foldCount]);
 
   const toggleFold = useCallback((id: string) => {
@@ -67,8 +65,8 @@ export function Timeline({ run, live, header, footer, onOpenStop, ...links }: Pr
         row={row}
         isTracked={live.isTracked}
         isSeenNow={run.isSeenNow}
-        isMyStop={row.stop === run.myStop}
-        formerPlatform={formerPlatform(run.notes.platforms, row.stop)}
+        ownEnd={ownEndAt(run.own, row.stop)}
+        platform={run.platforms.get(row.stop)}
         alarmKm={run.alarmKmAt(row.stop)}
         onOpen={onOpenStop}
         onToggleFold={toggleFold}
@@ -107,7 +105,7 @@ export function Timeline({ run, live, header, footer, onOpenStop, ...links }: Pr
         <Column gap="md">
           <View style={[styles.card, styles.cardBottom]}>
             <Text variant="caption" tone="quiet">
-              {t('live_legend')}
+              {t(live.isTracked ? 'live_legend' : 'live_legend_timetable')}
             </Text>
           </View>
           {footer}

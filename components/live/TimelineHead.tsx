@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet } from 'react-native';
+import { EarlierStops } from '@/components/shared/EarlierStops';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
@@ -24,12 +24,7 @@ export function TimelineHead({ stopCount, foldCount, onUnfold, onShare, onOpenSc
   return (
     <Row wrap justify="space-between" style={styles.head}>
       {foldCount > 0 ? (
-        <Tappable onPress={onUnfold} style={styles.link}>
-          <Icon glyph={ChevronsUpDown} size={16} />
-          <Text variant="caption" weight="semibold">
-            {t('live_earlier_stops', { count: foldCount })}
-          </Text>
-        </Tappable>
+        <EarlierStops count={foldCount} onPress={onUnfold} />
       ) : (
         <Text variant="caption" weight="semibold" tone="quiet">
           {t('live_stops', { count: stopCount })}

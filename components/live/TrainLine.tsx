@@ -19,7 +19,7 @@ interface Props {
   isSeenNow: boolean;
 }
 
-/** The leg that the train is on. */
+/** The leg that the train is on. One that nobody has seen is not drawn. */
 export function TrainLine({ live, fraction, isSeenNow }: Props) {
   const { t, km } = useWording();
   const stationName = useStationName();
@@ -34,7 +34,7 @@ export function TrainLine({ live, fraction, isSeenNow }: Props) {
   const rail = (
     <>
       <Track isCovered={false} />
-      {isMoving && (
+      {isMoving && live.isTracked && (
         <>
           <Track isCovered height={offsetPx + MARKER_PX / 2} />
           <Animated.View style={gliding}>

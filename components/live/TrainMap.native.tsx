@@ -3,6 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePalette } from '@/hooks/usePalette';
+import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { Position } from '@/src/domain/geo';
 import { boundsOf } from '@/src/domain/live/sketch';
@@ -10,6 +11,7 @@ import { RouteSketch, type MapProps } from './RouteSketch';
 
 const MARGIN_FACTOR = 1.3;
 const HALT_RADIUS_M = 600;
+const MISSED_DASHES = [6, 10];
 
 const toLatLng = ({ lat, lng }: Position) => ({ latitude: lat, longitude: lng });
 
@@ -17,6 +19,7 @@ const toLatLng = ({ lat, lng }: Position) => ({ latitude: lat, longitude: lng })
 export function TrainMap({ scene, isSeenNow }: MapProps) {
   const palette = usePalette();
   const { t } = useWording();
+  const stationName = useStationName();
   const isOnline = useIsOnline();
   const hasMapsKey = Constants.expoConfig?.extra?.hasMapsKey === true;
   if (!isOnline || (Platform.OS === 'android' && !hasMapsKey))
@@ -36,6 +39,15 @@ export function TrainMap({ scene, isSeenNow }: MapProps) {
         longitudeDelta: lng.span * MARGIN_FACTOR,
       }}
     >
+      {scene.missed.map((stretch, index) => (
+        <Polyline
+          key={`missed ${index}`}
+          coordinates={stretch.map(toLatLng)}
+          strokeWidth={2}
+          strokeColor={palette.status.bad.ink}
+          lineDashPattern={MISSED_DASHES}
+        />
+      ))}
       {[scene.ahead, scene.covered].map(
         (line, index) =>
           line.length > 1 && (
@@ -55,8 +67,18 @@ export function TrainMap({ scene, isSeenNow }: MapProps) {
             center={toLatLng(halt)}
             radius={HALT_RADIUS_M}
             strokeWidth={2}
-            strokeColor={palette.text}
+            strokeColor={halt.isMissed ? palette.status.bad.ink : palette.text}
             fillColor={palette.card}
+          />
+        ))}
+      {scene.landmarks
+        .filter((place) => place.isOwn)
+        .map((own) => (
+          <Marker
+            key={`own ${own.code} ${own.km}`}
+            coordinate={toLatLng(own)}
+            title={stationName(own.code, own.name)}
+            pinColor={palette.status.info.ink}
           />
         ))}
       {scene.train && (

@@ -18,9 +18,11 @@ test.each([
   Constants.expoConfig.extra.hasMapsKey = hasMapsKey;
   onlineManager.setOnline(isOnline);
   const live = await liveAt('2025-10-07T10:50+05:30');
-  render(<TrainMap scene={mapScene(live, (await adaptSchedule()).path, 'whole')} />);
+  const { path } = await adaptSchedule();
+  render(<TrainMap scene={mapScene(live, { path, toCode: 'MAO' }, 'whole')} />);
 
   const markers = screen.getByLabelText('Map of the route').findAllByType('MapMarker');
   const atKota = { latitude: 25.224, longitude: 75.881 };
-  expect(markers.map((marker) => marker.props.coordinate)).toEqual(hasTiles ? [atKota] : []);
+  const myStop = { latitude: 15.268, longitude: 73.971 };
+  expect(markers.map((marker) => marker.props.coordinate)).toEqual(hasTiles ? [myStop, atKota] : []);
 });

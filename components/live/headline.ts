@@ -1,28 +1,17 @@
 import type { TextKey } from '@/constants/i18n';
+import type { LiveStop } from '@/src/domain/records/live';
 import { bestArrival, bestDeparture, type BestTime } from '@/src/domain/run/bestTimes';
-import {
-  isOutdated,
-  isSeenNow,
-  kmToGo,
-  lastPassedStop,
-  nextStop,
-  runPhase,
-  standingStop,
-} from '@/src/domain/run/progress';
-import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+import { ownTime, type OwnStops } from '@/src/domain/run/ownStops';
+import { isOnItsWay, isSeenNow, kmToGo, nextStop, standingStop } from '@/src/domain/run/progress';
+import type { RunStatus } from '@/src/domain/run/status';
 import { minutesBetween } from '@/src/domain/time';
-import type { Wording } from '@/src/wording/wording';
+import { callWords, type WordingContext } from '@/src/wording/runWording';
+import { lastSeen, nameOf, originLine, startWords } from './runWords';
 import { longDuration } from './stopWords';
 
 const ANY_MOMENT_MIN = 5;
 
-interface Telling {
-  wording: Wording;
-  stationName: (code: string, fallbackName?: string | null) => string;
-  nowMs: number;
-}
-
-/** A run's state in words, for the header, the map and shared text. */
+/** A journey's state in words, for the main card and shared text. */
 export interface Headline {
   /** Where the train was last. */
   lead: string;
@@ -30,172 +19,164 @@ export interface Headline {
   delayMin?: number | null;
   label?: string;
   title: string;
-  time?: { caption: string; atMs: number };
-  notes: string[];
+  time?: { caption: string; atMs: number; isDeparture: boolean };
+  notes: (string | false | undefined)[];
   /** The stop that the title is about. */
   stop?: LiveStop;
 }
 
-const nameOf = (stop: LiveStop, { stationName }: Telling) =>
-  stationName(stop.stationCode, stop.stationName);
-
-const currentName = (live: LiveStatus, { stationName }: Telling) =>
-  live.currentStationCode && stationName(live.currentStationCode, live.currentStationName);
-
-function originLine({ stops: [origin], startDate }: LiveStatus, telling: Telling, from = origin) {
-  const { t, date } = telling.wording;
-  return from
-    ? t('live_starts_from', { station: nameOf(from, telling), date: date(startDate) })
-    : date(startDate);
+interface Context extends WordingContext {
+  live: RunStatus;
+  own: OwnStops;
 }
 
-function countdown(live: LiveStatus, { atMs, basis }: BestTime, { wording, nowMs }: Telling) {
+function countdown({ atMs, basis }: BestTime, isDeparture: boolean, context: Context) {
+  const { live, wording, nowMs } = context;
   const inMin = minutesBetween(nowMs, atMs);
-  const told = (key: TextKey) => ({
-    atMs,
-    caption: wording.t(key, { duration: longDuration(inMin, wording) }),
-  });
-  if (basis === 'timetable') return told(inMin > 0 ? 'live_due_in' : 'live_due');
-  if (inMin <= -ANY_MOMENT_MIN) return told('live_was_expected');
-  if (isOutdated(live, nowMs)) return told('live_last_forecast');
-  return told(inMin > 0 ? 'live_expected_in' : 'live_expected_now');
+  function captionKey(): TextKey {
+    if (basis === 'timetable' || live.source === 'timetable') {
+      if (inMin <= 0) return 'live_due';
+      return isDeparture ? 'live_due_out_in' : 'live_due_in';
+    }
+    if (inMin <= -ANY_MOMENT_MIN) return 'live_was_expected';
+    if (!isSeenNow(live, nowMs)) return inMin > 0 ? 'live_last_forecast_in' : 'live_last_forecast';
+    if (isDeparture) return inMin > 0 ? 'live_expected_out_in' : 'live_leaves';
+    return inMin > 0 ? 'live_expected_in' : 'live_expected_now';
+  }
+  const caption = wording.t(captionKey(), { duration: longDuration(inMin, wording) });
+  return { caption, atMs, isDeparture };
 }
 
-function beforeStart(live: LiveStatus, telling: Telling): Headline {
-  const { t, clock, moment } = telling.wording;
+/** Where the traveller gets off, while another stop has the title. */
+function destinationNote(titled: LiveStop | undefined, context: Context) {
+  const { to } = context.own;
+  const time = to && to !== titled && to.progress !== 'skipped' && bestArrival(context.live, to);
+  return time ? callWords(to, time, false, context) : undefined;
+}
+
+function nextNote(titled: LiveStop, context: Context) {
+  const { live, wording } = context;
+  const next = live.runState === 'notStarted' ? undefined : nextStop(live);
+  const key = live.isTracked ? 'live_next_is' : 'live_next_due_is';
+  return next && next !== titled && wording.t(key, { station: nameOf(next, context) });
+}
+
+/** The provider reports no delay for every train that has not left, so only a real one is shown. */
+function startDelayMin({ live }: Context) {
+  const origin = standingStop(live);
+  return (origin && bestDeparture(live, origin)?.delayMin) || undefined;
+}
+
+function beforeStart(context: Context): Headline {
+  const { live, wording, nowMs } = context;
+  const { t, clock } = wording;
   const stop = standingStop(live);
-  const dueOut = stop?.schDep ? { time: clock(stop.schDep) } : undefined;
-  const newTime = live.rescheduledTo
-    ? { time: moment(live.rescheduledTo, telling.nowMs) }
-    : undefined;
   const departure = stop && bestDeparture(live, stop);
-  const inMin = departure ? minutesBetween(telling.nowMs, departure.atMs) : 0;
+  const inMin = departure ? minutesBetween(nowMs, departure.atMs) : 0;
   const wait =
     inMin > 0
-      ? t('live_leaves_in', { duration: longDuration(inMin, telling.wording) })
+      ? t('live_leaves_in', { duration: longDuration(inMin, wording) })
       : t('live_departure_unreported');
-  // The provider reports no delay for every train that has not left, so only a real one is shown.
-  const shared = {
-    stop,
-    lead: originLine(live, telling, stop),
-    delayMin: departure?.delayMin || undefined,
-  };
-
-  if (runPhase(live) === 'yetToStart') {
-    return {
-      ...shared,
-      title: t(dueOut ? 'live_yet_to_start' : 'live_yet_to_start_untimed', dueOut),
-      notes: [wait],
-    };
-  }
+  const isRescheduled = Boolean(live.isRescheduled || live.rescheduledTo);
   return {
-    ...shared,
-    title: t(newTime ? 'live_rescheduled_to' : 'live_rescheduled_untimed', newTime),
-    notes: [dueOut && t('live_was_due_out', dueOut), newTime && wait].filter(
-      (note) => note !== undefined,
-    ),
+    stop,
+    lead: originLine(live, context, stop),
+    delayMin: startDelayMin(context),
+    title: startWords(live, context),
+    notes: [
+      isRescheduled && stop?.schDep ? t('live_was_due_out', { time: clock(stop.schDep) }) : false,
+      (!isRescheduled || live.rescheduledTo !== null) && wait,
+      destinationNote(stop, context),
+    ],
   };
 }
 
-function afterArrival(live: LiveStatus, telling: Telling): Headline {
-  const { t, moment } = telling.wording;
-  const stop = live.stops.findLast(({ stationCode }) => stationCode === live.currentStationCode);
-  const lastStop = standingStop(live);
-  const station = currentName(live, telling) ?? (lastStop ? nameOf(lastStop, telling) : '');
+/** The run's last stop or the traveller's, once the train has been there. */
+function arrivedAt(stop: LiveStop, context: Context): Headline {
+  const { live, wording, nowMs } = context;
+  const hasEnded = live.runState === 'arrived';
+  const arrival = stop.actArr ? bestArrival(live, stop) : null;
   return {
     stop,
-    lead: originLine(live, telling),
+    lead: hasEnded ? originLine(live, context) : lastSeen(live, context),
+    delayMin: arrival?.delayMin ?? live.delayMin,
+    title: wording.t(arrival || hasEnded ? 'live_arrived_at' : 'live_passed', {
+      station: nameOf(stop, context),
+    }),
+    notes: [
+      arrival !== null &&
+        wording.t('live_reached_at', { time: wording.moment(arrival.atMs, nowMs) }),
+      nextNote(stop, context),
+    ],
+  };
+}
+
+const ownLabel = (stop: LiveStop, { own }: Context) =>
+  stop === own.from ? 'run_boarding' : stop === own.to ? 'run_my_stop' : undefined;
+
+function standingAt(stop: LiveStop, context: Context): Headline {
+  const { live, wording, nowMs } = context;
+  const { t, time } = wording;
+  const departure = bestDeparture(live, stop);
+  const isCurrent = isSeenNow(live, nowMs);
+  const caption = t(isCurrent ? 'live_leaves' : 'live_was_to_leave');
+  return {
+    stop,
+    lead: stop.actArr
+      ? t('live_reached_at', { time: time(stop.actArr) })
+      : originLine(live, context),
     delayMin: live.delayMin,
-    title: t('live_arrived_at', { station }),
-    notes: stop?.actArr ? [t('live_reached_at', { time: moment(stop.actArr, telling.nowMs) })] : [],
+    label: t(isCurrent ? (ownLabel(stop, context) ?? 'live_standing') : 'live_last_seen'),
+    title: lastSeen(live, context),
+    time: departure ? { caption, atMs: departure.atMs, isDeparture: true } : undefined,
+    notes: [nextNote(stop, context), destinationNote(stop, context)],
   };
 }
 
-function lastSeen(live: LiveStatus, telling: Telling) {
-  const { t, time } = telling.wording;
-  const here = standingStop(live);
-  const left = lastPassedStop(live);
-  const passed = currentName(live, telling);
-  if (here) return t('live_at_station', { station: nameOf(here, telling) });
-  const isBeyondHalt = ![left?.stationCode, live.nextStationCode].includes(live.currentStationCode);
-  if (!left || (passed && isBeyondHalt)) {
-    return t(live.isHeld ? 'live_at_station' : 'live_passed', { station: passed ?? '' });
-  }
-  const station = nameOf(left, telling);
-  return left.actDep
-    ? t('live_left_at', { station, time: time(left.actDep) })
-    : t('live_left', { station });
-}
-
-function onTheWay(live: LiveStatus, myStop: LiveStop | undefined, telling: Telling): Headline {
-  const { t, km, time } = telling.wording;
-  const phase = runPhase(live);
-  const next = nextStop(live);
-  const here = phase === 'atStation' ? standingStop(live) : undefined;
-  const nextNote = next ? [t('live_next_is', { station: nameOf(next, telling) })] : [];
-
-  if (here && myStop?.progress !== 'ahead') {
-    const departure = bestDeparture(live, here);
-    const isCurrent = isSeenNow(live, telling.nowMs);
-    const standing = here === myStop ? 'live_my_stop' : 'live_standing';
-    const caption = t(isCurrent ? 'live_leaves' : 'live_was_to_leave');
-    return {
-      stop: here,
-      lead: here.actArr
-        ? t('live_reached_at', { time: time(here.actArr) })
-        : originLine(live, telling),
-      delayMin: live.delayMin,
-      label: t(isCurrent ? standing : 'live_last_seen'),
-      title: lastSeen(live, telling),
-      time: departure ? { caption, atMs: departure.atMs } : undefined,
-      notes: nextNote,
-    };
-  }
-
-  const isTracked = phase !== 'untracked';
-  const lead = isTracked ? lastSeen(live, telling) : t('live_untracked');
-  const delayMin = isTracked ? live.delayMin : null;
-  const stop = myStop?.progress === 'ahead' ? myStop : next;
-  if (!stop) return { lead: originLine(live, telling), delayMin, title: lead, notes: [] };
-
-  const arrival = bestArrival(live, stop) ?? bestDeparture(live, stop);
-  const reportedNext = isOutdated(live, telling.nowMs)
-    ? 'live_next_when_seen'
-    : 'live_next_station';
-  const nextLabel = isTracked ? reportedNext : 'live_next_by_timetable';
-  const distance = isTracked
-    ? t('live_km_to_go', { distance: km(kmToGo(live, stop)) })
-    : t('live_untracked_hint');
+function headingFor(stop: LiveStop, context: Context): Headline {
+  const { live, own, wording, nowMs } = context;
+  const { t, km } = wording;
+  const isBoarding = stop === own.from;
+  const time = ownTime(live, own, stop);
+  const arrival = isBoarding ? bestArrival(live, stop) : null;
+  const hasStarted = live.runState !== 'notStarted';
+  const reportedNext = isSeenNow(live, nowMs) ? 'live_next_station' : 'live_next_when_seen';
+  const distance = { distance: km(kmToGo(live, stop)) };
   return {
     stop,
-    lead,
-    delayMin,
-    label: t(stop === myStop ? 'live_my_stop' : nextLabel),
-    title: nameOf(stop, telling),
-    time: arrival ? countdown(live, arrival, telling) : undefined,
-    notes: stop === next ? [distance] : [distance, ...nextNote],
+    lead: hasStarted ? lastSeen(live, context) : startWords(live, context),
+    delayMin: hasStarted ? live.delayMin : startDelayMin(context),
+    label: t(ownLabel(stop, context) ?? (live.isTracked ? reportedNext : 'live_next_by_timetable')),
+    title: nameOf(stop, context),
+    time: time ? countdown(time, isBoarding, context) : undefined,
+    notes: [
+      isOnItsWay(live) && t(isBoarding ? 'live_km_away' : 'live_km_to_go', distance),
+      hasStarted && !live.isTracked && t('live_untracked_hint'),
+      arrival !== null && t('live_comes_in', { time: wording.time(arrival.atMs) }),
+      nextNote(stop, context),
+      destinationNote(stop, context),
+    ],
   };
 }
 
-export function headline(
-  live: LiveStatus,
-  myStop: LiveStop | undefined,
-  telling: Telling,
-): Headline {
-  const { t } = telling.wording;
-  switch (runPhase(live)) {
-    case 'cancelled':
-      return {
-        lead: originLine(live, telling),
-        title: t('live_cancelled'),
-        notes: [t('live_cancelled_hint')],
-      };
-    case 'yetToStart':
-    case 'rescheduled':
-      return beforeStart(live, telling);
-    case 'arrived':
-      return afterArrival(live, telling);
-    default:
-      return onTheWay(live, myStop, telling);
+/** It is about the traveller's own station if they have named one, and else about the train. */
+export function headline(live: RunStatus, own: OwnStops, words: WordingContext): Headline {
+  const context = { ...words, live, own };
+  const { t } = words.wording;
+  const here = standingStop(live);
+  const stop = own.leading ?? here ?? nextStop(live);
+  if (live.runState === 'cancelled') {
+    const notes = [t('live_cancelled_hint')];
+    return { lead: originLine(live, context), title: t('live_cancelled'), notes };
   }
+  if (!stop) {
+    const title = lastSeen(live, context);
+    return { lead: originLine(live, context), delayMin: live.delayMin, title, notes: [] };
+  }
+  if (stop === here && live.runState === 'notStarted') return beforeStart(context);
+  if (live.isTracked && stop.progress !== 'ahead') {
+    const isStanding = stop === here && live.runState !== 'arrived';
+    return (isStanding ? standingAt : arrivedAt)(stop, context);
+  }
+  return headingFor(stop, context);
 }

@@ -1,5 +1,6 @@
 import type { StopRow } from '@/src/domain/live/timeline';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+import type { Platform } from '@/src/domain/run/platforms';
 import { DAY_MS, MINUTE_MS } from '@/src/domain/time';
 import type { Wording } from '@/src/wording/wording';
 
@@ -19,15 +20,14 @@ export const isPlatformExpected = (live: LiveStatus, stop: LiveStop) =>
 export function platformWords(
   live: LiveStatus,
   stop: LiveStop,
-  former: string | null,
+  known: Platform | undefined,
   { t }: Wording,
 ) {
-  const { platform } = stop;
-  if (platform === null) return t('live_platform_unknown');
+  if (!known) return t('live_platform_unknown');
+  const { number: platform, former, isUsual } = known;
   if (former !== null) return t('live_platform_changed', { platform, former });
-  return t(isPlatformExpected(live, stop) ? 'live_platform_expected' : 'platform_number', {
-    platform,
-  });
+  const reportedKey = isPlatformExpected(live, stop) ? 'live_platform_expected' : 'platform_number';
+  return t(isUsual ? 'live_platform_usual' : reportedKey, { platform });
 }
 
 export function stopOutcome(
@@ -36,6 +36,8 @@ export function stopOutcome(
   { t, delay, duration }: Wording,
 ) {
   if (stop.progress === 'skipped') return t('live_skipped');
+  const isStanding = isTracked && stop.progress === 'here' && !isDeparture;
+  if (isStanding && time?.basis !== 'actual') return t('live_standing');
   if (time && time.basis !== 'timetable') {
     const happened = isDeparture ? 'live_departed' : 'live_arrived';
     const event = t(time.basis === 'actual' ? happened : 'live_expected');

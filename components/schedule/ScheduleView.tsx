@@ -1,60 +1,82 @@
 import Search from 'lucide-react-native/icons/search';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState } from 'react';
 import { AnswerList } from '@/components/shared/AnswerList';
+import { EarlierStops } from '@/components/shared/EarlierStops';
 import { RefreshButton } from '@/components/shared/RefreshButton';
-import { TrainOutline } from '@/components/shared/TrainOutline';
+import { RunChooser } from '@/components/shared/RunChooser';
 import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/HeroCard';
+import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { space } from '@/constants/spacing';
-import { useNow } from '@/hooks/useNow';
-import { useRailQuery } from '@/hooks/useRailQuery';
+import { useJourney } from '@/hooks/useJourney';
 import { useRememberSearch } from '@/hooks/useRememberSearch';
-import { useSchedule } from '@/hooks/useSchedule';
 import { useWording } from '@/hooks/useWording';
-import { liveQuery } from '@/src/api/trainQueries';
-import { hasEnded } from '@/src/domain/run/progress';
-import { currentStartDate, scheduleRows } from '@/src/domain/schedule/table';
+import { journeyParams, journeyStops } from '@/src/domain/run/journey';
+import type { JourneyLink, JourneyParams } from '@/src/domain/run/link';
+import { platformsOf } from '@/src/domain/run/platforms';
+import { scheduleRows, type ScheduleRow } from '@/src/domain/schedule/table';
 import { MINUTE_MS } from '@/src/domain/time';
 import { ColumnHeads } from './ColumnHeads';
+import { DayRow } from './DayRow';
 import { RunNotice } from './RunNotice';
+import { ScheduleHero } from './ScheduleHero';
 import { StopRow } from './StopRow';
 
 /** A table of halts changes far less often than a train's position does. */
-const RUN_REFRESH_MS = 5 * MINUTE_MS;
+const REPORTING = { pollMs: 5 * MINUTE_MS, isUnhurried: false, asksBeforeStart: false };
 
 interface Props {
-  trainNumber: string;
-  onOpenLive: (startDate: string | null) => void;
+  link: JourneyLink;
+  /** The link that opened the screen had a date that could not be read. */
+  hasBadDate: boolean;
+  onChange: (params: JourneyParams) => void;
+  onOpenLive: (params: JourneyParams) => void;
   onSearch: () => void;
   onBack: () => void;
 }
 
-export function ScheduleView({ trainNumber, onOpenLive, onSearch, onBack }: Props) {
+export function ScheduleView({ link, hasBadDate, onChange, onOpenLive, onSearch, onBack }: Props) {
   const { t } = useWording();
-  const nowMs = useNow(MINUTE_MS);
-  const timetable = useSchedule(trainNumber);
-  const schedule = timetable.data;
-  useRememberSearch(
-    schedule && { kind: 'schedule', params: { train: trainNumber } },
-    schedule?.train.name,
-  );
+  const journey = useJourney(link, onChange, REPORTING);
+  const { route, result: report, schedule, status, ends, notes } = journey;
+  const [showsEarlier, setShowsEarlier] = useState(false);
+  const [needsDate, setNeedsDate] = useState(hasBadDate);
+  const params = journeyParams({ ...journey, ...ends });
+  const { date, ...undated } = params;
+  useRememberSearch(schedule && { kind: 'schedule', params: undated }, schedule?.train.name);
 
-  const startDate = schedule && currentStartDate(schedule.train, nowMs);
-  const run = useRailQuery(startDate ? liveQuery(trainNumber, startDate) : null, {
-    pollMs: (live) => (live && hasEnded(live) ? false : RUN_REFRESH_MS),
-  });
-  const rows = useMemo(() => scheduleRows(schedule?.stops ?? [], run.data), [schedule, run.data]);
+  const rows = useMemo(() => scheduleRows(schedule?.stops ?? [], status), [schedule, status]);
+  const platforms = useMemo(
+    () => platformsOf(status?.stops ?? [], schedule?.stops, notes.platforms),
+    [status, schedule, notes.platforms],
+  );
+  const own = journeyStops(
+    rows.map(({ stop }) => stop),
+    ends,
+    status,
+  );
+  const boardingIndex = ends.fromCode ? rows.findIndex(({ stop }) => stop === own?.from) : 0;
+  const foldCount = showsEarlier ? 0 : Math.max(0, boardingIndex);
+  const opensFold = (row: ScheduleRow) => foldCount > 0 && row === rows[foldCount];
+
+  function ownEndAt({ stop }: ScheduleRow) {
+    if (ends.fromCode && stop === own?.from) return 'from';
+    return ends.toCode && stop === own?.to ? 'to' : undefined;
+  }
+
+  function chooseDate(startDate: string) {
+    setNeedsDate(false);
+    journey.chooseDate(startDate);
+  }
+
   const result = {
-    ...timetable,
-    data: schedule && { ...schedule, sample: schedule.sample ?? run.data?.sample },
-    isRefreshing: timetable.isRefreshing || run.isRefreshing,
+    ...route,
+    data: schedule && { ...schedule, sample: schedule.sample ?? report.data?.sample },
+    isRefreshing: route.isRefreshing || report.isRefreshing,
     refresh() {
-      timetable.refresh();
-      run.refresh();
+      route.refresh();
+      report.refresh();
     },
   };
 
@@ -62,7 +84,7 @@ export function ScheduleView({ trainNumber, onOpenLive, onSearch, onBack }: Prop
     <Screen
       scroll={false}
       title={t('title_schedule')}
-      subtitle={schedule ? t('schedule_stops', { count: rows.length }) : trainNumber}
+      subtitle={schedule ? t('schedule_stops', { count: schedule.stops.length }) : link.trainNumber}
       onBack={onBack}
       actions={
         <>
@@ -76,27 +98,40 @@ export function ScheduleView({ trainNumber, onOpenLive, onSearch, onBack }: Prop
             fill
             icon={TrainFront}
             label={t('title_live')}
-            onPress={() => onOpenLive(startDate)}
+            onPress={() => onOpenLive(link.startDate ? params : undated)}
           />
         )
       }
     >
       <AnswerList
         result={result}
-        rows={rows}
-        keyOf={({ stop }) => `${stop.seq} ${stop.stationCode}`}
-        renderRow={(row) => <StopRow row={row} isLast={row === rows.at(-1)} />}
+        rows={rows.slice(foldCount)}
+        keyOf={({ call }) => call}
+        renderRow={(row) => (
+          <>
+            {(row.opensDay || opensFold(row)) && (
+              <DayRow dayOffset={row.stop.dayOffset} startDate={status && date}>
+                {opensFold(row) && (
+                  <EarlierStops count={foldCount} onPress={() => setShowsEarlier(true)} />
+                )}
+              </DayRow>
+            )}
+            <StopRow
+              row={row}
+              platform={row.liveStop && platforms.get(row.liveStop)}
+              ownEnd={ownEndAt(row)}
+              isLast={row === rows.at(-1)}
+            />
+          </>
+        )}
         columnHeads={<ColumnHeads />}
         header={
           schedule && (
             <>
-              <HeroCard style={styles.hero}>
-                <TrainOutline
-                  train={schedule.train}
-                  showsClasses={schedule.train.classes !== null}
-                />
-              </HeroCard>
-              <RunNotice run={startDate ? run : null} nowMs={nowMs} />
+              <ScheduleHero journey={journey} schedule={schedule} platforms={platforms} />
+              <RunChooser journey={{ ...journey, chooseDate }} />
+              <FieldError message={needsDate ? t('error_link_date') : undefined} />
+              <RunNotice journey={journey} />
             </>
           )
         }
@@ -104,5 +139,3 @@ export function ScheduleView({ trainNumber, onOpenLive, onSearch, onBack }: Prop
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ hero: { padding: space.lg } });

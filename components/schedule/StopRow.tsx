@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { delayStatus } from '@/components/shared/DelayBadge';
+import { OwnStopBadge } from '@/components/shared/OwnStopBadge';
+import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
@@ -11,24 +13,34 @@ import { useStationName } from '@/hooks/useStationName';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import type { BestTime } from '@/src/domain/run/bestTimes';
+import type { Platform } from '@/src/domain/run/platforms';
 import type { ScheduleRow } from '@/src/domain/schedule/table';
+import { shortPlatform } from '@/src/wording/runWording';
 import { TableLine, tableSlice } from './TableLine';
 
 interface Props {
   row: ScheduleRow;
+  /** Left out when only the timetable is known. */
+  platform?: Platform;
+  ownEnd?: 'from' | 'to';
   isLast: boolean;
 }
 
-export const StopRow = memo(function StopRow({ row, isLast }: Props) {
-  const { stop, platform } = row;
+export const StopRow = memo(function StopRow(props: Props) {
+  const { row, ownEnd, isLast } = props;
+  const { stop } = row;
   const styles = useStyles(makeStyles);
-  const { t, clock, duration, km } = useWording();
+  const wording = useWording();
+  const { t, clock, duration, km } = wording;
   const nameOf = useStationName();
+  const usual = stop.platform &&
+    !row.isSkipped && { number: stop.platform, isUsual: true, former: null };
+  const platform = props.platform ?? usual;
   const facts = [
     stop.stationCode,
     km(stop.distanceKm),
     stop.haltMin > 0 && t('schedule_halt', { duration: duration(stop.haltMin) }),
-    platform && t('platform_short', { platform }),
+    platform && shortPlatform(platform, wording),
   ];
   const scheduled = (hhmm: string | null, column: TextKey) =>
     hhmm === null ? (
@@ -44,33 +56,30 @@ export const StopRow = memo(function StopRow({ row, isLast }: Props) {
     );
 
   return (
-    <>
-      {row.opensDay && (
-        <View style={styles.day}>
-          <Text variant="caption" weight="semibold" tone="quiet">
-            {t('day_number', { day: stop.dayOffset + 1 })}
-          </Text>
-        </View>
+    <View testID="schedule-stop" style={[styles.stop, isLast && styles.last]}>
+      <TableLine
+        words={<Text variant="label">{nameOf(stop.stationCode, stop.stationName)}</Text>}
+        arrival={scheduled(stop.schArr, 'schedule_arrives')}
+        departure={scheduled(stop.schDep, 'schedule_departs')}
+      />
+      <RunLines row={row} />
+      <Text variant="caption" tone="quiet">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      {(ownEnd || row.isAdded) && (
+        <Row wrap gap="xs">
+          {ownEnd && <OwnStopBadge end={ownEnd} />}
+          {row.isAdded && <Badge status="warning" label={t('schedule_added')} />}
+        </Row>
       )}
-      <View testID="schedule-stop" style={[styles.stop, isLast && styles.last]}>
-        <TableLine
-          words={<Text variant="label">{nameOf(stop.stationCode, stop.stationName)}</Text>}
-          arrival={scheduled(stop.schArr, 'schedule_arrives')}
-          departure={scheduled(stop.schDep, 'schedule_departs')}
-        />
-        <RunLines row={row} />
-        <Text variant="caption" tone="quiet">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
-    </>
+    </View>
   );
 });
 
 const kindOf = ({ basis }: BestTime) =>
   basis === 'actual' ? 'schedule_actual' : 'schedule_expected';
 
-/** What the current run did at the stop, under the timetable's times. */
+/** What the chosen run did at the stop, under the timetable's times. */
 function RunLines({ row: { arrival, departure, isSkipped } }: Pick<Props, 'row'>) {
   const { t, time, delay } = useWording();
   if (isSkipped) {
@@ -120,5 +129,4 @@ const makeStyles = (palette: Palette) =>
       borderBottomLeftRadius: radius.xl,
       borderBottomRightRadius: radius.xl,
     },
-    day: { ...tableSlice(palette), paddingVertical: space.xs, backgroundColor: palette.well },
   });

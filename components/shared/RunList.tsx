@@ -10,13 +10,18 @@ import { space } from '@/constants/spacing';
 import { useDisruptions } from '@/hooks/useDisruptions';
 import { useStyles } from '@/hooks/useStyles';
 import { useWordingContext } from '@/hooks/useWordingContext';
-import type { Schedule, ScheduleStop } from '@/src/domain/records/schedule';
+import type { Schedule } from '@/src/domain/records/schedule';
 import { disruptionOf } from '@/src/domain/run/disruption';
 import { journeyStops, type Ends } from '@/src/domain/run/journey';
 import { runsToCome } from '@/src/domain/run/nearbyRuns';
+import { isOnItsWay, isSeenNow } from '@/src/domain/run/progress';
 import { runStatus, type RunStatus } from '@/src/domain/run/status';
-import { dayAndTime } from '@/src/wording/runWording';
+import { callWords } from '@/src/wording/runWording';
+import { DelayBadge } from './DelayBadge';
 import { DisruptionBadge } from './DisruptionBadge';
+
+/** A ticket gives the timetable's times, so those are the ones that people know. */
+const basis = 'timetable';
 
 interface Props {
   schedule: Schedule;
@@ -38,10 +43,6 @@ export function RunList({ schedule, ends, reports, value, onChange }: Props) {
   const found = journeyStops(stops, ends) ?? journeyStops(stops, {});
   if (!found) return null;
 
-  const at = ({ stationCode, stationName }: ScheduleStop, atMs: number) => ({
-    station: context.stationName(stationCode, stationName),
-    when: dayAndTime(atMs, context),
-  });
   const origin = context.stationName(train.fromCode, train.fromName);
   const known = { ...ends, reports, chosenDate: value };
 
@@ -50,8 +51,9 @@ export function RunList({ schedule, ends, reports, value, onChange }: Props) {
       {runsToCome(schedule, known, context.nowMs).map(({ startDate, times, status: report }) => {
         const listed = findListed({ trainNumber: train.number, startDate });
         const status = runStatus({ startDate, schedule, report, listed }, context.nowMs);
-        const leaves = t('run_due_out', at(found.from, times.departsAtMs));
-        const reaches = t('run_due_in', at(found.to, times.arrivesAtMs));
+        const { departsAtMs, arrivesAtMs } = times;
+        const leaves = callWords(found.from, { atMs: departsAtMs, basis }, true, context);
+        const reaches = callWords(found.to, { atMs: arrivesAtMs, basis }, false, context);
         const [title, subtitle] =
           ends.fromCode && !ends.toCode ? [leaves, reaches] : [reaches, leaves];
         return (
@@ -72,6 +74,9 @@ export function RunList({ schedule, ends, reports, value, onChange }: Props) {
                 <Text variant="caption" tone="quiet">
                   {t('run_starts_on', { station: origin, date: date(startDate) })}
                 </Text>
+              )}
+              {status && isOnItsWay(status) && isSeenNow(status, context.nowMs) && (
+                <DelayBadge delayMin={status.delayMin} />
               )}
               <DisruptionBadge disruption={disruptionOf(status)} ends={ends} />
             </Column>

@@ -12,6 +12,7 @@ interface Props<Value> {
   options: readonly { value: Value; label: string; hint?: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  maxFontSizeMultiplier?: number;
 }
 
 /** One choice out of a few. The options wrap when large text leaves no room. */
@@ -20,6 +21,7 @@ export function Segmented<Value extends string | number>({
   options,
   value,
   onChange,
+  ...text
 }: Props<Value>) {
   const styles = useStyles(makeStyles);
   return (
@@ -34,11 +36,16 @@ export function Segmented<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.option, isChosen && styles.chosen]}
           >
-            <Text variant="label" tone={isChosen ? 'inverse' : 'quiet'} align="center">
+            <Text {...text} variant="label" tone={isChosen ? 'inverse' : 'quiet'} align="center">
               {option.label}
             </Text>
             {option.hint ? (
-              <Text variant="caption" tone={isChosen ? 'inverse' : 'quiet'} align="center">
+              <Text
+                {...text}
+                variant="caption"
+                tone={isChosen ? 'inverse' : 'quiet'}
+                align="center"
+              >
                 {option.hint}
               </Text>
             ) : null}

@@ -24,8 +24,9 @@ const UNHURRIED_MAX_AGE_MS = 15 * MINUTE_MS;
  */
 export const unhurried = <Query extends { fetch(options?: FetchOptions): unknown }>(
   query: Query,
+  maxAgeMs = UNHURRIED_MAX_AGE_MS,
 ): Query => ({
   ...query,
   fetch: (options?: FetchOptions) =>
-    query.fetch(options?.isAutomatic ? { ...options, maxAgeMs: UNHURRIED_MAX_AGE_MS } : options),
+    query.fetch(options?.isAutomatic ? { ...options, maxAgeMs } : options),
 });

@@ -1,8 +1,6 @@
 import type { Search } from './records/search';
-import { addDays, istDate } from './time';
-
-/** By then even the longest run has ended. */
-const RUN_OVER_DAYS = 4;
+import { runOverAtMs } from './run/run';
+import { istDate } from './time';
 
 /** A recent search as it is worth asking today: its date, if gone by, gives way to the present. */
 export function reopenedSearch({ kind, params }: Search, nowMs: number): Search {
@@ -10,5 +8,5 @@ export function reopenedSearch({ kind, params }: Search, nowMs: number): Search 
   const today = istDate(nowMs);
   if (!date || date >= today) return { kind, params };
   if (kind !== 'live') return { kind, params: { ...params, date: today } };
-  return { kind, params: date < addDays(today, -RUN_OVER_DAYS) ? undated : params };
+  return { kind, params: nowMs > runOverAtMs(date) ? undated : params };
 }

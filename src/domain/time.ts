@@ -30,5 +30,9 @@ export const minutesBetween = (fromMs: number, toMs: number) =>
 
 export const wholeMinute = (atMs: number) => atMs - (atMs % MINUTE_MS);
 
+/** Between two times as a clock shows them, so that 02:30:45 is 45 minutes after 01:45. */
+export const clockMinutesBetween = (fromMs: number, toMs: number) =>
+  minutesBetween(wholeMinute(fromMs), wholeMinute(toMs));
+
 /** Monday is 0, as in `runDays`. */
 export const weekdayIndex = (date: string) => (new Date(`${date}T00:00:00Z`).getUTCDay() + 6) % 7;

@@ -2,50 +2,61 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { trueNowMs } from '@/src/device/clock';
 import { collection } from '@/src/device/storage';
-import { platformLogSchema } from '@/src/domain/live/platforms';
 import { sightingSchema } from '@/src/domain/live/speed';
 import { dateSchema } from '@/src/domain/records/reply';
-import { addDays, istDate } from '@/src/domain/time';
-
-/** Longer than any run lasts. */
-const KEPT_DAYS = 7;
+import { byCall } from '@/src/domain/run/calls';
+import type { Ends } from '@/src/domain/run/journey';
+import { platformLogSchema } from '@/src/domain/run/platforms';
+import { runId, runOverAtMs, type Run } from '@/src/domain/run/run';
+import { currentCodeSchema } from '@/src/domain/stations/currentStationInput';
 
 /** What the phone knows of a run beyond its latest reply. The phone's own position is never here. */
 const runNotesSchema = z.object({
   trainNumber: z.string(),
   startDate: dateSchema,
-  myStopId: z.string().nullable().catch(null),
+  fromCode: currentCodeSchema.nullable().catch(null),
+  toCode: currentCodeSchema.nullable().catch(null),
   platforms: platformLogSchema.catch({}),
   sightings: z.array(sightingSchema).catch([]),
 });
 type RunNotes = z.infer<typeof runNotesSchema>;
-type Run = Pick<RunNotes, 'trainNumber' | 'startDate'>;
 
-const stored = collection('runNotes', runNotesSchema);
+const stationOf = (stopId: string) => currentCodeSchema.parse(stopId.split(' ')[0]);
+
+/** Version 1 named a stop by its station and time, and marked only the one to get off at. */
+const version1Schema = runNotesSchema
+  .extend({ myStopId: z.string().nullable() })
+  .transform(({ myStopId, platforms, ...notes }): RunNotes => {
+    const seen = Object.entries(platforms).map(([id, log]) => ({ stationCode: stationOf(id), log }));
+    return {
+      ...notes,
+      toCode: myStopId && stationOf(myStopId),
+      platforms: Object.fromEntries([...byCall(seen)].map(([call, { log }]) => [call, log])),
+    };
+  });
+
+const stored = collection('runNotes', version1Schema.or(runNotesSchema));
 
 export const runNotesStore = createStore<{ byRun: Record<string, RunNotes> }>(() => ({
   byRun: {},
 }));
 
-export const runId = ({ trainNumber, startDate }: Run) => `${trainNumber}-${startDate}`;
-
-export const blankNotes = (run: Run) => runNotesSchema.parse(run);
+const blankNotes = ({ trainNumber, startDate }: Run) =>
+  runNotesSchema.parse({ trainNumber, startDate });
 
 export async function loadRunNotes() {
-  const oldestDate = addDays(istDate(trueNowMs()), -KEPT_DAYS);
   const records = [...(await stored.readAll())];
-  const isKept = ([, notes]: [string, RunNotes]) => notes.startDate >= oldestDate;
+  const isKept = ([, notes]: [string, RunNotes]) => trueNowMs() < runOverAtMs(notes.startDate);
   runNotesStore.setState({ byRun: Object.fromEntries(records.filter(isKept)) });
   await Promise.all(records.filter((record) => !isKept(record)).map(([id]) => stored.remove(id)));
 }
 
-export function saveRunNotes(notes: RunNotes) {
-  runNotesStore.setState(({ byRun }) => ({ byRun: { ...byRun, [runId(notes)]: notes } }));
-  return stored.write(runId(notes), notes);
+export function updateRunNotes(run: Run, change: Partial<Omit<RunNotes, keyof Run>>) {
+  const { byRun } = runNotesStore.getState();
+  const notes = { ...(byRun[runId(run)] ?? blankNotes(run)), ...change };
+  runNotesStore.setState({ byRun: { ...byRun, [runId(run)]: notes } });
+  return stored.write(runId(run), notes);
 }
 
-/** The runs of a train on which the traveller has marked a stop. */
-export const markedStartDates = (trainNumber: string) =>
-  Object.values(runNotesStore.getState().byRun)
-    .filter((notes) => notes.trainNumber === trainNumber && notes.myStopId !== null)
-    .map((notes) => notes.startDate);
+export const markStops = (run: Run, { fromCode = null, toCode = null }: Ends) =>
+  updateRunNotes(run, { fromCode, toCode });

@@ -1,5 +1,8 @@
 import type { TextKey } from '@/constants/i18n';
+import type { ScheduleStop } from '@/src/domain/records/schedule';
+import type { BestTime } from '@/src/domain/run/bestTimes';
 import type { NearbyRun } from '@/src/domain/run/nearbyRuns';
+import type { Platform } from '@/src/domain/run/platforms';
 import type { Stage } from '@/src/domain/run/state';
 import { daysBetween, HOUR_MS, istClock, istDate } from '@/src/domain/time';
 import type { Wording } from './wording';
@@ -32,9 +35,32 @@ const REPORTED_STAGE_KEYS: Partial<Record<Stage, TextKey>> = {
   cancelled: 'run_cancelled',
 };
 
-/** A run's state in a word. Undefined where that would be a guess, as no train leaves early. */
+/** A run's state in a word, unless it is a guess. No train leaves early, so "upcoming" never is. */
 export function stateKey({ runs, state }: Pick<NearbyRun, 'runs' | 'state'>) {
   if (!runs) return 'run_none';
   const isKnown = state.source !== 'timetable' || state.stage === 'upcoming';
   return isKnown ? REPORTED_STAGE_KEYS[state.stage] : undefined;
 }
+
+export function shortPlatform({ number: platform, former, isUsual }: Platform, { t }: Wording) {
+  if (former) return t('run_platform_changed', { platform, former });
+  return t(isUsual ? 'run_platform_usual' : 'platform_short', { platform });
+}
+
+const CALL_KEYS = {
+  timetable: ['run_due_in', 'run_due_out'],
+  forecast: ['run_expected_in', 'run_expected_out'],
+  actual: ['run_came_in', 'run_went_out'],
+} as const;
+
+/** Such as "Expected at Bhopal Jn tonight, 21:51". */
+export const callWords = (
+  { stationCode, stationName }: ScheduleStop,
+  { atMs, basis }: Pick<BestTime, 'atMs' | 'basis'>,
+  isDeparture: boolean,
+  context: WordingContext,
+) =>
+  context.wording.t(CALL_KEYS[basis][isDeparture ? 1 : 0], {
+    station: context.stationName(stationCode, stationName),
+    when: dayAndTime(atMs, context),
+  });

@@ -22,7 +22,7 @@ test('works offline from the saved route alone, and keeps the position to itself
   await page.goto('/live/12432?date=2025-10-07');
   await expect(live.button('I’m on board')).toBeVisible();
   await context.setOffline(true);
-  await expect(live.notice('Connect to load')).toBeVisible();
+  await expect(live.header).toContainText('By timetableNo live report');
 
   const sent = [];
   page.on('request', (request) => sent.push(request.url(), request.postData()));

@@ -30,7 +30,7 @@ for (const [name, screen] of Object.entries(LIVE_SCREENS)) {
     await page.goto(`/live/${reply.data.trainNumber}?date=${reply.data.startDate}`);
     await expect(page.getByRole('heading', { name: reply.data.trainName })).toBeVisible();
     await expect(live.header).toContainText(screen.header);
-    await expect(live.notice('Diverted')).toHaveCount(name === 'live-diverted' ? 1 : 0);
+    await expect(live.notice(/^Diverted/)).toHaveCount(name === 'live-diverted' ? 1 : 0);
     for (const [code, text] of Object.entries(screen.stops))
       await expect(live.stop(code)).toContainText(text);
   });

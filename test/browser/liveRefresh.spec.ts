@@ -27,7 +27,7 @@ for (const [fault, cause] of Object.entries(FAULTS)) {
   });
 }
 
-test('offline shows the saved copy or "Connect to load", and reconnecting refreshes', async ({
+test('offline shows the saved copy or the timetable, and reconnecting refreshes', async ({
   live,
   page,
   context,
@@ -41,7 +41,7 @@ test('offline shows the saved copy or "Connect to load", and reconnecting refres
   await expect(live.header).toContainText('12 min late');
 
   await live.day('Day before').click();
-  await expect(live.notice('Connect to load')).toBeVisible();
+  await expect(live.header).toContainText('By timetableNo live report');
   await live.day('Yesterday').click();
   await expect(live.notice('Does not run on this day')).toContainText('Runs Tue, Wed, Sun');
 
@@ -98,6 +98,25 @@ test('polling stops when the run has ended, and Refresh still asks', async ({
   await expect.poll(polls).toBe(1);
 });
 
+test('hours from the traveller’s station, a refresh accepts an older copy', async ({
+  live,
+  page,
+}) => {
+  async function nextMaxAge(lateMin) {
+    live.report({ lateMin });
+    const refresh = page.waitForRequest(/\/live\?.*auto=1/);
+    await live.nextPoll();
+    return new URL((await refresh).url()).searchParams.get('maxAge');
+  }
+  await live.open();
+  expect(await nextMaxAge(5)).toBeNull();
+  await expect(live.header).toContainText('5 min late');
+  await live.stop('PNVL').click();
+  await page.getByRole('switch', { name: 'My stop' }).click();
+  await expect(live.header).toContainText('My stop');
+  expect(await nextMaxAge(6)).toBe('300');
+});
+
 test('a refresh does not move what is being read', async ({ live, page, clock, provider }) => {
   await clock.set('2025-10-07T23:54+05:30');
   await page.setViewportSize({ width: 360, height: 520 });
@@ -122,7 +141,7 @@ test('a slow reply never overwrites a newer query', async ({ live, page, provide
   await live.open({ lateMin: 12 });
   const release = provider.hang(/date=2025-10-05/);
   await live.day('Day before').click();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(live.header).toContainText('By timetableLooking for a report');
   await live.day('Today').click();
   const slowReply = page.waitForResponse(/date=2025-10-05/);
   release();

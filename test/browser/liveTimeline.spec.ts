@@ -53,7 +53,7 @@ test('"My stop" makes the header count down to it, also after reopening', async 
 
   live.report({ rows: { PNVL: { status: 'diverted' } } });
   await live.nextPoll();
-  await expect(live.notice('does not call at your stop, Panvel')).toBeVisible();
+  await expect(live.header).toContainText('Misses Panvel');
 });
 
 test('a stop leads to Alarm Setup with its station, train and date', async ({ live, page }) => {
@@ -112,6 +112,7 @@ test('the status is shared as plain text', async ({ live, page, context }) => {
     'Left Kota Jn at 11:07 · 12 min late',
     'Next station: Vadodara Jn · arrives about 17:42 · Platform 1, expected',
     'As of 7 Oct, 13:10 IST',
+    page.url(),
   ]);
 });
 

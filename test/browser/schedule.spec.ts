@@ -13,10 +13,10 @@ test('with no train it asks for one, and refuses four digits', async ({ page, pr
 
   await field.fill('१२ ९५१');
   await page.getByRole('button', { name: 'Show schedule' }).click();
-  await expect(page).toHaveURL('/schedule/12951');
+  await expect(page).toHaveURL('/schedule/12951?date=2027-01-07');
   await expect(stops(page)).toHaveCount(8);
-  await expect(page.getByText('No run under way')).toBeVisible();
-  expect(provider.calls.join()).not.toContain('/live');
+  await expect(page.getByRole('radio', { name: 'Today Upcoming' })).toBeChecked();
+  expect(provider.calls.join()).not.toContain('/live?date=2027-01-07');
 });
 
 test.describe('12432 running late', () => {

@@ -14,7 +14,10 @@ export const test = base.extend({
 
     function report(options = {}) {
       const data = wireLive({ at: istInstant(clock.now()), ...options });
-      provider.answer(new RegExp(`12432/live.*date=${data.startDate}`), { success: true, data });
+      provider.answer(new RegExp(`${data.trainNumber}/live.*date=${data.startDate}`), {
+        success: true,
+        data,
+      });
     }
 
     provider.answer(/trains\/12432$/, { success: true, data: wireSchedule() });
@@ -28,7 +31,7 @@ export const test = base.extend({
       async open(options) {
         report(options);
         await page.goto('/live/12432?date=2025-10-07');
-        await expect(header).toBeVisible();
+        await expect(header).toHaveAttribute('aria-busy', 'false');
         await expect(page.getByText(/^12432 · .* → /)).toBeVisible();
       },
       /** To just past the next poll, which is also past the life of the proxy's copy. */

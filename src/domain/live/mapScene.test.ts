@@ -1,10 +1,11 @@
 import { adaptSchedule, liveAt } from '@/test/live/adapted';
+import { routeAsRun } from '../run/routeAsRun';
 import { mapScene } from './mapScene';
 import { fitToFrame, withRoomForLabels } from './sketch';
 
 const FRAME = { width: 300, height: 400 };
 const sceneOf = async (options, zoom = 'whole') =>
-  mapScene(await liveAt('2025-10-07T13:10+05:30', options), (await adaptSchedule()).path, zoom);
+  mapScene(await liveAt('2025-10-07T13:10+05:30', options), await adaptSchedule(), zoom);
 
 test('a train that nobody has seen is not put on the map', async () => {
   expect(await sceneOf({ trackingMode: 'simulated' })).toMatchObject({ train: null, covered: [] });
@@ -13,6 +14,26 @@ test('a train that nobody has seen is not put on the map', async () => {
 test('a reported position is drawn where it is, even off the line', async () => {
   const coordinates = { lat: 24, lng: 77 };
   expect((await sceneOf({ currentLocation: { coordinates } })).train).toEqual(coordinates);
+});
+
+test('the traveller’s stations are labelled first', async () => {
+  const route = { ...(await adaptSchedule()), fromCode: 'MAO', toCode: 'QLN' };
+  const { landmarks } = mapScene(await liveAt('2025-10-07T13:10+05:30'), route, 'whole');
+  expect(landmarks.slice(0, 3)).toMatchObject([
+    { code: 'MAO', isOwn: true },
+    { code: 'QLN', isOwn: true },
+    { isOwn: false },
+  ]);
+});
+
+test('the line that a diverted train leaves is drawn as missed, not as travelled', async () => {
+  const schedule = await adaptSchedule();
+  const live = await liveAt('2025-10-09T01:00+05:30', { rows: { ALLP: { status: 'diverted' } } });
+  const { path } = routeAsRun(schedule, live);
+  const { covered, missed } = mapScene(live, { path, timetabledPath: schedule.path }, 'whole');
+  const codes = (places) => places.flatMap(({ code }) => code ?? []).join(' ');
+  expect(codes(covered)).toMatch(/MAO ERS QLN$/);
+  expect(missed.map(codes)).toEqual(['ERS ALLP', 'ALLP KYJ QLN']);
 });
 
 test.each(['whole', 'near'])('the %s view fills the frame up to its margin', async (zoom) => {

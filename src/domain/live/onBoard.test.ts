@@ -2,9 +2,10 @@ import { adaptSchedule, liveAt, stopOf } from '@/test/live/adapted';
 import { rajdhani, wireSchedule } from '@/test/live/wireTrain';
 import { istClock } from '../time';
 import { bestArrival } from '../run/bestTimes';
-import { riddenStartDate, statusOnBoard } from './onBoard';
+import { statusOnBoard } from './onBoard';
 import { positionAtKm } from '../run/path';
 import { kmToGo, runPhase } from '../run/progress';
+import { runStatus } from '../run/status';
 import { NEW_RIDE, withFix } from './ride';
 
 let schedule;
@@ -21,8 +22,13 @@ const fixAt = (dayAndClock, km, extra = {}) => ({
 });
 const rideOf = (...fixes) =>
   fixes.reduce((ride, fix) => withFix(ride, fix, schedule.path), NEW_RIDE);
-const statusAt = (fix, report = null) =>
-  statusOnBoard(schedule, '2025-10-07', rideOf(fix).reading, report);
+const statusOf = (route, reading, report = null) =>
+  statusOnBoard(
+    route,
+    runStatus({ startDate: '2025-10-07', schedule: route, report }, reading.atMs),
+    reading,
+  );
+const statusAt = (fix, report = null) => statusOf(schedule, rideOf(fix).reading, report);
 
 describe('following the phone', () => {
   test('speed is the phone’s own, or else worked out from its trail', () => {
@@ -76,7 +82,7 @@ describe('the status from the saved route alone', () => {
     ['07T05:00', 0, 'yetToStart', 0],
     ['07T06:30', 0.2, 'yetToStart', 14],
     ['07T10:50', 458.3, 'atStation', 0],
-    ['07T11:10', 457.8, 'atStation', 15],
+    ['07T11:10', 457.8, 'atStation', 25],
     ['09T02:00', 2846, 'arrived', 10],
     ['07T09:00', 2000, 'running', null],
   ])('on %s at km %d it is %s with a delay of %s', (when, km, phase, delayMin) => {
@@ -94,14 +100,28 @@ describe('the status from the saved route alone', () => {
   });
 });
 
-test.each([
-  ['moves to yesterday’s on the second day', '2025-10-08', null, 1905, '2025-10-07'],
-  ['moves to today’s on the first', '2025-10-07', null, 300, '2025-10-08'],
-  ['stays when it is known to be a day late', '2025-10-07', 1430, 300, '2025-10-07'],
-  ['stays while waiting at the origin', '2025-10-12', null, 0, '2025-10-12'],
-])('the run on screen %s', (_, startDate, delayMin, km, expected) => {
-  const { reading } = rideOf(fixAt('08T09:40', km));
-  expect(riddenStartDate(schedule, { startDate, delayMin }, reading)).toBe(expected);
+describe('at a halt due from 10:45 to 10:55', () => {
+  const approaching = (when) => [when, 457, { speedKmh: 40 }];
+  const standing = (when) => [when, 458, { speedKmh: 1 }];
+
+  test.each([
+    ['seen to come in', [approaching('07T10:51'), standing('07T10:52')], 7],
+    ['seen to come in early', [approaching('07T10:29'), standing('07T10:30')], -15],
+    ['through its halt', [standing('07T11:49'), standing('07T11:58')], 64],
+    ['held beyond it', [standing('07T11:49'), standing('07T12:15')], 80],
+    ['early, and then held', [standing('07T10:30'), standing('07T11:00')], 5],
+  ])('a train %s', (_, fixes, delayMin) => {
+    const { reading } = rideOf(...fixes.map((fix) => fixAt(...fix)));
+    expect(statusOf(schedule, reading).delayMin).toBe(delayMin);
+  });
+});
+
+test('a train 45 min early and 6 km out is minutes away, and on time after that', () => {
+  const live = statusAt(fixAt('07T09:56', 452, { speedKmh: 90 }));
+  const arrivals = ['KOTA', 'BRC'].map((code) =>
+    istClock(bestArrival(live, stopOf(live, code)).atMs),
+  );
+  expect(arrivals).toEqual(['10:00', '17:30']);
 });
 
 describe('a local that goes out and back', () => {
@@ -117,7 +137,7 @@ describe('a local that goes out and back', () => {
   test('is timed against the nearer of two close halts', async () => {
     const route = await local();
     const { reading } = withFix(NEW_RIDE, fixAtLat('07T08:36', 20.188), route.path, 20);
-    expect(statusOnBoard(route, '2025-10-07', reading, null).delayMin).toBe(0);
+    expect(statusOf(route, reading).delayMin).toBe(0);
   });
 
   test('is on its way back when it was reported so while the phone slept', async () => {

@@ -13,6 +13,8 @@ export interface PhoneFix extends Position {
 
 export interface RideReading extends Position, Sighting {
   speed: Speed | null;
+  /** Null while the train moves. Unless its start was seen, it may be older than `sinceMs`. */
+  standstill: { sinceMs: number; km: number; isStartSeen: boolean } | null;
 }
 
 /** What the phone's own fixes say of a traveller who claims to be on the train. */
@@ -29,12 +31,21 @@ const TRAIL_MS = 3 * MINUTE_MS;
 const SHORTEST_SPAN_MS = 20 * SECOND_MS;
 /** A fix can wander this far, beyond its stated accuracy, with the train standing still. */
 const WANDER_KM = 1;
+const WALKING_PACE_KMH = 10;
 
 function speedOf(fix: PhoneFix, since: Sighting | undefined, now: Sighting): Speed | null {
   if (fix.speedKmh) return { kmh: Math.round(fix.speedKmh), isApproximate: false };
   // Android says 0 for "not measured" too, so the trail has to confirm a standstill.
   if (!since || now.atMs - since.atMs < SHORTEST_SPAN_MS) return null;
   return approximately(Math.max(0, averageKmh(since, now)));
+}
+
+function standstillOf(ride: Ride, now: Sighting, speed: Speed | null): RideReading['standstill'] {
+  if ((speed?.kmh ?? 0) > WALKING_PACE_KMH) return null;
+  const last = ride.status === 'onRoute' ? ride.reading : null;
+  if (last?.standstill && Math.abs(now.km - last.standstill.km) <= WANDER_KM) return last.standstill;
+  const isStartSeen = last !== null && !last.standstill && now.atMs - last.atMs <= TRAIL_MS;
+  return { sinceMs: now.atMs, km: now.km, isStartSeen };
 }
 
 /** `reportedKm`, where the provider last saw the train, picks the pass of a doubled track after a gap. */
@@ -69,10 +80,11 @@ export function withFix(
     before.findLast(({ atMs }) => now.atMs - atMs >= MINUTE_MS) ?? before[0],
     now,
   );
-  return { status: 'onRoute', trail, reading: { ...now, lat: fix.lat, lng: fix.lng, speed } };
+  const standstill = standstillOf(ride, now, speed);
+  return { status: 'onRoute', trail, reading: { ...now, lat: fix.lat, lng: fix.lng, speed, standstill } };
 }
 
-/** The phone's reading, unless it has lost the sky and the provider has seen the train since. */
+/** The phone's reading, unless its fixes have stopped and the provider has seen the train since. */
 export function leadingReading(ride: Ride | null, report: LiveStatus | null): RideReading | null {
   if (ride?.status !== 'onRoute') return null;
   const reportedMs = report?.isTracked && report.updatedAt ? Date.parse(report.updatedAt) : 0;

@@ -3,14 +3,16 @@ import type { PathPoint } from '../records/schedule';
 import { daysBetween, istDate } from '../time';
 import { bestArrival, bestDeparture, type BestTime } from '../run/bestTimes';
 import { fractionBetween } from '../run/path';
-import { lastPassedStop, nextStop, standingStop, stopId, trainKm } from '../run/progress';
+import { lastPassedStop, nextStop, standingStop, trainKm } from '../run/progress';
+import { byCall } from '../run/calls';
+import { legFinder } from '../run/routeAsRun';
 
 /** At the end of a run there is nothing ahead to fill the screen. */
 const SHOWN_BEFORE_TERMINUS = 2;
 
 interface RowBase {
   key: string;
-  /** The train has covered the line at the top of this row. */
+  /** The train was seen to cover the line at the top of this row. */
   isReached: boolean;
 }
 
@@ -34,20 +36,6 @@ export type TimelineRow =
   /** `fraction` of the way from the row above to the row below; null while standing above. */
   | (RowBase & { kind: 'train'; fraction: number | null });
 
-/** The places passed after each halt. A leg that is not the timetable's, being diverted, has none. */
-function passingPlaces(stops: LiveStop[], path: PathPoint[]): PathPoint[][] {
-  const legs = new Map<string, PathPoint[]>();
-  let fromIndex = 0;
-  path.forEach((point, index) => {
-    if (!point.isHalt) return;
-    legs.set(`${path[fromIndex]?.code} ${point.code}`, path.slice(fromIndex + 1, index));
-    fromIndex = index;
-  });
-  return stops.map(
-    (stop, index) => legs.get(`${stop.stationCode} ${stops[index + 1]?.stationCode}`) ?? [],
-  );
-}
-
 function shownTime(live: LiveStatus, stop: LiveStop) {
   const isDeparture = stop.actArr === null && (stop.schArr === null || stop.actDep !== null);
   return { isDeparture, time: (isDeparture ? bestDeparture : bestArrival)(live, stop) };
@@ -57,7 +45,7 @@ function shownTime(live: LiveStatus, stop: LiveStop) {
 function withTrain(live: LiveStatus, from: LiveStop, to: LiveStop, places: PathPoint[]) {
   const km = trainKm(live);
   const isStanding = from.progress === 'here';
-  const passedCount = isStanding ? 0 : places.filter((place) => place.km <= km).length;
+  const passedCount = isStanding || !live.isTracked ? 0 : places.filter((place) => place.km <= km).length;
   const fraction = fractionBetween(
     places[passedCount - 1]?.km ?? from.distanceKm,
     places[passedCount]?.km ?? to.distanceKm,
@@ -66,8 +54,8 @@ function withTrain(live: LiveStatus, from: LiveStop, to: LiveStop, places: PathP
   const rows = placeRows(places, passedCount);
   rows.splice(passedCount, 0, {
     kind: 'train',
-    key: `train after ${stopId(from)} ${passedCount}`,
-    isReached: !isStanding,
+    key: `train after ${from.stationCode} ${passedCount}`,
+    isReached: live.isTracked && !isStanding,
     fraction: isStanding ? null : fraction,
   });
   return rows;
@@ -86,28 +74,29 @@ function reachedStopIndex(live: LiveStatus): number {
   const reached = standingStop(live) ?? lastPassedStop(live);
   if (!reached) return -1;
   const km = trainKm(live);
-  return live.stops.findLastIndex(
-    (stop) => stop === reached || (stop.progress === 'skipped' && stop.distanceKm < km),
-  );
+  let index = live.stops.indexOf(reached);
+  const isLeftBehind = (stop?: LiveStop) => stop?.progress === 'skipped' && stop.distanceKm < km;
+  while (isLeftBehind(live.stops[index + 1])) index++;
+  return index;
 }
 
-/** `unfolded` holds the ids of the stops whose passing places are shown. */
+/** `unfolded` holds the calls whose passing places are shown. */
 export function timelineRows(
   live: LiveStatus,
   path: PathPoint[],
   unfolded: ReadonlySet<string>,
 ): TimelineRow[] {
-  const passing = passingPlaces(live.stops, path);
+  const findLeg = legFinder(path);
   const reachedIndex = reachedStopIndex(live);
   const isOnALeg = live.runState !== 'notStarted' && nextStop(live) !== undefined;
   let shownDate = live.startDate;
 
-  return live.stops.flatMap((stop, index) => {
-    const key = stopId(stop);
-    const isReached = index <= reachedIndex;
+  return [...byCall(live.stops)].flatMap(([key, stop], index) => {
+    const isReached = live.isTracked && index <= reachedIndex;
     const { time, isDeparture } = shownTime(live, stop);
     const following = live.stops[index + 1];
-    const places = unfolded.has(key) ? (passing[index] ?? []) : [];
+    const passing = findLeg(stop, following)?.slice(1, -1) ?? [];
+    const places = unfolded.has(key) ? passing : [];
     const rows: TimelineRow[] = [];
 
     const date = time ? istDate(time.atMs) : shownDate;
@@ -123,7 +112,7 @@ export function timelineRows(
       stop,
       time,
       isDeparture,
-      passingCount: passing[index]?.length ?? 0,
+      passingCount: passing.length,
       isUnfolded: places.length > 0,
       isFirst: index === 0,
       isLast: !following,
@@ -132,7 +121,7 @@ export function timelineRows(
     return rows.concat(
       hasTrain
         ? withTrain(live, stop, following, places)
-        : placeRows(places, index < reachedIndex ? places.length : 0),
+        : placeRows(places, isReached && index < reachedIndex ? places.length : 0),
     );
   });
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { currentCodeSchema } from '../stations/currentStationInput';
 import { dateSchema, instantSchema } from './reply';
-import { coachOrdersSchema, scheduleStopSchema } from './schedule';
+import { coachOrdersSchema, pathPointSchema, scheduleStopSchema } from './schedule';
 
 const liveStopSchema = scheduleStopSchema.extend({
   /** `skipped`: this run is diverted past the stop, or cancelled there. */
@@ -20,6 +20,8 @@ export const liveStatusSchema = z.object({
   /** False when the provider has no real position, only the timetable. */
   isTracked: z.boolean(),
   isDiverted: z.boolean(),
+  /** The places of the other line, halts or not. */
+  diversion: z.array(pathPointSchema).optional(),
   /** The railway can announce this before it names the new time. */
   isRescheduled: z.boolean().optional(),
   /** The new departure from the origin. */

@@ -31,7 +31,7 @@ export const ENGINE = 'ENG';
 export const coachOrdersSchema = z.array(z.array(z.string()));
 
 /** A place the train halts at or passes. */
-const pathPointSchema = z.object({
+export const pathPointSchema = z.object({
   code: currentCodeSchema,
   name: z.string(),
   km: z.number(),

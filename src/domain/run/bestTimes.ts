@@ -1,6 +1,6 @@
 import type { LiveStatus, LiveStop } from '../records/live';
 import { scheduledArrivalMs, scheduledDepartureMs } from './stopTimes';
-import { MINUTE_MS, minutesBetween } from '../time';
+import { clockMinutesBetween, MINUTE_MS } from '../time';
 
 export interface BestTime {
   atMs: number;
@@ -53,7 +53,7 @@ function bestTime(
   if (atMs === null) {
     return scheduledMs === null ? null : { atMs: scheduledMs, basis: 'timetable', delayMin: null };
   }
-  const delayMin = scheduledMs === null ? null : minutesBetween(scheduledMs, atMs);
+  const delayMin = scheduledMs === null ? null : clockMinutesBetween(scheduledMs, atMs);
   return { atMs, basis: actual === null ? 'forecast' : 'actual', delayMin };
 }
 

@@ -130,5 +130,6 @@ export function likeliestRun(schedule: Schedule, clues: Clues, nowMs: number) {
   const doubt = fits
     .slice(fits.findLastIndex(({ isSeenGone }) => isSeenGone) + 1)
     .findLast((fit) => fit.mayBeLate && best && inOrder({ ...fit, remotenessMs: 0 }, best) <= 0);
-  return { startDate: best?.run.startDate ?? today, doubtDate: doubt?.run.startDate ?? null };
+  const fallbackDate = (isRiding && clues.markedDates?.[0]) || today;
+  return { startDate: best?.run.startDate ?? fallbackDate, doubtDate: doubt?.run.startDate ?? null };
 }

@@ -1,6 +1,6 @@
 import { adaptSchedule } from '@/test/live/adapted';
 import { fourDays, october, overnight, reported, scheduleOf } from '@/test/live/trains';
-import { runChoices, runsToCome } from './nearbyRuns';
+import { runChoices, runDaysAround, runsToCome } from './nearbyRuns';
 
 const summary = (choices) =>
   choices
@@ -37,4 +37,13 @@ test('the runs to come leave out rest days, and reach a weekly train’s next ru
   expect(summary(runsToCome(await adaptSchedule(), { toCode: 'KOTA' }, october('09T12:00')))).toBe(
     '08 overdue, 12 upcoming, 14 upcoming, 15 upcoming',
   );
+});
+
+test('the runs offered for a refused day never include it', async () => {
+  const { runDays } = (await adaptSchedule()).train;
+  expect(runDaysAround(runDays, '2025-10-08', october('09T12:00'))).toEqual({
+    latest: '2025-10-07',
+    next: '2025-10-12',
+  });
+  expect(runDaysAround(Array(7).fill(false), '2025-10-09', october('09T12:00'))).toEqual({});
 });

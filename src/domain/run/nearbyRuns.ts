@@ -1,5 +1,5 @@
 import type { Schedule } from '../records/schedule';
-import { mayRunOn } from '../runDays';
+import { mayRunOn, runsOn } from '../runDays';
 import { addDays, DAY_MS, HOUR_MS, istDate, istMoment, MINUTE_MS } from '../time';
 import { journeyTimes, type Ends, type JourneyTimes } from './journey';
 import { LONGEST_DELAY_MS } from './run';
@@ -50,6 +50,18 @@ const datesAround = (nowMs: number, daysBack: number, daysAhead = 0) =>
 /** The day before yesterday, yesterday and today. */
 export const usualStartDates = (nowMs: number) => datesAround(nowMs, 2);
 
+/** The train's last run day up to today and its next after, other than a date that was refused. */
+export function runDaysAround(runDays: readonly boolean[], refusedDate: string, nowMs: number) {
+  const dates = datesAround(nowMs, DAYS_AHEAD, DAYS_AHEAD).filter(
+    (date) => date !== refusedDate && runsOn(runDays, date),
+  );
+  const today = istDate(nowMs);
+  return {
+    latest: dates.findLast((date) => date <= today),
+    next: dates.find((date) => date > today),
+  };
+}
+
 /** Stations that the route lacks give way to its ends. */
 export function runOn(
   { train, stops }: Route,
@@ -93,10 +105,14 @@ export function runChoices(route: Route, known: Choosing, nowMs: number) {
   return withChosenRun([...earlier, ...usualStartDates(nowMs)], route, known, nowMs);
 }
 
-/** The chosen run and those that may yet bring the traveller to their station, oldest first. */
+/** The runs yet to reach the traveller's station, the last that is overdue, and the chosen one. */
 export function runsToCome(route: Route, known: Choosing, nowMs: number) {
-  const dates = runsAround(route, known, nowMs)
-    .filter(({ runs, state, times }) => runs && (!isOver(state.stage) || times.arrivesAtMs > nowMs))
+  const open = runsAround(route, known, nowMs).filter(
+    ({ runs, state, times }) => runs && (!isOver(state.stage) || times.arrivesAtMs > nowMs),
+  );
+  const lastOverdue = open.findLast(({ state }) => state.stage === 'overdue');
+  const dates = open
+    .filter((run) => run.state.stage !== 'overdue' || run === lastOverdue)
     .slice(0, MOST_RUNS_LISTED)
     .map(({ startDate }) => startDate);
   return withChosenRun(dates, route, known, nowMs);

@@ -1,6 +1,5 @@
 import { clamp } from '../clamp';
 import type { LiveStatus, LiveStop } from '../records/live';
-import type { ScheduleStop } from '../records/schedule';
 import { minutesBetween } from '../time';
 import { bestDeparture } from './bestTimes';
 
@@ -9,13 +8,9 @@ type RunPhase =
 
 /** Reports come every few minutes. Past this age the train is likely to be somewhere else. */
 const OLD_REPORT_MIN = 10;
-const FORECAST_USABLE_MIN = 60;
 
 export const isOldReport = (asOfMs: number, nowMs: number) =>
   minutesBetween(asOfMs, nowMs) > OLD_REPORT_MIN;
-
-/** Names a stop across replies, which `seq` cannot, and tells two calls at one station apart. */
-export const stopId = (stop: ScheduleStop) => `${stop.stationCode} ${stop.schArr ?? stop.schDep}`;
 
 export const standingStop = ({ stops }: LiveStatus) =>
   stops.find((stop) => stop.progress === 'here');
@@ -71,10 +66,6 @@ export function staleReportMin(live: LiveStatus, nowMs: number): number | null {
   const asOfMs = Date.parse(live.updatedAt);
   return isOldReport(asOfMs, nowMs) ? minutesBetween(asOfMs, nowMs) : null;
 }
-
-/** Too old to count down from, or to say whether the run is still on. */
-export const isOutdated = (live: LiveStatus, nowMs: number) =>
-  (staleReportMin(live, nowMs) ?? 0) > FORECAST_USABLE_MIN;
 
 /** The train's place is a real and recent one. */
 export const isSeenNow = (live: LiveStatus, nowMs: number) =>

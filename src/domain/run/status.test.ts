@@ -1,4 +1,5 @@
 import { listedAs, october, overnight, reported, scheduleOf } from '@/test/live/trains';
+import { bestArrival } from './bestTimes';
 import { disruptionOf, missedEnd } from './disruption';
 import { seenAtKm } from './progress';
 import { runStatus } from './status';
@@ -55,4 +56,10 @@ test.each([
   expect(await statusAt(now, { report, listed: listedAs('cancelled') })).toMatchObject({
     runState,
   });
+});
+
+test('03:59:45 against 03:15 is 44 min late, at the stop and for the run', async () => {
+  const rows = { KOTA: { actualArrival: '2025-10-09T03:59:45+05:30' } };
+  const status = await reported(overnight, '08', '09T04:01', { lateMin: 45, rows });
+  expect([status.delayMin, bestArrival(status, status.stops[3]).delayMin]).toEqual([44, 44]);
 });

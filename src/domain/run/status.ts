@@ -4,7 +4,7 @@ import type { LiveStatus, LiveStop } from '../records/live';
 import type { Provenance } from '../records/reply';
 import type { Schedule } from '../records/schedule';
 import { istInstant, MINUTE_MS } from '../time';
-import { bestDeparture } from './bestTimes';
+import { bestArrival, bestDeparture } from './bestTimes';
 import { runPhase, seenAtKm } from './progress';
 import { scheduledDepartureMs } from './stopTimes';
 
@@ -107,7 +107,7 @@ function byTheClock(live: LiveStatus, nowMs: number): LiveStatus {
   const stops = live.stops.map((stop): LiveStop =>
     stop.progress === 'skipped' ? stop : { ...stop, progress: 'ahead' },
   );
-  const unseen: LiveStatus = { ...live, runState: 'unknown', stops };
+  const unseen: LiveStatus = { ...live, runState: 'unknown', isTracked: false, delayMin: null, stops };
   const gone = stops
     .filter(({ progress }) => progress !== 'skipped')
     .slice(0, -1)
@@ -120,6 +120,13 @@ function byTheClock(live: LiveStatus, nowMs: number): LiveStatus {
       index <= goneIndex && stop.progress === 'ahead' ? { ...stop, progress: 'passed' } : stop,
     ),
   };
+}
+
+/** The provider rounds its delay, which can put it a minute above what the times on show give. */
+function delayByTheClock(live: LiveStatus) {
+  const last = live.stops.findLast((stop) => stop.actArr ?? stop.actDep);
+  const shownMin = last && (last.actDep ? bestDeparture : bestArrival)(live, last)?.delayMin;
+  return live.delayMin !== null && shownMin === live.delayMin - 1 ? shownMin : live.delayMin;
 }
 
 interface Known {
@@ -140,11 +147,12 @@ export function runStatus(
   const live = listed ? withListed(base, listed, schedule) : base;
 
   if (live.runState !== 'cancelled' && (!live.isTracked || runPhase(live) === 'untracked')) {
-    return { ...byTheClock(live, nowMs), isTracked: false, source: 'timetable', asOfMs: null };
+    return { ...byTheClock(live, nowMs), source: 'timetable', asOfMs: null };
   }
   const asOf = live.updatedAt ?? report?.fetchedAt;
   return {
     ...(live.runState === 'notStarted' ? atItsStart(live) : live),
+    delayMin: delayByTheClock(live),
     source: 'report',
     asOfMs: asOf ? Date.parse(asOf) : null,
   };

@@ -2,22 +2,12 @@ import { fetchSchedule } from '@/proxy/providers/railradar/schedule';
 import { adaptSchedule, liveAt } from '@/test/live/adapted';
 import { describeWith } from '@/test/support/describeWith';
 import { recordedReply } from '@/test/support/needs';
-import { currentStartDate, scheduleRows } from './table';
+import { scheduleRows } from './table';
 
 const AFTER_ALLP = '2025-10-09T00:30:00+05:30';
 const rowOf = (rows, code) => rows.find(({ stop }) => stop.stationCode === code);
 const rowsAt = async (options) =>
   scheduleRows((await adaptSchedule()).stops, await liveAt(AFTER_ALLP, options));
-
-test.each([
-  ['2025-10-07T06:00', null],
-  ['2025-10-07T12:00', '2025-10-07'],
-  ['2025-10-09T12:00', '2025-10-08'],
-  ['2025-10-11T12:00', null],
-])('at %s the current run of 12432 is that of %s', async (now, startDate) => {
-  const { train } = await adaptSchedule();
-  expect(currentStartDate(train, Date.parse(`${now}+05:30`))).toBe(startDate);
-});
 
 test('a passed stop has its actual time and a stop ahead only a forecast', async () => {
   const rows = await rowsAt({ lateMin: 102, rows: { QLN: { platform: '4' } } });
@@ -26,7 +16,10 @@ test('a passed stop has its actual time and a stop ahead only a forecast', async
     basis: 'actual',
     delayMin: 102,
   });
-  expect(rowOf(rows, 'QLN')).toMatchObject({ arrival: { basis: 'forecast' }, platform: '4' });
+  expect(rowOf(rows, 'QLN')).toMatchObject({
+    arrival: { basis: 'forecast' },
+    liveStop: { platform: '4' },
+  });
 });
 
 test('an untracked run adds no times', async () => {
@@ -49,7 +42,7 @@ test('two calls at one station keep their own reports', async () => {
     ...live,
     stops: looped(live.stops),
   });
-  expect(rows.slice(1, 3).map(({ platform }) => platform)).toEqual(['8', '9']);
+  expect(rows.slice(1, 3).map(({ liveStop }) => liveStop.platform)).toEqual(['8', '9']);
 });
 
 describeWith('../shared')('recorded schedules', () => {
