@@ -8,7 +8,7 @@ import { runChoices, runsAround } from '@/src/domain/run/nearbyRuns';
 import { hasEnded } from '@/src/domain/run/progress';
 import { runStatus, type RunStatus } from '@/src/domain/run/status';
 import { mayRunOn } from '@/src/domain/runDays';
-import { istMoment, MINUTE_MS } from '@/src/domain/time';
+import { istMoment, MINUTE_MS, wholeMinute } from '@/src/domain/time';
 import { savedReports } from '@/src/queries/findRun';
 import { routeQuery } from '@/src/queries/routeQuery';
 import { useDisruptions } from './useDisruptions';
@@ -38,7 +38,7 @@ export function useJourney(
 ) {
   const { trainNumber } = link;
   const nowMs = useNow();
-  const minuteMs = nowMs - (nowMs % MINUTE_MS);
+  const minuteMs = wholeMinute(nowMs);
   // The route is asked for until it is saved, as it will be needed with no signal.
   const route = useRailQuery(
     routeQuery(trainNumber, link.startDate ?? link.boardingDate ?? undefined),
@@ -89,7 +89,11 @@ export function useJourney(
   const reports = useMemo(() => {
     if (!schedule) return NO_REPORTS;
     const others = runsAround(schedule, { reports: saved }, minuteMs).flatMap((other) => {
-      const known = { ...other, report: other.status, listed: findListed({ ...other, trainNumber }) };
+      const known = {
+        ...other,
+        report: other.status,
+        listed: findListed({ ...other, trainNumber }),
+      };
       return ((known.report ?? known.listed) && runStatus({ ...known, schedule }, minuteMs)) ?? [];
     });
     return status ? [status, ...others] : others;

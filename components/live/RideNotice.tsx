@@ -12,18 +12,17 @@ import type { Ride } from '@/src/domain/live/ride';
 
 type State = Ride['status'] | PositionTrouble | 'diverted';
 
-const MESSAGES: Record<State, [Status, title: TextKey, hint: TextKey]> =
-  {
-    onRoute: ['good', 'live_ride_on', 'live_ride_on_hint'],
-    searching: ['neutral', 'live_ride_searching', 'live_ride_window_hint'],
-    weakSignal: ['warning', 'live_ride_weak', 'live_ride_window_hint'],
-    offRoute: ['warning', 'live_ride_off_route', 'live_ride_off_route_hint'],
-    diverted: ['warning', 'live_ride_diverted', 'live_ride_diverted_hint'],
-    wrongWay: ['warning', 'live_ride_wrong_way', 'live_ride_wrong_way_hint'],
-    noPath: ['warning', 'live_ride_no_path', 'live_ride_no_path_hint'],
-    denied: ['bad', 'live_ride_denied', 'live_ride_denied_hint'],
-    unavailable: ['warning', 'live_ride_unavailable', 'live_ride_unavailable_hint'],
-  };
+const MESSAGES: Record<State, [Status, title: TextKey, hint: TextKey]> = {
+  onRoute: ['good', 'live_ride_on', 'live_ride_on_hint'],
+  searching: ['neutral', 'live_ride_searching', 'live_ride_window_hint'],
+  weakSignal: ['warning', 'live_ride_weak', 'live_ride_window_hint'],
+  offRoute: ['warning', 'live_ride_off_route', 'live_ride_off_route_hint'],
+  diverted: ['warning', 'live_ride_diverted', 'live_ride_diverted_hint'],
+  wrongWay: ['warning', 'live_ride_wrong_way', 'live_ride_wrong_way_hint'],
+  noPath: ['warning', 'live_ride_no_path', 'live_ride_no_path_hint'],
+  denied: ['bad', 'live_ride_denied', 'live_ride_denied_hint'],
+  unavailable: ['warning', 'live_ride_unavailable', 'live_ride_unavailable_hint'],
+};
 
 /** Says whether the status on screen is the phone's own, and if not, why not. */
 export function RideNotice({ run }: { run: LiveRun }) {

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { PinOpenJourney } from '@/components/shared/PinOpenJourney';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
@@ -97,7 +98,9 @@ export function Timeline({ run, header, footer, onOpenStop, ...links }: Props) {
               foldCount={foldCount}
               onUnfold={() => setShowsEarlier(true)}
               {...links}
-            />
+            >
+              <PinOpenJourney journey={run} isIcon />
+            </TimelineHead>
           </View>
         </Column>
       }

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EarlierStops } from '@/components/shared/EarlierStops';
 import { Icon } from '@/components/ui/Icon';
@@ -17,9 +18,12 @@ interface Props {
   onUnfold: () => void;
   onShare: () => void;
   onOpenSchedule: () => void;
+  /** More actions. */
+  children?: ReactNode;
 }
 
-export function TimelineHead({ stopCount, foldCount, onUnfold, onShare, onOpenSchedule }: Props) {
+export function TimelineHead(props: Props) {
+  const { stopCount, foldCount, onUnfold, onShare, onOpenSchedule, children } = props;
   const { t } = useWording();
   return (
     <Row wrap justify="space-between" style={styles.head}>
@@ -30,7 +34,8 @@ export function TimelineHead({ stopCount, foldCount, onUnfold, onShare, onOpenSc
           {t('live_stops', { count: stopCount })}
         </Text>
       )}
-      <Row gap="xs">
+      <Row style={styles.actions}>
+        {children}
         <IconButton variant="bare" icon={Share2} label={t('share')} onPress={onShare} />
         <Tappable onPress={onOpenSchedule} style={styles.link}>
           <Text variant="caption" weight="semibold">
@@ -44,6 +49,7 @@ export function TimelineHead({ stopCount, foldCount, onUnfold, onShare, onOpenSc
 }
 
 const styles = StyleSheet.create({
-  head: { paddingLeft: space.sm, rowGap: 0 },
+  head: { paddingLeft: space.sm, rowGap: 0, columnGap: 0 },
+  actions: { columnGap: 0 },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -24,5 +24,7 @@ test.each([
   const markers = screen.getByLabelText('Map of the route').findAllByType('MapMarker');
   const atKota = { latitude: 25.224, longitude: 75.881 };
   const myStop = { latitude: 15.268, longitude: 73.971 };
-  expect(markers.map((marker) => marker.props.coordinate)).toEqual(hasTiles ? [myStop, atKota] : []);
+  expect(markers.map((marker) => marker.props.coordinate)).toEqual(
+    hasTiles ? [myStop, atKota] : [],
+  );
 });

@@ -2,7 +2,14 @@ import type { TextKey } from '@/constants/i18n';
 import type { LiveStop } from '@/src/domain/records/live';
 import { bestArrival, bestDeparture, type BestTime } from '@/src/domain/run/bestTimes';
 import { ownTime, type OwnStops } from '@/src/domain/run/ownStops';
-import { isOnItsWay, isSeenNow, kmToGo, nextStop, standingStop } from '@/src/domain/run/progress';
+import {
+  isOnItsWay,
+  isSeenNow,
+  kmToGo,
+  lastPassedStop,
+  nextStop,
+  standingStop,
+} from '@/src/domain/run/progress';
 import type { RunStatus } from '@/src/domain/run/status';
 import { minutesBetween } from '@/src/domain/time';
 import { callWords, type WordingContext } from '@/src/wording/runWording';
@@ -164,7 +171,8 @@ export function headline(live: RunStatus, own: OwnStops, words: WordingContext):
   const context = { ...words, live, own };
   const { t } = words.wording;
   const here = standingStop(live);
-  const stop = own.leading ?? here ?? nextStop(live);
+  const stop =
+    own.leading ?? here ?? (live.runState === 'arrived' ? lastPassedStop : nextStop)(live);
   if (live.runState === 'cancelled') {
     const notes = [t('live_cancelled_hint')];
     return { lead: originLine(live, context), title: t('live_cancelled'), notes };

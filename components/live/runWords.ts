@@ -13,8 +13,12 @@ export function originLine(live: LiveStatus, context: WordingContext, from = liv
 }
 
 /** Of a run that has not left. */
-export function startWords(live: LiveStatus, { wording: { t, clock, moment }, nowMs }: WordingContext) {
-  if (live.rescheduledTo) return t('run_rescheduled_to', { time: moment(live.rescheduledTo, nowMs) });
+export function startWords(
+  live: LiveStatus,
+  { wording: { t, clock, moment }, nowMs }: WordingContext,
+) {
+  if (live.rescheduledTo)
+    return t('run_rescheduled_to', { time: moment(live.rescheduledTo, nowMs) });
   if (runPhase(live) === 'rescheduled') return t('run_rescheduled_untimed');
   const dueOut = standingStop(live)?.schDep;
   return dueOut ? t('live_yet_to_start', { time: clock(dueOut) }) : t('live_yet_to_start_untimed');

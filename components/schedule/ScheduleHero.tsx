@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { DelayBadge } from '@/components/shared/DelayBadge';
 import { DisruptionNotice } from '@/components/shared/DisruptionNotice';
-import { TrainOutline } from '@/components/shared/TrainOutline';
 import { Badge } from '@/components/ui/Badge';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Row } from '@/components/ui/Layout';
@@ -16,6 +15,7 @@ import { journeySummary } from '@/src/domain/run/journey';
 import { ownStops, ownTime } from '@/src/domain/run/ownStops';
 import type { Platform } from '@/src/domain/run/platforms';
 import { callWords, shortPlatform } from '@/src/wording/runWording';
+import { TrainOutline } from './TrainOutline';
 
 interface Props {
   journey: OpenJourney;
@@ -33,7 +33,7 @@ export function ScheduleHero({ journey, schedule, platforms }: Props) {
     <HeroCard testID="schedule-hero" style={styles.hero}>
       <DisruptionNotice disruption={journey.disruption} ends={journey.ends} />
       <OwnStation journey={journey} platforms={platforms} />
-      <TrainOutline train={train} showsClasses={train.classes !== null} />
+      <TrainOutline train={train} />
       {!isFromOrigin && !train.runDays.every(Boolean) && (
         <Text variant="caption" tone="quiet">
           {t('schedule_run_days_at', { station: stationName(train.fromCode, train.fromName) })}

@@ -7,6 +7,7 @@ import type { OpenJourney } from '@/hooks/useJourney';
 import { useWording } from '@/hooks/useWording';
 import type { Schedule, ScheduleStop } from '@/src/domain/records/schedule';
 import type { Ends } from '@/src/domain/run/journey';
+import { PinOpenJourney } from './PinOpenJourney';
 import { RunList } from './RunList';
 import { StationPicker } from './StationPicker';
 
@@ -41,7 +42,13 @@ export function JourneySheet({ journey, schedule, onClose }: Props) {
   );
 
   return (
-    <Sheet visible title={t('run_my_stations')} subtitle={t('run_my_stations_hint')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('run_my_stations')}
+      subtitle={t('run_my_stations_hint')}
+      onClose={onClose}
+      footer={<PinOpenJourney journey={journey} />}
+    >
       <Column>
         {picker('fromCode', t('run_boarding_at'), stops.slice(0, -1))}
         {picker('toCode', t('run_getting_off_at'), stops.slice(1))}

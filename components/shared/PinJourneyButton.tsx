@@ -43,7 +43,7 @@ export function PinJourneyButton({ legs, isIcon }: { legs: PlannedLeg[]; isIcon?
   return (
     <>
       {isIcon ? (
-        <IconButton {...shared} variant={isSaved ? 'filled' : 'outlined'} />
+        <IconButton {...shared} variant={isSaved ? 'filled' : 'bare'} />
       ) : (
         <Button {...shared} size="large" variant={isSaved ? 'secondary' : 'primary'} />
       )}

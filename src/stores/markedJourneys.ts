@@ -1,8 +1,9 @@
 import type { Journey } from '@/src/domain/run/journey';
 import { alarmsStore, selectActiveAlarm } from './alarms';
 import { runNotesStore } from './runNotes';
+import { savedLegs } from './trips';
 
-/** The traveller's own journeys on a train: stations that they marked, then tickets, then the alarm. */
+/** The traveller's journeys on a train: those marked on it, then those on Home, then the alarm's. */
 export function markedJourneys(trainNumber: string): Journey[] {
   const marked = Object.values(runNotesStore.getState().byRun).filter(
     ({ fromCode, toCode }) => fromCode ?? toCode,
@@ -12,5 +13,7 @@ export function markedJourneys(trainNumber: string): Journey[] {
     alarm?.run && alarm.trainNumber
       ? [{ trainNumber: alarm.trainNumber, startDate: alarm.run.startDate, toCode: alarm.destCode }]
       : [];
-  return [...marked, ...alarmed].filter((journey) => journey.trainNumber === trainNumber);
+  return [...marked, ...savedLegs(), ...alarmed].filter(
+    (journey) => journey.trainNumber === trainNumber,
+  );
 }

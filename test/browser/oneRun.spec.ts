@@ -136,7 +136,13 @@ test.describe('I’m on board', () => {
   test('follows a diversion', async ({ app, page }) => {
     await app.open('15:30', '/live/16345?date=2027-01-07');
     await expect(app.header).toContainText('Updated15:30');
-    await app.standAt(await app.ask('16345/live?date=2027-01-07'));
+    const report = await app.ask('16345/live?date=2027-01-07');
+    const reportedKms = report.stops.map(({ distanceKm }) => distanceKm);
+    expect(reportedKms).toEqual([...reportedKms].sort((one, other) => one - other));
+    expect(report.diversion).toContainEqual(
+      expect.objectContaining({ code: 'KTYM', lat: expect.any(Number) }),
+    );
+    await app.standAt(report);
     await app.button('I’m on board').click();
     await expect(page.getByText('From your phone’s position')).toBeVisible();
     await expect(app.header).toContainText(/Left Kottayam.*3\d min late.*Tiruvalla/);

@@ -11,6 +11,8 @@ export const schedule = {
   schedule_expected: 'Expected',
   schedule_skipped: 'This run does not call here',
   schedule_added: 'On the diversion',
+  schedule_classes: 'Classes: {classes}',
+  schedule_classes_unknown: 'Classes are not in the timetable',
   schedule_run_days_at: 'The days shown are those it leaves {station}.',
   schedule_run: 'Actual times: run of {date}',
   schedule_run_reported: 'Reported {time}',

@@ -14,7 +14,6 @@ export const trains = {
   trains_sort: 'Sort by',
   trains_sort_departure: 'Departure',
   trains_sort_duration: 'Duration',
-  trains_other_station: 'Instead of {code}',
   trains_weekday_initials: 'Mo Tu We Th Fr Sa Su',
   trains_run_days_unknown: 'Run days not known',
   trains_unreserved: 'Unreserved',

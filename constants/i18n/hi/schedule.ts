@@ -13,6 +13,8 @@ export const schedule: typeof english = {
   schedule_expected: 'अनुमानित',
   schedule_skipped: 'इस बार यहाँ नहीं रुकेगी',
   schedule_added: 'बदले मार्ग पर',
+  schedule_classes: 'श्रेणियाँ: {classes}',
+  schedule_classes_unknown: 'समय-सारणी में श्रेणियाँ नहीं दी गईं',
   schedule_run_days_at: 'ये दिन {station} से चलने के हैं।',
   schedule_run: 'वास्तविक समय: {date} को चली ट्रेन',
   schedule_run_reported: 'सूचना {time} की',

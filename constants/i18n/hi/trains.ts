@@ -16,7 +16,6 @@ export const trains: typeof english = {
   trains_sort: 'क्रम',
   trains_sort_departure: 'प्रस्थान',
   trains_sort_duration: 'अवधि',
-  trains_other_station: '{code} की जगह',
   trains_weekday_initials: 'सो मं बु गु शु श र',
   trains_run_days_unknown: 'चलने के दिन पता नहीं',
   trains_unreserved: 'अनारक्षित',

@@ -25,17 +25,30 @@ function whereabouts(rows: RunRow[], reply: WireLive) {
   const location = reply.currentLocation;
   const index = currentRowIndex(rows, reply);
   const fromKm = rows[index]?.distance ?? null;
+  const nextRow = rows.find((row, at) => at > index && !row.isSkipped);
   // `segmentProgress` measures the way to the next row, which need not be a halt.
   const byProgressKm =
     fromKm === null
       ? null
-      : fromKm +
-        ((rows[index + 1]?.distance ?? fromKm) - fromKm) * (location?.segmentProgress ?? 0);
+      : fromKm + ((nextRow?.distance ?? fromKm) - fromKm) * (location?.segmentProgress ?? 0);
   return {
     currentStationCode: location?.stationCode ?? null,
     currentStationName: location?.stationName ?? rows[index]?.stationName ?? null,
     positionKm: location?.distanceFromOriginKm ?? byProgressKm,
   };
+}
+
+function diversionOf({ exceptions }: WireLive): LiveStatus['diversion'] {
+  const places = exceptions
+    .flatMap(({ diverted }) => diverted?.divertedStations ?? [])
+    .flatMap((row) => {
+      const { stationCode: code, stationName, distance: km, isHalt } = row;
+      const name = stationName ?? code;
+      return km === null
+        ? []
+        : { code, name, km, isHalt, elapsedMin: null, ...positionOrNulls(row) };
+    });
+  return places.length > 0 ? places : undefined;
 }
 
 function toLiveStatus(reply: WireLive): LiveStatus {
@@ -64,6 +77,7 @@ function toLiveStatus(reply: WireLive): LiveStatus {
     ...run,
     isDiverted:
       disruption.kinds.includes('diverted') || rows.some((row) => row.status === 'diverted'),
+    diversion: diversionOf(reply),
     isRescheduled,
     rescheduledTo: instantOrNull(departureMs),
     notices: disruption.notices,

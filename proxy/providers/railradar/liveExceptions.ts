@@ -15,9 +15,18 @@ export function routeAsRun({ route, exceptions }: WireLive, disruption: Disrupti
 
   const rows = [...route];
   const indexOf = (code?: string) => rows.findIndex((row) => row.stationCode === code);
+  const isBypassedBefore = (place: WireRow, row?: WireRow) =>
+    row !== undefined &&
+    (row.status === 'diverted' || disruption.skippedCodes.includes(row.stationCode)) &&
+    (row.distance ?? Infinity) < (place.distance ?? 0);
   for (const { from, divertedStations } of diversions) {
-    const unlisted = divertedStations.filter((row) => indexOf(row.stationCode) < 0);
-    if (indexOf(from?.code) >= 0) rows.splice(indexOf(from?.code) + 1, 0, ...unlisted);
+    let index = indexOf(from?.code) + 1;
+    if (index === 0) continue;
+    // Each goes among the places that are bypassed, so that distances stay in order.
+    for (const place of divertedStations.filter((row) => indexOf(row.stationCode) < 0)) {
+      while (isBypassedBefore(place, rows[index])) index++;
+      rows.splice(index++, 0, place);
+    }
   }
 
   // Here a diversion lists its own places, and the run's state covers a full cancellation.

@@ -62,7 +62,7 @@ const exceptionSchema = z.object({
   message: optionalText,
   diverted: orNull(
     stretchSchema.extend({
-      divertedStations: soundItems(rowSchema),
+      divertedStations: soundItems(rowSchema.extend({ lat: optionalNumber, lng: optionalNumber })),
       skippedStations: soundItems(stationSchema),
     }),
   ),

@@ -43,7 +43,8 @@ function speedOf(fix: PhoneFix, since: Sighting | undefined, now: Sighting): Spe
 function standstillOf(ride: Ride, now: Sighting, speed: Speed | null): RideReading['standstill'] {
   if ((speed?.kmh ?? 0) > WALKING_PACE_KMH) return null;
   const last = ride.status === 'onRoute' ? ride.reading : null;
-  if (last?.standstill && Math.abs(now.km - last.standstill.km) <= WANDER_KM) return last.standstill;
+  if (last?.standstill && Math.abs(now.km - last.standstill.km) <= WANDER_KM)
+    return last.standstill;
   const isStartSeen = last !== null && !last.standstill && now.atMs - last.atMs <= TRAIL_MS;
   return { sinceMs: now.atMs, km: now.km, isStartSeen };
 }
@@ -81,7 +82,11 @@ export function withFix(
     now,
   );
   const standstill = standstillOf(ride, now, speed);
-  return { status: 'onRoute', trail, reading: { ...now, lat: fix.lat, lng: fix.lng, speed, standstill } };
+  return {
+    status: 'onRoute',
+    trail,
+    reading: { ...now, lat: fix.lat, lng: fix.lng, speed, standstill },
+  };
 }
 
 /** The phone's reading, unless its fixes have stopped and the provider has seen the train since. */

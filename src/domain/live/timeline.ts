@@ -45,7 +45,8 @@ function shownTime(live: LiveStatus, stop: LiveStop) {
 function withTrain(live: LiveStatus, from: LiveStop, to: LiveStop, places: PathPoint[]) {
   const km = trainKm(live);
   const isStanding = from.progress === 'here';
-  const passedCount = isStanding || !live.isTracked ? 0 : places.filter((place) => place.km <= km).length;
+  const passedCount =
+    isStanding || !live.isTracked ? 0 : places.filter((place) => place.km <= km).length;
   const fraction = fractionBetween(
     places[passedCount - 1]?.km ?? from.distanceKm,
     places[passedCount]?.km ?? to.distanceKm,

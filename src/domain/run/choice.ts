@@ -131,5 +131,8 @@ export function likeliestRun(schedule: Schedule, clues: Clues, nowMs: number) {
     .slice(fits.findLastIndex(({ isSeenGone }) => isSeenGone) + 1)
     .findLast((fit) => fit.mayBeLate && best && inOrder({ ...fit, remotenessMs: 0 }, best) <= 0);
   const fallbackDate = (isRiding && clues.markedDates?.[0]) || today;
-  return { startDate: best?.run.startDate ?? fallbackDate, doubtDate: doubt?.run.startDate ?? null };
+  return {
+    startDate: best?.run.startDate ?? fallbackDate,
+    doubtDate: doubt?.run.startDate ?? null,
+  };
 }

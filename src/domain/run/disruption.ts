@@ -8,7 +8,7 @@ const placeSchema = z.object({ code: z.string(), name: z.string().nullable() });
 
 /** How a run departs from its timetable, other than by being late. */
 export const disruptionSchema = z.object({
-  /** The gravest, where there are several. */
+  /** The one that says most, where there are several. */
   kind: z.enum(DISRUPTION_KINDS),
   /** The halts that it will not make, in order. Empty for a cancelled run. */
   missed: z.array(placeSchema),
@@ -25,9 +25,8 @@ const placeOf = ({ stationCode: code, stationName: name }: LiveStop) => ({ code,
 
 function kindOf(live: LiveStatus, missesHalts: boolean): Disruption['kind'] | null {
   if (live.runState === 'cancelled') return 'cancelled';
-  const missesAnEnd = [live.stops[0], live.stops.at(-1)].some((end) => end?.progress === 'skipped');
-  if (missesAnEnd || (missesHalts && !live.isDiverted)) return 'partlyCancelled';
   if (live.isDiverted) return 'diverted';
+  if (missesHalts) return 'partlyCancelled';
   return live.isRescheduled || live.rescheduledTo ? 'rescheduled' : null;
 }
 

@@ -3,7 +3,7 @@ import type { LiveStop } from '../records/live';
 import type { ScheduleStop } from '../records/schedule';
 import { byCall } from './calls';
 
-/** By call: the platform last reported, and the one it replaced. */
+/** By station and time: the platform last reported, and the one it replaced. */
 export const platformLogSchema = z.record(
   z.string(),
   z.object({ platform: z.string(), changedFrom: z.string().optional() }),
@@ -18,14 +18,17 @@ export interface Platform {
   former: string | null;
 }
 
+const logKey = (stop: LiveStop) => `${stop.stationCode} ${stop.schArr ?? stop.schDep}`;
+
 /** Gives the same log back when nothing is new. A platform that goes missing is not a change. */
 export function withPlatforms(log: PlatformLog, stops: readonly LiveStop[]): PlatformLog {
-  const news: PlatformLog = {};
-  for (const [call, { platform }] of byCall(stops)) {
-    const known = log[call]?.platform;
-    if (platform !== null && platform !== known) news[call] = { platform, changedFrom: known };
+  const changes: PlatformLog = {};
+  for (const stop of stops) {
+    const known = log[logKey(stop)]?.platform;
+    if (stop.platform === null || stop.platform === known) continue;
+    changes[logKey(stop)] = { platform: stop.platform, changedFrom: known };
   }
-  return Object.keys(news).length === 0 ? log : { ...log, ...news };
+  return Object.keys(changes).length === 0 ? log : { ...log, ...changes };
 }
 
 /** Each stop's platform: the one last reported, or else the timetable's. */
@@ -39,7 +42,7 @@ export function platformsOf(
   const platforms = new Map<LiveStop, Platform>();
   for (const [call, stop] of byCall(stops)) {
     const usual = usualStops.get(call)?.platform ?? null;
-    const reported = log[call];
+    const reported = log[logKey(stop)];
     const number = reported?.platform ?? usual;
     if (number === null || stop.progress === 'skipped') continue;
     const former = reported?.changedFrom ?? (usual === number ? null : usual);

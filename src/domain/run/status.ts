@@ -107,7 +107,13 @@ function byTheClock(live: LiveStatus, nowMs: number): LiveStatus {
   const stops = live.stops.map((stop): LiveStop =>
     stop.progress === 'skipped' ? stop : { ...stop, progress: 'ahead' },
   );
-  const unseen: LiveStatus = { ...live, runState: 'unknown', isTracked: false, delayMin: null, stops };
+  const unseen: LiveStatus = {
+    ...live,
+    runState: 'unknown',
+    isTracked: false,
+    delayMin: null,
+    stops,
+  };
   const gone = stops
     .filter(({ progress }) => progress !== 'skipped')
     .slice(0, -1)

@@ -35,7 +35,7 @@ export function scheduleRows(timetabled: readonly ScheduleStop[], live: LiveStat
       call,
       stop,
       liveStop,
-      opensDay: stop.dayOffset !== (stops[index - 1]?.dayOffset ?? 0),
+      opensDay: index > 0 && stops.find(({ dayOffset }) => dayOffset >= stop.dayOffset) === stop,
       ...reportedTimes(live, liveStop),
       // A cancellation is said once, above the table.
       isSkipped: liveStop?.progress === 'skipped' && live?.runState !== 'cancelled',

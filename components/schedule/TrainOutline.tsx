@@ -10,24 +10,15 @@ import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { daysOnBoard } from '@/src/domain/between/trainList';
 import type { TrainSummary } from '@/src/domain/records/train';
-import { currentStationCode } from '@/src/domain/stations/formerCodes';
 import { settingsStore } from '@/src/stores/settings';
-import { RunDays } from './RunDays';
-import { TRAIN_TYPE_KEYS } from './trainTypeKeys';
+import { RunDays } from '@/components/shared/RunDays';
+import { TRAIN_TYPE_KEYS } from '@/components/shared/trainTypeKeys';
 
 /** Already large, and two must share a line. */
 const TIME_TEXT = { variant: 'title', tabular: true, maxFontSizeMultiplier: 1.4 } as const;
 const NAME_MIN_PX = 140;
 
-interface Props {
-  train: TrainSummary;
-  /** The stations searched for. An end at another one is labelled. */
-  asked?: { from: string; to: string };
-  showsClasses: boolean;
-}
-
-/** A train from one station to another, for a card or the hero. */
-export function TrainOutline({ train, asked, showsClasses }: Props) {
+export function TrainOutline({ train }: { train: TrainSummary }) {
   const styles = useStyles(makeStyles);
   const { t, clock, duration, km } = useWording();
   const { fontScale } = useWindowDimensions();
@@ -71,8 +62,8 @@ export function TrainOutline({ train, asked, showsClasses }: Props) {
           </Row>
         </Row>
         <Row align="flex-start">
-          <End side="left" code={train.fromCode} name={train.fromName} askedCode={asked?.from} />
-          <End side="right" code={train.toCode} name={train.toName} askedCode={asked?.to} />
+          <End side="left" code={train.fromCode} name={train.fromName} />
+          <End side="right" code={train.toCode} name={train.toName} />
         </Row>
       </Column>
       <Row wrap justify="space-between" style={[styles.tight, styles.foot]}>
@@ -81,7 +72,7 @@ export function TrainOutline({ train, asked, showsClasses }: Props) {
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </Row>
-      {showsClasses && <Classes codes={train.classes} />}
+      <Classes codes={train.classes} />
     </Column>
   );
 }
@@ -90,36 +81,27 @@ interface EndProps {
   side: 'left' | 'right';
   code: string;
   name: string;
-  askedCode?: string;
 }
 
-function End({ side, code, name, askedCode }: EndProps) {
-  const { t } = useWording();
+function End({ side, code, name }: EndProps) {
   const nameOf = useStationName();
   return (
     <Column style={useStyles(makeStyles).end}>
       <Text variant="caption" tone="quiet" align={side}>
         {`${nameOf(code, name)} (${code})`}
       </Text>
-      {askedCode !== undefined && askedCode !== currentStationCode(code) && (
-        <Text variant="caption" weight="semibold" tone="info" align={side}>
-          {t('trains_other_station', { code: askedCode })}
-        </Text>
-      )}
     </Column>
   );
 }
 
+/** Always one line, so that the table stays put when the provider names them. */
 function Classes({ codes }: { codes: TrainSummary['classes'] }) {
   const { t } = useWording();
+  const key = codes?.length === 0 ? 'trains_unreserved' : 'schedule_classes';
   return (
-    <Row wrap gap="xs">
-      {codes === null && <Badge status="warning" label={t('trains_classes_unknown')} />}
-      {codes?.length === 0 && <Badge label={t('trains_unreserved')} />}
-      {codes?.map((code) => (
-        <Badge key={code} label={code} />
-      ))}
-    </Row>
+    <Text variant="caption" tone="quiet">
+      {codes ? t(key, { classes: codes.join(' · ') }) : t('schedule_classes_unknown')}
+    </Text>
   );
 }
 
