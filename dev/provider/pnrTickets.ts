@@ -101,6 +101,22 @@ export const SAMPLE_TICKETS: Record<string, SampleTicket> = {
     isCharted: true,
     passengers: [['GNWL/9', 'RAC/M1/31/SL']],
   },
+  '2000000010': {
+    ...RAJDHANI,
+    label: { en: 'Boards after midnight', hi: 'आधी रात के बाद चढ़ना' },
+    from: 'RTM',
+    boards: 1,
+    passengers: [['CNF/B3/9/LB', 'CNF/B3/9/LB']],
+  },
+  '2000000011': {
+    label: { en: 'Connects with the midnight one', hi: 'आधी रात वाली से आगे की ट्रेन' },
+    train: '12925',
+    from: 'NZM',
+    to: 'ASR',
+    classCode: '3A',
+    boards: 1,
+    passengers: [['CNF/B1/23/SL', 'CNF/B1/23/SL']],
+  },
   '2000000012': {
     ...RAJDHANI,
     label: { en: 'WL 12, ten days ahead', hi: 'WL 12, दस दिन बाद' },

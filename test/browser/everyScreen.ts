@@ -25,7 +25,7 @@ const TOUR = {
     await page.getByRole('textbox').fill('2000000002');
     await page.getByRole('button', { name: /^(Check PNR|PNR जाँचें)$/ }).click();
     await page.getByRole('switch').click();
-    await expect(page.getByRole('switch')).toBeChecked();
+    await expect(page.getByRole('switch').first()).toBeChecked();
   },
   'seats form': open('/seats'),
   seats: open(SEATS, 'seat-cell'),

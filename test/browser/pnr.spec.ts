@@ -87,6 +87,16 @@ test.describe('what a ticket says', () => {
       says: [/^Train cancelled/, 'RAC 4'],
       never: /%|May board/,
     },
+    'a child whose adults have cancelled': {
+      reply: aWireTicket([['WL/1', 'CAN'], ['WL/2', 'CAN'], ['NOSB', 'NOSB']]),
+      says: [/^Ticket cancelled/],
+      never: /May board/,
+    },
+    'a waitlist after the train has left': {
+      reply: aWireTicket([['WL/9', 'WL/3']], { train: { source: { code: 'NZM' } } }),
+      says: ['WL 3'],
+      never: /%|Up \d/,
+    },
     'an unknown status': {
       reply: aWireTicket([['GNWL/9', 'Xyz/7 <b>']]),
       says: ['Xyz/7 <b>', 'In the railway’s words'],
@@ -125,7 +135,7 @@ test.describe('what a ticket says', () => {
     });
   }
 
-  test('all still waitlisted after the chart may not board, and refresh still works', async ({
+  test('all still waitlisted after the chart cannot board, and refresh still works', async ({
     page,
     provider,
   }) => {
@@ -140,8 +150,9 @@ test.describe('what a ticket says', () => {
       ),
     );
     await checkPnr(page, PNR);
-    await expect(passengers(page)).toContainText(['May not board', 'May not board']);
-    await expect(ticket(page)).not.toContainText('%');
+    await expect(passengers(page)).toContainText(['Cannot board', 'Cannot board']);
+    await expect(ticket(page)).not.toContainText(/%|Up \d/);
+    await expect(button(page, 'Other trains')).toBeInViewport();
 
     provider.answer(
       /pnr/,
@@ -154,7 +165,7 @@ test.describe('what a ticket says', () => {
       ),
     );
     await button(page, 'Refresh').click();
-    await expect(passengers(page)).toContainText(['Side lower', 'May not board']);
+    await expect(passengers(page)).toContainText(['Side lower', 'Cannot board']);
     await expect(ticket(page)).toContainText(/^1\sconfirmed, 1\swaiting/);
   });
 
