@@ -13,6 +13,10 @@ export interface SampleTicket {
   trainCancelStatus?: string;
   /** The status at booking, and now. */
   passengers: [string, string][];
+  /** What the chart gives each passenger, where that is not where the queue has got to. */
+  atChart?: string[];
+  /** It is dated from every check, not only the first, so that it always shows the same case. */
+  isTimeless?: boolean;
 }
 
 const RAJDHANI = { train: '12951', from: 'MMCT', to: 'NDLS', classCode: '3A' };
@@ -24,6 +28,7 @@ export const SAMPLE_TICKETS: Record<string, SampleTicket> = {
     label: { en: 'On the train now', hi: 'अभी ट्रेन में' },
     classCode: '3A',
     boards: 'underWay',
+    isTimeless: true,
     isCharted: true,
     passengers: [
       ['CNF/B2/41/LB', 'CNF/B2/41/LB'],
@@ -42,12 +47,14 @@ export const SAMPLE_TICKETS: Record<string, SampleTicket> = {
       ['NOSB', 'NOSB'],
       ['GNWL/79', 'CAN'],
     ],
+    atChart: ['CNF/B4/41/LB', 'CNF/B4/42/MB', 'CNF/B4/43/UB', 'RAC/B4/47/SL'],
   },
   '2000000003': {
     ...KARNATAKA,
     label: { en: 'RAC', hi: 'RAC' },
     boards: 4,
     passengers: [['GNWL/24', 'RAC/9']],
+    atChart: ['CNF/S2/12/LB'],
   },
   '2000000004': {
     ...RAJDHANI,
@@ -121,6 +128,7 @@ export const SAMPLE_TICKETS: Record<string, SampleTicket> = {
     ...RAJDHANI,
     label: { en: 'WL 12, ten days ahead', hi: 'WL 12, दस दिन बाद' },
     boards: 10,
+    isTimeless: true,
     passengers: [['GNWL/31', 'WL/12']],
   },
   '4000000001': {

@@ -10,7 +10,7 @@ import { exceptionsReply } from './exceptions';
 import { fareReply } from './fare';
 import { liveReply } from './live';
 import { PLACES } from './places';
-import { pnrReply } from './pnr';
+import { createPnrReplies } from './pnr';
 import { scheduleReply } from './schedule';
 import { seatsReply } from './seats';
 import { TRAINS } from './timetable';
@@ -72,7 +72,7 @@ export async function startSampleProvider(options: SampleProviderOptions = {}) {
   route('/trains/between/:from/:to', 'database', betweenReply);
   route('/trains/exceptions', 'database', exceptionsReply);
   route('/stations/:code/live', 'hybrid', boardReply);
-  route('/pnr/:pnr', 'prs', pnrReply);
+  route('/pnr/:pnr', 'prs', createPnrReplies());
   route('/lookup/stations', 'database', () =>
     Object.fromEntries([...PLACES.values()].map(({ code, name }) => [code, name])),
   );
