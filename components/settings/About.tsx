@@ -46,6 +46,7 @@ export function About() {
         <Text weight="semibold">{t('settings_privacy_stays')}</Text>
         <Text>{t('settings_privacy_searches')}</Text>
         <Text>{t('settings_privacy_pnr')}</Text>
+        <Text>{t('settings_privacy_saved')}</Text>
         <Text>{t('settings_privacy_map')}</Text>
       </Sheet>
       <Sheet visible={openSheet === 'credits'} title={t('settings_credits')} onClose={close}>

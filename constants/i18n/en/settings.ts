@@ -27,7 +27,10 @@ export const settings = {
     'A PNR check sends the number the same way. Seeti’s server never stores it, but RailRadar may keep it in its logs.',
   settings_privacy_map:
     'On a phone, the live map is loaded from Google or Apple, who then see the area on show.',
-  settings_privacy_stays: 'Your location, alarms and saved journeys never leave this phone.',
+  settings_privacy_stays:
+    'Your location, and the names in a ticket or on a journey, are never sent anywhere.',
+  settings_privacy_saved:
+    'Saved journeys are rechecked while Home is open, which sends their PNRs and trains again. One that you watch is also checked while Seeti is closed, and so is an alarm’s train. A PNR that you don’t save is erased from this phone after three days.',
 
   settings_about: 'About',
   settings_version: 'Version {version}',
