@@ -100,10 +100,10 @@ export function NextStop({ standing, nowMs }: { standing: Standing; nowMs: numbe
         <Row style={styles.details}>
           <Text variant="caption" tone="quiet" style={styles.lead}>
             {dotted(
+              !setback && platformWords(wording, stop),
               leadingEnd === 'from'
                 ? t('home_to', { station: stationName(to.code, to.name) })
                 : t('trip_from', { station: stationName(from.code, from.name) }),
-              !setback && platformWords(wording, stop),
             )}
           </Text>
           <Text variant="caption" tone="quiet" style={styles.trail}>

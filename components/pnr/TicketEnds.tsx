@@ -9,6 +9,7 @@ import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import { istDate } from '@/src/domain/time';
 import type { Standing } from '@/src/domain/trip/standing';
+import { ownEnd } from '@/src/domain/trip/trip';
 import { dotted } from '@/src/wording/ticketWording';
 import { nightBefore, platformWords } from '@/src/wording/tripWording';
 
@@ -33,6 +34,7 @@ function End({ standing, end }: { standing: Standing; end: 'from' | 'to' }) {
   const { code, name, atMs, delayMin } = stop;
   const isFirst = end === 'from';
   const isServed = !standing.setback && standing.missedEnd !== end;
+  const isToCome = isFirst ? standing.isAhead : standing.stage !== 'finished';
   const day = atMs === null ? isFirst && standing.trip.ride.boardingDate : istDate(atMs);
 
   return (
@@ -62,12 +64,17 @@ function End({ standing, end }: { standing: Standing; end: 'from' | 'to' }) {
             {dotted(
               code,
               day && wording.date(day),
-              atMs !== null && nightBefore(wording, atMs),
-              isServed && platformWords(wording, stop),
+              atMs !== null && end === ownEnd(standing.trip) && nightBefore(wording, atMs),
+              isServed && isToCome && platformWords(wording, stop),
             )}
           </Text>
           {isServed && delayMin !== null && (
-            <Text variant="caption" weight="semibold" tone={delayStatus(delayMin)}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone={delayStatus(delayMin)}
+              style={styles.delay}
+            >
               {wording.delay(delayMin)}
             </Text>
           )}
@@ -91,5 +98,6 @@ const styles = StyleSheet.create({
   gap: { paddingBottom: space.sm },
   name: { marginTop: 2 },
   time: { flexShrink: 0 },
+  delay: { marginLeft: 'auto' },
   details: { rowGap: 0 },
 });

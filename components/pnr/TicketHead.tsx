@@ -73,7 +73,8 @@ export function TicketHead({ standing, connections, nowMs }: TicketProps) {
           {dotted(
             ...about,
             quota !== 'GN' && codeInWords(t, 'quota', quota),
-            leg && duration(minutesBetween(leg.departsAtMs, leg.arrivesAtMs)),
+            leg &&
+              duration(minutesBetween(leg.departsAtMs, leg.arrivesAtMs)).replaceAll(' ', '\u00a0'),
           )}
         </Text>
       </Column>

@@ -11,17 +11,14 @@ import { useWordingContext } from '@/hooks/useWordingContext';
 import type { Standing } from '@/src/domain/trip/standing';
 import { showToast } from '@/src/stores/toast';
 import { routeWords } from '@/src/wording/tripWording';
-import type { useTripActions } from './useTripActions';
 
 interface Props {
   standing: Standing;
-  /** Those that the footer has no room for. */
-  actions: ReturnType<typeof useTripActions>;
   onOpen: OpenTrip;
   onCheckPnr: () => void;
 }
 
-export function TripLinks({ standing, actions, onOpen, onCheckPnr }: Props) {
+export function TripLinks({ standing, onOpen, onCheckPnr }: Props) {
   const context = useWordingContext();
   const { t } = context.wording;
   const { trip, stage, setback } = standing;
@@ -31,9 +28,6 @@ export function TripLinks({ standing, actions, onOpen, onCheckPnr }: Props) {
 
   return (
     <Card padding="list">
-      {actions.map(({ label, ...row }) => (
-        <ListRow key={label} title={label} {...row} />
-      ))}
       {isUnderWay && (
         <ListRow
           icon={Phone}

@@ -24,6 +24,7 @@ import { tripsStore } from '@/src/stores/trips';
 import { markOnShow } from '@/src/trips/watching';
 import { pnrTitle } from '@/src/wording/ticketWording';
 import { CoachCard } from './CoachCard';
+import { NoticesOffWarning } from './NoticesOffWarning';
 import { QueueCard } from './QueueCard';
 import { SaveToggle } from './SaveToggle';
 import { TicketCard } from './TicketCard';
@@ -57,6 +58,8 @@ export function TripView({ trip: base, result, onBack, onOpen, onCheckPnr }: Pro
 
   const shown = ticket ? { ...result, data: ticket, error: isGone ? null : result.error } : live;
   const both = { ...shown, refresh: () => [result, live].forEach(({ refresh }) => refresh()) };
+  // On the platform, where the coach stands matters more than these.
+  const choices = isSaved && <TripChoices key="choices" standing={standing} />;
 
   return (
     <Screen
@@ -97,12 +100,19 @@ export function TripView({ trip: base, result, onBack, onOpen, onCheckPnr }: Pro
       {ticket && ticket.notices.length > 0 && (
         <Notice icon={Info} title={t('pnr_railway_says')} detail={ticket.notices.join('\n')} />
       )}
+      {(trip.watch?.isOn || trip.leaveLeadMin !== null) && !standing.isPast && (
+        <NoticesOffWarning />
+      )}
+      {moreActions.map((action) => (
+        <Button key={action.label} variant="secondary" {...action} />
+      ))}
       <QueueCard standing={standing} nowMs={nowMs} />
+      {!standing.isNear && choices}
       {ticket && !standing.setback && !standing.isPast && (
         <CoachCard ticket={ticket} route={route.data} />
       )}
-      {isSaved && <TripChoices standing={standing} />}
-      <TripLinks {...{ standing, onOpen, onCheckPnr }} actions={moreActions} />
+      {standing.isNear && choices}
+      <TripLinks {...{ standing, onOpen, onCheckPnr }} />
     </Screen>
   );
 }

@@ -3,10 +3,13 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import TrainFront from 'lucide-react-native/icons/train-front';
+import { useStore } from 'zustand';
 import type { OpenTrip } from '@/components/shared/tripLinks';
 import { useHasProvider } from '@/hooks/useService';
 import { useWording } from '@/hooks/useWording';
+import { isAlarmFor } from '@/src/domain/trip/alarms';
 import { needsOtherTrain, offersAlarm, type Standing } from '@/src/domain/trip/standing';
+import { alarmsStore } from '@/src/stores/alarms';
 import { saveOnHome } from './SaveToggle';
 import { canBeWatched, watchTrip } from './watchTrip';
 
@@ -14,7 +17,11 @@ import { canBeWatched, watchTrip } from './watchTrip';
 export function useTripActions(standing: Standing, isSaved: boolean, onOpen: OpenTrip) {
   const { t } = useWording();
   const hasProvider = useHasProvider();
-  const { trip, isAhead, isPast, setback } = standing;
+  const { trip, isAhead, isNear, isPast, setback } = standing;
+  const hasAlarm = useStore(
+    alarmsStore,
+    ({ active }) => active !== null && isAlarmFor(trip, active),
+  );
 
   const otherTrains = needsOtherTrain(standing) && {
     icon: ArrowLeftRight,
@@ -42,11 +49,12 @@ export function useTripActions(standing: Standing, isSaved: boolean, onOpen: Ope
     label: t('title_live'),
     onPress: () => onOpen('live', standing),
   };
-  const alarm = offersAlarm(standing) && {
-    icon: AlarmClock,
-    label: t('pnr_set_alarm'),
-    onPress: () => onOpen('alarm', standing),
-  };
-  const onTheTrain = isAhead ? [live, alarm] : [alarm, live];
+  const alarm = !hasAlarm &&
+    offersAlarm(standing) && {
+      icon: AlarmClock,
+      label: t('pnr_set_alarm'),
+      onPress: () => onOpen('alarm', standing),
+    };
+  const onTheTrain = isNear ? [alarm, live] : [live, alarm];
   return [otherTrains, save, watch, ...onTheTrain].flatMap((action) => action || []);
 }

@@ -1,7 +1,8 @@
 import { disruptionsQuery } from '@/src/api/disruptionsQuery';
 import { trueNowMs } from '@/src/device/clock';
-import { MINUTE_MS } from '@/src/domain/time';
+import { DAY_MS, MINUTE_MS } from '@/src/domain/time';
 import { isRecheckDue, needsDisruptionList, reportFreshForMs } from '@/src/domain/trip/refresh';
+import { rideId } from '@/src/domain/trip/ride';
 import { standingsOf, type Standing } from '@/src/domain/trip/standing';
 import { ticketQuery } from '@/src/queries/ticketQuery';
 import { attachRoute, checkDisruptions, checkRun, noteRun } from '@/src/queries/tripNews';
@@ -27,13 +28,20 @@ export const forgetAttempts = () => triedAtMs.clear();
 function* jobsFor(standing: Standing, nowMs: number): Generator<Job> {
   const { trip } = standing;
   const { id, ride, leg, news } = trip;
-  if (!leg) yield { key: `route ${id}`, restMs: RETRY_MS, run: () => attachRoute(trip) };
+  const freshForMs = reportFreshForMs(standing, nowMs);
+  // Times can be revised in the weeks after a trip is saved, so its last day reads them again.
+  if (!leg || (freshForMs !== null && standing.isAhead)) {
+    yield {
+      key: `route ${id} ${rideId(ride)}`,
+      restMs: leg ? DAY_MS : RETRY_MS,
+      run: () => attachRoute(trip),
+    };
+  }
 
   if (isRecheckDue(standing, nowMs) && mayAskUnprompted(trip)) {
     yield { key: `ticket ${id}`, restMs: RETRY_MS, run: () => ticketQuery(id).fetch(AUTOMATIC) };
   }
 
-  const freshForMs = reportFreshForMs(standing, nowMs);
   if (freshForMs !== null && !(nowMs - Date.parse(news?.fetchedAt ?? '') < freshForMs)) {
     yield {
       key: `run ${ride.trainNumber} ${leg?.startDate}`,

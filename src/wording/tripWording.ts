@@ -67,13 +67,13 @@ export function connectionWords(connection: Connection, context: WordingContext)
     call(inbound, inbound.to),
   );
 
+  const trains = dotted(
+    troubleWords(inbound, context) || arrival,
+    (onward.missedEnd === 'from' && troubleWords(onward, context)) ||
+      t('trip_change_leaves', call(onward, onward.from)),
+  );
   return {
     title: risk === 'none' ? margin || place : dotted(t(`trip_risk_${risk}`), margin),
-    detail: dotted(
-      place,
-      troubleWords(inbound, context) || arrival,
-      (onward.missedEnd === 'from' && troubleWords(onward, context)) ||
-        t('trip_change_leaves', call(onward, onward.from)),
-    ),
+    detail: `${place}\n${trains}`,
   };
 }

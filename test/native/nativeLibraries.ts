@@ -25,6 +25,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: () => null,
+  clearLastNotificationResponse() {},
   setNotificationChannelAsync: mockDone,
   setNotificationCategoryAsync: mockDone,
   scheduleNotificationAsync: jest.fn(mockDone),

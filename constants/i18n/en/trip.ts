@@ -36,7 +36,7 @@ export const trip = {
   trip_helpline_failed: 'This device can’t make calls. Dial 139 on a phone.',
 
   trip_change_at: 'Change at {station}',
-  trip_change_across: 'Change from {from} to {to}',
+  trip_change_across: 'Another station: {from} → {to}',
   trip_margin: '{duration} to change',
   trip_risk_atRisk: 'Connection at risk',
   trip_risk_gone: 'Connection likely missed',
@@ -50,7 +50,7 @@ export const trip = {
   trip_queue_worst: 'Day by day, for the last in line',
   trip_queue_booked: 'Booked',
   trip_chart_usual: 'The chart is usually made by {when}.',
-  trip_chart_overdue: 'The chart is usually made by now. Refresh to see.',
+  trip_chart_overdue: 'The chart is usually made by now, so it could come at any time.',
 
   trip_watch: 'Watch',
   trip_watch_title: 'Watch this journey',

@@ -50,7 +50,7 @@ export const trip: typeof english = {
   trip_queue_worst: 'दिन-ब-दिन, सबसे पीछे वाले यात्री का',
   trip_queue_booked: 'बुकिंग',
   trip_chart_usual: 'चार्ट आमतौर पर {when} तक बन जाता है।',
-  trip_chart_overdue: 'चार्ट आमतौर पर अब तक बन जाता है। रिफ़्रेश करके देखें।',
+  trip_chart_overdue: 'चार्ट आमतौर पर अब तक बन जाता है, इसलिए कभी भी आ सकता है।',
 
   trip_watch: 'नज़र रखें',
   trip_watch_title: 'इस यात्रा पर नज़र रखें',
