@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { TripView } from '@/components/pnr/TripView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useRailQuery } from '@/hooks/useRailQuery';
@@ -9,7 +8,7 @@ import { useWording } from '@/hooks/useWording';
 import { ticketQuery } from '@/src/queries/ticketQuery';
 import { tripsOnRide, tripsStore } from '@/src/stores/trips';
 import type { ScreenProps } from './routes';
-import { useTripNavigation } from './useTripNavigation';
+import { TripPage } from './TripPage';
 
 /** A saved journey, named by its ride, so that a link or a notice can open it without its PNR. */
 export function JourneyScreen({ navigation, route }: ScreenProps<'Journey'>) {
@@ -19,7 +18,6 @@ export function JourneyScreen({ navigation, route }: ScreenProps<'Journey'>) {
   const [trip, setTrip] = useState(saved);
   if (saved && saved !== trip) setTrip(saved);
   const result = useRailQuery(saved?.ticket ? ticketQuery(saved.id) : null);
-  const { open, runQuestion } = useTripNavigation();
 
   if (!trip) {
     return (
@@ -28,17 +26,5 @@ export function JourneyScreen({ navigation, route }: ScreenProps<'Journey'>) {
       </Screen>
     );
   }
-  return (
-    <>
-      <TripView
-        key={trip.id}
-        trip={trip}
-        result={result}
-        onBack={navigation.goBack}
-        onOpen={open}
-        onCheckPnr={() => navigation.navigate('Pnr')}
-      />
-      {runQuestion}
-    </>
-  );
+  return <TripPage trip={trip} result={result} onCheckPnr={() => navigation.navigate('Pnr')} />;
 }

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { PnrForm } from '@/components/pnr/PnrForm';
-import { TripView } from '@/components/pnr/TripView';
 import { usePnrForm } from '@/components/pnr/usePnrForm';
 import { NeedsProvider } from '@/components/shared/NeedsProvider';
 import { NoAnswer } from '@/components/shared/NoAnswer';
@@ -19,7 +18,7 @@ import { ticketQuery } from '@/src/queries/ticketQuery';
 import { openPnrStore } from '@/src/stores/openPnr';
 import { findTrip, tripsStore } from '@/src/stores/trips';
 import type { ScreenProps } from './routes';
-import { useTripNavigation } from './useTripNavigation';
+import { TripPage } from './TripPage';
 
 function usePnrCheck(pnr: string | null) {
   const result = useRailQuery(pnr === null ? null : ticketQuery(pnr));
@@ -49,7 +48,6 @@ export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {
   const [pnr, setPnr] = useState(openPnrStore.getState().pnr);
   useEffect(() => openPnrStore.setState({ pnr: null }), []);
   const { result, trip, isNotFound } = usePnrCheck(pnr);
-  const { open, runQuestion } = useTripNavigation();
 
   const form = usePnrForm(pnr ?? '', (asked) => {
     setPnr(asked);
@@ -59,19 +57,7 @@ export function PnrScreen({ navigation }: ScreenProps<'Pnr'>) {
   });
 
   if (trip) {
-    return (
-      <>
-        <TripView
-          key={trip.id}
-          trip={trip}
-          result={result}
-          onBack={navigation.goBack}
-          onOpen={open}
-          onCheckPnr={() => form.change('')}
-        />
-        {runQuestion}
-      </>
-    );
+    return <TripPage trip={trip} result={result} onCheckPnr={() => form.change('')} />;
   }
   if (!hasProvider) {
     return (
