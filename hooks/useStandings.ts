@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { connectionsAmong } from '@/src/domain/trip/connections';
 import { standingsOf } from '@/src/domain/trip/standing';
@@ -9,9 +9,17 @@ import { catchUpWithSavedReplies, forgetAttempts, keepTripsCurrent } from '@/src
 import { useIsOnline } from './useIsOnline';
 import { useNow } from './useNow';
 
+/** It stands still under another screen, where nobody sees the result. */
+function useNowInView() {
+  const nowMs = useNow();
+  const [seenMs, setSeenMs] = useState(nowMs);
+  if (useIsFocused() && seenMs !== nowMs) setSeenMs(nowMs);
+  return seenMs;
+}
+
 /** Every saved trip as it stands now. `shown` joins them, or takes its saved copy's place. */
 export function useStandings(shown?: Trip) {
-  const nowMs = useNow();
+  const nowMs = useNowInView();
   const { trips } = useStore(tripsStore);
   return useMemo(() => {
     const all = shown ? new Map(trips).set(shown.id, shown) : trips;

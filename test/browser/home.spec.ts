@@ -149,7 +149,9 @@ test('Home draws from storage, sinks finished journeys and rechecks all the othe
 
   await clock.forward(24 * HOUR_MS);
   await expect(hero(page)).toContainText(/In 9 days.*High · 82%/);
-  await expect.poll(() => pnrCalls(provider).sort()).toEqual(['/v1/pnr/3000000002', '/v1/pnr/3000000003']);
+  await expect
+    .poll(() => pnrCalls(provider).sort())
+    .toEqual(['/v1/pnr/3000000002', '/v1/pnr/3000000003']);
 });
 
 test('removing a saved PNR leaves neither its number nor its route, and Undo brings both back with no signal', async ({

@@ -88,7 +88,11 @@ test.describe('what a ticket says', () => {
       never: /%|May board/,
     },
     'a child whose adults have cancelled': {
-      reply: aWireTicket([['WL/1', 'CAN'], ['WL/2', 'CAN'], ['NOSB', 'NOSB']]),
+      reply: aWireTicket([
+        ['WL/1', 'CAN'],
+        ['WL/2', 'CAN'],
+        ['NOSB', 'NOSB'],
+      ]),
       says: [/^Ticket cancelled/],
       never: /May board/,
     },

@@ -1,5 +1,5 @@
 import { isCalledOff } from '../pnr/party';
-import { HOUR_MS, istDate, minutesBetween } from '../time';
+import { DAY_MS, HOUR_MS, istDate, minutesBetween } from '../time';
 import { isSameCity } from '../timetable/cities';
 import { rideId } from './ride';
 import type { Standing } from './standing';
@@ -64,13 +64,31 @@ function connect(inbound: Standing, onward: Standing): Connection {
   return { inbound, onward, marginMin, risk, isCrossing };
 }
 
+const dayOf = (atMs = NaN) => Math.floor(atMs / DAY_MS);
+
+/** Finds the few trips that could lead to one, as comparing every pair is slow with hundreds. */
+function candidatesAmong(standings: readonly Standing[]) {
+  const index = new Map<number | string | null, Standing[]>();
+  for (const standing of standings) {
+    const { leg, onwardRideId } = standing.trip;
+    for (const key of [dayOf(leg?.arrivesAtMs), onwardRideId]) {
+      if (key) index.set(key, [...(index.get(key) ?? []), standing]);
+    }
+  }
+  return ({ leg, ride }: Trip) => {
+    const day = dayOf(leg?.departsAtMs);
+    return [day - 1, day, day + 1, rideId(ride)].flatMap((key) => index.get(key) ?? []);
+  };
+}
+
 /** For each trip still to be caught, the saved trip that brings the traveller to it, if one does. */
 export function connectionsAmong(standings: readonly Standing[]): Connection[] {
   const travelled = standings.filter(({ setback }) => !isCalledOff(setback));
+  const candidatesFor = candidatesAmong(travelled);
   return travelled.flatMap((onward) => {
     if (onward.setback || onward.isPast) return [];
     // Of several ways in, such as a waitlisted ticket and its fallback, the soundest counts.
-    const [best] = travelled
+    const [best] = candidatesFor(onward.trip)
       .filter((inbound) => meets(inbound.trip, onward.trip))
       .map((inbound) => connect(inbound, onward))
       .sort((a, b) => (b.marginMin ?? -Infinity) - (a.marginMin ?? -Infinity) || 0);
