@@ -13,11 +13,12 @@ const BUTTONS = {
 
 /** The first is the main one, and goes where a sleepy thumb finds it. */
 export function RingingButtons({
-  buttons: [main = 'dismiss', ...lesser],
+  buttons: [main = 'dismiss', ...rest],
 }: {
   buttons: RingButton[];
 }) {
   const { t } = useWording();
+  const lesser = ['snooze' as const, ...rest.filter((id) => id !== 'snooze')];
   const propsOf = (id: RingButton) =>
     ({ size: 'large', label: t(BUTTONS[id].text), onPress: BUTTONS[id].onPress }) as const;
 

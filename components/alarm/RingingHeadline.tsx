@@ -5,6 +5,8 @@ import { typefaceFor } from '@/constants/typography';
 
 /** Readable without glasses. */
 const NAME_PX = 40;
+/** It is large already, and the reason below it must stay in view. */
+const MAX_SCALE = 1.2;
 /** A bold letter's width, as a share of the font size. */
 const LETTER_WIDTH = 0.62;
 
@@ -14,10 +16,13 @@ export function RingingHeadline({ title, station }: { title: string; station: st
   const { width, fontScale } = useWindowDimensions();
   const linePx = Math.min(width, size.column) - 2 * space.gutter;
   const mostLetters = Math.max(...station.split(' ').map((word) => word.length));
-  const fontSize = Math.min(NAME_PX * fontScale, linePx / (mostLetters * LETTER_WIDTH));
+  const fontSize = Math.min(
+    NAME_PX * Math.min(fontScale, MAX_SCALE),
+    linePx / (mostLetters * LETTER_WIDTH),
+  );
   const rest = (words?: string) =>
     words ? (
-      <Text variant="title" weight="semibold" align="center">
+      <Text variant="title" weight="semibold" align="center" maxFontSizeMultiplier={MAX_SCALE}>
         {words}
       </Text>
     ) : null;

@@ -5,7 +5,7 @@ import { readOffline, savedOrFetched, type RailQuery } from '@/src/api/query';
 import { hasProvider } from '@/src/api/service';
 import { liveQuery } from '@/src/api/trainQueries';
 import { trueNowMs } from '@/src/device/clock';
-import { usesLocation, type Alarm, type AlarmDraft } from '@/src/domain/alarm/alarm';
+import { usesLocation, type AlarmDraft } from '@/src/domain/alarm/alarm';
 import { choosePositions } from '@/src/domain/alarm/destination';
 import { linkRun, runWithoutRoute } from '@/src/domain/alarm/linkedRun';
 import { stationPositions } from '@/src/domain/alarm/reach';
@@ -57,16 +57,6 @@ type PreparedAlarm =
       /** Set when the run's times are the bundled timetable's. */
       timetable: Provenance['timetable'];
     };
-
-/** What Setup opens with, to edit an alarm. */
-export const requestFor = ({ destCode, trainNumber, run, isMeeting }: Alarm): AlarmRequest => ({
-  stationCode: destCode,
-  trainNumber,
-  startDate: run?.startDate,
-  boardingCode: run?.boardingCode,
-  isBooked: run?.isCertain,
-  isMeeting,
-});
 
 /** Gives the provider's answer, or the phone's own. On a weak signal it waits out one timeout only. */
 function createAsker() {

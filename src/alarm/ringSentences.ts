@@ -33,9 +33,10 @@ export function ringSentences(alarm: Alarm, { reason, buttons }: Ring, { t, km, 
       if (found) return [t('ring_by_time'), ...found];
       const blind = lastFix ? t('ring_blind_since', { time: time(lastFix.atMs) }) : t('ring_blind');
       return [
-        usesLocation(alarm) ? blind : t('ring_could_be_in'),
+        usesLocation(alarm) ? blind : t(isFarOff ? 'ring_by_time' : 'ring_could_be_in'),
         ...reported,
-        ...(isFarOff ? [t('ring_likely_far', { time: time(secondRingAtMs(alarm)) })] : check),
+        ...(isFarOff && usesLocation(alarm) ? [t('ring_try_window')] : []),
+        ...(isFarOff ? [t('ring_again_by', { time: time(secondRingAtMs(alarm)) })] : check),
       ];
     }
     case 'reportedNear':

@@ -69,6 +69,6 @@ export function startAlarmRuntime({ pushGateway }: { pushGateway: PushGateway })
   // The system holds its triggers by the phone's clock, whose error has just been corrected.
   clockStore.subscribe(() => {
     forgetTriggers();
-    syncOnceLoaded();
+    if (alarmsStore.getState().isLoaded) void onWake();
   });
 }

@@ -41,11 +41,11 @@ function textAbout(
 }
 
 function titleTopic({ isMeeting, run, watch }: Alarm, { reason, buttons }: Ring) {
+  if (buttons[0] === 'keepWatching' && reason !== 'passingBy') return 'still_far';
   if (reason !== 'time') return keyOf(reason);
   if (isMeeting) return 'meeting_time';
-  // With neither a fix nor a timetable, nothing says that the stop is near.
-  const isNear = buttons[0] === 'dismiss' && Boolean(watch.lastFix ?? run?.dueAtMs);
-  return isNear ? 'get_ready' : 'time';
+  // With neither a fix nor the provider's times, nothing says that the stop is near.
+  return watch.lastFix || (run?.dueAtMs && !run.isBundled) ? 'get_ready' : 'time';
 }
 
 /** Why it is ringing: the same words on the notification and on the Ringing screen. */

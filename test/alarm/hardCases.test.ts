@@ -241,7 +241,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     const restoreLocation = loseLocation(phone);
     expect(await phone.sleep(3 * HOUR_MS)).toBe(true);
     expect(phone.alert.body).toBe(
-      'Rang by time: no location since 22:00. The stop is probably still far off. Keep watching rings again by 00:54.',
+      'Rang by time: no location since 22:00. Try the phone at a window. Keep watching, and it rings again by 00:54.',
     );
     expect(buttonsOf(phone)).toEqual(['Keep watching', 'Dismiss', 'Snooze 2 min']);
 

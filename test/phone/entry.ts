@@ -9,6 +9,8 @@ export * from '@/src/alarm/actions';
 export * from '@/src/alarm/prepare';
 export * from '@/src/alarm/readiness';
 export * from '@/src/alarm/soundCheck';
+export { serviceStore } from '@/src/api/service';
+export { timetableStore } from '@/src/api/timetable';
 export { eraseStorage } from '@/src/device/storage';
 export { alarmsStore, removePastAlarm } from '@/src/stores/alarms';
 export { changeSettings } from '@/src/stores/settings';

@@ -75,6 +75,8 @@ const watchSchema = z.object({
   heard: z.array(ringReasonSchema).catch([]),
   /** After "Keep watching", the next ring by time. Any news of the train cancels it. */
   quietUntilMs: z.number().nullable().catch(null),
+  /** How many rings of this journey the traveller has answered. */
+  answeredRings: z.int().catch(0),
   isExpiryAnnounced: z.boolean().catch(false),
   /** The correction to the phone's clock that was in force when these times were noted. */
   clockOffsetMs: z.number().nullable().catch(null),
@@ -151,7 +153,7 @@ export function createAlarm(
     snoozedUntilMs: null,
     endedAt: null,
     endReason: null,
-    watch: { report, reportAskedAtMs: nowMs },
+    watch: { report, reportAskedAtMs: nowMs, reportTries: report ? 0 : 1 },
   });
 }
 

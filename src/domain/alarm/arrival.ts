@@ -62,17 +62,18 @@ export function earlierRunByMs(alarm: Alarm): number {
 }
 
 /** Bundled times say only when a phone that has not set off could start to move. */
-export const setsOffAtMs = (alarm: Alarm) =>
+const setsOffAtMs = (alarm: Alarm) =>
   alarm.run?.isBundled && !isUnderWay(alarm)
     ? nearlyBoardingAtMs(alarm.run) - earlierRunByMs(alarm)
     : -Infinity;
 
 function earliestByPhone(alarm: Alarm): EarliestArrival {
   const { lastFix } = alarm.watch;
-  if (!lastFix) return NO_LIMIT;
-  const km = leastKmToStation(alarm, lastFix);
+  // With no fix at all, an alarm that was set well before the departure counts from the boarding.
+  if (!lastFix && setsOffAtMs(alarm) < Date.parse(alarm.createdAt)) return NO_LIMIT;
+  const km = lastFix ? leastKmToStation(alarm, lastFix) : (alarm.run?.rideKm ?? 0);
   return {
-    atMs: Math.max(lastFix.atMs, setsOffAtMs(alarm)) + fastestRunMs(km),
+    atMs: Math.max(lastFix?.atMs ?? 0, setsOffAtMs(alarm)) + fastestRunMs(km),
     slackMs: slackOver(alarm, km),
   };
 }

@@ -1,7 +1,7 @@
 import { clamp } from '../clamp';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { usesLocation, type Alarm } from './alarm';
-import { earliestArrival, setsOffAtMs } from './arrival';
+import { earliestArrival } from './arrival';
 import { fastestRunMs, leastKmToStation } from './reach';
 import { isReportedIn } from './report';
 import { fixOverdueAtMs } from './sampling';
@@ -30,7 +30,7 @@ function givesUpAtMs(alarm: Alarm): number {
   if (!usesLocation(alarm)) return watchingSinceMs(alarm);
   return alarm.watch.lastFix
     ? fixOverdueAtMs(alarm) + RETRY_MS
-    : Math.max(watchingSinceMs(alarm), setsOffAtMs(alarm)) + FIRST_FIX_WAIT_MS;
+    : watchingSinceMs(alarm) + FIRST_FIX_WAIT_MS;
 }
 
 /** When an Armed alarm rings if it learns nothing more: just before the earliest arrival. */

@@ -5,6 +5,7 @@ import { alarmSchema, createAlarm } from './alarm';
 import { clockAlarmAtMs } from './clock';
 import { decide } from './decide';
 import { planFor } from './plan';
+import { ringButtons } from './ringButtons';
 
 const draft = {
   ...{ trainNumber: null, run: null, report: null, otherPosition: null },
@@ -56,7 +57,7 @@ test('a geofence rings a blind phone that could be there, and good fixes remove 
   expect(after([...entry, ...fixes], 20).alarm.ringReason).toBe('near');
 });
 
-test('a lone fix in the circle after a blind spell offers "Keep watching" until one agrees', () => {
+test('a lone fix in the circle after a gap rings as rough until one agrees', () => {
   const glimpse = [fix(30, 0), fix(1, 8 * MINUTE_MS)];
   expect(after(glimpse)).toMatchObject({
     alarm: { ringReason: 'roughlyNear' },
@@ -97,6 +98,36 @@ test('the clock alarm is never later than a train at 160 km/h, less half a minut
       expect(ringsAfterMs).toBeLessThanOrEqual(Math.max((km / 160) * HOUR_MS - 30_000, 30_000));
     }),
     { numRuns: 500 },
+  );
+});
+
+test('a blind traveller who takes the main button is up in time, after two rings at most', () => {
+  const between = (min, max) => fc.integer({ min, max });
+  fc.assert(
+    fc.property(
+      between(25, 900),
+      between(20, 90),
+      between(0, 12),
+      between(20, 90),
+      (leftKm, seenKmh, seenSteps, blindKmh) => {
+        const stepMs = 10 * MINUTE_MS;
+        const events = Array.from({ length: seenSteps + 1 }, (_, step) =>
+          fix(leftKm + ((seenSteps - step) * seenKmh) / 6, step * stepMs),
+        );
+        const mainButtons = [1, 2].map(() => {
+          const { alarm } = after(events);
+          if (alarm.state === 'Ringing') return 'dismiss';
+          const atMs = clockAlarmAtMs(alarm);
+          expect(atMs - START_MS).toBeLessThan(
+            seenSteps * stepMs + (leftKm / blindKmh) * HOUR_MS - MINUTE_MS,
+          );
+          events.push(event('keepWatching', atMs - START_MS));
+          return ringButtons(alarm, atMs)[0];
+        });
+        expect(mainButtons[1]).toBe('dismiss');
+      },
+    ),
+    { numRuns: 300 },
   );
 });
 

@@ -6,7 +6,7 @@ import { sleepsUntilMs } from './sleep';
 export const rearm = (alarm: Alarm): Alarm =>
   withWatch(
     { ...alarm, state: 'Armed', firedAt: null, ringReason: null, snoozedUntilMs: null },
-    { nearestKm: null, quietUntilMs: null },
+    { nearestKm: null, quietUntilMs: null, answeredRings: alarm.watch.answeredRings + 1 },
   );
 
 /** Its 24 hours start again. */

@@ -35,9 +35,13 @@ function hasPassed(alarm: Alarm, fix: Fix): boolean {
   if (!lastFix || (lastFix.isMocked && !fix.isMocked)) return false;
   if (liesBetween(alarm, lastFix, fix)) return true;
   const leastKm = leastKmToStation(alarm, fix);
-  if (alarm.ringReason === 'passed') return leastKm > AT_STATION_KM;
+  const isNearer = kmToStation(alarm, fix) + errorKm(fix) < leastKmToStation(alarm, lastFix);
+  if (alarm.ringReason === 'passed' && !isNearer) return leastKm > AT_STATION_KM;
   if (nearestKm === null) return false;
-  return leastKm - DRAWN_AWAY_KM > (nearestKm <= THROUGH_STATION_KM ? nearestKm : alarm.triggerKm);
+  // A winding line can dip in and out at the edge of a wide circle.
+  const leftAtKm =
+    nearestKm <= THROUGH_STATION_KM ? nearestKm : Math.max(alarm.triggerKm, 1.5 * nearestKm);
+  return leastKm > leftAtKm + DRAWN_AWAY_KM;
 }
 
 /** What a believed fix says about the stop; null while it is still far. */

@@ -56,8 +56,13 @@ export function linkRun(
   const dueAtMs = scheduledArrivalMs(startDate, to);
   // A train can arrive hours early, but it never leaves a halt before its time.
   const leavesPreviousMs = scheduledDepartureMs(startDate, previous);
-  const previousPlace = line.findLast(({ code }) => code === previous.stationCode);
-  const lastLegKm = directKmOf(to.distanceKm - previous.distanceKm, previousPlace, station);
+  const directKmFrom = ({ stationCode, distanceKm }: ScheduleStop) =>
+    directKmOf(
+      to.distanceKm - distanceKm,
+      line.findLast(({ code }) => code === stationCode),
+      station,
+    );
+  const lastLegKm = directKmFrom(previous);
 
   return {
     ...link,
@@ -72,6 +77,7 @@ export function linkRun(
     notBeforeMs:
       leavesPreviousMs && Math.min(leavesPreviousMs + fastestRunMs(lastLegKm), dueAtMs ?? Infinity),
     lastLegKm,
+    rideKm: directKmFrom(from ?? origin),
     stopKm: to.distanceKm,
     approach: nearLine.map(({ lat, lng, km, elapsedMin }) => ({
       lat,

@@ -26,8 +26,9 @@ export const linkedRunSchema = z.object({
   dueAtMs: z.number().nullable(),
   /** The earliest arrival that the timetable allows. */
   notBeforeMs: z.number().nullable(),
-  /** In a straight line, from the halt before. */
+  /** In a straight line: from the halt before, and from where the traveller boards. */
   lastLegKm: z.number().catch(0),
+  rideKm: z.number().catch(0),
   /** Along the route, from the origin. */
   stopKm: z.number().nullable(),
   /** The line from where it first comes near the stop, up to the stop. */

@@ -5,7 +5,7 @@ import { rearm } from './edit';
 import { expiresAtMs } from './expiry';
 import { reasonFrom } from './fixReason';
 import { kmToStation } from './reach';
-import { recentClosingKmh, RIDING_KMH } from './trail';
+import { ONE_PLACE_KM, recentClosingKmh, RIDING_KMH } from './trail';
 
 /** Rings that no fix vouches for. */
 const UNSEEN_REASONS: RingReason[] = [
@@ -17,8 +17,8 @@ const UNSEEN_REASONS: RingReason[] = [
 ];
 /** Outside the circle by this much, the stop is far enough off for another sleep. */
 const FAR_OFF_KM = 15;
-/** Someone who got up this long ago, and is still not there, may have lain down again. */
-const DOZES_AFTER_MS = 10 * MINUTE_MS;
+/** Someone who got up this long ago may have lain down again. Woken twice, they take longer. */
+const DOZES_AFTER_MS = { wokenOnce: 10 * MINUTE_MS, wokenAgain: 25 * MINUTE_MS };
 /** Longer than a train is held outside a station. */
 const LINGER_MS = 2 * HOUR_MS;
 
@@ -36,17 +36,22 @@ export function successorOf(dismissed: Alarm, id: string, nowMs: number): Alarm 
   );
 }
 
-/** By then the traveller has surely arrived, or the location is back and the phone is going nowhere. */
-export function successorEndsAtMs(alarm: Alarm): number {
+/** When the slowest train would be in, or, once the location is back, when the phone last moved. */
+function journeyOverAtMs(alarm: Alarm): number {
   const { lastFix, trail, report } = alarm.watch;
-  const slowestMs = lastFix
-    ? lastFix.atMs + Math.round((kmToStation(alarm, lastFix) / SLOW_TRAIN_KMH) * HOUR_MS)
-    : Infinity;
-  const byRunMs = report?.expectedAtMs ?? alarm.run?.dueAtMs ?? 0;
-  const foundAtMs = trail[0]?.[0];
-  const fromMs = foundAtMs ?? Math.max(slowestMs, byRunMs, Date.parse(alarm.createdAt));
-  return Math.min(fromMs + LINGER_MS, expiresAtMs(alarm));
+  if (!lastFix) return Infinity;
+  const leftKm = kmToStation(alarm, lastFix);
+  const moved = trail.findLast(([, km]) => Math.abs(km - leftKm) > ONE_PLACE_KM) ?? trail[0];
+  if (moved) return moved[0];
+  return Math.max(
+    lastFix.atMs + Math.round((leftKm / SLOW_TRAIN_KMH) * HOUR_MS),
+    report?.expectedAtMs ?? alarm.run?.dueAtMs ?? 0,
+    Date.parse(alarm.createdAt),
+  );
 }
+
+export const successorEndsAtMs = (alarm: Alarm) =>
+  Math.min(journeyOverAtMs(alarm) + LINGER_MS, expiresAtMs(alarm));
 
 /**
  * A successor after new fixes, given what an ordinary alarm would have made of them. It becomes
@@ -58,16 +63,17 @@ export function followSuccessor(before: Alarm, after: Alarm, nowMs: number): Ala
   if (!fix || fix === before.watch.lastFix) return { ...before, watch: after.watch };
 
   const ordinary = { ...after, dismissedAtMs: null };
-  const mayBeAsleep = nowMs - (before.dismissedAtMs ?? nowMs) >= DOZES_AFTER_MS;
+  const wasSeenOutside = before.watch.trail.length > 0;
+  const dozesAfterMs = DOZES_AFTER_MS[before.watch.answeredRings > 1 ? 'wokenAgain' : 'wokenOnce'];
+  const mayBeAsleep = nowMs - (before.dismissedAtMs ?? nowMs) >= dozesAfterMs;
   if (after.ringReason === 'passingBy') return rearm(ordinary);
   if (after.state === 'Ringing') {
-    const wasSeenOutside = before.watch.trail.length > 0;
     return wasSeenOutside && mayBeAsleep && after.ringReason !== 'passed' ? ordinary : null;
   }
   const isFarOff = kmToStation(after, fix) > after.triggerKm + FAR_OFF_KM;
   const isClosingIn = recentClosingKmh(after) >= RIDING_KMH;
   // Far from the station once the train is likely in, the traveller may simply have gone home.
   const inByMs = Math.max(likelyArrivalMs(before) ?? Infinity, before.run?.dueAtMs ?? 0);
-  const isOnTheWay = isClosingIn || nowMs < inByMs;
+  const isOnTheWay = isClosingIn || (!wasSeenOutside && nowMs < inByMs);
   return (isFarOff && isOnTheWay) || (isClosingIn && mayBeAsleep) ? ordinary : after;
 }

@@ -12,7 +12,7 @@ const SPEED_MIN_SPAN_MS = 10 * SECOND_MS;
 /** More than an errand across town. */
 const JOURNEY_MIN_KM = 25;
 /** Fixes taken in one building lie closer together than this. */
-const ONE_PLACE_KM = 3;
+export const ONE_PLACE_KM = 3;
 /** Below this the phone is not on a moving train, and its pace says nothing. */
 export const RIDING_KMH = 15;
 

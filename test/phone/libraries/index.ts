@@ -83,7 +83,6 @@ function stationList({ phone }: AppProcess) {
 export const libraries = (process: AppProcess) => ({
   '@react-native-async-storage/async-storage': process.phone.disk.library,
   '@/src/stores/stations': stationList(process),
-  './stations': stationList(process),
   axios: axios(process),
   'expo-background-task': expoBackgroundTask(process),
   'expo-constants': { expoConfig: expo },
