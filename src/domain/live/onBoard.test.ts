@@ -107,6 +107,12 @@ describe('at a halt due from 10:45 to 10:55', () => {
   test.each([
     ['seen to come in', [approaching('07T10:51'), standing('07T10:52')], 7],
     ['seen to come in early', [approaching('07T10:29'), standing('07T10:30')], -15],
+    [
+      'rolling along the platform',
+      [approaching('07T11:48'), ['07T11:49', 458.2, { speedKmh: 20 }]],
+      64,
+    ],
+    ['pulling out', [standing('07T11:49'), ['07T11:59', 458.6, { speedKmh: 20 }]], 64],
     ['through its halt', [standing('07T11:49'), standing('07T11:58')], 64],
     ['held beyond it', [standing('07T11:49'), standing('07T12:15')], 80],
     ['early, and then held', [standing('07T10:30'), standing('07T11:00')], 5],

@@ -10,12 +10,16 @@ import type { RideReading } from './ride';
 
 /** A train is up to 600 m long, and stops' distances are rounded to the kilometre. */
 const AT_STATION_KM = 1;
+const HALF_PLATFORM_KM = 0.25;
 
 function stopsAround({ km, standstill }: RideReading, known: LiveStop[]) {
   const served = known.filter(({ progress }) => progress !== 'skipped');
   const awayKm = (stop: LiveStop) => Math.abs(stop.distanceKm - km);
+  // A train still rolling along the platform has not passed the station.
+  const isReached = (stop: LiveStop) =>
+    standstill !== null || km >= stop.distanceKm - HALF_PLATFORM_KM;
   const [here] = served
-    .filter((stop) => standstill && awayKm(stop) <= AT_STATION_KM)
+    .filter((stop) => awayKm(stop) <= AT_STATION_KM && isReached(stop))
     .sort((one, other) => awayKm(one) - awayKm(other));
   const seenArriving = standstill?.isStartSeen ? istInstant(standstill.sinceMs) : null;
 

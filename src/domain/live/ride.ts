@@ -13,7 +13,7 @@ export interface PhoneFix extends Position {
 
 export interface RideReading extends Position, Sighting {
   speed: Speed | null;
-  /** Null while the train moves. Unless its start was seen, it may be older than `sinceMs`. */
+  /** Kept until the train is clear of the place. Unless its start was seen, it may be older. */
   standstill: { sinceMs: number; km: number; isStartSeen: boolean } | null;
 }
 
@@ -40,12 +40,15 @@ function speedOf(fix: PhoneFix, since: Sighting | undefined, now: Sighting): Spe
   return approximately(Math.max(0, averageKmh(since, now)));
 }
 
+const isMoving = (speed: Speed | null) => (speed?.kmh ?? 0) > WALKING_PACE_KMH;
+
 function standstillOf(ride: Ride, now: Sighting, speed: Speed | null): RideReading['standstill'] {
-  if ((speed?.kmh ?? 0) > WALKING_PACE_KMH) return null;
   const last = ride.status === 'onRoute' ? ride.reading : null;
-  if (last?.standstill && Math.abs(now.km - last.standstill.km) <= WANDER_KM)
-    return last.standstill;
-  const isStartSeen = last !== null && !last.standstill && now.atMs - last.atMs <= TRAIL_MS;
+  const goneKm = Math.abs(now.km - (last?.standstill?.km ?? Infinity));
+  if (isMoving(speed)) return (goneKm <= 2 * WANDER_KM && last?.standstill) || null;
+  const wasMoving = last !== null && isMoving(last.speed);
+  if (last && !wasMoving && goneKm <= WANDER_KM) return last.standstill;
+  const isStartSeen = wasMoving && now.atMs - last.atMs <= TRAIL_MS;
   return { sinceMs: now.atMs, km: now.km, isStartSeen };
 }
 
