@@ -9,6 +9,7 @@ import { hasEnded } from '@/src/domain/run/progress';
 import { runStatus, type RunStatus } from '@/src/domain/run/status';
 import { mayRunOn } from '@/src/domain/runDays';
 import { istMoment, MINUTE_MS, wholeMinute } from '@/src/domain/time';
+import { startsOn } from '@/src/domain/timetable/schedule';
 import { savedReports } from '@/src/queries/findRun';
 import { routeQuery } from '@/src/queries/routeQuery';
 import { useDisruptions } from './useDisruptions';
@@ -17,6 +18,7 @@ import { useOwnStations } from './useOwnStations';
 import { useRailQuery } from './useRailQuery';
 import { useRunNotes } from './useRunNotes';
 import { useStartDate } from './useStartDate';
+import { useTimetable } from './useTimetable';
 
 const NO_REPORTS: RunStatus[] = [];
 /** Well short of the age at which a report is called old. */
@@ -26,15 +28,15 @@ interface Reporting {
   pollMs: number;
   /** The proxy may answer a refresh with an older copy. */
   isUnhurried: boolean;
-  /** Whether a run that is not yet due out is worth a call. */
-  asksBeforeStart: boolean;
+  /** A screen that is about the route asks for no report until the run is due out. */
+  subject: 'report' | 'route';
 }
 
 /** The journey that a link means, with all that is known of its run. */
 export function useJourney(
   link: JourneyLink,
   onChange: (params: JourneyParams) => void,
-  { pollMs, isUnhurried, asksBeforeStart }: Reporting,
+  { pollMs, isUnhurried, subject }: Reporting,
 ) {
   const { trainNumber } = link;
   const nowMs = useNow();
@@ -42,7 +44,7 @@ export function useJourney(
   // The route is asked for until it is saved, as it will be needed with no signal.
   const route = useRailQuery(
     routeQuery(trainNumber, link.startDate ?? link.boardingDate ?? undefined),
-    { isQuiet: asksBeforeStart, pollMs: (fetched) => (fetched ? false : MINUTE_MS) },
+    { isQuiet: subject === 'report', pollMs: (fetched) => (fetched ? false : MINUTE_MS) },
   );
   const schedule = route.data;
   const { data: saved = NO_REPORTS } = useQuery({
@@ -59,7 +61,7 @@ export function useJourney(
     onChoose: (date) => onChange({ date, boards: undefined }),
   });
   const isDueOut = schedule !== null && nowMs >= istMoment(askedDate, schedule.train.departs);
-  const isAsking = !isDeciding && (asksBeforeStart || isDueOut);
+  const isAsking = !isDeciding && (subject === 'report' || isDueOut);
   const query = isAsking ? liveQuery(trainNumber, askedDate) : null;
   const result = useRailQuery(query && isUnhurried ? unhurried(query, UNHURRIED_AGE_MS) : query, {
     pollMs: (latest) => (latest && hasEnded(latest) ? false : pollMs),
@@ -70,7 +72,11 @@ export function useJourney(
   const run = { trainNumber, startDate };
 
   const isAwaitingReport = isAsking && !report && !result.error && !result.isOffline;
-  const isRestDay = schedule !== null && !mayRunOn(schedule.train.runDays, startDate);
+  const timetable = useTimetable();
+  const isRestDay =
+    timetable && schedule?.timetable
+      ? !startsOn(timetable, trainNumber, startDate)
+      : schedule !== null && !mayRunOn(schedule.train.runDays, startDate);
   // The provider has the last word on a day that the timetable gives no run.
   const doesNotRun =
     !report && (result.error?.kind === 'doesNotRun' || (isRestDay && !isAwaitingReport));

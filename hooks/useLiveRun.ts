@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { hasPosition } from '@/src/domain/geo';
-import { statusOnBoard } from '@/src/domain/live/onBoard';
+import { isWaitingToBoard, statusOnBoard } from '@/src/domain/live/onBoard';
 import { leadingReading, readingSpeed } from '@/src/domain/live/ride';
 import { currentSpeed } from '@/src/domain/live/speed';
 import type { LiveStop } from '@/src/domain/records/live';
@@ -59,13 +59,15 @@ export function useLiveRun(link: JourneyLink, onChange: (params: JourneyParams) 
   const journey = useJourney(link, onChange, {
     pollMs: MINUTE_MS,
     isUnhurried,
-    asksBeforeStart: true,
+    subject: 'report',
   });
   const { schedule, startDate, status: known, notes, nowMs } = journey;
   const { asRun, ...paths } = useRoute(journey);
 
   const onBoard = useOnBoard(asRun?.path, known && seenAtKm(known));
-  const reading = leadingReading(onBoard.ride, known);
+  const latest = leadingReading(onBoard.ride, known);
+  const isWaiting = Boolean(latest && known && isWaitingToBoard(known, journey.ends, latest));
+  const reading = isWaiting ? null : latest;
   useRiddenRun(journey, reading, onBoard.ride !== null);
   const status = useMemo(() => {
     if (!asRun || !reading) return known;
@@ -96,7 +98,7 @@ export function useLiveRun(link: JourneyLink, onChange: (params: JourneyParams) 
     speed: reading
       ? readingSpeed(reading, nowMs)
       : status && currentSpeed(status, notes.sightings, nowMs),
-    onBoard,
+    onBoard: { ...onBoard, isWaiting },
     chooseDate(date: string) {
       // Otherwise the phone's position would choose the run again.
       if (date !== startDate) onBoard.stop();

@@ -7,6 +7,7 @@ import { endsOnRoute } from '@/src/domain/run/ownStops';
 import { isSameRun, runId, type Run } from '@/src/domain/run/run';
 import { markedJourneys } from '@/src/stores/markedJourneys';
 import { markStops, runNotesStore } from '@/src/stores/runNotes';
+import { allTrips, tripsStore } from '@/src/stores/trips';
 import { reportFailedSave } from './reportFailedSave';
 
 const markedOn = (run: Run) =>
@@ -33,9 +34,16 @@ export function useOwnStations(
   };
   const isOnRoute = stops.length === 0 || journeyStops(stops, filled) !== null;
   const ends = isOnRoute ? filled : endsOnRoute(stops, linked);
+  const trip = useStore(tripsStore, () =>
+    allTrips().find(
+      ({ ride, leg }) => leg && isSameRun({ ...ride, ...leg }, run) && ride.toCode === ends.toCode,
+    ),
+  );
 
   return {
-    ends,
+    ends: { ...ends, isMeeting: trip?.role === 'meeting' },
+    /** The ticket or pinned journey that ends at the same stop of this run. */
+    trip,
     /** The link's stations that this train cannot take the traveller from or to. */
     refused: {
       fromCode: ends.fromCode ? null : linked.fromCode,

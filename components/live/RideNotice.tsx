@@ -10,11 +10,12 @@ import { useWording } from '@/hooks/useWording';
 import type { PositionTrouble } from '@/src/device/phoneFix';
 import type { Ride } from '@/src/domain/live/ride';
 
-type State = Ride['status'] | PositionTrouble | 'diverted';
+type State = Ride['status'] | PositionTrouble | 'diverted' | 'waiting';
 
 const MESSAGES: Record<State, [Status, title: TextKey, hint: TextKey]> = {
   onRoute: ['good', 'live_ride_on', 'live_ride_on_hint'],
   searching: ['neutral', 'live_ride_searching', 'live_ride_window_hint'],
+  waiting: ['neutral', 'live_ride_waiting', 'live_ride_waiting_hint'],
   weakSignal: ['warning', 'live_ride_weak', 'live_ride_window_hint'],
   offRoute: ['warning', 'live_ride_off_route', 'live_ride_off_route_hint'],
   diverted: ['warning', 'live_ride_diverted', 'live_ride_diverted_hint'],
@@ -26,18 +27,19 @@ const MESSAGES: Record<State, [Status, title: TextKey, hint: TextKey]> = {
 
 /** Says whether the status on screen is the phone's own, and if not, why not. */
 export function RideNotice({ run }: { run: LiveRun }) {
-  const { ride, trouble } = run.onBoard;
+  const { ride, trouble, isWaiting } = run.onBoard;
   const { t, km } = useWording();
   if (!ride) return null;
 
-  const obstacle = trouble ?? (ride.status === 'onRoute' ? 'searching' : ride.status);
+  const unused = isWaiting ? 'waiting' : 'searching';
+  const obstacle = trouble ?? (ride.status === 'onRoute' ? unused : ride.status);
   const state = run.status?.source === 'phone' && run.isSeenNow ? 'onRoute' : obstacle;
   const mayBeDiverted = state === 'offRoute' && run.status?.isDiverted && !run.status.diversion;
   const [status, title, hint] = MESSAGES[mayBeDiverted ? 'diverted' : state];
   const offset = ride.status === 'offRoute' ? { distance: km(ride.offsetKm) } : undefined;
   return (
     <Notice
-      icon={state === 'onRoute' || state === 'searching' ? LocateFixed : LocateOff}
+      icon={status === 'good' || status === 'neutral' ? LocateFixed : LocateOff}
       status={status}
       title={t(title)}
       detail={t(hint, offset)}

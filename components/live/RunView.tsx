@@ -16,6 +16,7 @@ import { byCall } from '@/src/domain/run/calls';
 import { journeyParams, journeyStops } from '@/src/domain/run/journey';
 import type { JourneyLink, JourneyParams } from '@/src/domain/run/link';
 import { hasEnded, isStillToCall } from '@/src/domain/run/progress';
+import { alarmParams } from '@/src/domain/trip/alarms';
 import { MapPanel } from './MapPanel';
 import { NoRun } from './NoRun';
 import { RideNotice } from './RideNotice';
@@ -64,10 +65,10 @@ export function RunView({ link, urlOf, ...go }: Props) {
     const isAfterBoarding = journeyStops(run.stops, { ...ends, toCode: station }) !== null;
     const journey = { ...run, fromCode: isAfterBoarding ? ends.fromCode : null };
     setOpenCall(null);
-    go.onSetAlarm({
-      ...(station && { station }),
-      ...((!stop || isToCome(stop)) && journeyParams(journey)),
-    });
+    if (stop && !isToCome(stop)) go.onSetAlarm({ station });
+    else if (run.trip && station === ends.toCode)
+      go.onSetAlarm(alarmParams(run.trip, run.startDate));
+    else go.onSetAlarm({ ...(station && { station }), ...journeyParams(journey) });
   }
 
   const canBeRidden = status ? !hasEnded(status) : train && result.error?.kind !== 'doesNotRun';

@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { PinOpenJourney } from '@/components/shared/PinOpenJourney';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
@@ -17,6 +16,7 @@ import {
 } from '@/src/domain/live/timeline';
 import { ownEndAt } from '@/src/domain/run/ownStops';
 import { DayLine, PlaceLine } from './MinorLines';
+import { PinButton } from './PinButton';
 import { StopLine } from './StopLine';
 import { TimelineHead } from './TimelineHead';
 import { TrainLine } from './TrainLine';
@@ -99,7 +99,7 @@ export function Timeline({ run, header, footer, onOpenStop, ...links }: Props) {
               onUnfold={() => setShowsEarlier(true)}
               {...links}
             >
-              <PinOpenJourney journey={run} isIcon />
+              <PinButton run={run} />
             </TimelineHead>
           </View>
         </Column>

@@ -2,14 +2,7 @@ import type { TextKey } from '@/constants/i18n';
 import type { LiveStop } from '@/src/domain/records/live';
 import { bestArrival, bestDeparture, type BestTime } from '@/src/domain/run/bestTimes';
 import { ownTime, type OwnStops } from '@/src/domain/run/ownStops';
-import {
-  isOnItsWay,
-  isSeenNow,
-  kmToGo,
-  lastPassedStop,
-  nextStop,
-  standingStop,
-} from '@/src/domain/run/progress';
+import { isOnItsWay, isSeenNow, kmToGo, nextStop, standingStop } from '@/src/domain/run/progress';
 import type { RunStatus } from '@/src/domain/run/status';
 import { minutesBetween } from '@/src/domain/time';
 import { callWords, type WordingContext } from '@/src/wording/runWording';
@@ -148,17 +141,21 @@ function headingFor(stop: LiveStop, context: Context): Headline {
   const arrival = isBoarding ? bestArrival(live, stop) : null;
   const hasStarted = live.runState !== 'notStarted';
   const reportedNext = isSeenNow(live, nowMs) ? 'live_next_station' : 'live_next_when_seen';
+  const timetabledNext =
+    time && time.atMs < nowMs && stop === live.stops.at(-1)
+      ? 'live_last_stop'
+      : 'live_next_by_timetable';
   const distance = { distance: km(kmToGo(live, stop)) };
   return {
     stop,
     lead: hasStarted ? lastSeen(live, context) : startWords(live, context),
     delayMin: hasStarted ? live.delayMin : startDelayMin(context),
-    label: t(ownLabel(stop, context) ?? (live.isTracked ? reportedNext : 'live_next_by_timetable')),
+    label: t(ownLabel(stop, context) ?? (live.isTracked ? reportedNext : timetabledNext)),
     title: nameOf(stop, context),
     time: time ? countdown(time, isBoarding, context) : undefined,
     notes: [
       isOnItsWay(live) && t(isBoarding ? 'live_km_away' : 'live_km_to_go', distance),
-      hasStarted && !live.isTracked && t('live_untracked_hint'),
+      hasStarted && !live.isTracked && own.state.stage !== 'finished' && t('live_untracked_hint'),
       arrival !== null && t('live_comes_in', { time: wording.time(arrival.atMs) }),
       nextNote(stop, context),
       destinationNote(stop, context),
@@ -171,8 +168,7 @@ export function headline(live: RunStatus, own: OwnStops, words: WordingContext):
   const context = { ...words, live, own };
   const { t } = words.wording;
   const here = standingStop(live);
-  const stop =
-    own.leading ?? here ?? (live.runState === 'arrived' ? lastPassedStop : nextStop)(live);
+  const stop = own.leading ?? here ?? nextStop(live);
   if (live.runState === 'cancelled') {
     const notes = [t('live_cancelled_hint')];
     return { lead: originLine(live, context), title: t('live_cancelled'), notes };

@@ -35,6 +35,7 @@ export function lastSeen(live: LiveStatus, context: WordingContext) {
   const isBeyondHalt = code && ![left?.stationCode, live.nextStationCode].includes(code);
   if (!left || isBeyondHalt) {
     const station = code ? context.stationName(code, name) : '';
+    if (live.runState === 'arrived') return t('live_arrived_at', { station });
     return t(live.isHeld ? 'live_at_station' : 'live_passed', { station });
   }
   const station = nameOf(left, context);

@@ -24,7 +24,7 @@ import { ScheduleHero } from './ScheduleHero';
 import { StopRow } from './StopRow';
 
 /** A table of halts changes far less often than a train's position does. */
-const REPORTING = { pollMs: 5 * MINUTE_MS, isUnhurried: false, asksBeforeStart: false };
+const REPORTING = { pollMs: 5 * MINUTE_MS, isUnhurried: false, subject: 'route' } as const;
 
 interface Props {
   link: JourneyLink;

@@ -7,7 +7,6 @@ import type { OpenJourney } from '@/hooks/useJourney';
 import { useWording } from '@/hooks/useWording';
 import type { Schedule, ScheduleStop } from '@/src/domain/records/schedule';
 import type { Ends } from '@/src/domain/run/journey';
-import { PinOpenJourney } from './PinOpenJourney';
 import { RunList } from './RunList';
 import { StationPicker } from './StationPicker';
 
@@ -47,7 +46,6 @@ export function JourneySheet({ journey, schedule, onClose }: Props) {
       title={t('run_my_stations')}
       subtitle={t('run_my_stations_hint')}
       onClose={onClose}
-      footer={<PinOpenJourney journey={journey} />}
     >
       <Column>
         {picker('fromCode', t('run_boarding_at'), stops.slice(0, -1))}

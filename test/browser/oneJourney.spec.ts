@@ -57,6 +57,8 @@ test('a ticket from Ratlam, and Ratlam’s board, both open on Ratlam', async ({
   await app.button('Live Status').click();
   await expectLink(page, '/live/12951', { date: '2027-01-08', from: 'RTM', to: 'NDLS' });
   await expect(app.header).toContainText(/Boarding point.*Ratlam Jn00:23.*Platform2/);
+  await app.button('Set alarm').click();
+  await expectLink(page, '/alarm/new', { station: 'NDLS', from: 'RTM', booked: '1' });
 
   await app.open('23:30', '/board/RTM');
   await app.byId('board-row').filter({ hasText: '12951' }).click();

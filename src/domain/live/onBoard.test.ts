@@ -2,7 +2,7 @@ import { adaptSchedule, liveAt, stopOf } from '@/test/live/adapted';
 import { rajdhani, wireSchedule } from '@/test/live/wireTrain';
 import { istClock } from '../time';
 import { bestArrival } from '../run/bestTimes';
-import { statusOnBoard } from './onBoard';
+import { isWaitingToBoard, statusOnBoard } from './onBoard';
 import { positionAtKm } from '../run/path';
 import { kmToGo, runPhase } from '../run/progress';
 import { runStatus } from '../run/status';
@@ -157,3 +157,18 @@ test('a halt not yet reached is never 0 km away', () => {
   const live = statusAt(fixAt('07T10:44', 457.7, { speedKmh: 30 }));
   expect(kmToGo(live, stopOf(live, 'KOTA'))).toBe(1);
 });
+
+test.each([
+  ['07T07:00', 458, 0, true],
+  ['07T11:30', 458, 90, true],
+  ['07T10:44', 458, 0, false],
+  ['07T07:00', 470, 0, false],
+])(
+  'on %s at km %d, %d min late, one from Kota is waiting: %s',
+  async (when, km, lateMin, waits) => {
+    const { reading } = rideOf(fixAt(when, km));
+    const report = await liveAt(`2025-10-${when}+05:30`, { lateMin });
+    const known = runStatus({ startDate: '2025-10-07', report }, reading.atMs);
+    expect(isWaitingToBoard(known, { fromCode: 'KOTA' }, reading)).toBe(waits);
+  },
+);

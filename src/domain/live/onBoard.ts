@@ -1,6 +1,8 @@
 import type { LiveStop } from '../records/live';
 import type { Schedule } from '../records/schedule';
+import { bestArrival } from '../run/bestTimes';
 import { MOST_EARLY_MS } from '../run/choice';
+import { journeyStops, type Ends } from '../run/journey';
 import { legAtKm } from '../run/path';
 import type { RunStatus } from '../run/status';
 import { scheduledArrivalMs, scheduledDepartureMs } from '../run/stopTimes';
@@ -11,6 +13,7 @@ import type { RideReading } from './ride';
 /** A train is up to 600 m long, and stops' distances are rounded to the kilometre. */
 const AT_STATION_KM = 1;
 const HALF_PLATFORM_KM = 0.25;
+const EARLY_TO_BOARD_MS = 5 * MINUTE_MS;
 
 function stopsAround({ km, standstill }: RideReading, known: LiveStop[]) {
   const served = known.filter(({ progress }) => progress !== 'skipped');
@@ -100,4 +103,11 @@ export function statusOnBoard(route: Schedule, known: RunStatus, reading: RideRe
         : stop,
     ),
   };
+}
+
+/** At the boarding station before the train, the phone says nothing of where that is. */
+export function isWaitingToBoard(known: RunStatus, ends: Ends, { km, atMs }: RideReading) {
+  const from = ends.fromCode ? journeyStops(known.stops, ends, known)?.from : undefined;
+  if (from?.progress !== 'ahead' || Math.abs(km - from.distanceKm) > AT_STATION_KM) return false;
+  return atMs < (bestArrival(known, from)?.atMs ?? 0) - EARLY_TO_BOARD_MS;
 }

@@ -6,6 +6,7 @@ const UNTRACKED = { trackingMode: 'simulated' };
 
 test.each([
   ['before the start', '08T12:00', BOTH, {}, 'RTM', true],
+  ['for someone meeting the train', '08T23:00', { ...BOTH, isMeeting: true }, {}, 'NDLS', true],
   ['as the train nears', '08T23:00', BOTH, {}, 'RTM', false],
   ['past its time, but late', '09T01:00', BOTH, { lateMin: 200 }, 'RTM', true],
   ['once it has left', '09T01:00', BOTH, {}, 'NDLS', true],

@@ -26,7 +26,11 @@ export function endsOnRoute(stops: readonly ScheduleStop[], { fromCode, toCode }
   return [{ fromCode }, { toCode }].find((end) => journeyStops(stops, end)) ?? {};
 }
 
-export function ownStops(status: RunStatus, ends: Ends, nowMs: number): OwnStops {
+export function ownStops(
+  status: RunStatus,
+  ends: Ends & { isMeeting?: boolean },
+  nowMs: number,
+): OwnStops {
   const { stops, startDate, source } = status;
   const times = journeyTimes(stops, startDate, ends, status) ?? {
     departsAtMs: istMoment(startDate),
@@ -37,7 +41,7 @@ export function ownStops(status: RunStatus, ends: Ends, nowMs: number): OwnStops
   const from = ends.fromCode ? found?.from : undefined;
   const to = ends.toCode ? found?.to : undefined;
 
-  const isYetToBoard = leadingEnd(state) === 'from' && source !== 'phone';
+  const isYetToBoard = leadingEnd(state) === 'from' && source !== 'phone' && !ends.isMeeting;
   // The timetable cannot know that the train has left, so the traveller may still be waiting.
   const inOrder = isYetToBoard ? [from, to] : [to, source === 'timetable' ? from : undefined];
   return { from, to, state, leading: inOrder.find((stop) => stop && stop.progress !== 'skipped') };

@@ -1,13 +1,13 @@
-import type { OpenJourney } from '@/hooks/useJourney';
+import { PinJourneyButton } from '@/components/shared/PinJourneyButton';
+import type { ShownRun } from '@/hooks/useLiveRun';
 import { journeyStops, journeyTimes } from '@/src/domain/run/journey';
-import { PinJourneyButton } from './PinJourneyButton';
 
 /** Saves the journey on screen on Home. A station that is not named is the run's own end. */
-export function PinOpenJourney({ journey, isIcon }: { journey: OpenJourney; isIcon?: boolean }) {
-  const { trainNumber, startDate, status, stops, ends } = journey;
+export function PinButton({ run }: { run: ShownRun }) {
+  const { trainNumber, startDate, status, stops, ends } = run;
   const found = journeyStops(stops, ends, status);
   const times = journeyTimes(stops, startDate, ends, status);
-  if (!status || !found || !times) return null;
+  if (!found || !times) return null;
   const leg = {
     ...times,
     trainNumber,
@@ -18,5 +18,5 @@ export function PinOpenJourney({ journey, isIcon }: { journey: OpenJourney; isIc
     toCode: found.to.stationCode,
     toName: found.to.stationName,
   };
-  return <PinJourneyButton legs={[leg]} isIcon={isIcon} />;
+  return <PinJourneyButton legs={[leg]} isIcon />;
 }
