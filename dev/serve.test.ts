@@ -4,6 +4,7 @@ import path from 'node:path';
 import { precompress } from '@/scripts/build/precompress';
 import { afterTest, atOnce, clientOf, firstLook, statusesOf } from '@/test/proxy/harness';
 import { smallTimetableBytes } from '@/test/timetable/smallFeed';
+import { startSampleProvider } from './provider/server';
 import { serve } from './serve';
 
 async function start(options = {}) {
@@ -19,15 +20,18 @@ it('serves labelled sample data to any page when there is no key', async () => {
 });
 
 const timetable = smallTimetableBytes();
-const KEY = { RAIL_API_KEY: 'unused' };
 
 it.each([
-  ['a key', { env: KEY, timetable }, 'provider'],
+  ['a key', { hasKey: true, timetable }, 'provider'],
   ['a timetable alone', { env: { SAMPLE_DATA: '0' }, timetable }, 'timetable'],
   ['neither', {}, 'sample'],
-  ['both and SAMPLE_DATA', { env: { ...KEY, SAMPLE_DATA: ' True ' }, timetable }, 'sample'],
-])('says what it has with %s', async (_, options, mode) => {
-  expect((await (await start(options)).get('/v1/service')).data.mode).toBe(mode);
+  ['both and SAMPLE_DATA', { hasKey: true, env: { SAMPLE_DATA: ' True ' }, timetable }, 'sample'],
+])('says what it has with %s', async (_, { hasKey, env, ...options }, mode) => {
+  const { url, key, close } = await startSampleProvider();
+  afterTest(close);
+  const keyEnv = { RAIL_API_URL: url, RAIL_API_KEY: hasKey ? key : '' };
+  const proxy = await start({ ...options, env: { ...env, ...keyEnv } });
+  expect((await proxy.get('/v1/service')).data.mode).toBe(mode);
 });
 
 it('refuses an unclear SAMPLE_DATA', () =>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Badge } from '@/components/ui/Badge';
@@ -28,9 +29,16 @@ export function TrainOutline({ train }: { train: TrainSummary }) {
   const length = duration(train.durationMin);
   const facts = [areTimesWide && length, train.distanceKm > 0 && km(train.distanceKm)];
   const days = daysOnBoard(train);
+  // The provider's name may be a line shorter than the timetable's, and must not move the table.
+  const [nameHeight, setNameHeight] = useState(0);
   return (
     <Column gap="sm">
-      <Row wrap justify="space-between" style={styles.tight}>
+      <Row
+        wrap
+        justify="space-between"
+        style={[styles.tight, { minHeight: nameHeight }]}
+        onLayout={({ nativeEvent }) => setNameHeight(nativeEvent.layout.height)}
+      >
         <Text
           variant="label"
           style={{ flexGrow: 1, flexBasis: NAME_MIN_PX * fontScale }}

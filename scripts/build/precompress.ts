@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { HASHED_NAME } from '@/dev/webApp';
+import { replaceFile } from '../timetable/replaceFile';
 import { filesUnder } from './filesUnder';
 
 const ENCODERS = {
@@ -19,7 +20,7 @@ export async function precompress(folder: string) {
     files.flatMap((file) =>
       Object.entries(ENCODERS).map(async ([suffix, encode]) => {
         const target = `${file}.${suffix}`;
-        if (!existsSync(target)) await writeFile(target, await encode(await readFile(file)));
+        if (!existsSync(target)) replaceFile(target, await encode(await readFile(file)));
       }),
     ),
   );
