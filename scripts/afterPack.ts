@@ -1,0 +1,3 @@
+import { restoreDependencies } from './build/packedManifest';
+
+restoreDependencies();
