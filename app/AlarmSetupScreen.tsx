@@ -52,11 +52,12 @@ export function AlarmSetupScreen({ navigation, route: { params } }: ScreenProps<
     form.train.error ?? form.date.error ?? (problem && TRAIN_PROBLEMS.includes(problem)),
   );
   const { isMeeting } = form.request;
+  const isByTrain = isMeeting || ready?.draft.destLat === null;
 
   return (
     <Screen
       title={t(isEditing ? 'alarm_edit_title' : 'alarm_set')}
-      subtitle={t('alarm_setup_subtitle')}
+      subtitle={t(isByTrain ? 'alarm_setup_subtitle_by_train' : 'alarm_setup_subtitle')}
       onBack={navigation.goBack}
       footer={
         <Button

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { TextKey } from '@/constants/i18n';
@@ -25,21 +24,22 @@ export const alarmLink = ({ destCode, trainNumber, run, isMeeting }: Alarm): Ala
 });
 
 const blank = z.string().trim().length(0);
-const formSchema = z.object({
+const INPUTS = {
   station: currentStationInput,
   train: trainNumberInput.or(blank),
   date: dateInput.or(blank),
-});
+};
 
 /** Reads Alarm Setup's link. A field that cannot be read is blank, says why, and holds up the save. */
 export function useAlarmForm({ to = '', station = to, train = '', date = '', ...link }: AlarmLink) {
   const { t } = useWording();
   // The date names a run, so it means nothing without a train.
   const values = { station, train, date: train.trim() && date };
-  const { handleSubmit, formState } = useForm({ values, resolver: zodResolver(formSchema) });
+  const { register, handleSubmit, formState } = useForm({ values });
 
   function read(name: keyof typeof values, whenUnreadable: TextKey) {
-    const { data = '', success } = formSchema.shape[name].safeParse(values[name]);
+    const { data = '', success } = INPUTS[name].safeParse(values[name]);
+    register(name, { validate: () => success });
     const showsError = !success && Boolean(formState.errors[name] ?? values[name]);
     return { value: data, error: showsError ? t(whenUnreadable) : undefined };
   }

@@ -17,7 +17,7 @@ interface Props {
 }
 
 function headline({ estimate, nowMs }: Props, { t, date, time, duration, km }: Wording) {
-  const { timing, leadMin, distanceKm } = estimate;
+  const { timing, leadMin, distanceKm, longerTriggerKm } = estimate;
   if (!timing) {
     return {
       lead: t('alarm_estimate_untimed'),
@@ -31,15 +31,17 @@ function headline({ estimate, nowMs }: Props, { t, date, time, duration, km }: W
       date: date(day),
     }),
     figure: time(timing.ringsAtMs),
-    aside: t('alarm_estimate_lead', { duration: duration(leadMin) }),
+    aside: t(longerTriggerKm ? 'alarm_estimate_short_lead' : 'alarm_estimate_lead', {
+      duration: duration(leadMin),
+    }),
   };
 }
 
 export function EstimateCard(props: Props) {
   const wording = useWording();
-  const { t, km, duration } = wording;
+  const { t, km } = wording;
   const { lead, figure, aside } = headline(props, wording);
-  const { timing, leadMin, longerTriggerKm } = props.estimate;
+  const { timing, longerTriggerKm } = props.estimate;
   const method = t(
     usesLocation(props.draft) ? 'alarm_estimate_fallback' : 'alarm_no_location_used',
   );
@@ -54,24 +56,21 @@ export function EstimateCard(props: Props) {
           <Text variant="display" tabular>
             {figure}
           </Text>
-          {aside !== null && <Badge label={aside} />}
+          {aside !== null && (
+            <Badge label={aside} status={timing && longerTriggerKm ? 'warning' : 'neutral'} />
+          )}
         </Row>
       </Column>
+      {longerTriggerKm !== null && (
+        <Button
+          variant="secondary"
+          label={t('alarm_ring_sooner', { distance: km(longerTriggerKm) })}
+          onPress={() => props.onChangeTrigger(longerTriggerKm)}
+        />
+      )}
       <Text variant="caption" tone="quiet">
         {`${t(`alarm_estimate_${timing?.basis ?? 'pace'}`)} ${method}`}
       </Text>
-      {longerTriggerKm !== null && (
-        <Column gap="sm">
-          <Text variant="caption" weight="semibold" tone="warning">
-            {t('alarm_too_short', { duration: duration(leadMin) })}
-          </Text>
-          <Button
-            variant="secondary"
-            label={t('alarm_ring_at', { distance: km(longerTriggerKm) })}
-            onPress={() => props.onChangeTrigger(longerTriggerKm)}
-          />
-        </Column>
-      )}
     </HeroCard>
   );
 }

@@ -29,7 +29,7 @@ test('check 9: a save blocked on a phone explains "always" location and links to
 test('the checklist marks what is missing, and its row opens the right setting', async () => {
   await readMissingItems();
   render(<Checklist />);
-  expect(screen.getAllByText(/^(Allowed|On)$/)).toHaveLength(7);
+  expect(screen.getAllByText(/^(Allowed|On|Is not muting alarms|Half or more)$/)).toHaveLength(7);
   await act(async () => fireEvent.press(screen.getByText('Fix')));
   expect(requirements.fullScreen.openSettings).toHaveBeenCalled();
 });

@@ -40,7 +40,7 @@ export function watchingStatus(alarm: Alarm, nowMs: number): WatchingStatus {
       title: t('alarm_successor_title', { station }),
       body: t('alarm_successor_detail'),
       progress: null,
-      buttons: [{ id: 'dismiss', label: t('alarm_successor_stop') }],
+      buttons: [{ id: 'cancel', label: t('alarm_successor_stop') }],
     };
   }
   const way = alarmProgress(alarm, nowMs);

@@ -1,9 +1,9 @@
 import { onAppLeft, onAppOpened, onStoredByAnotherCopy } from '@/src/device/alarm/appEvents';
 import { ringer } from '@/src/device/alarm/ringer';
 import { tracker } from '@/src/device/alarm/tracker';
+import type { AlarmButton } from '@/src/device/alarm/types';
 import { clockStore } from '@/src/device/clock';
 import type { PushGateway } from '@/src/device/pushGateway';
-import type { RingButton } from '@/src/domain/alarm/decide';
 import { alarmsStore, loadAlarms } from '@/src/stores/alarms';
 import { settingsStore } from '@/src/stores/settings';
 import { dispatch, loadActiveAlarm, setPushGateway, syncPhone } from './dispatch';
@@ -27,7 +27,7 @@ function onRingShown() {
   return onWake();
 }
 
-async function onButton(button: RingButton, journeyId: unknown) {
+async function onButton(button: AlarmButton, journeyId: unknown) {
   await stopSoundCheck();
   const active = await loadActiveAlarm().catch(logFailure);
   phoneLayers.alert.forget();
@@ -40,10 +40,6 @@ async function onButton(button: RingButton, journeyId: unknown) {
 function forgetTriggers() {
   const { scheduledRing, lockedRing, check } = phoneLayers;
   [scheduledRing, lockedRing, check].forEach(({ forget }) => forget());
-}
-
-function syncOnceLoaded() {
-  if (alarmsStore.getState().isLoaded) void syncPhone();
 }
 
 /** Call once from the entry file: the system starts the app for an event without mounting React. */
@@ -65,7 +61,9 @@ export function startAlarmRuntime({ pushGateway }: { pushGateway: PushGateway })
   // Android stops timers in the background, so a test would never end.
   onAppLeft(() => void stopSoundCheck());
   onStoredByAnotherCopy(() => void loadAlarms().then(syncPhone, logFailure));
-  settingsStore.subscribe(syncOnceLoaded);
+  settingsStore.subscribe(() => {
+    if (alarmsStore.getState().isLoaded) void syncPhone();
+  });
   // The system holds its triggers by the phone's clock, whose error has just been corrected.
   clockStore.subscribe(() => {
     forgetTriggers();

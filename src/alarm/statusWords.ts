@@ -30,9 +30,9 @@ function promiseOf(alarm: Alarm, nowMs: number, wording: Wording) {
   }
   const { timing } = estimateAlarm(alarm, nowMs);
   const key = alarm.isMeeting ? 'alarm_rings_meeting' : 'alarm_rings_before';
-  return timing
-    ? t(`${key}_at`, { distance, time: timeOf(timing.ringsAtMs, nowMs, wording) })
-    : t(key, { distance });
+  if (!timing) return t(key, { distance });
+  const promise = t(`${key}_at`, { distance, time: timeOf(timing.ringsAtMs, nowMs, wording) });
+  return timing.basis === 'timetable' ? t('alarm_rings_timetabled', { promise }) : promise;
 }
 
 interface StatusWords {

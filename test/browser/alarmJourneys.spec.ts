@@ -11,9 +11,9 @@ test('a longer distance is suggested, can be edited while armed, and is remember
   page,
 }) => {
   await page.goto(`/alarm/new?${TO_KOTA}`);
-  await expect(alarm.estimate).toContainText(/only about [34] min to get ready/);
-  await alarm.tap('Ring at 10 km instead');
-  await expect(alarm.estimate).not.toContainText('to get ready');
+  await expect(alarm.estimate).toContainText(/Only [34] min before arrival/);
+  await alarm.tap('More time: ring at 10 km');
+  await expect(alarm.estimate).not.toContainText(/Only|More time/);
   await alarm.tap('Save alarm');
   await expect(alarm.active).toContainText(/12951.*Kota Jn.*Rings 10 km before/);
 
@@ -141,5 +141,24 @@ test.describe('in Mumbai at 13:00', () => {
     await page.goto('/alarm/new?train=12951&station=NDLS');
     await expect(alarm.estimate).toContainText(/Fri 8 Jan.*08:\d\d/);
     await expect(page.getByRole('button', { name: /Thu 7 Jan.*Start date/ })).toBeVisible();
+  });
+});
+
+test.describe('with no key and no signal', () => {
+  test.use({ world: 'timetable', geolocation: { latitude: 12.978, longitude: 77.57 } });
+
+  test('Setup links a real train’s run from the timetable, and says so', async ({
+    alarm,
+    context,
+    page,
+  }) => {
+    await page.goto('/alarm/new?train=12658');
+    await expect(page.getByRole('button', { name: /Start date at .*Bengaluru/ })).toBeVisible();
+    await context.setOffline(true);
+    await alarm.pickStation('MAS');
+    await expect(alarm.estimate).toContainText(/Fri 8 Jan.*0[34]:\d\d.*Going by the timetable/);
+    await expect(page.getByTestId('timetable-notice')).toContainText(/timetable of \w+ 202\d/);
+    await alarm.tap('Save alarm');
+    await expect(alarm.active).toContainText(/12658.*Armed.*Chennai/);
   });
 });

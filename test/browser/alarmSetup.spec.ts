@@ -36,7 +36,7 @@ test('a train brings the run under way and its time, and the run can be changed'
   await expect(page.getByRole('status').getByText('Sample data')).toBeVisible();
 
   await alarm.tap(/Thu 7 Jan.*Start date at Mumbai Central/);
-  await page.getByRole('radio', { name: /Kota Jn.*Sun 10 Jan/ }).click();
+  await page.getByRole('radio', { name: /Kota Jn Sun 10 Jan/ }).click();
   await expect(alarm.estimate).toContainText(/Sun 10 Jan.*timetable/);
   await expect(page.getByText('It will not ring before 9 Jan, 16:30')).toBeVisible();
   await expect(page).toHaveURL(/date=2027-01-09/);

@@ -22,6 +22,7 @@ import type { Ringer } from './types';
 import { LEAST_VOLUME } from './volume';
 
 const CHECK_ID = 'check';
+const BUTTONS = [...RING_BUTTONS, 'cancel'] as const;
 
 async function postAt(atMs: number, type: AlarmType, notification: Notification) {
   await notifee.createTriggerNotification(notification, {
@@ -35,7 +36,7 @@ async function postAt(atMs: number, type: AlarmType, notification: Notification)
 export const ringer: Ringer = {
   listen({ onButton, onRingShown, onCheckShown, onWake }) {
     async function handle({ type, detail: { notification, pressAction } }: Event) {
-      const button = RING_BUTTONS.find((id) => id === pressAction?.id);
+      const button = BUTTONS.find((id) => id === pressAction?.id);
       if (type === EventType.ACTION_PRESS && button) {
         await onButton(button, notification?.data?.journeyId);
       } else if (type === EventType.DELIVERED && notification?.id === RING_ID) {

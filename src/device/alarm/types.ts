@@ -2,6 +2,9 @@ import type { Fix, ReadinessItem } from '@/src/domain/alarm/alarm';
 import type { RingButton } from '@/src/domain/alarm/decide';
 import type { Fence } from '@/src/domain/alarm/plan';
 
+/** `cancel` ends a successor, which has no ring to dismiss. */
+export type AlarmButton = RingButton | 'cancel';
+
 export interface Message {
   title: string;
   body: string;
@@ -18,7 +21,7 @@ export interface AlarmMessage extends Message {
   /** Null for a test ring. */
   journeyId: string | null;
   /** The main one first. */
-  buttons: { id: RingButton; label: string }[];
+  buttons: { id: AlarmButton; label: string }[];
 }
 
 export interface RingAlert extends AlarmMessage {
@@ -62,7 +65,7 @@ export interface Tracker {
 /** Its times are true times. Each implementation converts them to the phone's clock. */
 export interface Ringer {
   listen(handlers: {
-    onButton(button: RingButton, journeyId: unknown): Promise<void>;
+    onButton(button: AlarmButton, journeyId: unknown): Promise<void>;
     onRingShown(): Promise<void>;
     onCheckShown(): Promise<void>;
     onWake(): Promise<void>;
