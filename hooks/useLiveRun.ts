@@ -15,7 +15,7 @@ import { isSeenNow, seenAtKm } from '@/src/domain/run/progress';
 import { haltOnPath, routeAsRun } from '@/src/domain/run/routeAsRun';
 import { runStatus, type RunStatus } from '@/src/domain/run/status';
 import { MINUTE_MS } from '@/src/domain/time';
-import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
+import { alarmsStore, selectChosenAlarm } from '@/src/stores/alarms';
 import { findStation } from '@/src/stores/stations';
 import { useJourney, type OpenJourney } from './useJourney';
 import { useOnBoard } from './useOnBoard';
@@ -42,7 +42,7 @@ function useRoute({ schedule, status }: OpenJourney) {
 
 /** The active alarm and its stop, unless it is for another train or day, or the stop is behind. */
 function useAlarmOnRun(status: RunStatus | null, isSample: boolean) {
-  const alarm = useStore(alarmsStore, selectActiveAlarm);
+  const alarm = useStore(alarmsStore, selectChosenAlarm);
   if (!alarm || !status || (alarm.isSample && !isSample)) return null;
   const { trainNumber, startDate, stops } = status;
   const isOnRun =

@@ -17,7 +17,7 @@ import { useWording } from '@/hooks/useWording';
 import { chanceOf, worstPlaced } from '@/src/domain/pnr/party';
 import { isAlarmFor } from '@/src/domain/trip/alarms';
 import { needsOtherTrain, offersAlarm, type Standing } from '@/src/domain/trip/standing';
-import { alarmsStore, selectActiveAlarm } from '@/src/stores/alarms';
+import { alarmsStore, selectChosenAlarm } from '@/src/stores/alarms';
 import { dotted, ticketSummary } from '@/src/wording/ticketWording';
 import { NextStop } from './NextStop';
 
@@ -83,7 +83,7 @@ export function JourneyHero(props: Props) {
 
 function HeroAction({ standing, onOpen, onOpenAlarm }: Props) {
   const { t, km } = useWording();
-  const alarm = useStore(alarmsStore, selectActiveAlarm);
+  const alarm = useStore(alarmsStore, selectChosenAlarm);
   if (needsOtherTrain(standing)) {
     return (
       <Tappable style={styles.action} onPress={() => onOpen('otherTrains', standing)}>

@@ -2,14 +2,13 @@ import { trueNowMs } from '@/src/device/clock';
 import {
   createAlarm,
   endAlarm,
-  isSuccessor,
   usesLocation,
   type AlarmDraft,
   type Fix,
   type ReadinessItem,
 } from '@/src/domain/alarm/alarm';
 import { reviseAlarm } from '@/src/domain/alarm/edit';
-import { addPastAlarm, alarmsStore, storeNewAlarm } from '@/src/stores/alarms';
+import { addPastAlarm, alarmsStore, selectChosenAlarm, storeNewAlarm } from '@/src/stores/alarms';
 import { checkReadiness, dispatch, loadActiveAlarm, newAlarmId, syncPhone } from './dispatch';
 import { logFailure } from './layer';
 import { phoneLayers } from './phoneLayers';
@@ -30,11 +29,7 @@ async function save(
   triggerKm: number,
   ifActive: 'refuse' | 'replace' | 'edit',
 ): Promise<ArmResult> {
-  // A successor was not the traveller's choice, so it gives way without a word.
-  const chosenAlarm = () => {
-    const { active } = alarmsStore.getState();
-    return active && !isSuccessor(active) ? active : null;
-  };
+  const chosenAlarm = () => selectChosenAlarm(alarmsStore.getState());
   try {
     await loadActiveAlarm();
     if (chosenAlarm() && ifActive === 'refuse') return { outcome: 'anotherIsActive' };

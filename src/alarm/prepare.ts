@@ -1,7 +1,5 @@
 import { LANGUAGES } from '@/constants/i18n';
 import { boardQuery } from '@/src/api/boardQuery';
-import { RailError } from '@/src/api/client';
-import { readOffline, savedOrFetched, type RailQuery } from '@/src/api/query';
 import { hasProvider } from '@/src/api/service';
 import { liveQuery } from '@/src/api/trainQueries';
 import { trueNowMs } from '@/src/device/clock';
@@ -20,9 +18,12 @@ import type { Run } from '@/src/domain/run/run';
 import { runStatus } from '@/src/domain/run/status';
 import { mayRunOn } from '@/src/domain/runDays';
 import { networkPosition } from '@/src/domain/stations/packedRows';
+import { istDate } from '@/src/domain/time';
 import { findRun } from '@/src/queries/findRun';
 import { routeQuery } from '@/src/queries/routeQuery';
+import { markedJourneys } from '@/src/stores/markedJourneys';
 import { findStation, stationName } from '@/src/stores/stations';
+import { createAsker, type Asker } from './asker';
 import { listedEntry } from './reports';
 
 export interface AlarmRequest {
@@ -57,25 +58,6 @@ type PreparedAlarm =
       /** Set when the run's times are the bundled timetable's. */
       timetable: Provenance['timetable'];
     };
-
-/** Gives the provider's answer, or the phone's own. On a weak signal it waits out one timeout only. */
-function createAsker() {
-  const asker = {
-    isUnreachable: false,
-    async ask<T extends Provenance>(query: RailQuery<T>) {
-      try {
-        if (asker.isUnreachable) throw new RailError('unavailable');
-        return { reply: await savedOrFetched(query), refusal: null };
-      } catch (error) {
-        const refusal = error instanceof RailError ? error.kind : null;
-        asker.isUnreachable = refusal === 'unavailable';
-        return { reply: await readOffline(query), refusal };
-      }
-    },
-  };
-  return asker;
-}
-type Asker = ReturnType<typeof createAsker>;
 
 async function locateStation(destCode: string, schedule: Schedule | null, asker: Asker) {
   const station = findStation(destCode);
@@ -138,6 +120,14 @@ async function withRun(draft: AlarmDraft, run: Run, known: Known, asker: Asker) 
   return { ...linked, report: hasNews ? readReport(status, linked, trueNowMs()) : null };
 }
 
+function guessRun(schedule: Schedule, ends: Ends, { isMeeting, position }: AlarmRequest) {
+  // Someone with a ticket for next week clears the date to say that they are on board now.
+  const markedDates = markedJourneys(schedule.train.number)
+    .map(({ startDate }) => startDate)
+    .filter((startDate) => startDate <= istDate(trueNowMs()));
+  return findRun(schedule, { ...ends, markedDates, position: isMeeting ? null : position });
+}
+
 /** Gathers what an alarm needs, from the network if there is one. It saves nothing. */
 export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm> {
   const { stationCode, trainNumber = null, isBooked = false, isMeeting = false } = request;
@@ -170,8 +160,8 @@ export async function prepareAlarm(request: AlarmRequest): Promise<PreparedAlarm
     run: null,
     report: null,
   };
-  const clues = { ...ends, position: isMeeting ? null : request.position };
-  const guess = schedule && served && !request.startDate ? await findRun(schedule, clues) : null;
+  const guess =
+    schedule && served && !request.startDate ? await guessRun(schedule, ends, request) : null;
   const startDate = request.startDate ?? guess?.startDate;
   const confidence = {
     isCertain: isBooked && !isMeeting && !guess,

@@ -33,6 +33,10 @@ export const alarmsStore = createStore<AlarmsState>(() => ({
 
 export const selectActiveAlarm = (state: AlarmsState) => state.active;
 
+/** The same, less a successor, which the traveller did not set and cannot count on. */
+export const selectChosenAlarm = ({ active }: AlarmsState) =>
+  active && !isSuccessor(active) ? active : null;
+
 let saved: Alarm | null = null;
 const inTurn = pLimit(1);
 

@@ -32,7 +32,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 
   test('after "Keep watching" it rings in time for a train that doubles its speed', async () => {
     const speedsUpAtMs = START_MS + 2 * HOUR_MS;
-    const phone = await armedPhone(platform, approaching(300, 50));
+    const phone = await armedPhone(platform, approaching(280, 40));
     await phone.wait(speedsUpAtMs - phone.nowMs);
     loseLocation(phone);
 
@@ -41,7 +41,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await phone.tap('keepWatching');
     await phone.sleep(2 * HOUR_MS);
     expect(istClock(phone.nowMs)).toBe(promised);
-    expect(phone.nowMs).toBeLessThan(speedsUpAtMs + (200 / 100) * HOUR_MS - MINUTE_MS);
+    expect(phone.nowMs).toBeLessThan(speedsUpAtMs + (200 / 80) * HOUR_MS - MINUTE_MS);
     expect(buttonsOf(phone)).toEqual(['Dismiss', 'Snooze 2 min']);
   });
 

@@ -3,7 +3,14 @@ import { LONGEST_DELAY_MS } from '../run/run';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { usesLocation, type Alarm } from './alarm';
 import { oncePerAlarm } from './oncePerAlarm';
-import { fastestRunMs, kmToStation, leastKmToStation, runMs, TOP_SPEED_KMH } from './reach';
+import {
+  fastestRunMs,
+  kmToStation,
+  leastKmToStation,
+  runMs,
+  SPRINT_KM,
+  TOP_SPEED_KMH,
+} from './reach';
 import { agreesWithPhone } from './report';
 import { nearlyBoardingAtMs, watchingSinceMs } from './sleep';
 import {
@@ -21,8 +28,8 @@ const PACE_HEADROOM = 1.5;
 export const SLOW_TRAIN_KMH = 30;
 /** The average express, halts included. */
 export const TYPICAL_SPEED_KMH = 55;
-/** The usual speed limit, that of the trunk routes, and the best average beyond a sprint. */
-const BRISK_KMH = { usualLimit: 110, trunkLimit: 130, longRun: 90 };
+/** The speed limit of the trunk routes, and what the quickest trains average over a long way. */
+const BRISK_KMH = { trunkLimit: 130, longRun: 90 };
 /** How late an earlier run may be and still be the likelier one, with a fix and with none. */
 const EARLIER_RUN_DELAY_MS = { seen: 12 * HOUR_MS, unseen: 3 * HOUR_MS };
 /** A revision moves few halts by more. For an alarm that has nothing but bundled times. */
@@ -39,8 +46,10 @@ export interface EarliestArrival {
 const NO_LIMIT: EarliestArrival = { atMs: -Infinity, slackMs: 0 };
 
 function slackOver(alarm: Alarm, directKm: number): number {
-  const limitKmh = isPaceKnown(alarm) ? BRISK_KMH.usualLimit : BRISK_KMH.trunkLimit;
-  const sprintKmh = clamp(bestSpeedKmh(alarm) * PACE_HEADROOM, limitKmh, TOP_SPEED_KMH);
+  // Any train can sprint for a while, and one that has barely been seen may be the quickest.
+  const isLongHaul = directKm >= SPRINT_KM && isPaceKnown(alarm);
+  const leastKmh = isLongHaul ? BRISK_KMH.longRun : BRISK_KMH.trunkLimit;
+  const sprintKmh = clamp(bestSpeedKmh(alarm) * PACE_HEADROOM, leastKmh, TOP_SPEED_KMH);
   return runMs(directKm, sprintKmh, BRISK_KMH.longRun) - fastestRunMs(directKm);
 }
 

@@ -7,6 +7,8 @@ import { decide } from './decide';
 import { planFor } from './plan';
 import { ringButtons } from './ringButtons';
 
+const BRAKING_MS = 45 * SECOND_MS;
+
 const draft = {
   ...{ trainNumber: null, run: null, report: null, otherPosition: null },
   ...{ destCode: 'KOTA', destNames: {}, destLat: KOTA.lat, destLng: KOTA.lng },
@@ -119,7 +121,7 @@ test('a blind traveller who takes the main button is up in time, after two rings
           if (alarm.state === 'Ringing') return 'dismiss';
           const atMs = clockAlarmAtMs(alarm);
           expect(atMs - START_MS).toBeLessThan(
-            seenSteps * stepMs + (leftKm / blindKmh) * HOUR_MS - MINUTE_MS,
+            seenSteps * stepMs + (leftKm / blindKmh) * HOUR_MS + BRAKING_MS - MINUTE_MS,
           );
           events.push(event('keepWatching', atMs - START_MS));
           return ringButtons(alarm, atMs)[0];

@@ -6,7 +6,7 @@ import type { Alarm, Fix } from './alarm';
 /** No train in India is allowed to run faster. */
 export const TOP_SPEED_KMH = 160;
 /** The longest stretch that a train could hold its top speed. */
-const SPRINT_KM = 120;
+export const SPRINT_KM = 120;
 /** Beyond it. The two together still beat the quickest timetables: 188 km in 100 min, 440 in 248. */
 const LONG_RUN_SPEED_KMH = 100;
 /** A straight line is about this share of the track, on a route that winds more than most. */
