@@ -27,11 +27,13 @@ export const optionalPlatform = orNull(
 export const positionOrNulls = (place?: { lat: number | null; lng: number | null } | null) =>
   place && hasPosition(place) ? { lat: place.lat, lng: place.lng } : { lat: null, lng: null };
 
+export const coachesOf = (formation: string) => formation.split(/[\s,-]+/).filter(Boolean);
+
 /** Every row repeats its formation (`ENG-D1-D2`). This keeps each distinct one once. */
 export function indexCoachOrders(formations: (string | null)[]) {
   const distinct = [...new Set(formations.filter((formation) => formation !== null))];
   return {
-    coachOrders: distinct.map((formation) => formation.split(/[\s,-]+/).filter(Boolean)),
+    coachOrders: distinct.map(coachesOf),
     indexes: formations.map((formation) => (formation ? distinct.indexOf(formation) : null)),
   };
 }

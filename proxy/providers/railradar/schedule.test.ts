@@ -32,16 +32,20 @@ test('an unknown field, type or class never fails the reply', async () => {
   Object.assign(wire.route[0], { platform: 4, escalators: 2 });
   Object.assign(wire.route[1].station, { lat: 0, lng: 0 });
   const schedule = await adaptSchedule(wire);
-  expect(schedule.train).toMatchObject({ type: 'Superfast', classes: ['3A', 'ZZ'] });
+  expect(schedule.train).toMatchObject({ type: 'Superfast', classes: ['3A', 'ZZ', '2A', '1A'] });
   expect(schedule.stops[0].platform).toBe('4');
   expect(schedule.path[1]).toMatchObject({ lat: null, lng: null });
 });
 
-test('classes that are not stated differ from an unreserved train', async () => {
-  const classesOf = async (fields) =>
-    (await adaptSchedule(wireSchedule({ ...rajdhani, ...fields }))).train.classes;
-  expect(await classesOf({ classes: undefined })).toBeNull();
-  expect(await classesOf({ isPrsBookable: false })).toEqual([]);
+test.each([
+  [{ classes: undefined, coachPosition: undefined }, null],
+  [{ isPrsBookable: false }, []],
+  [{ classes: ['GEN'], coachPosition: 'ENG-D1-D2' }, []],
+  [{ classes: ['CC'], coachPosition: 'ENG-SLRD-D1-D2-C1-DL1-LPR' }, ['CC', '2S']],
+  [{ classes: undefined, coachPosition: 'ENG-ME1-HA1-E1-GEN' }, ['3E', '1A', '2A', 'EC']],
+])('a train with %j has the classes %j', async (fields, classes) => {
+  const { train } = await adaptSchedule(wireSchedule({ ...rajdhani, ...fields }));
+  expect(train.classes).toEqual(classes);
 });
 
 test('an empty route is a failure of the provider', async () => {

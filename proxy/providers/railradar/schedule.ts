@@ -3,8 +3,10 @@ import { ProxyError } from '@/proxy/errors';
 import type { Schedule } from '@/src/domain/records/schedule';
 import { DAY_MIN } from '@/src/domain/time';
 import type { RailRadarCall } from './call';
+import { bookableClasses } from './classes';
 import { clockField } from './listFields';
 import {
+  coachesOf,
   indexCoachOrders,
   optionalNumber,
   optionalPlatform,
@@ -14,8 +16,6 @@ import {
   stationCodeField,
 } from './routeFields';
 import { originRunDays, trainType } from './train';
-
-const UNRESERVED_COACHES = ['GEN', 'PWD', 'LDS'];
 
 const optionalClock = orNull(clockField);
 const optionalTexts = orNull(z.array(z.string()));
@@ -83,12 +83,6 @@ function onOneClock(route: WireSchedule['route']) {
   });
 }
 
-function bookableClasses(train: WireSchedule['train']) {
-  if (train.isPrsBookable === false) return [];
-  const listed = train.classes ?? train.availableClasses;
-  return listed && listed.filter((code) => !UNRESERVED_COACHES.includes(code));
-}
-
 function toSchedule({ train, route }: WireSchedule): Schedule {
   const places = onOneClock(route);
   const halts = places.filter((place) => place.isHalt);
@@ -118,7 +112,10 @@ function toSchedule({ train, route }: WireSchedule): Schedule {
       durationMin: (terminus.reachedMin ?? startMin) - startMin,
       distanceKm: Math.round(terminus.km),
       runDays: originRunDays(train),
-      classes: bookableClasses(train),
+      classes: bookableClasses(train, [
+        ...coachesOf(train.coachPosition ?? ''),
+        ...coachOrders.flat(),
+      ]),
     },
     stops: halts.map((halt, index) => ({
       seq: halt.sequence,
