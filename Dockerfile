@@ -10,6 +10,10 @@ FROM node:20-slim
 ENV NODE_ENV=production
 WORKDIR /seeti
 COPY --from=build /seeti/build/proxy/seeti-proxy.cjs .
+# Mount a named volume here, so that the count of calls outlives the container.
+ENV STATE_DIR=/seeti/state
+RUN install -d -o node -g node state
+VOLUME /seeti/state
 USER node
 EXPOSE 8080
 CMD ["./seeti-proxy.cjs"]

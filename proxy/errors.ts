@@ -5,6 +5,7 @@ import type { ErrorReply } from '@/src/domain/records/reply';
 const FAILURES = {
   BAD_INPUT: [400, 'The request is not valid.'],
   NOT_FOUND: [404, 'Not found.'],
+  NO_REPORT: [404, 'There is no live report of this run.'],
   TOO_SLOW: [408, 'The request took too long to arrive.'],
   TOO_LARGE: [413, 'The request is too large.'],
   DOES_NOT_RUN: [422, 'The train does not run on this day.'],
@@ -18,6 +19,7 @@ const FAILURES = {
   PROVIDER_UNAVAILABLE: [503, 'The rail data provider is unavailable.'],
   NO_PROVIDER: [503, 'This proxy has no RAIL_API_KEY. Add sample=1 to get invented data.'],
   RESERVATIONS_CLOSED: [503, 'The reservation system is closed for the night.'],
+  SHUTTING_DOWN: [503, 'The proxy is restarting. Try again shortly.'],
   PROVIDER_TIMEOUT: [504, 'The rail data provider did not answer in time.'],
 } as const;
 
@@ -26,6 +28,10 @@ export type ErrorCode = keyof typeof FAILURES;
 export interface ErrorDetails extends Partial<Omit<ErrorReply['error'], 'code'>> {
   /** Asking again before this moment is of no use. */
   retryAtMs?: number;
+  /** The proxy's own budget refused the call, so the provider was not asked. */
+  isHeldBack?: true;
+  /** The provider works, but has no data for this one question. */
+  isIsolated?: true;
   /** For the operator's log, never sent. It must hold no URL and no value from a reply. */
   note?: string;
 }
@@ -53,7 +59,14 @@ export const hasCode = (error: unknown, ...codes: ErrorCode[]): error is ProxyEr
 
 /** A valid answer from a working provider, so it is cached and is not counted as a failure. */
 export const isNegativeAnswer = (error: unknown) =>
-  hasCode(error, 'NOT_FOUND', 'DOES_NOT_RUN', 'BAD_INPUT');
+  hasCode(error, 'NOT_FOUND', 'NO_REPORT', 'DOES_NOT_RUN', 'BAD_INPUT');
+
+/** An answer that would erase a good copy. */
+export const lostData = (answer: string) =>
+  new ProxyError('PROVIDER_FAILED', {
+    note: `It answered with ${answer} where it had data before`,
+    isIsolated: true,
+  });
 
 /** Keeps where an unforeseen error arose, but not its message, which can quote a request. */
 export function asProxyError(error: unknown, code: ErrorCode): ProxyError {

@@ -1,16 +1,24 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { NO_LIMITS } from '@/dev/serve';
 import {
   afterTest,
+  atOnce,
   clientOf,
   failure,
-  LIVE,
+  firstLook,
+  inTurn,
   PNR,
   startProvider,
+  statusesOf,
+  temporaryFolder,
   ticket,
 } from '@/test/proxy/harness';
 import { startBuiltProxy } from '@/test/proxy/processes';
+
+/** With no date, since the built proxy is on the real clock. */
+const SCHEDULE = '/v1/trains/12951/schedule';
 
 async function startBuilt(env = {}, providerOptions = {}) {
   const provider = await startProvider(providerOptions);
@@ -29,7 +37,7 @@ describe('the built proxy', () => {
 
     let stopping;
     provider.answer = () => void (stopping = built.stop());
-    expect((await proxy.get(LIVE)).data.trainNumber).toBe('12951');
+    expect((await proxy.get(SCHEDULE)).data.train.number).toBe('12951');
     expect(await stopping).toBe(0);
   });
 
@@ -40,6 +48,47 @@ describe('the built proxy', () => {
     await once(socket, 'connect');
     await proxy.get('/health');
     expect(await built.stop()).toBe(0);
+  });
+
+  it('drains slow requests, and refuses those that come later on an open connection', async () => {
+    const { provider, built, proxy } = await startBuilt({}, { latencyMs: 7000 });
+    const [late, stalled] = [0, 1].map(() => connect(Number(new URL(built.url).port), '127.0.0.1'));
+    afterTest(() => [late, stalled].forEach((socket) => socket.destroy()));
+    late.write(`GET ${SCHEDULE} HTTP/1.1\r\nhost: seeti\r\n`);
+    stalled.write(
+      'POST /v1/pnr HTTP/1.1\r\nhost: seeti\r\ncontent-type: application/json\r\ncontent-length: 9\r\n\r\n{',
+    );
+    const underWay = atOnce(5, () => proxy.checkPnr());
+    for (let tries = 0; tries < 200 && provider.calls.length < 5; tries++) await sleep(25);
+
+    const stopping = built.stop();
+    await sleep(3000);
+    late.write('\r\n');
+    expect(String(await once(late, 'data'))).toMatch(/^HTTP.1.1 503 .*SHUTTING_DOWN/s);
+    expect(statusesOf(await underWay)).toEqual([200]);
+    expect([await stopping, provider.calls.length]).toEqual([0, 5]);
+  });
+
+  it('by default keeps its count through a kill in the middle of a call', async () => {
+    const provider = await startProvider();
+    const env = { ...provider.env, HOME: await temporaryFolder(), RAIL_API_CALLS_PER_MONTH: '10' };
+    const first = await startBuiltProxy(env);
+    afterTest(() => first.stop('SIGKILL'));
+    await inTurn(5, (index) => clientOf(first.url).get(firstLook(index)));
+    provider.answer = () => void first.child.kill('SIGKILL');
+    await expect(clientOf(first.url).checkPnr()).rejects.toThrow();
+
+    provider.answer = undefined;
+    const second = await startBuiltProxy(env);
+    afterTest(() => second.stop('SIGKILL'));
+    expect(statusesOf(await inTurn(10, () => clientOf(second.url).checkPnr()))).toEqual([200, 429]);
+    expect(provider.calls).toHaveLength(10);
+  });
+
+  it('exits when it cannot keep its count, naming the variable', async () => {
+    await expect(startBuilt({ STATE_DIR: 'proxy.cjs/state' })).rejects.toThrow(
+      /Exit code 1.*STATE_DIR/s,
+    );
   });
 
   it('exits without a key, naming the variable', async () => {
@@ -67,6 +116,9 @@ describe('the built proxy', () => {
       provider.answer = answer;
       replies.push(await proxy.checkPnr(PNR, { from }));
       expect(replies.at(-1).status).toBe(status);
+      // A success in between keeps the circuit closed, so that every failure is really met.
+      provider.answer = undefined;
+      await proxy.checkPnr(PNR, { from });
     }
     replies.push(await proxy.get('/metrics', { headers: { authorization: 'Bearer operator' } }));
     expect(await built.stop()).toBe(0);

@@ -12,18 +12,10 @@ async function main() {
   const timetable = settings.TIMETABLE_FILE ? readTimetableFile(settings.TIMETABLE_FILE) : null;
   const app = await createServer({ settings });
   addServiceRoutes(app, 'provider', timetable);
-  const { server } = app;
-  let requestsUnderWay = 0;
-  server.on('request', (_, response) => {
-    requestsUnderWay += 1;
-    response.on('close', () => (requestsUnderWay -= 1));
-  });
   const address = await app.listen({ port: settings.PORT, host: settings.HOST });
 
   closeWithGrace(async ({ err }) => {
     if (err) console.error(explain(asProxyError(err, 'INTERNAL')));
-    // A connection that is kept alive, or has yet to ask anything, would hold the server open.
-    setInterval(() => requestsUnderWay === 0 && server.closeAllConnections(), 100);
     await app.close();
   });
   console.log(`Seeti's proxy is listening at ${address}`);

@@ -1,6 +1,7 @@
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import zlib from 'node:zlib';
+import { rajdhani, wireSchedule } from '@/test/live/wireTrain';
 import { failure, inTurn, LIVE, PNR, startBoth, TODAY } from '@/test/proxy/harness';
 import { railRoutes } from './routes';
 
@@ -55,6 +56,19 @@ describe('routes', () => {
         : undefined;
     const { status, data } = await proxy.get(`/v1/trains/12432/live?date=${TODAY}`);
     expect([status, data.error.runDays]).toEqual([422, TUE_WED_SUN]);
+  });
+
+  it.each([
+    ['on a day that it runs', {}],
+    ['whose run days are unknown', { runDays: undefined }],
+  ])('says that there is no report when the provider cannot find a run %s', async (_, fields) => {
+    const { proxy, provider } = await startBoth();
+    provider.answer = (reply, { url }) =>
+      url.includes('/live')
+        ? reply.code(404).send(failure('TRAIN_NOT_FOUND'))
+        : reply.send({ success: true, data: wireSchedule({ ...rajdhani, ...fields }) });
+    const { status, data } = await proxy.get('/v1/trains/12432/live?date=2027-01-06');
+    expect([status, data.error.code]).toEqual([404, 'NO_REPORT']);
   });
 
   it('tells an unknown train from a wrong provider address', async () => {
@@ -117,6 +131,8 @@ describe('routes', () => {
       { name: 'number', in: 'path', required: true, schema: { pattern: '^\\d{5}$' } },
       { name: 'date', in: 'query', required: false, schema: { format: 'date' } },
       { name: 'auto' },
+      { name: 'alarm' },
+      { name: 'maxAge' },
     ]);
     expect(responses[200].content['application/json'].schema.required).toContain('stops');
   });
@@ -135,6 +151,12 @@ describe('bad requests', () => {
       [400, /body: .*application.json/, post(PNR, 'text/plain')],
       [431, /too large/, proxy.get(`${LIVE}&${PNR.repeat(2000)}`)],
       [400, /date: Give it once/, proxy.get(`${LIVE}&date=${TODAY}`)],
+      [400, /^maxAge: /, proxy.get(`${LIVE}&maxAge=-1`)],
+      ...['0000-01-01', '9999-12-31', '2025-01-07', '2027-07-07'].flatMap((date) =>
+        ['/12951/live?', '?from=MMCT&to=NDLS&', '/12951/availability?from=MMCT&to=NDLS&'].map(
+          (path) => [400, /^date: .*between/, proxy.get(`/v1/trains${path}date=${date}`)],
+        ),
+      ),
       [400, /malformed/, proxy.get(`/v1/trains/%E0${PNR}/live`)],
       [400, /10 digits/, proxy.checkPnr(`${PNR}1`)],
       [400, /not JSON/, post(`{"pnr":"${PNR}"`, 'application/json')],

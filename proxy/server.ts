@@ -2,9 +2,9 @@ import { hash, timingSafeEqual } from 'node:crypto';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { SECOND_MS } from '@/src/domain/time';
+import { fingerprint, openState } from './data/state';
+import { drainOnClose } from './http/draining';
 import { createSharedSender, JSON_TYPE } from './http/bodies';
-import { redisStore } from './cache/redisStore';
-import { memoryStore } from './cache/store';
 import { mismatch, ProxyError } from './errors';
 import {
   REQUEST_ARRIVES_WITHIN_MS,
@@ -16,7 +16,13 @@ import { openApiDocument } from './http/openapi';
 import { railRadar } from './providers/railradar';
 import { railRadarCall } from './providers/railradar/call';
 import { createRailData } from './data/railData';
-import { readInput, refuseUnreadable, requestFailure, type RailRequest } from './http/requests';
+import {
+  readInput,
+  readPurpose,
+  refuseUnreadable,
+  requestFailure,
+  type RailRequest,
+} from './http/requests';
 import { railRoutes } from './routes';
 import { examplesRoute, type ListExamples } from './routes/examples';
 import type { Route } from './routes/route';
@@ -38,11 +44,10 @@ export interface ServerOptions {
 const TIME_HEADER = 'seeti-time';
 
 const digest = (text: string) => hash('sha256', text, 'buffer');
-const fingerprint = (text: string) => digest(text).toString('hex', 0, 4);
 
 export async function createServer(options: ServerOptions) {
   const { settings, now = Date.now, sampleExamples, fallback } = options;
-  const { RAIL_API_URL: url, RAIL_API_KEY: key, REDIS_URL, METRICS_TOKEN } = settings;
+  const { RAIL_API_URL: url, RAIL_API_KEY: key, METRICS_TOKEN } = settings;
   const log = createLog(key, options.writeLog ?? ((line) => process.stderr.write(line)));
   const app = Fastify({
     bodyLimit: REQUEST_BODY_MAX_BYTES,
@@ -62,14 +67,14 @@ export async function createServer(options: ServerOptions) {
 
   const routes: Route[] = [...railRoutes, examplesRoute(sampleExamples)];
   const openApi = JSON.stringify(openApiDocument(routes));
-  const memory = memoryStore(now);
-  // A key has its own budget, and sample data must never meet real data.
-  const store = REDIS_URL
-    ? await redisStore(REDIS_URL, `seeti:${fingerprint(key)}:`, memory, log)
-    : memory;
-  const { metrics, sourceFor } = createRailData({
+  const { metrics, sourceFor, close } = await createRailData({
     settings,
-    store,
+    // Sample calls cost nothing, so they are never counted on disk.
+    ...(await openState(
+      sampleExamples ? { ...settings, STATE_DIR: undefined } : settings,
+      log,
+      now,
+    )),
     recordsVersion: fingerprint(openApi),
     connect: (onQuota) => railRadar(railRadarCall({ url, key, now, onQuota }), now),
     log,
@@ -98,7 +103,8 @@ export async function createServer(options: ServerOptions) {
     reply.header(TIME_HEADER, now());
     done();
   });
-  app.addHook('onClose', async () => store.close());
+  if (!options.forceCloseConnections) drainOnClose(app);
+  app.addHook('onClose', close);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => {
     if (!fallback?.(request, reply))
@@ -110,8 +116,7 @@ export async function createServer(options: ServerOptions) {
       method: route.method ?? 'GET',
       url: route.path,
       async handler(request: RailRequest, reply) {
-        const priority = request.query.auto === '1' ? 'automatic' : 'person';
-        const source = await sourceFor({ address: request.ip ?? '', priority });
+        const source = await sourceFor(request.ip ?? '', readPurpose(request));
         const record = await route.answer(readInput(route, request), source);
         if (route.method !== 'POST')
           return sendShared(request, reply, record, () => toJson(route, record));

@@ -36,6 +36,11 @@ const settingsSchema = z.object({
     .default('https://api.railradar.in/v1'),
   RAIL_API_CALLS_PER_MIN: count.default(30),
   RAIL_API_CALLS_PER_MONTH: count.default(30_000),
+  RAIL_API_RENEWAL_DAY: z
+    .string()
+    .regex(/^(0?[1-9]|[12]\d|3[01])$/, 'It must be a day of the month, from 1 to 31.')
+    .transform(Number)
+    .optional(),
   CLIENT_REQUESTS_PER_MIN: count.default(USUAL_CLIENT_REQUESTS_PER_MIN),
   TRUST_PROXY: z
     .string()

@@ -1,58 +1,62 @@
+import { randomBytes } from 'node:crypto';
 import { MINUTE_MS } from '@/src/domain/time';
-import type { Store } from '../cache/store';
 import { ProxyError } from '../errors';
 import type { QuotaLeft } from '../providers/provider';
 import {
-  callsLeft,
   ledgerAt,
-  ledgerSchema,
-  limitReached,
+  leftThisMinute,
+  leftThisMonth,
+  tokensIn,
   withCall,
   withQuota,
   type Ledger,
   type Plan,
 } from './ledger';
-import type { Claim } from './priority';
+import type { LedgerStore } from './ledgerStore';
+import { limitReached, type Claim, type Limit } from './rules';
 
-const NOTES = {
+const NOTES: Record<Limit, string> = {
   minute: 'Holding calls back to stay within RAIL_API_CALLS_PER_MIN',
   month: 'Holding calls back to make RAIL_API_CALLS_PER_MONTH last',
+  fairShare: 'Holding one address to its fair share. Behind a load balancer, set TRUST_PROXY',
 };
 
-function readLedger(text: string | null) {
-  try {
-    return text ? ledgerSchema.parse(JSON.parse(text)) : undefined;
-  } catch {
-    // A new ledger replaces a damaged one, and the provider's next headers correct it.
-    return undefined;
-  }
-}
-
 /** The plan's calls, shared by every client and every instance. */
-export function createBudget(plan: Plan, store: Store, now: () => number) {
-  async function update<Result>(change: (ledger: Ledger) => [Ledger, Result]) {
-    let result!: Result;
-    await store.updateLedger((text) => {
-      const [ledger, outcome] = change(ledgerAt(readLedger(text), plan, now()));
-      result = outcome;
-      return JSON.stringify(ledger);
-    });
-    return result;
-  }
+export function createBudget(plan: Plan, store: LedgerStore, now: () => number) {
+  const processId = randomBytes(6).toString('base64url');
+  const update = (change: (ledger: Ledger) => Ledger) =>
+    store.update((saved) => change(ledgerAt(saved, plan, now())));
 
   return {
-    /** Takes one call from the budget, or rejects. */
+    /** Takes one call from the budget, or rejects. It is saved first, so no kill can lose it. */
     async spend(claim: Claim) {
-      const limit = await update((ledger) => {
-        const reached = limitReached(ledger, plan, claim);
-        return [reached ? ledger : withCall(ledger), reached];
+      let limit = null as Limit | null;
+      await update((ledger) => {
+        limit = limitReached(ledger, plan, claim);
+        return limit ? ledger : withCall(ledger, processId);
       });
-      if (limit)
-        throw new ProxyError('BUDGET_SPENT', { note: NOTES[limit], retryAtMs: now() + MINUTE_MS });
+      if (!limit) return store.save();
+      throw new ProxyError(limit === 'fairShare' ? 'TOO_MANY_REQUESTS' : 'BUDGET_SPENT', {
+        note: NOTES[limit],
+        retryAtMs: now() + MINUTE_MS,
+        isHeldBack: true,
+      });
     },
-    recordQuota: (quota: QuotaLeft) =>
-      update((ledger) => [withQuota(ledger, plan, quota), undefined]),
-    left: () => update((ledger) => [ledger, { ...callsLeft(ledger, plan), saved: ledger.tokens }]),
+
+    async recordQuota(quota: QuotaLeft) {
+      if (quota.minute === undefined && quota.month === undefined) return;
+      await update((ledger) => withQuota(ledger, plan, quota));
+      void store.save();
+    },
+
+    async left() {
+      const ledger = await update((unchanged) => unchanged);
+      return {
+        minute: leftThisMinute(ledger, plan),
+        month: leftThisMonth(ledger),
+        saved: tokensIn(ledger),
+      };
+    },
   };
 }
 

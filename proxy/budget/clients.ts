@@ -1,17 +1,16 @@
 import { hash } from 'node:crypto';
 import ipaddr from 'ipaddr.js';
 import { DAY_MS, MINUTE_MS } from '@/src/domain/time';
-import { memoryCounter, type Count } from '../cache/counter';
+import { memoryCounter } from '../cache/counter';
 import type { Store } from '../cache/store';
 import { ProxyError } from '../errors';
 import { USUAL_CLIENT_REQUESTS_PER_MIN, type Settings } from '../settings';
-import { minuteAllowance, type Priority } from './priority';
+import type { Claim, Priority } from './rules';
 
 export interface Requester {
-  address: string;
+  /** Stands for the address, which cannot be traced from it without the provider's key. */
+  clientId: string;
   priority: Priority;
-  /** Shared by all the lookups of one request. */
-  request: { calls: number };
 }
 
 /** A phone on IPv6 owns a whole /64, and could take a new address for each request. */
@@ -20,50 +19,31 @@ function networkOf(address: string) {
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
-/** Many people can be behind one address, so answers are limited loosely and calls tightly. */
+/** Counts each address's requests and calls. Many phones can be behind one address. */
 export function createClientLimits(settings: Settings, store: Store, now: () => number) {
   const scale = settings.CLIENT_REQUESTS_PER_MIN / USUAL_CLIENT_REQUESTS_PER_MIN;
-  const usualCallsPerMin = Math.min(25, (settings.RAIL_API_CALLS_PER_MIN * 5) / 6);
-  const callsPerMin = Math.floor(scale * usualCallsPerMin);
-  // However low the limit is set, a minute's first request may finish: half a grid is no answer.
-  const firstRequestCalls = Math.max(callsPerMin, Math.floor(usualCallsPerMin));
-  const callsPerDay = Math.max(
-    callsPerMin,
-    Math.ceil((scale * settings.RAIL_API_CALLS_PER_MONTH) / 100),
-  );
-
   // Counted in each instance: a cached answer should not cost a trip to Redis.
   const countRequests = memoryCounter(MINUTE_MS, now);
   const countMinuteCalls = store.counter('minute', MINUTE_MS);
   const countDayCalls = store.counter('day', DAY_MS);
 
-  /** No address is kept, only a tag that cannot be traced to it without the provider's key. */
-  const tagOf = (address: string) =>
-    hash('sha256', `${networkOf(address)} ${settings.RAIL_API_KEY}`, 'base64url').slice(0, 12);
-  const refusal = ({ resetsInMs }: Count) =>
-    new ProxyError('TOO_MANY_REQUESTS', { retryAtMs: now() + resetsInMs });
-
   return {
+    /** Gives the address's `clientId`, or rejects when it is over its limit of requests. */
     async countRequest(address: string) {
-      const minute = await countRequests(tagOf(address), 1);
-      if (minute.total > settings.CLIENT_REQUESTS_PER_MIN) throw refusal(minute);
+      const keyed = `${networkOf(address)} ${settings.RAIL_API_KEY}`;
+      const clientId = hash('sha256', keyed, 'base64url').slice(0, 12);
+      const { total, resetsInMs } = await countRequests(clientId, 1);
+      if (total <= settings.CLIENT_REQUESTS_PER_MIN) return clientId;
+      throw new ProxyError('TOO_MANY_REQUESTS', { retryAtMs: now() + resetsInMs });
     },
 
-    /** Charges the client for a call, unless its own limit or `spend` refuses it. */
-    async countCall(
-      { address, priority, request }: Requester,
-      spend: (isHeavyClient: boolean) => Promise<void>,
-    ) {
-      const tag = tagOf(address);
-      const charge = (calls: number) => {
-        request.calls += calls;
-        return Promise.all([countMinuteCalls(tag, calls), countDayCalls(tag, calls)]);
-      };
+    /** Charges the client for a call, unless `spend` refuses it. */
+    async countCall(clientId: string, spend: (client: Claim['client']) => Promise<void>) {
+      const charge = (calls: number) =>
+        Promise.all([countMinuteCalls(clientId, calls), countDayCalls(clientId, calls)]);
       const [minute, day] = await charge(1);
       try {
-        const limit = minute.total <= request.calls ? firstRequestCalls : callsPerMin;
-        if (minute.total > minuteAllowance(limit, priority)) throw refusal(minute);
-        await spend(day.total > callsPerDay);
+        await spend({ minuteCalls: minute.total, dayCalls: day.total, scale });
       } catch (error) {
         await charge(-1);
         throw error;

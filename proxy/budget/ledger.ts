@@ -1,128 +1,171 @@
 import { z } from 'zod';
-import {
-  addDays,
-  DAY_MS,
-  HOUR_MS,
-  istDate,
-  istMoment,
-  MINUTE_MS,
-  SECOND_MS,
-} from '@/src/domain/time';
+import { clamp } from '@/src/domain/clamp';
+import { DAY_MS, istDate, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import type { QuotaLeft } from '../providers/provider';
-import { minuteAllowance, reserveFor, type Claim } from './priority';
+import { billingMonth, dayOfMonth } from './billingMonth';
+import { mergeTallies, rowsSince, tallySchema, totalOf, withOneMore } from './tally';
 
 export interface Plan {
   callsPerMin: number;
   callsPerMonth: number;
+  /** Learned from the provider's headers when not given. */
+  renewalDay?: number;
 }
 
-/** Unspent calls are saved up, to two days' worth, for the next busy hour. */
-const BUCKET_DAYS = 2;
-/** Even the smallest plan must be able to open a whole seat grid. */
-const SMALLEST_BUCKET = 40;
+export const LEDGER_KEPT_MS = 32 * DAY_MS;
+
+/** The month opens with this share of its calls in the token bucket: two days' worth. */
+const OPENING_SHARE = 2 / 31;
+/** A small plan is used on a few days of travel, and not evenly. */
+const LEAST_OPENING_TOKENS = 200;
+const SHORTEST_MONTH_MS = 28 * DAY_MS;
+/** A quota that rises to less than this share of the plan was topped up, and not renewed. */
+const RENEWED_SHARE = 0.9;
 
 export const ledgerSchema = z.object({
   atMs: z.number(),
-  tokens: z.number(),
-  spentThisMonth: z.number(),
-  lastCallMs: z.number(),
-  /** The last minute's calls, a row for each second that had any. */
-  recent: z.array(z.object({ atMs: z.number(), calls: z.number() })),
-  /** What the provider last said was left, less the calls made since. */
-  toldMonth: z.number().optional(),
-  toldMinute: z.object({ atMs: z.number(), calls: z.number() }).optional(),
+  renewalDay: z.int().min(1).max(31),
+  month: z.object({ startMs: z.number(), endMs: z.number() }),
+  /** The setting when this was last written, to notice a change of plan. */
+  callsPerMonth: z.number(),
+  byDay: tallySchema,
+  bySecond: tallySchema,
+  /** Tokens put in the bucket this month. It holds these less the calls made. */
+  issuedTokens: z.number(),
+  /** The provider's last count of calls `left`, and the month's `total` that follows from it. */
+  providerMonth: z.object({ atMs: z.number(), left: z.number(), total: z.number() }).optional(),
+  /** The provider's last count for the minute, less the calls made since. */
+  providerMinute: z.object({ atMs: z.number(), left: z.number() }).optional(),
 });
 export type Ledger = z.infer<typeof ledgerSchema>;
 
-const monthOf = (date: string) => date.slice(0, 7);
+const spentThisMonth = ({ byDay, month }: Ledger) => totalOf(rowsSince(byDay, month.startMs));
 
-function daysToMonthEnd(nowMs: number) {
-  const nextMonth = monthOf(addDays(`${monthOf(istDate(nowMs))}-01`, 31));
-  return (istMoment(`${nextMonth}-01`) - nowMs) / DAY_MS;
+/** All the calls of this month: the plan's, or fewer if the provider counts fewer. */
+export const monthCalls = ({ callsPerMonth, providerMonth, month }: Ledger) =>
+  providerMonth && providerMonth.atMs >= month.startMs
+    ? Math.min(callsPerMonth, providerMonth.total)
+    : callsPerMonth;
+
+export const leftThisMonth = (ledger: Ledger) =>
+  Math.max(0, monthCalls(ledger) - spentThisMonth(ledger));
+
+export const leftThisMinute = ({ bySecond, providerMinute }: Ledger, { callsPerMin }: Plan) =>
+  Math.min(callsPerMin - totalOf(bySecond), providerMinute?.left ?? Infinity);
+
+/** The provider counts fewer calls left than the plan in the settings would have. */
+export const isLimitedByProvider = (ledger: Ledger) =>
+  leftThisMonth(ledger) < ledger.callsPerMonth - spentThisMonth(ledger);
+
+export function openingTokens(ledger: Ledger) {
+  const calls = monthCalls(ledger);
+  return Math.min(calls, Math.max(calls * OPENING_SHARE, LEAST_OPENING_TOKENS));
 }
 
-const spentThisMinute = ({ recent }: Ledger) => recent.reduce((sum, { calls }) => sum + calls, 0);
+export const tokensIn = (ledger: Ledger) => ledger.issuedTokens - spentThisMonth(ledger);
 
-export const callsLeft = (ledger: Ledger, plan: Plan) => ({
-  minute: Math.min(
-    plan.callsPerMin - spentThisMinute(ledger),
-    ledger.toldMinute?.calls ?? Infinity,
-  ),
-  month: Math.min(plan.callsPerMonth - ledger.spentThisMonth, ledger.toldMonth ?? Infinity),
+const withTokens = (ledger: Ledger, tokens: number): Ledger => ({
+  ...ledger,
+  issuedTokens: spentThisMonth(ledger) + clamp(tokens, 0, leftThisMonth(ledger)),
 });
 
-/** Never above a 31st of the plan, since the provider's month may not be the calendar's. */
-const callsPerDay = (ledger: Ledger, plan: Plan) =>
-  Math.min(
-    plan.callsPerMonth / 31,
-    callsLeft(ledger, plan).month / (daysToMonthEnd(ledger.atMs) + BUCKET_DAYS),
+/** The calls that are not yet in the bucket enter it evenly until the month ends. */
+function refillBy(last: Ledger, nowMs: number) {
+  const perMs = Math.min(
+    (leftThisMonth(last) - tokensIn(last)) / (last.month.endMs - last.atMs),
+    monthCalls(last) / SHORTEST_MONTH_MS,
   );
-
-const bucketSize = (ledger: Ledger, plan: Plan) =>
-  Math.max(BUCKET_DAYS * callsPerDay(ledger, plan), Math.min(SMALLEST_BUCKET, plan.callsPerMonth));
-
-/** The ledger as it stands at `nowMs`. A new one, or a new month, starts with a full token bucket. */
-export function ledgerAt(last: Ledger | undefined, plan: Plan, nowMs: number): Ledger {
-  const isRecent = ({ atMs }: { atMs: number }) => Math.abs(nowMs - atMs) < MINUTE_MS;
-  const month = last && monthOf(istDate(last.atMs)) === monthOf(istDate(nowMs)) ? last : undefined;
-  const ledger: Ledger = {
-    tokens: Infinity,
-    spentThisMonth: 0,
-    lastCallMs: nowMs,
-    ...month,
-    atMs: nowMs,
-    recent: last?.recent.filter(isRecent) ?? [],
-    toldMinute: last?.toldMinute && isRecent(last.toldMinute) ? last.toldMinute : undefined,
-  };
   // Signed, so that two instances whose clocks differ cannot earn the difference again and again.
-  const elapsedMs = Math.max(nowMs - (month?.atMs ?? nowMs), -MINUTE_MS);
-  const tokens = Math.min(
-    ledger.tokens + (callsPerDay(ledger, plan) * elapsedMs) / DAY_MS,
-    bucketSize(ledger, plan),
-    callsLeft(ledger, plan).month,
-  );
-  return { ...ledger, tokens: Math.max(tokens, 0) };
+  return perMs * Math.max(nowMs - last.atMs, -MINUTE_MS);
 }
 
-/** Which limit forbids the call, if any. */
-export function limitReached(ledger: Ledger, plan: Plan, claim: Claim): 'minute' | 'month' | null {
-  const left = callsLeft(ledger, plan);
-  const spent = spentThisMinute(ledger);
-  if (left.minute < 1 || spent >= minuteAllowance(spent + left.minute, claim.priority))
-    return 'minute';
-  if (ledger.tokens - 1 >= Math.floor(reserveFor(claim) * bucketSize(ledger, plan))) return null;
+const isWithinMinute = (nowMs: number, atMs = -Infinity) => Math.abs(nowMs - atMs) < MINUTE_MS;
 
-  // Only a call can show that the provider has renewed or raised a plan that it said was spent.
-  const isProvidersWord =
-    left.month < Math.min(SMALLEST_BUCKET, plan.callsPerMonth - ledger.spentThisMonth);
-  return isProvidersWord && ledger.atMs - ledger.lastCallMs >= HOUR_MS ? null : 'month';
-}
+/** Without the rows that are too old to count. */
+const talliesAt = ({ byDay, bySecond }: Ledger, nowMs: number) => ({
+  byDay: rowsSince(byDay, nowMs - LEDGER_KEPT_MS),
+  bySecond: bySecond.filter(({ lastAtMs }) => isWithinMinute(nowMs, lastAtMs)),
+});
 
-export function withCall(ledger: Ledger): Ledger {
-  const { atMs, recent, toldMinute, toldMonth } = ledger;
-  const secondOf = (ms: number) => Math.floor(ms / SECOND_MS);
-  const thisSecond = recent.find((row) => secondOf(row.atMs) === secondOf(atMs));
-  return {
-    atMs,
-    tokens: Math.max(ledger.tokens - 1, 0),
-    spentThisMonth: ledger.spentThisMonth + 1,
-    lastCallMs: atMs,
-    recent: [
-      ...recent.filter((row) => row !== thisSecond),
-      { atMs, calls: (thisSecond?.calls ?? 0) + 1 },
-    ],
-    toldMonth: toldMonth && toldMonth - 1,
-    toldMinute: toldMinute && { ...toldMinute, calls: toldMinute.calls - 1 },
+/** Until a renewal is seen it is taken to be a full month away, which cannot be too soon. */
+const newLedger = ({ callsPerMonth }: Plan, atMs: number): Ledger => ({
+  atMs,
+  renewalDay: dayOfMonth(atMs),
+  month: { startMs: 0, endMs: 0 },
+  callsPerMonth,
+  byDay: [],
+  bySecond: [],
+  issuedTokens: 0,
+});
+
+/** The ledger as it stands at `nowMs`. A new month or plan opens the token bucket afresh. */
+export function ledgerAt(saved: Ledger | undefined, plan: Plan, nowMs: number): Ledger {
+  const last = saved ?? newLedger(plan, nowMs);
+  const renewalDay = plan.renewalDay ?? last.renewalDay;
+  const isSameMonth =
+    renewalDay === last.renewalDay && last.month.startMs <= nowMs && nowMs < last.month.endMs;
+  const isSamePlan = plan.callsPerMonth === last.callsPerMonth;
+  const ledger: Ledger = {
+    ...last,
+    atMs: nowMs,
+    renewalDay,
+    month: isSameMonth ? last.month : billingMonth(renewalDay, nowMs),
+    callsPerMonth: plan.callsPerMonth,
+    ...talliesAt(last, nowMs),
+    providerMonth: isSamePlan ? last.providerMonth : undefined,
+    providerMinute: isWithinMinute(nowMs, last.providerMinute?.atMs)
+      ? last.providerMinute
+      : undefined,
   };
+  return withTokens(
+    ledger,
+    isSameMonth && isSamePlan ? tokensIn(last) + refillBy(last, nowMs) : openingTokens(ledger),
+  );
 }
 
-export function withQuota(ledger: Ledger, plan: Plan, { minute, month }: QuotaLeft): Ledger {
-  // Replies overtake each other, so a small rise proves nothing.
-  const isRenewed = (month ?? 0) > 2 * (ledger.toldMonth ?? Infinity) + plan.callsPerMin;
+export function withCall(ledger: Ledger, processId: string): Ledger {
+  const { atMs, byDay, bySecond, providerMinute } = ledger;
   return {
     ...ledger,
-    tokens: isRenewed ? plan.callsPerMonth : ledger.tokens,
-    toldMonth: month ?? ledger.toldMonth,
-    toldMinute: minute === undefined ? ledger.toldMinute : { atMs: ledger.atMs, calls: minute },
+    byDay: withOneMore(byDay, `${processId} ${istDate(atMs)}`, atMs),
+    bySecond: withOneMore(bySecond, `${processId} ${Math.floor(atMs / SECOND_MS)}`, atMs),
+    providerMinute: providerMinute && { ...providerMinute, left: providerMinute.left - 1 },
+  };
+}
+
+function withMonthQuota(before: Ledger, plan: Plan, left: number): Ledger {
+  const { atMs, providerMonth: last } = before;
+  // Replies overtake each other, so a small rise is not news, and a minute's lowest count stands.
+  const hasRisen = last !== undefined && left > last.left + plan.callsPerMin;
+  const wasThisMonth = last !== undefined && last.atMs >= before.month.startMs;
+  const isRenewal = hasRisen && wasThisMonth && left >= RENEWED_SHARE * monthCalls(before);
+  const ledger = isRenewal
+    ? ledgerAt(before, { ...plan, renewalDay: plan.renewalDay ?? dayOfMonth(atMs) }, atMs)
+    : before;
+
+  const lowest =
+    wasThisMonth && !hasRisen && isWithinMinute(atMs, last.atMs) ? last.total : Infinity;
+  const total = Math.min(spentThisMonth(ledger) + left, lowest);
+  const told = { ...ledger, providerMonth: { atMs, left, total } };
+  if (!last) return withTokens(told, Math.min(tokensIn(told), openingTokens(told)));
+  return withTokens(told, Math.max(tokensIn(told), hasRisen ? openingTokens(told) : 0));
+}
+
+/** Takes in the provider's own count, which also shows a renewal or a change of plan. */
+export function withQuota(ledger: Ledger, plan: Plan, { minute, month }: QuotaLeft): Ledger {
+  return {
+    ...(month === undefined ? ledger : withMonthQuota(ledger, plan, month)),
+    ...(minute !== undefined && { providerMinute: { atMs: ledger.atMs, left: minute } }),
+  };
+}
+
+/** Every call that either copy knows of. The rest comes from the one that knows of more. */
+export function mergeLedgers(first: Ledger | undefined, second: Ledger | undefined, nowMs: number) {
+  if (!first || !second) return first ?? second;
+  const [one, other] = [talliesAt(first, nowMs), talliesAt(second, nowMs)];
+  return {
+    ...(totalOf(other.byDay) > totalOf(one.byDay) ? second : first),
+    byDay: mergeTallies(one.byDay, other.byDay),
+    bySecond: mergeTallies(one.bySecond, other.bySecond),
   };
 }

@@ -19,6 +19,12 @@ export type Entry = Answer & Lifetime;
 const keptForMs = ({ freshForMs, usableStaleForMs = DAY_MS }: Lifetime) =>
   freshForMs + usableStaleForMs;
 
+export const overdueMs = ({ fetchedAtMs, freshForMs }: Lifetime, nowMs: number) =>
+  nowMs - fetchedAtMs - freshForMs;
+
+export const isGoodEnough = (copy: Lifetime, graceMs: number | undefined, nowMs: number) =>
+  overdueMs(copy, nowMs) < (graceMs ?? 0);
+
 /** `version` names the shape of the records, so that a release never reads another's. */
 export function createCache(store: Store, version: string, now: () => number) {
   const parsed = new LRUCache<string, Entry>({ maxSize: PARSED_MAX_BYTES });

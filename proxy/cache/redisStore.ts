@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
-import pLimit from 'p-limit';
-import { DAY_MS, SECOND_MS } from '@/src/domain/time';
+import { SECOND_MS } from '@/src/domain/time';
+import { LEDGER_KEPT_MS } from '../budget/ledger';
 import { ANSWER_WITHIN_MS } from '../limits';
 import type { Log } from '../monitoring/log';
 import type { Store } from './store';
 
 const LOCK_MS = ANSWER_WITHIN_MS + SECOND_MS;
-const LEDGER_KEPT_MS = 32 * DAY_MS;
 
 const DELETE_IF_UNCHANGED = `
   if redis.call('get', KEYS[1]) == ARGV[1] then redis.call('del', KEYS[1]) end`;
@@ -46,17 +45,6 @@ export async function redisStore(
   redis.on('error', reportLoss).on('ready', () => log('Connected to Redis.'));
   await redis.connect().catch(report);
 
-  let lastLedger: string | null = null;
-  // One at a time, so that an instance competes only with the others and never with itself.
-  const inTurn = pLimit(1);
-  async function swapLedger(change: (text: string | null) => string): Promise<void> {
-    const stored = await orElse(redis.get('ledger'), null);
-    const changed = change(stored ?? lastLedger);
-    const swap = redis.eval(SET_IF_UNCHANGED, 1, 'ledger', stored ?? '', changed, LEDGER_KEPT_MS);
-    if (!(await orElse(swap, 'OK'))) return swapLedger(change);
-    lastLedger = changed;
-  }
-
   return {
     get: async (key) => (await orElse(redis.get(key), null)) ?? memory.get(key),
     async set(key, text, keepForMs) {
@@ -68,7 +56,20 @@ export async function redisStore(
       if (!(await orElse(redis.set(lockKey, holder, 'PX', LOCK_MS, 'NX'), 'OK'))) return null;
       return () => redis.eval(DELETE_IF_UNCHANGED, 1, lockKey, holder).catch(report);
     },
-    updateLedger: (change) => inTurn(swapLedger, change),
+    ledger: {
+      read: () => orElse(redis.get('ledger'), null),
+      async swap(expected, text) {
+        const swap = redis.eval(
+          SET_IF_UNCHANGED,
+          1,
+          'ledger',
+          expected ?? '',
+          text,
+          LEDGER_KEPT_MS,
+        );
+        return Boolean(await orElse(swap, 'OK'));
+      },
+    },
     counter(name, windowMs) {
       const countHere = memory.counter(name, windowMs);
       return async (key, by) => {

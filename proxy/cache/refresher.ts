@@ -2,10 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
 import type { Requester } from '../budget/clients';
 import type { Caller } from '../calls/caller';
-import { isNegativeAnswer, ProxyError } from '../errors';
+import type { Call } from '../calls/circuitBreaker';
+import { isNegativeAnswer, lostData, ProxyError } from '../errors';
 import { ANSWER_WITHIN_MS } from '../limits';
 import type { Lookup } from '../data/lookups';
-import type { Cache, Entry } from './cache';
+import type { RailProvider } from '../providers/provider';
+import { isGoodEnough, overdueMs, type Cache, type Entry } from './cache';
 import type { Store } from './store';
 
 const REFUSAL_FRESH_FOR_MS = 2 * MINUTE_MS;
@@ -13,13 +15,29 @@ const LOCK_POLL_MS = 50;
 
 type Outcome = { entry: Entry } | { turnedAway: Requester; reason: unknown };
 
+/** Trains and stations do not vanish, so an answer that would erase a good copy is a failure. */
+async function askToReplace(
+  copy: object,
+  lookup: Lookup<object>,
+  provider: RailProvider,
+  nowMs: number,
+) {
+  const record = await lookup.ask(provider).catch((error: unknown) => {
+    throw error instanceof ProxyError && isNegativeAnswer(error) ? lostData(error.code) : error;
+  });
+  if (lookup.hasLostData?.(record, copy, nowMs)) throw lostData('an empty or shrunken list');
+  return record;
+}
+
 /** Makes one provider call for all who want the same lookup, in this instance or another. */
 export function createRefresher(cache: Cache, store: Store, caller: Caller, now: () => number) {
   const underWay = new Map<string, Promise<Outcome>>();
 
-  async function fetchEntry(lookup: Lookup<object>, hasCopy: boolean): Promise<Entry> {
+  async function fetchEntry(lookup: Lookup<object>, call: Call, copy?: object): Promise<Entry> {
     try {
-      const record = await caller.call(lookup, (provider) => lookup.ask(provider, hasCopy));
+      const record = await caller.call(call, (provider) =>
+        copy ? askToReplace(copy, lookup, provider, now()) : lookup.ask(provider),
+      );
       const fetchedAtMs = now();
       return {
         reply: { ...record, fetchedAt: istInstant(fetchedAtMs) },
@@ -50,14 +68,28 @@ export function createRefresher(cache: Cache, store: Store, caller: Caller, now:
   async function attempt(lookup: Lookup<object>, requester: Requester): Promise<Outcome> {
     const unlock = await waitForLock(lookup.key);
     try {
-      const copy = await cache.read(lookup.key);
-      if (copy && cache.isFresh(copy)) return { entry: copy };
+      const cached = await cache.read(lookup.key);
+      if (cached && cache.isFresh(cached)) return { entry: cached };
+
+      const copy = cached && 'reply' in cached ? cached : undefined;
+      const call = {
+        kind: lookup.kind,
+        key: lookup.key,
+        clientId: requester.clientId,
+        hasCopy: !!copy,
+      };
       try {
-        await caller.admit(lookup, requester, copy && (now() - copy.fetchedAtMs) / copy.freshForMs);
+        await caller.admit(call, {
+          priority: requester.priority,
+          copy: copy && {
+            overdueMs: overdueMs(copy, now()),
+            isGoodEnough: isGoodEnough(copy, lookup.graceMs, now()),
+          },
+        });
       } catch (reason) {
         return { turnedAway: requester, reason };
       }
-      const entry = await fetchEntry(lookup, copy !== undefined && 'reply' in copy);
+      const entry = await fetchEntry(lookup, call, copy?.reply);
       await cache.write(lookup.key, entry);
       return { entry };
     } finally {
@@ -74,8 +106,8 @@ export function createRefresher(cache: Cache, store: Store, caller: Caller, now:
     if ('entry' in outcome) return outcome.entry;
 
     // The shared attempt was refused for another client's limit or priority, so try under our own.
-    const { address, priority } = outcome.turnedAway;
-    if (address === requester.address && priority === requester.priority) throw outcome.reason;
+    const { clientId, priority } = outcome.turnedAway;
+    if (clientId === requester.clientId && priority === requester.priority) throw outcome.reason;
     return refresh(lookup, requester);
   };
 }

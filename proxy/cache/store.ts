@@ -2,14 +2,21 @@ import { LRUCache } from 'lru-cache';
 import { ENTRY_OVERHEAD_BYTES, STORED_MAX_BYTES } from '../limits';
 import { memoryCounter, type Counter } from './counter';
 
+/** One text that every instance reads and changes. */
+export interface SharedText {
+  read(): Promise<string | null>;
+  /** False if it is no longer `expected`, because another instance changed it first. */
+  swap(expected: string | null, text: string): Promise<boolean>;
+}
+
 /** All that instances of the proxy have in common. No method fails for want of the store. */
 export interface Store {
   get(key: string): Promise<string | null>;
   set(key: string, text: string, keepForMs: number): Promise<void>;
   /** Gives the function that unlocks, or null while another instance has the lock. */
   lock(key: string): Promise<(() => Promise<unknown>) | null>;
-  /** Replaces the budget's ledger in one step. `change` may run more than once. */
-  updateLedger(change: (text: string | null) => string): Promise<void>;
+  /** The budget's ledger, where there are other instances to share it with. */
+  ledger?: SharedText;
   counter(name: string, windowMs: number): Counter;
   close(): void;
 }
@@ -19,14 +26,10 @@ export function memoryStore(now: () => number): Store {
     maxSize: STORED_MAX_BYTES,
     sizeCalculation: (text) => text.length + ENTRY_OVERHEAD_BYTES,
   });
-  let ledger: string | null = null;
   return {
     get: async (key) => texts.get(key) ?? null,
     set: async (key, text, ttl) => void texts.set(key, text, { ttl }),
     lock: async () => async () => {},
-    async updateLedger(change) {
-      ledger = change(ledger);
-    },
     counter: (_, windowMs) => memoryCounter(windowMs, now),
     close: () => texts.clear(),
   };

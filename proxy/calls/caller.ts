@@ -1,11 +1,12 @@
-import { createCircuitBreaker, type CallName } from './circuitBreaker';
 import type { Budget } from '../budget/budget';
-import type { Requester, ClientLimits } from '../budget/clients';
-import { asProxyError, hasCode, isNegativeAnswer } from '../errors';
+import type { ClientLimits } from '../budget/clients';
+import type { Claim } from '../budget/rules';
+import { asProxyError, isNegativeAnswer, ProxyError } from '../errors';
 import { explain, type Log } from '../monitoring/log';
 import type { Metrics } from '../monitoring/metrics';
-import { createOutageWatch } from './outage';
 import type { RailProvider } from '../providers/provider';
+import { createCircuitBreaker, type Call } from './circuitBreaker';
+import { createOutageWatch } from './outage';
 
 interface CallerParts {
   provider: RailProvider;
@@ -25,37 +26,36 @@ export function createCaller({ provider, budget, clients, metrics, log, now }: C
     isProviderDown: outage.isDown,
 
     /** Pays for a call, or rejects with the reason why it cannot be made now. */
-    async admit(name: CallName, requester: Requester, lifetimesOld = Infinity) {
-      const { priority } = requester;
-      breaker.check(name);
+    async admit(call: Call, need: Omit<Claim, 'client'>) {
+      breaker.check(call);
       try {
-        await clients.countCall(requester, (isHeavyClient) =>
-          budget.spend({ priority, lifetimesOld, isHeavyClient }),
-        );
+        await clients.countCall(call.clientId, (client) => budget.spend({ client, ...need }));
       } catch (error) {
-        if (priority !== 'automatic' && hasCode(error, 'BUDGET_SPENT')) log(explain(error));
+        if (need.priority !== 'refresh' && !need.copy?.isGoodEnough && error instanceof ProxyError)
+          log(explain(error));
         throw error;
       }
     },
 
-    async call<T>(name: CallName, ask: (provider: RailProvider) => Promise<T>): Promise<T> {
-      const attempt = outage.begin(name);
+    async call<T>(call: Call, ask: (provider: RailProvider) => Promise<T>): Promise<T> {
+      const attempt = outage.begin(call);
       try {
         const record = await ask(provider);
-        metrics.calls.inc({ kind: name.kind, outcome: 'OK' });
-        breaker.succeeded(name);
+        metrics.calls.inc({ kind: call.kind, outcome: 'OK' });
+        breaker.succeeded(call);
         attempt.answered();
         return record;
       } catch (thrown) {
         const error = asProxyError(thrown, 'PROVIDER_FAILED');
-        metrics.calls.inc({ kind: name.kind, outcome: error.code });
+        metrics.calls.inc({ kind: call.kind, outcome: error.code });
         if (isNegativeAnswer(error)) {
-          breaker.succeeded(name);
+          breaker.succeeded(call);
           attempt.answered();
         } else {
           attempt.failed();
-          breaker.failed(name, error);
-          log(`The ${name.kind} call failed. ${explain(error)}`);
+          breaker.failed(call, error);
+          const outcome = call.hasCopy ? ' The last good copy is kept.' : '';
+          log(`The ${call.kind} call failed.${outcome} ${explain(error)}`);
         }
         throw error;
       }

@@ -3,19 +3,20 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import type { ProxyError } from '../errors';
 import type { CallKind } from '../providers/provider';
 
-const FIRST_PAUSE_MS = 2 * SECOND_MS;
-const LONGEST_PAUSE_MS = MINUTE_MS;
-/** A traveller's first two Retries really are tried. */
-const FREE_FAILURES_OF_LOOKUP = 2;
-/** One train whose six classes all fail must not pause the other trains. */
-const FREE_FAILURES_OF_KIND = 6;
+const FIRST_OPEN_MS = 2 * SECOND_MS;
+const LONGEST_OPEN_MS = MINUTE_MS;
 
+/** Nobody waits for these lists, so a broken one is retried less often. */
+const LIST_KINDS: CallKind[] = ['disruptions', 'stationNames', 'trainNames', 'trainEnds'];
+const LIST_SLOWDOWN = 30;
 const RESERVATION_KINDS: CallKind[] = ['pnr', 'seats', 'fare'];
 
-/** A PNR check has no key: its number is not to be kept, even here. */
-export interface CallName {
+export interface Call {
   kind: CallKind;
-  key?: string;
+  /** `name:subject:…`, where the subject is the train, station or ticket asked about. */
+  key: string;
+  clientId: string;
+  hasCopy?: boolean;
 }
 
 interface Circuit {
@@ -24,60 +25,69 @@ interface Circuit {
   openUntilMs: number;
 }
 
-const scopesOf = ({ kind, key }: CallName) => [
-  'provider',
-  kind,
-  ...(RESERVATION_KINDS.includes(kind) ? ['reservations'] : []),
-  ...(key ? [`key ${key}`] : []),
+/**
+ * Narrowest first. A circuit opens after `tolerated` failures in a row, and passes only its first
+ * `passedOn` to the next. So a kind of call is cut off only when it fails for many subjects and for
+ * several clients: never by one broken train, nor by one phone.
+ */
+const circuitsOf = ({ kind, key, clientId }: Call) => [
+  { name: `lookup ${key}`, tolerated: 2, passedOn: 1 },
+  { name: `${kind} of ${key.split(':')[1]}`, tolerated: Infinity, passedOn: 1 },
+  { name: `${kind} for ${clientId}`, tolerated: 6, passedOn: 3 },
+  { name: kind, tolerated: 6, passedOn: 0 },
 ];
 
-/** After failures in a row, pauses calls of one lookup, of one kind, or all of them. */
-export function createCircuitBreaker(now: () => number) {
-  const circuits = new LRUCache<string, Circuit>({ max: 1000 });
+const circuitNamesOf = (call: Call) => [
+  'provider',
+  ...(RESERVATION_KINDS.includes(call.kind) ? ['reservations'] : []),
+  ...circuitsOf(call).map(({ name }) => name),
+];
 
-  function count(scope: string, freeFailures: number, error: ProxyError) {
-    const last = circuits.get(scope);
-    // Calls that were under way when a pause began do not lengthen it.
-    if (last && now() < last.openUntilMs) return;
+/** Stops calls that keep failing, for a time that doubles with each further failure. */
+export function createCircuitBreaker(now: () => number) {
+  const circuits = new LRUCache<string, Circuit>({ max: 2000, ttl: HOUR_MS, ttlAutopurge: true });
+
+  /** Gives the failures in a row so far. */
+  function countFailure(name: string, tolerated: number, error: ProxyError, slowdown = 1) {
+    const last = circuits.get(name);
+    // Calls that were under way when the circuit opened do not keep it open for longer.
+    if (last && now() < last.openUntilMs) return Infinity;
     const failures = (last?.failures ?? 0) + 1;
-    const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** (failures - freeFailures - 1), LONGEST_PAUSE_MS);
-    circuits.set(scope, {
-      error,
-      failures,
-      openUntilMs: failures > freeFailures ? now() + pauseMs : 0,
-    });
+    const openMs = Math.min(FIRST_OPEN_MS * 2 ** (failures - tolerated - 1), LONGEST_OPEN_MS);
+    const openUntilMs = failures > tolerated ? now() + openMs * slowdown : 0;
+    circuits.set(name, { error, failures, openUntilMs });
+    return failures;
   }
 
   return {
-    /** Throws the last failure again while its pause lasts. */
-    check(call: CallName) {
-      for (const scope of scopesOf(call)) {
-        const circuit = circuits.get(scope);
+    /** Throws the last failure again while its circuit is open. */
+    check(call: Call) {
+      for (const name of circuitNamesOf(call)) {
+        const circuit = circuits.get(name);
         if (circuit && now() < circuit.openUntilMs) throw circuit.error;
       }
     },
 
-    succeeded(call: CallName) {
-      for (const scope of scopesOf(call)) {
-        if (now() >= (circuits.get(scope)?.openUntilMs ?? Infinity)) circuits.delete(scope);
+    succeeded(call: Call) {
+      for (const name of circuitNamesOf(call)) {
+        if (now() >= (circuits.get(name)?.openUntilMs ?? Infinity)) circuits.delete(name);
       }
     },
 
-    failed({ kind, key }: CallName, error: ProxyError) {
-      const {
-        code,
-        details: { retryAtMs = 0 },
-      } = error;
-      if (code === 'RESERVATIONS_CLOSED' && retryAtMs > now()) {
+    failed(call: Call, error: ProxyError) {
+      const { retryAtMs = 0, isIsolated } = error.details;
+      if (error.code === 'RESERVATIONS_CLOSED' && retryAtMs > now()) {
         const openUntilMs = Math.min(retryAtMs, now() + HOUR_MS);
         circuits.set('reservations', { error, failures: 1, openUntilMs });
-      } else if (code === 'BUDGET_SPENT') {
-        count('provider', 0, error);
-      } else if (code === 'KEY_REFUSED' || code === 'PLAN_LACKS_CALL') {
-        count(kind, 0, error);
+      } else if (error.code === 'BUDGET_SPENT') {
+        countFailure('provider', 0, error);
+      } else if (error.code === 'KEY_REFUSED' || error.code === 'PLAN_LACKS_CALL') {
+        countFailure(call.kind, 0, error);
       } else {
-        count(kind, FREE_FAILURES_OF_KIND, error);
-        if (key) count(`key ${key}`, FREE_FAILURES_OF_LOOKUP, error);
+        const slowdown = LIST_KINDS.includes(call.kind) ? LIST_SLOWDOWN : 1;
+        for (const { name, tolerated, passedOn } of circuitsOf(call)) {
+          if (countFailure(name, tolerated, error, slowdown) > passedOn || isIsolated) break;
+        }
       }
     },
   };

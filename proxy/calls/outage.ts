@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/src/domain/time';
-import type { CallName } from './circuitBreaker';
+import type { Call } from './circuitBreaker';
 
 /** More than the seats and fare of one class, which can fail while all the others work. */
 const FAILED_LOOKUPS_OF_OUTAGE = 4;
@@ -13,7 +13,7 @@ export function createOutageWatch(now: () => number) {
       sinceAnswer.failures.filter(({ atMs }) => now() - atMs < MINUTE_MS).length ===
       FAILED_LOOKUPS_OF_OUTAGE,
 
-    begin({ kind, key: name = kind }: CallName) {
+    begin({ key: name }: Call) {
       const streak = sinceAnswer;
       return {
         answered() {

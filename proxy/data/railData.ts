@@ -1,5 +1,7 @@
 import { createBudget } from '../budget/budget';
-import { createClientLimits, type Requester } from '../budget/clients';
+import { createClientLimits } from '../budget/clients';
+import type { LedgerFile } from '../budget/ledgerFile';
+import { openLedgerStore } from '../budget/ledgerStore';
 import { createCache } from '../cache/cache';
 import { createRefresher } from '../cache/refresher';
 import type { Store } from '../cache/store';
@@ -8,11 +10,13 @@ import type { Log } from '../monitoring/log';
 import { createMetrics } from '../monitoring/metrics';
 import type { QuotaLeft, RailProvider } from '../providers/provider';
 import type { Settings } from '../settings';
-import { openSource } from './source';
+import { openSource, type Purpose } from './source';
 
 interface RailDataOptions {
   settings: Settings;
   store: Store;
+  /** Without it or Redis, the count of calls lasts only as long as the process. */
+  ledgerFile?: LedgerFile;
   recordsVersion: string;
   connect(onQuota: (left: QuotaLeft) => Promise<void>): RailProvider;
   log: Log;
@@ -20,9 +24,10 @@ interface RailDataOptions {
 }
 
 /** The provider behind its cache, budget and limits: the whole proxy except HTTP. */
-export function createRailData({
+export async function createRailData({
   settings,
   store,
+  ledgerFile,
   recordsVersion,
   connect,
   log,
@@ -31,8 +36,10 @@ export function createRailData({
   const plan = {
     callsPerMin: settings.RAIL_API_CALLS_PER_MIN,
     callsPerMonth: settings.RAIL_API_CALLS_PER_MONTH,
+    renewalDay: settings.RAIL_API_RENEWAL_DAY,
   };
-  const budget = createBudget(plan, store, now);
+  const ledgers = await openLedgerStore({ shared: store.ledger, file: ledgerFile }, log, now);
+  const budget = createBudget(plan, ledgers, now);
   const clients = createClientLimits(settings, store, now);
   const metrics = createMetrics(budget);
   const caller = createCaller({
@@ -54,10 +61,12 @@ export function createRailData({
 
   return {
     metrics,
-    /** Rejects when the requester is over its limit of requests. */
-    async sourceFor({ address, priority }: Omit<Requester, 'request'>) {
-      await clients.countRequest(address);
-      return openSource(parts, { address, priority, request: { calls: 0 } });
+    /** Rejects when the address is over its limit of requests. */
+    sourceFor: async (address: string, purpose: Purpose) =>
+      openSource(parts, { clientId: await clients.countRequest(address), ...purpose }),
+    async close() {
+      await ledgers.save();
+      store.close();
     },
   };
 }

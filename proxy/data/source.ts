@@ -1,16 +1,19 @@
+import { hash, randomUUID } from 'node:crypto';
 import type { PnrRecord } from '@/src/domain/records/pnr';
 import type { Reply } from '@/src/domain/records/reply';
 import { istInstant, MINUTE_MS } from '@/src/domain/time';
 import type { Requester } from '../budget/clients';
-import type { Cache, Entry } from '../cache/cache';
+import type { Priority } from '../budget/rules';
+import { isGoodEnough, type Cache, type Entry } from '../cache/cache';
 import type { Caller } from '../calls/caller';
-import { hasCode, ProxyError } from '../errors';
+import { ProxyError } from '../errors';
 import { ANSWER_WITHIN_MS } from '../limits';
+import { refuseFarDate } from './farDates';
 import type { Lookup } from './lookups';
 import type { Metrics } from '../monitoring/metrics';
 
-/** An automatic refresh that is put off for less than this has been slowed, and has not failed. */
-const SLOWED_UP_TO_MS = 4 * MINUTE_MS;
+/** A refresh that is put off for less than this gets the copy without the `stale` mark. */
+const REFRESH_GRACE_MS = 4 * MINUTE_MS;
 /** With less time than this left, no call is started. */
 const SHORTEST_CALL_MS = 50;
 
@@ -40,6 +43,17 @@ export interface SourceParts {
   now: () => number;
 }
 
+/** What a request is for. */
+export interface Purpose {
+  priority: Priority;
+  /** A copy this young will do, even past its lifetime. */
+  maxAgeMs?: number;
+}
+
+const pnrSalt = randomUUID();
+/** Tells tickets apart for the circuit breaker. Over 100,000 numbers share each tag. */
+const pnrTag = (pnr: string) => hash('sha256', pnrSalt + pnr).slice(0, 4);
+
 const staleReplies = new WeakMap<Entry, Reply<object>>();
 
 /** Always the same object for an entry, which lets its body be made once. */
@@ -52,7 +66,7 @@ function replyIn<T>(entry: Entry, isStale = false): Reply<T> {
 
 export function openSource(
   { cache, caller, refresh, metrics, now }: SourceParts,
-  requester: Requester,
+  { clientId, priority, maxAgeMs = 0 }: Requester & Purpose,
 ): Source {
   const deadlineMs = performance.now() + ANSWER_WITHIN_MS;
 
@@ -70,29 +84,32 @@ export function openSource(
 
   let probe: Promise<Entry> | undefined;
   /** In an outage a request's first call is a probe. Its other calls wait for that to succeed. */
-  function refreshAfterProbe(lookup: Lookup<object>, priority: Requester['priority']) {
-    const start = () => refresh(lookup, { ...requester, priority });
+  function refreshAfterProbe(lookup: Lookup<object>, requester: Requester) {
+    const start = () => refresh(lookup, requester);
     if (!caller.isProviderDown()) return start();
     return probe ? probe.then(start) : (probe = start());
   }
 
-  async function get<T extends object>(
-    lookup: Lookup<T>,
-    priority = requester.priority,
-  ): Promise<Reply<T>> {
-    const copy = await cache.read(lookup.key);
-    const isHit = copy && cache.isFresh(copy);
+  async function get<T extends object>(lookup: Lookup<T>, need = priority): Promise<Reply<T>> {
+    const cached = await cache.read(lookup.key);
+    const copy = cached && 'reply' in cached ? cached : undefined;
+    const isYoungEnough = copy && now() - copy.fetchedAtMs < maxAgeMs;
+    const isHit = cached && (isYoungEnough || cache.isFresh(cached));
     metrics.lookups.inc({ result: isHit ? 'hit' : 'miss' });
-    if (isHit) return replyIn(copy);
+    if (isHit) return replyIn(cached);
 
-    return inTime(() => refreshAfterProbe(lookup, priority)).then(replyIn<T>, (error) => {
+    if (lookup.date) refuseFarDate(lookup.date, now());
+    const fetched = inTime(() => refreshAfterProbe(lookup, { clientId, priority: need }));
+    return fetched.then(replyIn<T>, (error: unknown) => {
       if (!copy) throw error;
       metrics.lookups.inc({ result: 'old_copy' });
-      const isSlowed =
-        priority === 'automatic' &&
-        hasCode(error, 'BUDGET_SPENT', 'TOO_MANY_REQUESTS') &&
-        now() - copy.fetchedAtMs < copy.freshForMs + SLOWED_UP_TO_MS;
-      return replyIn<T>(copy, !isSlowed);
+      const graceMs = {
+        essential: 0,
+        look: lookup.graceMs,
+        refresh: Math.max(lookup.graceMs ?? 0, REFRESH_GRACE_MS) + maxAgeMs,
+      }[need];
+      const isPutOff = error instanceof ProxyError && error.details.isHeldBack;
+      return replyIn<T>(copy, !(isPutOff && isGoodEnough(copy, graceMs, now())));
     });
   }
 
@@ -106,16 +123,14 @@ export function openSource(
     get: (lookup) => get(lookup),
     peek,
     getIfRoom: async <T extends object>(lookup: Lookup<T>) =>
-      (await peek<T>(lookup.key)) ?? get(lookup, 'automatic').catch(() => null),
+      (await peek<T>(lookup.key)) ?? get(lookup, 'refresh').catch(() => null),
     put: (key, reply, freshForMs) =>
       cache.write(key, { reply, freshForMs, fetchedAtMs: Date.parse(reply.fetchedAt) }),
     pnr: (pnr) =>
       inTime(async () => {
-        await caller.admit(
-          { kind: 'pnr' },
-          requester.priority === 'person' ? { ...requester, priority: 'pnr' } : requester,
-        );
-        const record = await caller.call({ kind: 'pnr' }, (provider) => provider.pnr(pnr));
+        const call = { kind: 'pnr', key: `pnr:${pnrTag(pnr)}`, clientId } as const;
+        await caller.admit(call, { priority: priority === 'refresh' ? priority : 'essential' });
+        const record = await caller.call(call, (provider) => provider.pnr(pnr));
         return { ...record, fetchedAt: istInstant(now()) };
       }),
   };

@@ -10,12 +10,16 @@ const jsonBody = (description: string, schema: z.ZodType) => ({
   content: { 'application/json': { schema: jsonSchema(schema) } },
 });
 
-const AUTOMATIC = {
-  name: 'auto',
-  in: 'query',
-  description: 'Marks a refresh that nobody asked for. It may get an older copy.',
-  schema: { type: 'string', enum: ['1'] },
-};
+const FLAG = { type: 'string', enum: ['1'] };
+const PURPOSES = [
+  { name: 'auto', schema: FLAG, description: 'A refresh that nobody asked for. It goes last.' },
+  { name: 'alarm', schema: FLAG, description: 'A report that an alarm needs. It goes first.' },
+  {
+    name: 'maxAge',
+    schema: { type: 'integer', minimum: 0 },
+    description: 'A copy of up to this many seconds old will do.',
+  },
+].map((parameter) => ({ ...parameter, in: 'query' }));
 
 function parametersOf({ path, input }: Route) {
   const { required = [] } = jsonSchema(input, 'input');
@@ -36,9 +40,9 @@ function operationsOf(route: Route) {
     },
   };
   if (route.method !== 'POST')
-    return { get: { ...common, parameters: [...parametersOf(route), AUTOMATIC] } };
+    return { get: { ...common, parameters: [...parametersOf(route), ...PURPOSES] } };
   const requestBody = { required: true, ...jsonBody('The question', route.input) };
-  return { post: { ...common, parameters: [AUTOMATIC], requestBody } };
+  return { post: { ...common, parameters: PURPOSES, requestBody } };
 }
 
 export const openApiDocument = (routes: Route[]) => ({

@@ -2,7 +2,9 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { ConnectionError, FastifyError, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import { SECOND_MS } from '@/src/domain/time';
 import { JSON_TYPE } from './bodies';
+import type { Purpose } from '../data/source';
 import { asProxyError, ProxyError, type ErrorCode } from '../errors';
 import type { Route } from '../routes/route';
 
@@ -26,6 +28,14 @@ export function readInput({ method, input }: Route, { body, query, params }: Rai
   if (!error) return data;
   const causes = error.issues.map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
   throw new ProxyError('BAD_INPUT', { message: causes.join(' ') });
+}
+
+export function readPurpose({ query: { alarm, auto, maxAge = '' } }: RailRequest): Purpose {
+  if (typeof maxAge !== 'string' || !/^\d{0,6}$/.test(maxAge))
+    throw new ProxyError('BAD_INPUT', { message: 'maxAge: Give a whole number of seconds.' });
+  const maxAgeMs = Number(maxAge) * SECOND_MS;
+  if (alarm === '1') return { priority: 'essential', maxAgeMs };
+  return { priority: auto === '1' ? 'refresh' : 'look', maxAgeMs };
 }
 
 /** Fastify's own messages are not passed on: they quote the request. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateInput, trainNumberInput } from '@/src/domain/inputs';
 import { liveStatusSchema } from '@/src/domain/records/live';
 import { replyOf } from '@/src/domain/records/reply';
-import { runsOn } from '@/src/domain/runDays';
+import { mayRunOn } from '@/src/domain/runDays';
 import { istDate } from '@/src/domain/time';
 import { hasCode, ProxyError } from '../errors';
 import { liveLookup, scheduleLookup } from '../data/lookups';
@@ -21,8 +21,9 @@ export const liveRoute = defineRoute({
       if (!hasCode(error, 'NOT_FOUND', 'DOES_NOT_RUN') || error.details.runDays) throw error;
       // The provider also says "not found" of a real train on its day off. The timetable tells.
       const { runDays } = (await source.get(scheduleLookup(number))).train;
-      const isDayOff = error.code === 'DOES_NOT_RUN' || !runsOn(runDays, startDate);
-      throw isDayOff ? new ProxyError('DOES_NOT_RUN', { runDays }) : error;
+      if (error.code === 'NOT_FOUND' && mayRunOn(runDays, startDate))
+        throw new ProxyError('NO_REPORT');
+      throw runDays.includes(true) ? new ProxyError('DOES_NOT_RUN', { runDays }) : error;
     }
   },
 });

@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import axios from 'axios';
 import { startSampleProvider } from '@/dev/provider/server';
 import { serve } from '@/dev/serve';
@@ -38,6 +41,12 @@ export const afterTest = (cleanUp) => cleanUps.push(cleanUp);
 afterEach(async () => {
   for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
 });
+
+export async function temporaryFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'seeti-test-'));
+  afterTest(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
 
 /** The sample provider on a clock that stands still. Set `answer` to replace its replies. */
 export async function startProvider(options = {}) {
@@ -82,7 +91,7 @@ export async function startProxy(provider, env = {}) {
     writeLog: (line) => log.push(line),
   });
   afterTest(close);
-  return { ...clientOf(url), url, log };
+  return { ...clientOf(url), url, log, close };
 }
 
 export async function startBoth(env = {}, providerOptions = {}) {

@@ -1,6 +1,7 @@
 import { spawn, type SpawnOptionsWithoutStdio } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdtemp } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -55,23 +56,27 @@ export async function startRedis(samePort?: number) {
   return { ...redis, port, url: `redis://127.0.0.1:${port}` };
 }
 
-/** The production build, run outside the checkout with no environment but `env`. */
+/** The production build, run outside the checkout with no environment but `env` and its own home. */
 export async function startBuiltProxy(env: { RAIL_API_URL: string } & Record<string, string>) {
   const cwd = await mkdtemp(path.join(tmpdir(), 'seeti-proxy-'));
+  const cleanUp = () => rmSync(cwd, { recursive: true });
   try {
     const sources = await bundleProxy(path.join(cwd, 'proxy.cjs'));
     const proxy = await startProcess(path.join(cwd, 'proxy.cjs'), [], LOOPBACK_URL, {
       cwd,
       env: {
         PATH: path.dirname(process.execPath),
+        HOME: cwd,
         NODE_ENV: 'production',
         HOST: '127.0.0.1',
         PORT: '0',
         ...env,
       },
     });
+    proxy.child.on('exit', cleanUp);
     return { ...proxy, url: proxy.ready, sources };
-  } finally {
-    await rm(cwd, { recursive: true });
+  } catch (error) {
+    cleanUp();
+    throw error;
   }
 }

@@ -6,14 +6,17 @@ import type { RailRadarCall } from './call';
 
 /** The lists hold blank names, and codes that no route would accept. Those are left out. */
 const namesBy = (codeInput: z.ZodType<string>) =>
-  z.record(z.string(), z.unknown()).transform((listed) => {
-    const names: Record<string, string> = {};
-    for (const [code, name] of Object.entries(listed)) {
-      const isUsable = typeof name === 'string' && codeInput.safeParse(code).data === code;
-      if (isUsable && name.trim()) names[code] = name.trim();
-    }
-    return names;
-  });
+  z
+    .record(z.string(), z.unknown())
+    .transform((listed) => {
+      const names: Record<string, string> = {};
+      for (const [code, name] of Object.entries(listed)) {
+        const isUsable = typeof name === 'string' && codeInput.safeParse(code).data === code;
+        if (isUsable && name.trim()) names[code] = name.trim();
+      }
+      return names;
+    })
+    .refine((names) => Object.keys(names).length > 0, 'No usable names');
 
 /** A station that is listed under both its codes keeps the name of the current one. */
 export async function fetchStationNames(call: RailRadarCall) {

@@ -29,8 +29,11 @@ const BY_CODE: Record<string, ErrorCode> = {
   'PRS:PNR_FLUSHED': 'NOT_FOUND',
   'PRS:INVALID_PNR': 'NOT_FOUND',
   'API:DATA_NOT_AVAILABLE': 'NOT_FOUND',
+  LIVE_DATA_UNAVAILABLE: 'NO_REPORT',
   TRAIN_NOT_RUNNING: 'DOES_NOT_RUN',
   VALIDATION_ERROR: 'BAD_INPUT',
+  'VALIDATION:INVALID_INPUT': 'BAD_INPUT',
+  INVALID_DATE: 'BAD_INPUT',
   PLAN_UPGRADE_REQUIRED: 'PLAN_LACKS_CALL',
   UNAUTHORIZED: 'KEY_REFUSED',
   FORBIDDEN: 'KEY_REFUSED',
@@ -38,7 +41,7 @@ const BY_CODE: Record<string, ErrorCode> = {
   'PRS:MAINTENANCE': 'RESERVATIONS_CLOSED',
 };
 
-// No 404: from a gateway, or with a code we don't know, it says nothing about the train.
+// A 400 or 404 from a gateway, or with an unknown code, says nothing about what was asked.
 const BY_STATUS: Record<number, ErrorCode> = {
   401: 'KEY_REFUSED',
   429: 'BUDGET_SPENT',
@@ -78,7 +81,7 @@ export function refusal(status: number, body: unknown, nowMs: number): ProxyErro
     return new ProxyError('BAD_INPUT', { message: 'date: The run is too old to look up.', note });
   }
 
-  const code = BY_CODE[failure.code] ?? (status === 400 ? 'BAD_INPUT' : BY_STATUS[status]);
+  const code = BY_CODE[failure.code] ?? BY_STATUS[status];
   if (code === 'DOES_NOT_RUN') return doesNotRun(failure.details);
   if (code === 'RESERVATIONS_CLOSED') return closed(failure.details, nowMs);
   return new ProxyError(code ?? 'PROVIDER_FAILED', { note });

@@ -7,7 +7,7 @@ import { bookingOpensMs, datesToAsk, isOnSale } from '@/src/domain/seats/booking
 import { datesFrom, type Leg } from '@/src/domain/seats/journey';
 import { daysBetween } from '@/src/domain/time';
 import { MAX_DAYS_AHEAD } from '@/src/domain/travelDate';
-import { seatDayKey, seatsFreshForMs, seatsLookup } from './lookups';
+import { seatDayKey, seatsFreshForMs, seatsLookup, type SeatsExpected } from './lookups';
 
 /** The railway's status on one date. Null when its calendar passed over that date. */
 type SeatDay = Reply<{ text: string | null }>;
@@ -17,8 +17,8 @@ export type SeatDays = Map<string, SeatDay>;
 const BLANK_DATES_MAX = 2;
 
 /** One call, as the days that it settles. They are cached singly, for any grid that shows them. */
-async function askFrom(source: Source, search: SeatSearch, leg: Leg, mayRefuse: boolean) {
-  const { days, ...provenance } = await source.get(seatsLookup(search, leg, mayRefuse));
+async function askFrom(source: Source, search: SeatSearch, leg: Leg, expected: SeatsExpected) {
+  const { days, ...provenance } = await source.get(seatsLookup(search, leg, expected));
   const texts = new Map(days.map(({ date, text }) => [date, text]));
   const lastOffset = Math.max(0, ...days.map(({ date }) => daysBetween(search.date, date)));
   const settled = datesFrom(search.date, Math.min(lastOffset + 1, MAX_DAYS_AHEAD))
@@ -59,10 +59,14 @@ export async function loadSeatDays(source: Source, search: SeatSearch, leg: Leg)
     if (index - needed.slice(0, index).findLastIndex(hasStatus) > BLANK_DATES_MAX) continue;
     const copy = known.get(date);
     if (copy && (!copy.stale || isProviderFailing)) continue;
-    // Refusing a run that has left or is yet to open says nothing of the class.
-    const mayRefuse = !isOnSale({ ...search, date }, leg, nowMs) || dates.some(hasStatus);
+    const isSold = isOnSale({ ...search, date }, leg, nowMs);
+    const expected = {
+      // Refusing a run that has left or is yet to open says nothing of the class.
+      mayRefuse: !isSold || dates.some(hasStatus),
+      hadStatus: isSold && hasStatus(date),
+    };
     try {
-      for (const day of await askFrom(source, { ...search, date }, leg, mayRefuse)) learn(...day);
+      for (const day of await askFrom(source, { ...search, date }, leg, expected)) learn(...day);
       // Only a stale copy from before the date opened leaves it unanswered.
       if (!known.has(date)) throw new ProxyError('PROVIDER_UNAVAILABLE');
     } catch (error) {

@@ -1,0 +1,78 @@
+import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { failure, GRID, inTurn, LIVE, startBoth, statusesOf } from '@/test/proxy/harness';
+
+const from = '10.9.9.9';
+const liveOf = (number) => `/v1/trains/${number}/live`;
+
+async function startFailingFor(pattern, code = 'SYSTEM:UNKNOWN_ERROR') {
+  const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MIN: '1000' });
+  provider.answer = (reply, { url }) =>
+    pattern.test(url) ? reply.code(500).send(failure(code)) : undefined;
+  return { proxy, provider };
+}
+
+const get = (path) => (proxy) => proxy.get(path, { from });
+const check = (pnr?) => (proxy) => proxy.checkPnr(pnr, { from });
+
+it.each([
+  ['train', /12952/, get(liveOf(12952)), get(LIVE)],
+  ['PNR', /4999999999/, check('4999999999'), check()],
+  ['station', /KOTA/, get('/v1/stations/KOTA/board'), get('/v1/stations/NDLS/board')],
+  [
+    "train's seats",
+    /04002\/(seats|fare)/,
+    get(GRID),
+    get(`${GRID.replace('04002', '12952').replace('01-20', '01-08')}&quota=TQ`),
+  ],
+])(
+  'one broken %s, kept open for 12 minutes, holds up no other from the same address',
+  async (_, broken, askBroken, askHealthy) => {
+    const { proxy, provider } = await startFailingFor(broken);
+    const keepOpen = () => {
+      provider.nowMs += MINUTE_MS;
+      return askBroken(proxy);
+    };
+    expect(statusesOf(await inTurn(12, keepOpen))).toEqual([502]);
+    const { status, data } = await askHealthy(proxy);
+    expect([status, data.stale, data.failedClasses ?? []]).toEqual([200, undefined, []]);
+  },
+);
+
+it('one phone that keeps finding broken trains is cut off alone', async () => {
+  const { proxy, provider } = await startFailingFor(/\/70\d{3}\//);
+  await inTurn(30, (index) => proxy.get(liveOf(70_000 + index), { from }));
+  expect(provider.calls).toHaveLength(7);
+  expect((await proxy.get(LIVE)).status).toBe(200);
+});
+
+it('"no live data" is an answer, which is cached and opens no circuit', async () => {
+  const { proxy, provider } = await startFailingFor(/\/70\d{3}\//, 'LIVE_DATA_UNAVAILABLE');
+  const replies = await inTurn(30, (index) => proxy.get(liveOf(70_000 + (index % 15))));
+  expect([statusesOf(replies), replies[0].data.error.code]).toEqual([[404], 'NO_REPORT']);
+  expect([provider.calls.length, proxy.log]).toEqual([15, []]);
+  expect((await proxy.get(LIVE)).status).toBe(200);
+});
+
+it('a crowd is served again within seconds of a 10-second outage', async () => {
+  const { proxy, provider } = await startFailingFor(/live/);
+  await inTurn(50, (index) => {
+    provider.nowMs += SECOND_MS / 5;
+    return proxy.get(index % 2 ? LIVE : liveOf(70_000 + index));
+  });
+  provider.answer = undefined;
+  provider.nowMs += 8 * SECOND_MS;
+  expect((await proxy.get(LIVE)).status).toBe(200);
+});
+
+it('a list that stays broken costs two calls an hour, however often it is asked for', async () => {
+  const { proxy, provider } = await startFailingFor(/exceptions/);
+  const askForAnHour = () =>
+    inTurn(60, () => {
+      provider.nowMs += MINUTE_MS;
+      return proxy.get('/v1/disruptions?auto=1');
+    });
+  await askForAnHour();
+  provider.calls.length = 0;
+  await askForAnHour();
+  expect(provider.calls).toHaveLength(2);
+});
