@@ -1,16 +1,14 @@
 import { useCallback } from 'react';
 import { BoardSearch } from '@/components/board/BoardSearch';
 import { BoardView } from '@/components/board/BoardView';
-import { stationsNamed } from '@/src/domain/between/places';
 import { journeyParams, type Journey } from '@/src/domain/run/journey';
 import { currentStationInput } from '@/src/domain/stations/currentStationInput';
-import { searchStations } from '@/src/stores/stations';
+import { stationsNamedInLink } from '@/src/stores/linkedStations';
 import type { ScreenProps } from './routes';
 
 /** Null where the link holds a place's name, or nothing that could be a code. */
 const linkedCode = (text: unknown) =>
-  (stationsNamed(text, searchStations).length === 0 && currentStationInput.safeParse(text).data) ||
-  null;
+  (stationsNamedInLink(text).length === 0 && currentStationInput.safeParse(text).data) || null;
 
 export function BoardScreen({ navigation, route: { params = {} } }: ScreenProps<'Board'>) {
   const stationCode = linkedCode(params.station);

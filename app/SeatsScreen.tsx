@@ -22,7 +22,10 @@ export function SeatsScreen(props: ScreenProps<'Seats'>) {
 
   // The stops are checked before seats are asked for, so until they come their state is the
   // screen's. If they cannot be had, the proxy checks them, and a saved grid can be shown.
-  const schedule = useSchedule(asked?.trainNumber ?? null, { isQuiet: true });
+  const schedule = useSchedule(asked?.trainNumber ?? null, {
+    startDate: asked?.date,
+    isQuiet: true,
+  });
   const isAwaitingStops =
     !schedule.data && !schedule.isOffline && (schedule.error?.isFinal ?? true);
 

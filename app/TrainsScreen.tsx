@@ -8,7 +8,7 @@ import { NO_FILTERS, type TrainView } from '@/src/domain/between/filters';
 import { runParams, seatParams } from '@/src/domain/between/links';
 import { isSearchable, readSearch } from '@/src/domain/between/search';
 import { istDate, wholeMinute } from '@/src/domain/time';
-import { searchStations } from '@/src/stores/stations';
+import { stationsNamedInLink } from '@/src/stores/linkedStations';
 import type { ScreenProps } from './routes';
 import { useSearchSteps } from './useSearchSteps';
 
@@ -19,7 +19,7 @@ export function TrainsScreen(props: ScreenProps<'Trains'>) {
   } = props;
   const nowMs = wholeMinute(useNow());
   const [view, setView] = useState<TrainView>({ filters: NO_FILTERS, order: 'departure' });
-  const linked = readSearch(params, nowMs, searchStations);
+  const linked = readSearch(params, nowMs, stationsNamedInLink);
   const search = { ...linked, date: useTravelDate(linked.date, istDate(nowMs)) };
   const hasAnswer = isSearchable(search, nowMs);
   const { isEditing, edit, submit } = useSearchSteps(props, hasAnswer);

@@ -108,6 +108,11 @@ export function NameResults({
     <>
       <SearchRoutes pairs={pairs} onPick={(pair) => onOpen(searchBetween(pair))} />
       {lists}
+      {pairs.length === 0 && !meansTrain && (
+        <Text variant="caption" tone="quiet" align="center">
+          {t('trains_search_tip')}
+        </Text>
+      )}
     </>
   );
 }

@@ -48,6 +48,10 @@ export function SeatComparison({ search, nowMs, onChange, onOpenTrain, onBack }:
 
   const shown = grids.filter((grid) => grid.cells.length > 0 || hasGaps(grid));
   const lacking = grids.filter((grid) => !shown.includes(grid)).map(({ train }) => train.number);
+  const unlisted =
+    search.trains?.filter(
+      (number) => data && !grids.some(({ train }) => train.number === number),
+    ) ?? [];
   const openGrid = grids.find(({ train }) => train.number === tapped?.trainNumber);
   const openCell = openGrid && tapped && findCell(openGrid.cells, tapped);
   const name = className(search.class);
@@ -68,6 +72,7 @@ export function SeatComparison({ search, nowMs, onChange, onOpenTrain, onBack }:
     >
       <Column>
         <ScrollView
+          testID="side-scroller"
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.classes}
@@ -125,6 +130,7 @@ export function SeatComparison({ search, nowMs, onChange, onOpenTrain, onBack }:
               shown.length > 0 &&
                 lacking.length > 0 &&
                 t('seats_across_lacking', { name, trains: lacking.join(', ') }),
+              unlisted.length > 0 && t('seats_across_unlisted', { trains: unlisted.join(', ') }),
               shown.length > 0 && t('seats_across_hint'),
               t('seats_no_tickets'),
             ]

@@ -6,6 +6,7 @@ import { DataNotices } from '@/components/shared/DataNotices';
 import { DateSheet } from '@/components/shared/DateSheet';
 import { RefreshButton } from '@/components/shared/RefreshButton';
 import { SampleNotice } from '@/components/shared/SampleNotice';
+import { TimetableNotice } from '@/components/shared/TimetableNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -94,6 +95,7 @@ export function SeatResults({ journey, chosenClass, schedule, result, nowMs, ...
     >
       <Column gap="sm" style={styles.gutters}>
         {grid ? <DataNotices result={result} /> : schedule?.sample && <SampleNotice />}
+        {!grid && !isLoading && <TimetableNotice timetable={schedule?.timetable} />}
         {train && (
           <JourneyHero train={train} onEdit={on.onEdit}>
             {hasCells && (

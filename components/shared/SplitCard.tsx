@@ -5,7 +5,7 @@ import { cardSurface } from '@/components/ui/Card';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { HERO_GRADIENT, heroPalette, type Palette } from '@/constants/colors';
-import { space } from '@/constants/spacing';
+import { size, space } from '@/constants/spacing';
 import { PaletteContext, usePalette } from '@/hooks/usePalette';
 import { useStyles } from '@/hooks/useStyles';
 import { settingsStore } from '@/src/stores/settings';
@@ -13,6 +13,8 @@ import { settingsStore } from '@/src/stores/settings';
 /** The panel's text grows less, so that the rest of the card keeps its room. */
 export const PANEL_TEXT = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 } as const;
 const PANEL_WIDTH = { clock24: 88, clock12: 106 };
+/** With larger text or less room, the panel is a band across the top. */
+const SIDE_BY_SIDE_MIN_WIDTH = 290;
 
 interface Props {
   /** The panel's three lines. */
@@ -42,11 +44,16 @@ export function SplitCard({
   const styles = useStyles(makeStyles);
   const palette = usePalette();
   const clock24 = useStore(settingsStore, (settings) => settings.clock24);
-  const scale = Math.min(useWindowDimensions().fontScale, PANEL_TEXT.maxFontSizeMultiplier);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = Math.min(width, size.column) / fontScale < SIDE_BY_SIDE_MIN_WIDTH;
+  const cardStyle = [styles.card, !isStacked && styles.sideBySide];
+  const bodyStyle = [styles.body, !isStacked && styles.rest];
   const panelStyle = [
     styles.panel,
     look !== 'dark' && styles.pale,
-    { minWidth: PANEL_WIDTH[clock24 ? 'clock24' : 'clock12'] * scale },
+    isStacked
+      ? styles.band
+      : { minWidth: PANEL_WIDTH[clock24 ? 'clock24' : 'clock12'] * fontScale },
   ];
   const panel = (
     <PaletteContext value={look === 'dark' ? heroPalette : palette}>
@@ -68,18 +75,18 @@ export function SplitCard({
   );
 
   return panelAction ? (
-    <View testID={testID} style={styles.card}>
+    <View testID={testID} style={cardStyle}>
       <Tappable aria-label={panelAction.label} onPress={panelAction.onPress} style={panelStyle}>
         {panel}
       </Tappable>
-      <Tappable onPress={onPress} style={styles.body}>
+      <Tappable onPress={onPress} style={bodyStyle}>
         {children}
       </Tappable>
     </View>
   ) : (
-    <Tappable testID={testID} onPress={onPress} style={styles.card}>
+    <Tappable testID={testID} onPress={onPress} style={cardStyle}>
       <View style={panelStyle}>{panel}</View>
-      <View style={styles.body}>{children}</View>
+      <View style={bodyStyle}>{children}</View>
     </Tappable>
   );
 }
@@ -97,9 +104,16 @@ const makeStyles = (palette: Palette) =>
   StyleSheet.create({
     card: {
       ...cardSurface(palette),
-      flexDirection: 'row',
       overflow: 'hidden',
       marginBottom: space.sm,
+    },
+    sideBySide: { flexDirection: 'row' },
+    rest: { flex: 1 },
+    band: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingRight: space.md,
     },
     panel: {
       justifyContent: 'center',
@@ -108,13 +122,11 @@ const makeStyles = (palette: Palette) =>
       paddingRight: space.sm,
       backgroundColor: HERO_GRADIENT[0],
     },
-    pale: { backgroundColor: palette.well },
+    pale: { backgroundColor: palette.page },
     struck: { textDecorationLine: 'line-through' },
     body: {
-      flex: 1,
       justifyContent: 'center',
-      gap: 1,
-      paddingVertical: space.sm,
+      paddingVertical: 7,
       paddingHorizontal: space.md,
     },
   });

@@ -16,7 +16,7 @@ import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import type { TimedTrain } from '@/src/domain/between/departures';
 import type { StationPair } from '@/src/domain/between/places';
-import { istDate } from '@/src/domain/time';
+import { istDate, wholeMinute } from '@/src/domain/time';
 import { pinCommute } from '@/src/stores/commutes';
 import { DepartureNews } from './DepartureNews';
 import { OtherStations } from './OtherStations';
@@ -33,7 +33,7 @@ export function CommuteCard({ commute, onOpenList, onOpenLive }: Props) {
   const styles = useStyles(makeStyles);
   const { t, time } = useWording();
   const nameOf = useStationName();
-  const nowMs = useNow();
+  const nowMs = wholeMinute(useNow());
   const { from, to } = commute;
   const { next, whyNone, timetable } = useNextTrains(commute, nowMs);
 

@@ -42,13 +42,15 @@ export function DateStrip({ today, value, onChange }: Props) {
     <View role="radiogroup" aria-label={t('date_label')} style={styles.strip}>
       <FlatList
         ref={list}
+        testID="side-scroller"
         horizontal
         showsHorizontalScrollIndicator={false}
         data={dates}
         extraData={value}
         keyExtractor={(date) => date}
         initialScrollIndex={firstInView}
-        initialNumToRender={7}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
         windowSize={5}
         getItemLayout={(_, index) => ({ index, length: DAY_WIDTH, offset: index * DAY_WIDTH })}
         renderItem={({ item: date }) => {

@@ -52,7 +52,7 @@ export function DayList({ onClearFilters, onOpenTrain, ...props }: Props) {
     <>
       <AnswerList
         result={result}
-        rows={departures.filter((departure) => !folded.has(departure))}
+        rows={[...day.lateFromYesterday, ...departures.filter((each) => !folded.has(each))]}
         keyOf={({ train: { number, startDate } }) => `${number} ${startDate}`}
         renderRow={(departure) => (
           <TrainCard

@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Text, type Tone } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
 import { canBeCaught, type Departure } from '@/src/domain/between/departures';
-import { MINUTE_MS } from '@/src/domain/time';
+import { istDate, MINUTE_MS } from '@/src/domain/time';
 import type { Wording } from '@/src/wording/wording';
 
 const COUNTDOWN_MAX_MIN = 3 * 60;
@@ -48,6 +48,7 @@ export function DepartureNews({ departure, nowMs, beside }: Props) {
     [givesNewTime && t('board_leaves_at', { time: wording.time(expectedMs) }), 'text'],
     [isAhead && delayMin !== null && wording.delay(delayMin), delayStatus(delayMin)],
     [isAhead && platform && t('platform_short', { platform }), 'text'],
+    [istDate(departure.departsMs) < istDate(nowMs) && t('trains_of_yesterday'), 'info'],
     [train.isOlder && t('trains_older_times'), 'warning'],
   ];
   const told = facts.filter(([text]) => text);

@@ -22,7 +22,7 @@ interface Props {
 export function Journeys({ journeys, asked, hasDirectTrains, nowMs, onOpen }: Props) {
   const { t } = useWording();
   return (
-    <Column gap="sm">
+    <Column testID="journeys" gap="sm">
       <Row wrap justify="space-between">
         <SectionTitle>{t(hasDirectTrains ? 'journeys_title' : 'journeys_no_direct')}</SectionTitle>
         <ChangeTimeChoice />

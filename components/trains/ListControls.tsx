@@ -1,4 +1,3 @@
-import Armchair from 'lucide-react-native/icons/armchair';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -42,7 +41,6 @@ export function ListControls({ order, filterCount, onOrder, onFilter, onCompareS
           <IconButton {...filter} variant={isFiltered ? 'filled' : 'outlined'} />
           <Button
             fill
-            icon={Armchair}
             variant="accent"
             label={t('trains_seats')}
             onPress={onCompareSeats}

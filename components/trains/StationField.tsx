@@ -7,8 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
-import { stationsNamed } from '@/src/domain/between/places';
-import { searchStations } from '@/src/stores/stations';
+import { stationsNamedInLink } from '@/src/stores/linkedStations';
 
 const OFFERED_COUNT = 4;
 
@@ -16,9 +15,7 @@ const OFFERED_COUNT = 4;
 export function StationField({ linkedText, ...picker }: PickerProps & { linkedText?: string }) {
   const { t } = useWording();
   const nameOf = useStationName();
-  const offered = picker.value
-    ? []
-    : stationsNamed(linkedText, searchStations).slice(0, OFFERED_COUNT);
+  const offered = picker.value ? [] : stationsNamedInLink(linkedText).slice(0, OFFERED_COUNT);
   return (
     <>
       <StationPicker {...picker} />

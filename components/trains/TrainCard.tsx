@@ -46,7 +46,7 @@ export const TrainCard = memo(function TrainCard({
 }: Props) {
   const { t, time } = useWording();
   const { train, departsMs, arrivesMs } = departure;
-  const isToday = istDate(departsMs) === istDate(nowMs);
+  const mayBeRunning = istDate(departsMs) <= istDate(nowMs);
   const live = {
     label: t('trains_live_of', { number: train.number, time: time(departsMs) }),
     onPress: () => onOpenTrain('Live', departure),
@@ -59,7 +59,7 @@ export const TrainCard = memo(function TrainCard({
       time={time(departsMs)}
       look={LOOKS[departure.state]}
       foot={
-        isToday && (
+        mayBeRunning && (
           <Row style={styles.live}>
             <Text {...PANEL_TEXT} variant="caption" weight="semibold" tone="good">
               {t('trains_live')}
@@ -68,7 +68,7 @@ export const TrainCard = memo(function TrainCard({
           </Row>
         )
       }
-      panelAction={isToday ? live : undefined}
+      panelAction={mayBeRunning ? live : undefined}
       onPress={() => onPress(departure)}
     >
       <CardTitle>{train.name}</CardTitle>

@@ -2,12 +2,12 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DateSheet } from '@/components/shared/DateSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { space } from '@/constants/spacing';
+import { size, space } from '@/constants/spacing';
 import { useHasProvider } from '@/hooks/useService';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
@@ -23,6 +23,9 @@ import { ListControls } from './ListControls';
 import { PinCommuteButton } from './PinCommuteButton';
 import type { OpenTrain } from './trainLinks';
 import { useTrainsBetween } from './useTrainsBetween';
+
+/** The title has a line for each station. A longer first name would push the second out. */
+const TITLE = { buttonsWidth: 200, letterWidth: 9.4 };
 
 interface Props {
   search: BetweenSearch;
@@ -59,6 +62,10 @@ export function TrainResults({ search, view, nowMs, onChange, onView, onOpenTrai
       );
   }
 
+  const { width, fontScale } = useWindowDimensions();
+  const isFromLong =
+    nameOf(from).length * TITLE.letterWidth * fontScale >
+    Math.min(width, size.column) - TITLE.buttonsWidth;
   const tally =
     departures.length < trains.length
       ? t('trains_count_filtered', { count: departures.length, total: trains.length })
@@ -67,7 +74,7 @@ export function TrainResults({ search, view, nowMs, onChange, onView, onOpenTrai
   return (
     <Screen
       scroll={false}
-      title={`${nameOf(from)} → ${nameOf(to).replaceAll(' ', '\u00A0')}`}
+      title={`${isFromLong ? from : nameOf(from)} → ${nameOf(to).replaceAll(' ', '\u00A0')}`}
       subtitle={`${from} → ${to}${hasTrains ? ` · ${tally}` : ''}`}
       onBack={on.onBack}
       actions={

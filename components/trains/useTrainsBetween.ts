@@ -36,7 +36,7 @@ export function useTrainsBetween(search: BetweenSearch, view: TrainView, nowMs: 
     () => trainsInView(trains, view).map((train) => timedTrain(train, search.date)),
     [trains, view, search.date],
   );
-  const { departures, refreshBoard } = useDepartures(search.from, inView, { nowMs });
+  const { departures, lateFromYesterday, refreshBoard } = useDepartures(search, inView, { nowMs });
 
   function refresh() {
     result.refresh();
@@ -47,6 +47,9 @@ export function useTrainsBetween(search: BetweenSearch, view: TrainView, nowMs: 
     result: { ...result, refresh },
     trains,
     departures,
+    lateFromYesterday: lateFromYesterday.filter(
+      ({ train }) => trainsInView([train], view).length > 0,
+    ),
     isCheckingClasses: classed.isFetching && !classed.data,
   };
 }

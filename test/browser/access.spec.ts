@@ -14,7 +14,9 @@ const textsOffScreen = (page) =>
   page.evaluate(() =>
     [...document.querySelectorAll('[dir=auto]')]
       .filter((text) => {
-        const { left, right } = text.getBoundingClientRect();
+        const { left, right } = (
+          text.closest('[data-testid=side-scroller]') ?? text
+        ).getBoundingClientRect();
         return left < -1 || right > innerWidth + 1;
       })
       .map((text) => text.textContent),

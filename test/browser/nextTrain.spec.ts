@@ -69,9 +69,14 @@ test('left open past midnight it is the new day’s list, and the strip changes 
   provider.answer(/NDLS\/live/, wireTrainList([]));
   await clock.forward(5.75 * HOUR_MS);
   await expect(page.getByText('No more direct trains today')).toBeVisible();
+  provider.answer(
+    /NDLS\/live/,
+    wireTrainList([wireBoardRow('19008', today('23:28'), { lateMin: 70 })]),
+  );
   await clock.forward(HOUR_MS / 2);
   await expect(page.getByRole('radio', { name: 'Today 8 Jan' })).toBeChecked();
-  await expect(cards(page).first()).toContainText(/^19001.*Due in/);
+  await expect(cards(page).first()).toContainText(/^19008.*Leaves 00:40.*Yesterday’s train/);
+  await expect(cards(page).nth(1)).toContainText(/^19001.*Due in/);
 
   await page.getByRole('radio', { name: 'Sat 9 Jan' }).click();
   await expect(page).toHaveURL(/date=2027-01-09/);

@@ -7,8 +7,11 @@ import '@/index';
 import { Root } from '@/app/Root';
 import { clearSavedData } from '@/app/savedData';
 import { setRailClient } from '@/src/api/client';
+import { serviceStore } from '@/src/api/service';
+import { timetableStore } from '@/src/api/timetable';
 import { createFakeClient } from '@/test/fakeClient';
 import { WAITLISTED_PNR } from '@/test/fakeClient/records';
+import { timetableOf } from '@/test/timetable/smallFeed';
 import { layOut, press, pressSystemBack, see, settle, type } from './steps';
 
 Dimensions.set({ window: { width: 360, height: 740, scale: 2, fontScale: 1 } });
@@ -73,8 +76,27 @@ test('Seat & Fare, where Back leads from the form to the grid', async () => {
 test('Trains Between, with its filters', async () => {
   await open();
   await press('Trains Between', 'From', 'MMCT', 'To', 'NDLS', 'Find trains');
-  await press('Filters', 'Show 1 train', 'train', 'Schedule');
+  await press('Filters', 'Show 1 train', 'Pin this route to Home', '8 Jan', 'train', 'Schedule');
   see('schedule-stop');
+  await pressSystemBack();
+  await pressSystemBack();
+  see('Find trains');
+  await pressSystemBack();
+  see('commute-train');
+});
+
+test('a journey with changes, saved on Home with no signal', async () => {
+  setRailClient({ request: () => Promise.reject(new Error('No signal')) });
+  await open('seeti://trains?from=MYS&to=GAYA&date=2027-01-11');
+  await act(async () => {
+    serviceStore.setState({ mode: 'provider', world: 'real' });
+    timetableStore.setState({ timetable: timetableOf() });
+  });
+  await settle();
+  await settle();
+  await press('journey', 'Save on Home', 'Save');
+  see('Saved on Home', /^Change at night/);
+  await act(async () => timetableStore.setState({ timetable: null }));
 });
 
 test('Station Board', async () => {

@@ -110,10 +110,12 @@ export const seats = {
   seats_across_title: '{name} in every train',
   seats_across_hint: 'Tap a seat for its fare, or a train for its other classes.',
   seats_across_lacking: 'The railway lists no {name} in {trains}.',
-  seats_across_none: 'None of these trains has {name}',
+  seats_across_none: 'No train with {name} was found',
   seats_across_none_hint: 'Choose another class above.',
   seats_across_bad_link:
     'The link needs two station codes and a class. Start from the list of trains.',
   seats_train_awaited: 'Waiting its turn. It fills in by itself.',
   seats_train_failed: 'Couldn’t load this train. Refresh to try again.',
+
+  seats_across_unlisted: 'The railway does not list {trains} on this date.',
 };

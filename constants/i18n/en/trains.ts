@@ -77,4 +77,7 @@ export const trains = {
   trains_no_more_matching: 'No more trains today match the filters',
 
   trains_both_instead: 'From {from} to {to}',
+
+  trains_of_yesterday: 'Yesterday’s train',
+  trains_search_tip: 'For trains between two places, type both: “Pune to Patna”.',
 };

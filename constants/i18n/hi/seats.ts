@@ -110,9 +110,11 @@ export const seats: typeof english = {
   seats_across_title: 'सभी ट्रेनों में {name}',
   seats_across_hint: 'किराए के लिए सीट दबाएँ, और बाक़ी श्रेणियों के लिए ट्रेन।',
   seats_across_lacking: 'रेलवे के अनुसार {trains} में {name} नहीं है।',
-  seats_across_none: 'इनमें से किसी ट्रेन में {name} नहीं है',
+  seats_across_none: '{name} वाली कोई ट्रेन नहीं मिली',
   seats_across_none_hint: 'ऊपर से दूसरी श्रेणी चुनें।',
   seats_across_bad_link: 'लिंक में दो स्टेशन कोड और श्रेणी चाहिए। ट्रेनों की सूची से शुरू करें।',
   seats_train_awaited: 'बारी का इंतज़ार है। अपने आप लोड होगी।',
   seats_train_failed: 'यह ट्रेन लोड नहीं हुई। ताज़ा करके फिर देखें।',
+
+  seats_across_unlisted: 'इस तारीख़ को रेलवे की सूची में {trains} नहीं है।',
 };

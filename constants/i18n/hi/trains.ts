@@ -79,4 +79,7 @@ export const trains: typeof english = {
   trains_no_more_matching: 'आज की कोई और ट्रेन फ़िल्टर से नहीं मिलती',
 
   trains_both_instead: '{from} से {to} तक',
+
+  trains_of_yesterday: 'बीते कल की ट्रेन',
+  trains_search_tip: 'दो जगहों के बीच की ट्रेनों के लिए दोनों लिखें: “पुणे से पटना”।',
 };

@@ -32,17 +32,12 @@ export interface DepartureNews {
 
 /** The list's time can be the bundled timetable's, and differ this much from the board's. */
 const SAME_CALL_MS = 6 * HOUR_MS;
-/** A board reaches a few hours ahead, and back as far as trains commonly run late. */
-const BOARD_REACH_MS = { back: 12 * HOUR_MS, ahead: 3 * HOUR_MS };
 const SOON_MS = HOUR_MS;
 
 export function timedTrain(train: ListedTrain, date: string): TimedTrain {
   const departsMs = istMoment(date, train.departs);
   return { train, departsMs, arrivesMs: departsMs + train.durationMin * MINUTE_MS };
 }
-
-export const mayBeOnBoard = ({ departsMs }: TimedTrain, nowMs: number) =>
-  departsMs >= nowMs - BOARD_REACH_MS.back && departsMs <= nowMs + BOARD_REACH_MS.ahead;
 
 export const isDueSoon = ({ departsMs }: TimedTrain, nowMs: number) =>
   Math.abs(departsMs - nowMs) <= SOON_MS;

@@ -3,24 +3,26 @@ import type { BetweenSearch } from '../records/between';
 import { currentStationInput } from '../stations/currentStationInput';
 import { istDate } from '../time';
 import { isTravelDate } from '../travelDate';
-import { stationsNamed, type StationSearch } from './places';
 
 export type SearchProblem = 'noStation' | 'sameStation' | 'unclearDate' | 'dateOutOfRange';
 
-/** Blank for the name of a place, whose station the traveller has yet to choose. */
-const readStation = (text: string, search: StationSearch) =>
-  stationsNamed(text, search).length > 0 ? '' : cleanOrKept(currentStationInput, text);
-
-/** What a link asks for. Anything unreadable is kept, to be shown beside its error. */
-export const readSearch = (
+/**
+ * What a link asks for. Anything unreadable is kept, to be shown beside its error. The name of a
+ * place is left blank, for the traveller to choose its station.
+ */
+export function readSearch(
   link: Partial<BetweenSearch>,
   nowMs: number,
-  search: StationSearch,
-): BetweenSearch => ({
-  from: readStation(link.from ?? '', search),
-  to: readStation(link.to ?? '', search),
-  date: cleanOrKept(dateInput, link.date || istDate(nowMs)),
-});
+  stationsNamed: (text: string) => unknown[],
+): BetweenSearch {
+  const station = (text: string) =>
+    stationsNamed(text).length > 0 ? '' : cleanOrKept(currentStationInput, text);
+  return {
+    from: station(link.from ?? ''),
+    to: station(link.to ?? ''),
+    date: cleanOrKept(dateInput, link.date || istDate(nowMs)),
+  };
+}
 
 export function problemWith(
   field: keyof BetweenSearch,
