@@ -15,9 +15,10 @@ config.cacheVersion = JSON.stringify([
 config.resolver.assetExts.push('bin');
 
 // A module runs when it is first used, not when it is imported, so start-up skips most of the app.
-config.transformer.getTransformOptions = async () => ({
+config.transformer.getTransformOptions = async (_, { platform }) => ({
   transform: {
-    experimentalImportSupport: true,
+    // Expo's own transform makes a getter of every export. React Native's gives less bytecode.
+    experimentalImportSupport: platform === 'web',
     inlineRequires: true,
   },
 });
