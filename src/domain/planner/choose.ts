@@ -8,22 +8,24 @@ const PATIENCE = { factor: 1.5, extraMin: 180 };
 const arrivalOf = ({ arrivesMin }: Timing) => arrivesMin;
 export const durationOf = ({ arrivesMin, departsMin }: Timing) => arrivesMin - departsMin;
 
+type Measure = (option: Timing) => number;
+
+const orderBy = (measure: Measure) => (a: Timing, b: Timing) =>
+  measure(a) - measure(b) ||
+  a.changes - b.changes ||
+  durationOf(a) - durationOf(b) ||
+  a.arrivesMin - b.arrivesMin;
+
 /** Of those within `toleranceMin` of the best by a measure, the best with the fewest changes. */
 function bestBy<Option extends Timing>(
   options: readonly Option[],
-  measure: (option: Timing) => number,
+  measure: Measure,
   toleranceMin = WORTH_A_CHANGE_MIN,
 ): Option | undefined {
   const limit = Math.min(...options.map(measure)) + toleranceMin;
   return options
     .filter((option) => measure(option) <= limit)
-    .sort(
-      (a, b) =>
-        a.changes - b.changes ||
-        measure(a) - measure(b) ||
-        durationOf(a) - durationOf(b) ||
-        a.arrivesMin - b.arrivesMin,
-    )[0];
+    .sort((a, b) => a.changes - b.changes || orderBy(measure)(a, b))[0];
 }
 
 export const soonestOf = <Option extends Timing>(options: readonly Option[]) =>
@@ -45,10 +47,8 @@ export type Merit = 'soonest' | 'fewestChanges' | 'shortest';
 
 /** What can truly be said for a journey, beside all that is shown with it. */
 export function meritsOf(journey: Timing, shown: readonly Timing[]): Merit[] {
-  const isBest = (measure: (option: Timing) => number) =>
-    shown.every(
-      (other) => (measure(journey) - measure(other) || journey.changes - other.changes) <= 0,
-    );
+  const isBest = (measure: Measure) =>
+    shown.every((other) => orderBy(measure)(journey, other) <= 0);
   const merits: Record<Merit, boolean> = {
     soonest: isBest(arrivalOf),
     fewestChanges:
