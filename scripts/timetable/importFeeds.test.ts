@@ -99,6 +99,10 @@ test.each(
     ],
     [everyTable((text) => text.replaceAll('06598', '6598')), 'trips.txt, row 9: trip_id is "6598"'],
     [edited('stop_times.txt', /\n.*/s, ''), 'trips.txt and stop_times.txt have no passenger train'],
+    [
+      edited('feed_info.txt', /$/, 'Total,20260830'),
+      'feed_info.txt, row 3: this table has one row',
+    ],
     [{ ...clean, 'stops.txt': '' }, 'stops.txt is empty'],
     [{ ...clean, 'stops.txt': undefined }, 'the zip has no stops.txt'],
     [
@@ -282,6 +286,19 @@ test('reports what it mended or left out', () => {
     neverRuns: ['12005'],
   });
   expect(schedule('12002').stops[2].distanceKm).toBe(288);
+});
+
+test('reports a missing date or name, and dates that belong to no train', () => {
+  const { report } = imported({
+    ...feedTables([{ number: '12001', name: '', halts: 'SBC 06:00, MAS 12:00' }]),
+    'feed_info.txt': undefined,
+    'calendar_dates.txt': 'service_id,date,exception_type\nmisspelt,20270111,2',
+  });
+  expect(report).toEqual({
+    undated: [expect.any(String)],
+    unnamed: ['12001'],
+    unusedDates: ['"misspelt"'],
+  });
 });
 
 test('a station that lies far from its neighbours is marked, and left off the path', () => {

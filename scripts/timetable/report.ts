@@ -1,5 +1,8 @@
 /** What the importer did about each kind of fault, by what it counts. */
 const FINDINGS = {
+  undated: 'feed has no feed_start_date, and was dated by its stop_times.txt',
+  unusedDates: 'services in calendar_dates.txt belong to no train',
+  unnamed: 'trains have no name in Latin letters, and were named by their ends',
   daysFromServiceId: 'trains have no calendar row: days and dates were read from the service_id',
   bothSeasons: 'Konkan trains got monsoon and ordinary times, from two editions',
   oneSeason: "Konkan trains have one season's times only, marked as older in the other",

@@ -6,8 +6,9 @@ import { addDays, istMoment } from '@/src/domain/time';
 import { timetableBetween } from '@/src/domain/timetable/between';
 import { timetableBoard } from '@/src/domain/timetable/board';
 import { CITY_STATIONS } from '@/src/domain/timetable/cities';
-import { stationRank, timetableTrainRows } from '@/src/domain/timetable/names';
+import { timetableTrainRows } from '@/src/domain/timetable/names';
 import { startsOn, timetableSchedule } from '@/src/domain/timetable/schedule';
+import { stationIndex } from '@/src/domain/timetable/stations';
 import { describeWith } from '../support/describeWith';
 import { AUGUST, plainStartsOn, plainTrains, plainWinterTrains } from './plainReading';
 import { wholeTimetable, wholeTimetableFile } from './wholeFeed';
@@ -162,7 +163,7 @@ describeWith('../shared')('the all-India timetable', () => {
   });
 
   test("every city's stations are in it", () => {
-    expect(CITY_STATIONS.flat().filter((code) => stationRank(timetable, code) === null)).toEqual(
+    expect(CITY_STATIONS.flat().filter((code) => stationIndex(timetable, code) === null)).toEqual(
       [],
     );
   });

@@ -6,7 +6,7 @@ import type { Service } from '@/src/domain/timetable/calendar';
 import { dayOffsetOf } from '@/src/domain/timetable/ride';
 import { hopsOf, type Feed, type FeedStation, type FeedTrip } from '../feed';
 import { addFinding, type Finding, type Report } from '../report';
-import { openArchive, setOnce, type Archive } from './archive';
+import { openArchive, quoted, setOnce, type Archive } from './archive';
 import { cellError, dateIn, decimalIn, referenceIn } from './cells';
 import { everRuns, readServices, serviceSpelledBy, shiftedService } from './services';
 import { haltsFrom, readStopTimes, type StopTime } from './stopTimes';
@@ -63,8 +63,15 @@ function readTrips(archive: Archive, report: Report) {
     if (spelled) addFinding(report, 'daysFromServiceId', number);
     const service =
       spelled || referenceIn(cell, 'service_id', services, 'calendar.txt or calendar_dates.txt');
+    if (!/[a-z]/i.test(name)) addFinding(report, 'unnamed', number);
     setOnce(trips, cell('trip_id'), { number, name, service, stopTimes: [] });
   });
+
+  const used = new Set([...trips.values()].map(({ service }) => service));
+  for (const [id, service] of services) {
+    const hasDates = service.addedDays.length + service.removedDays.length > 0;
+    if (hasDates && !used.has(service)) addFinding(report, 'unusedDates', quoted(id));
+  }
   return trips;
 }
 
@@ -96,19 +103,19 @@ function usableTrip({ stopTimes, ...listed }: ListedTrip, report: Report): FeedT
   return [{ ...trip, service: shiftedService(trip.service, days) }];
 }
 
-/** A feed that does not date itself is as old as its times' file. */
-function readFeedInfo(archive: Archive) {
-  const info: Pick<Feed, 'publishedOn' | 'publisher'> = {
-    publishedOn: istDate(Number(archive.savedAt('stop_times.txt'))),
-    publisher: null,
-  };
+function readFeedInfo(archive: Archive, report: Report) {
+  const rows: { publisher: string; date: string }[] = [];
   if (archive.has('feed_info.txt')) {
     archive.read('feed_info.txt', ['feed_publisher_name'], (cell) => {
-      info.publisher = cell('feed_publisher_name') || null;
-      if (cell('feed_start_date')) info.publishedOn = dateIn(cell, 'feed_start_date');
+      if (rows.length > 0) throw new Error('this table has one row only.');
+      const date = cell('feed_start_date') && dateIn(cell, 'feed_start_date');
+      rows.push({ publisher: cell('feed_publisher_name'), date });
     });
   }
-  return info;
+  const [info] = rows;
+  const publishedOn = info?.date || istDate(Number(archive.savedAt('stop_times.txt')));
+  if (!info?.date) addFinding(report, 'undated', publishedOn);
+  return { publishedOn, publisher: info?.publisher || null };
 }
 
 /** Reads a GTFS zip. What it mends or leaves out goes in the report; anything worse is thrown. */
@@ -131,5 +138,5 @@ export function readFeed(zip: Buffer, maxHalts: number): { feed: Feed; report: R
   const stations = new Map(
     [...stops.values()].flatMap((station) => (station ? [[station.code, station] as const] : [])),
   );
-  return { feed: { ...readFeedInfo(archive), stations, trips }, report };
+  return { feed: { ...readFeedInfo(archive, report), stations, trips }, report };
 }

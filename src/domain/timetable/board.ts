@@ -31,6 +31,7 @@ export function timetableBoard(timetable: Timetable, code: string, nowMs: number
         if (!startsOnDay(trip.calendar, today + day)) continue;
         const instant = (runMin: number) =>
           istInstant(midnightMs + (day * DAY_MIN + runMin) * MINUTE_MS);
+        const departure = halt === halts.at(-1) ? null : instant(halt.departureMin);
         entries.push({
           trainNumber: trainNumberOf(timetable, trip),
           name: trainNameOf(timetable, trip),
@@ -41,7 +42,8 @@ export function timetableBoard(timetable: Timetable, code: string, nowMs: number
           platform: null,
           state: 'due',
           startsHere: halt === halts[0],
-          expDep: halt === halts.at(-1) ? null : instant(halt.departureMin),
+          schDep: departure,
+          expDep: departure,
           fromCode: stationAt(timetable, trip.origin).code,
           toCode: stationAt(timetable, trip.terminus).code,
         });

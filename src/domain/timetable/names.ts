@@ -5,7 +5,7 @@ import type { Timetable } from './file';
 import { stationAt } from './stations';
 import { trainNameOf, trainNumberOf, tripAt, tripCount } from './trips';
 
-export { stationIndex as stationRank, stationRows as timetableStationRows } from './stations';
+export { stationRows as timetableStationRows } from './stations';
 
 /** A search offers the trains that most people look for first. */
 const SEARCH_ORDER: Record<TrainType, number> = {
