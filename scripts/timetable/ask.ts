@@ -9,7 +9,10 @@ import { timetableBetween, type TimetabledTrain } from '@/src/domain/timetable/b
 import type { Timetable } from '@/src/domain/timetable/file';
 import { timetableSchedule } from '@/src/domain/timetable/schedule';
 
-const trainQuestion = z.object({ train: trainNumberInput, date: dateInput });
+const trainQuestion = z.object({
+  train: z.coerce.string().pipe(trainNumberInput),
+  date: dateInput,
+});
 const journeyQuestion = z.object({
   from: currentStationInput,
   to: currentStationInput,

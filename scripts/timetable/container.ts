@@ -16,6 +16,9 @@ export function joinSections(contents: Record<SectionName, ArrayLike<number>>): 
   const sections = SECTION_NAMES.map((name) => {
     const section = new SECTIONS[name](contents[name].length);
     section.set(contents[name]);
+    if (section.some((value, index) => value !== contents[name][index])) {
+      throw new Error(`the feed has more than the packed file's ${name} can count.`);
+    }
     return section;
   });
   let offset = HEADER_WORDS * WORD_BYTES;

@@ -1,7 +1,7 @@
 import { MAX_TIMETABLE_BYTES } from '@/src/domain/timetable/layout';
 import { readFeed } from './gtfs/readFeed';
 import { mergeEditions } from './mergeEditions';
-import { networkOf } from './network';
+import { enrich } from './enrich';
 import { pack } from './pack';
 
 export interface FeedZip {
@@ -33,13 +33,13 @@ export function importFeeds(zips: readonly FeedZip[], maxBytes = MAX_TIMETABLE_B
 
   const { report } = newest;
   const merged = mergeEditions([newest.feed, ...older.map(({ feed }) => feed)], report);
-  const network = networkOf(merged, report);
-  const bytes = pack(network);
+  const contents = enrich(merged, report);
+  const bytes = pack(contents);
   if (bytes.length > maxBytes) {
     throw new Error(
       `${newest.name}: stop_times.txt has too many halts. They pack to ${bytes.length} bytes, and the limit is ${maxBytes}.`,
     );
   }
-  const trainCount = new Set(network.trips.map(({ number }) => number)).size;
-  return { bytes, report, trainCount, stationCount: network.stations.length };
+  const trainCount = new Set(contents.trips.map(({ number }) => number)).size;
+  return { bytes, report, trainCount, stationCount: contents.stations.length };
 }

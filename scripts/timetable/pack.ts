@@ -5,7 +5,7 @@ import { counted, paired, varintBytes, zigzag } from '@/src/domain/timetable/var
 import { joinSections } from './container';
 import { groupBy, hopsOf, type NamedTrip } from './feed';
 import type { Link } from './links';
-import type { Network } from './network';
+import type { Contents } from './enrich';
 
 const placesOf = <Item>(items: readonly Item[]) =>
   new Map(items.map((item, index) => [item, index]));
@@ -16,10 +16,10 @@ const commonestFirst = (texts: readonly string[]) =>
     .sort(([, a], [, b]) => b.length - a.length)
     .map(([text]) => text);
 
-function startsOf(records: readonly { length: number }[]) {
-  let end = 0;
-  return [0, ...records.map(({ length }) => (end += length))];
-}
+const gapsOf = (records: readonly { length: number }[]) => [
+  0,
+  ...records.map(({ length }) => length),
+];
 
 const calendarRecord = (calendar: Calendar) => [
   calendar.weekdays,
@@ -60,22 +60,22 @@ function inFileOrder(trips: readonly NamedTrip[], stationIndex: Map<string, numb
 }
 
 /** The mirror of the readers in `src/domain/timetable`. */
-export function pack(network: Network): Uint8Array {
-  const codes = network.stations.map(({ id }) => id);
+export function pack(contents: Contents): Uint8Array {
+  const codes = contents.stations.map(({ id }) => id);
   const stationIndex = placesOf(codes);
-  const trips = inFileOrder(network.trips, stationIndex);
+  const trips = inFileOrder(contents.trips, stationIndex);
 
   const linksByStation = codes.map((code) =>
-    [...network.links.get(code)!.values()].sort(
+    [...contents.links.get(code)!.values()].sort(
       (a, b) => b.trainCount - a.trainCount || stationIndex.get(a.to)! - stationIndex.get(b.to)!,
     ),
   );
   const turns = new Map(linksByStation.flatMap((links) => [...placesOf(links)]));
-  const linkBetween = (from: string, to: string) => network.links.get(from)!.get(to)!;
+  const linkBetween = (from: string, to: string) => contents.links.get(from)!.get(to)!;
 
   function passedRecord(link: Link) {
     const isFromBusier = stationIndex.get(link.from)! < stationIndex.get(link.to)!;
-    const passed = isFromBusier ? network.passed.get(link) : undefined;
+    const passed = isFromBusier ? contents.passed.get(link) : undefined;
     const way = passed ? [link.from, ...passed, link.to] : [];
     return counted(way.slice(1).map((code, index) => turns.get(linkBetween(way[index]!, code))!));
   }
@@ -106,28 +106,28 @@ export function pack(network: Network): Uint8Array {
     for (const { code } of halts) callers[stationIndex.get(code)!]!.add(index);
   }
 
-  const stationLines = network.stations.map((row) => packRows([row]));
+  const stationLines = contents.stations.map((row) => packRows([row]));
   const passed = linksByStation.map((links) => varintBytes(links.flatMap(passedRecord)));
   const calls = callers.map((own) => varintBytes(callsRecord([...own])));
   const tripRecords = trips.map((trip, index) => varintBytes(tripRecord(trip, index)));
   const calendars = distinctCalendars.map((key) => varintBytes(key.split(',').map(Number)));
 
   return joinSections({
-    about: Buffer.from(JSON.stringify(network.about)),
-    stationStarts: startsOf(stationLines),
+    about: Buffer.from(JSON.stringify(contents.about)),
+    stationStarts: gapsOf(stationLines),
     stations: Buffer.from(stationLines.join('')),
-    linkStarts: startsOf(linksByStation),
+    linkStarts: gapsOf(linksByStation),
     linkTargets: linksByStation.flat().map(({ to }) => stationIndex.get(to)!),
     linkKm: linksByStation.flat().map(({ km }) => km),
-    passedStarts: startsOf(passed),
+    passedStarts: gapsOf(passed),
     passed: passed.flat(),
-    callStarts: startsOf(calls),
+    callStarts: gapsOf(calls),
     calls: calls.flat(),
-    walks: network.walks.flat().map((code) => stationIndex.get(code)!),
+    walks: contents.walks.flat().map((code) => stationIndex.get(code)!),
     tripNumbers: trips.map(({ number }) => Number(number)),
-    tripStarts: startsOf(tripRecords),
+    tripStarts: gapsOf(tripRecords),
     trips: tripRecords.flat(),
-    calendarStarts: startsOf(calendars),
+    calendarStarts: gapsOf(calendars),
     calendars: calendars.flat(),
     words: Buffer.from(words.join(' ')),
   });

@@ -29,6 +29,15 @@ const placeName = (stationName: string) =>
     .replace(/ ?\(.*| (Jn|Halt|Terminus|Terminal|BG|Suburban Station)$/g, '')
     .replace(/^[A-Z]{3,} /, '');
 
+/** Famous trains whose short names would mislead: `S KRANTI` is elsewhere a Sampark Kranti. */
+const KNOWN_AS: Record<string, string> = {
+  12001: 'BHOPAL SHATABDI',
+  12002: 'BHOPAL SHATABDI',
+  12393: 'SAMPOORNA KRANTI',
+  15127: 'KASHI VISHWANATH',
+  15128: 'KASHI VISHWANATH',
+};
+
 /** Most words of three letters are station codes. */
 const SHORT_WORDS = ['ALA', 'GOA', 'LOK', 'SRI', 'TAJ'];
 
@@ -43,7 +52,7 @@ function partsOf({ number, name, halts }: MergedTrip, stationNames: StationNames
   const routeCodes = [...halts.map(({ code }) => code), ...ends.flatMap(cityStations)];
   const endWords = ends.flatMap((code) => wordsOf(stationNames.get(code)!.join(' ')));
 
-  const words = wordsOf(plainName(name)).filter((word) => !ends.includes(word));
+  const words = wordsOf(KNOWN_AS[number] ?? plainName(name)).filter((word) => !ends.includes(word));
   const { kinds, otherWords } = splitKinds(words);
   const ownWords = otherWords.filter(
     (word) => !isAbbreviation(word) && !routeCodes.includes(currentStationCode(word)),
@@ -66,19 +75,25 @@ function partsOf({ number, name, halts }: MergedTrip, stationNames: StationNames
   };
 }
 
+/** Nobody says "Superfast", so it tells no two trains apart. */
+const spokenName = (ownName: string, kind: string) =>
+  `${ownName} ${kind.replace('Superfast ', '')}`;
+
 /**
  * A name that belongs to one route stands alone: `Mandovi Express`. Any other train is named as
  * the railway announces it: `Howrah - New Delhi Rajdhani Express`.
  */
 export function namedTrips(trips: readonly MergedTrip[], stationNames: StationNames): NamedTrip[] {
   const described = trips.map((trip) => ({ trip, ...partsOf(trip, stationNames) }));
-  const byOwnName = groupBy(described, ({ ownName }) => ownName);
+  const namesakes = groupBy(described, ({ ownName, kind }) => spokenName(ownName, kind));
 
   return described.map(({ trip, places, ownName, kind, type }) => {
     const standsAlone =
       ownName !== '' &&
       !(type in LAST_WORD_BY_TYPE) &&
-      byOwnName.get(ownName)!.every((other) => other.places.every((end) => places.includes(end)));
+      namesakes
+        .get(spokenName(ownName, kind))!
+        .every((other) => other.places.every((end) => places.includes(end)));
     const parts = [standsAlone ? '' : places.join(' - '), ownName, kind];
     return { ...trip, name: parts.filter(Boolean).join(' '), type };
   });

@@ -3,6 +3,7 @@ import {
   FORMAT_VERSION,
   HEADER,
   HEADER_WORDS,
+  isStoredAsGaps,
   MAGIC,
   paddedToWord,
   SECTION_NAMES,
@@ -47,7 +48,15 @@ function wordsOf(bytes: Uint8Array) {
   return isKnown && words[HEADER.byteLength] === bytes.length ? words : null;
 }
 
-/** Lays views over the bytes and decodes nothing, so it takes no time whatever their size. */
+function runningTotals(gaps: ArrayLike<number>) {
+  const totals = new Uint32Array(gaps.length);
+  for (let index = 0, total = 0, count = gaps.length; index < count; index++) {
+    totals[index] = total += gaps[index]!;
+  }
+  return totals;
+}
+
+/** Lays views over the bytes. A train or station is decoded only when it is asked for. */
 export function openTimetable(bytes: Uint8Array): Timetable {
   const words = wordsOf(bytes);
   if (!words) throw new Error(`This is not a whole timetable of format ${FORMAT_VERSION}.`);
@@ -57,7 +66,7 @@ export function openTimetable(bytes: Uint8Array): Timetable {
     const length = words[HEADER.sectionLengths + index];
     const view = new SECTIONS[name](words.buffer as ArrayBuffer, offset, length);
     offset += paddedToWord(view.byteLength);
-    return [name, view];
+    return [name, isStoredAsGaps(name) ? runningTotals(view) : view];
   });
   const sections: Sections = Object.fromEntries(views);
   const { publishedOn, credit, haltCount }: About = JSON.parse(asciiText(sections.about));

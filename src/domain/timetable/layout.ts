@@ -15,25 +15,32 @@ export const HEADER = { magic: 0, version: 1, byteLength: 2, checksum: 3, sectio
  */
 export const SECTIONS = {
   about: Uint8Array,
-  stationStarts: Uint32Array,
+  stationStarts: Uint16Array,
   stations: Uint8Array,
-  linkStarts: Uint32Array,
+  linkStarts: Uint16Array,
   linkTargets: Uint16Array,
   linkKm: Uint16Array,
-  passedStarts: Uint32Array,
+  passedStarts: Uint16Array,
   passed: Uint8Array,
-  callStarts: Uint32Array,
+  callStarts: Uint16Array,
   calls: Uint8Array,
   walks: Uint16Array,
   tripNumbers: Uint32Array,
-  tripStarts: Uint32Array,
+  tripStarts: Uint16Array,
   trips: Uint8Array,
-  calendarStarts: Uint32Array,
+  calendarStarts: Uint16Array,
   calendars: Uint8Array,
   words: Uint8Array,
 };
 export type SectionName = keyof typeof SECTIONS;
-export type Sections = { [Name in SectionName]: InstanceType<(typeof SECTIONS)[Name]> };
+export type Sections = {
+  [Name in SectionName]: Name extends `${string}Starts`
+    ? Uint32Array
+    : InstanceType<(typeof SECTIONS)[Name]>;
+};
+
+/** The file holds each start as its distance from the one before, which takes half the room. */
+export const isStoredAsGaps = (name: SectionName) => name.endsWith('Starts');
 
 export const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
 export const HEADER_WORDS = HEADER.sectionLengths + SECTION_NAMES.length;

@@ -11,7 +11,7 @@ import { plainName, readableStationName } from './stationNames';
 import { namedTrips } from './trainNames';
 
 /** All that goes into the packed file. */
-export interface Network {
+export interface Contents {
   about: About;
   /** Busiest first. */
   stations: Row[];
@@ -40,7 +40,7 @@ function busiestFirst(trips: readonly NamedTrip[]): string[] {
 }
 
 /** Adds what a feed does not say: readable names, types, places passed and walks. */
-export function networkOf(feed: MergedFeed, report: Report): Network {
+export function enrich(feed: MergedFeed, report: Report): Contents {
   const main = new Map(readStarterStations().map((station) => [station.code, station]));
   const names = new Map(
     [...feed.stations].map(([code, { name }]) => [code, [readableStationName(name) || code]]),
