@@ -35,7 +35,8 @@ const legOf = (train: TimetabledTrain, departsMs: number) => ({
   arrives: istInstant(departsMs + train.durationMin * MINUTE_MS),
 });
 
-function answerJourneys(
+/** All that Trains Between shows: the direct trains, then the journeys with changes. */
+export function answerJourneys(
   timetable: Timetable,
   { changeMin, ...search }: z.infer<typeof journeyQuestion>,
 ) {

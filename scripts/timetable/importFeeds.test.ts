@@ -101,7 +101,7 @@ test.each(
     [edited('stop_times.txt', /\n.*/s, ''), 'trips.txt and stop_times.txt have no passenger train'],
     [
       edited('feed_info.txt', /$/, 'Total,20260830'),
-      'feed_info.txt, row 3: this table has one row',
+      'feed_info.txt, row 3: an earlier row says something else',
     ],
     [{ ...clean, 'stops.txt': '' }, 'stops.txt is empty'],
     [{ ...clean, 'stops.txt': undefined }, 'the zip has no stops.txt'],

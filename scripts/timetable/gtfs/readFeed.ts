@@ -104,15 +104,14 @@ function usableTrip({ stopTimes, ...listed }: ListedTrip, report: Report): FeedT
 }
 
 function readFeedInfo(archive: Archive, report: Report) {
-  const rows: { publisher: string; date: string }[] = [];
+  const rows = new Map<string, { publisher: string; date: string }>();
   if (archive.has('feed_info.txt')) {
     archive.read('feed_info.txt', ['feed_publisher_name'], (cell) => {
-      if (rows.length > 0) throw new Error('this table has one row only.');
       const date = cell('feed_start_date') && dateIn(cell, 'feed_start_date');
-      rows.push({ publisher: cell('feed_publisher_name'), date });
+      setOnce(rows, 'the feed', { publisher: cell('feed_publisher_name'), date });
     });
   }
-  const [info] = rows;
+  const [info] = rows.values();
   const publishedOn = info?.date || istDate(Number(archive.savedAt('stop_times.txt')));
   if (!info?.date) addFinding(report, 'undated', publishedOn);
   return { publishedOn, publisher: info?.publisher || null };
