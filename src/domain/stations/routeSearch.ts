@@ -11,8 +11,8 @@ export interface RouteStop {
 
 /** Search among one train's stops, by every name they have. Blank text gives them all, in order. */
 export function routeSearch(lists: StationLists, stops: readonly RouteStop[]) {
-  // A route can pass a station twice, and can still use its former code.
-  const byCode = new Map(stops.map((stop) => [currentStationCode(stop.code), stop]));
+  // A route can pass a station twice.
+  const byCode = new Map(stops.map((stop) => [stop.code, stop]));
   const rows = [...byCode].map(([id, { name }]) => ({
     id,
     names: [name, ...everyNameOf(lists, id)],

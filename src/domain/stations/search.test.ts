@@ -157,7 +157,7 @@ describe('stations', () => {
     const [kota, halt, mumbai] = [
       { code: 'KOTA', name: 'KOTA JN' },
       { code: 'ZZZ', name: 'Naya Halt' },
-      { code: 'BCT', name: 'Mumbai Ctl' },
+      { code: 'MMCT', name: 'Mumbai Ctl' },
     ];
     const search = routeSearch(lists, [kota, halt, kota, mumbai]);
     expect(search('')).toEqual([kota, halt, mumbai]);
