@@ -20,9 +20,9 @@ const linkTo = (path: string, params: Record<string, string>) =>
 
 const tripLink = ({ trip }: Standing) => `/journeys/${encodeURIComponent(rideId(trip.ride))}`;
 
-const tripWords = ({ trip: { name, ride, ticket } }: Standing, context: WordingContext) =>
+const tripWords = ({ trip: { name, ride, ticket, leg } }: Standing, context: WordingContext) =>
   dotted(
-    ticket?.sample && context.wording.t('sample_data'),
+    (ticket ?? leg)?.sample && context.wording.t('sample_data'),
     name,
     ride.trainNumber,
     routeWords(ride, context),

@@ -46,6 +46,7 @@ export const legSchema = z.object({
   toPlatform: usualPlatform,
   /** Given when the route is the bundled timetable's. */
   timetable: z.object({ month: z.string(), isOlder: z.boolean() }).optional(),
+  sample: z.literal(true).optional(),
 });
 export type Leg = z.infer<typeof legSchema>;
 
@@ -59,10 +60,14 @@ export const plannedRide = (leg: PlannedLeg): Ride => ({
   boardingDate: istDate(leg.departsAtMs),
 });
 
-type Route = Pick<Schedule, 'stops'> & Pick<Provenance, 'timetable'>;
+type Route = Pick<Schedule, 'stops'> & Pick<Provenance, 'timetable' | 'sample'>;
 
 /** Null when the route lacks the ride's stations. With no `knownStart`, the boarding day decides. */
-export function legOn(ride: Ride, { stops, timetable }: Route, knownStart?: string): Leg | null {
+export function legOn(
+  ride: Ride,
+  { stops, timetable, sample }: Route,
+  knownStart?: string,
+): Leg | null {
   const startDate = knownStart ?? journeyBoardingOn(stops, ride.boardingDate, ride)?.startDate;
   const times = startDate && journeyTimes(stops, startDate, ride);
   const ends = journeyStops(stops, ride);
@@ -74,5 +79,6 @@ export function legOn(ride: Ride, { stops, timetable }: Route, knownStart?: stri
     fromPlatform: ends.from.platform,
     toPlatform: ends.to.platform,
     timetable,
+    sample,
   };
 }
