@@ -29,6 +29,9 @@ export function JourneyCard({ journey, asked, nowMs, onPress }: Props) {
   const findDisruption = useDisruptions();
   const { legs, changes, merits, departsMs, arrivesMs } = journey;
   const trains = legs.map(({ train }) => train);
+  const reasons = merits.map((merit) => t(MERIT_KEYS[merit]));
+  const isAsAsked = trains[0]?.fromCode === asked.from && trains.at(-1)?.toCode === asked.to;
+  if (reasons.length === 0 && isAsAsked) reasons.push(t('journeys_as_asked'));
 
   return (
     <SplitCard
@@ -38,9 +41,9 @@ export function JourneyCard({ journey, asked, nowMs, onPress }: Props) {
       look={departsMs < nowMs ? 'pale' : 'dark'}
       onPress={onPress}
     >
-      {merits.length > 0 && (
+      {reasons.length > 0 && (
         <Text variant="caption" weight="semibold" tone="good">
-          {merits.map((merit) => t(MERIT_KEYS[merit])).join(' · ')}
+          {reasons.join(' · ')}
         </Text>
       )}
       <Text variant="label">{trains.map(({ number }) => number).join(' › ')}</Text>

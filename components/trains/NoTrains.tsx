@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/src/domain/planner/plan';
 import type { BetweenSearch } from '@/src/domain/records/between';
+import { istDate } from '@/src/domain/time';
 import { isTravelDate } from '@/src/domain/travelDate';
 import { findStation } from '@/src/stores/stations';
 import { ChangeTimeChoice } from './ChangeTimeChoice';
@@ -33,6 +34,7 @@ export function NoTrains({ search, plan, nowMs, onDate, onEdit }: Props) {
     );
   }
 
+  const noJourneyKey = search.date === istDate(nowMs) ? 'journeys_none_left' : 'journeys_none';
   const nextDate = plan?.nextDate;
   const advice = nextDate
     ? t('journeys_next_day', { date: date(nextDate) })
@@ -41,7 +43,7 @@ export function NoTrains({ search, plan, nowMs, onDate, onEdit }: Props) {
     <EmptyState
       icon={CalendarOff}
       title={t('trains_none')}
-      hint={plan ? `${t('journeys_none')} ${advice}` : advice}
+      hint={plan ? `${t(noJourneyKey)} ${advice}` : advice}
     >
       {nextDate && isTravelDate(nextDate, nowMs) ? (
         <Button

@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Moon from 'lucide-react-native/icons/moon';
 import Signpost from 'lucide-react-native/icons/signpost';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -8,10 +9,13 @@ import { Notice } from '@/components/ui/Notice';
 import { useWording } from '@/hooks/useWording';
 import { canBeCaught } from '@/src/domain/between/departures';
 import { filteredJourneys, NO_FILTERS, type TrainFilters } from '@/src/domain/between/filters';
+import { DEFAULT_CHANGE_MIN } from '@/src/domain/planner/changeTimes';
 import type { PlannedJourney } from '@/src/domain/planner/journey';
 import type { BetweenSearch } from '@/src/domain/records/between';
 import { addDays, istDate } from '@/src/domain/time';
 import { isTravelDate } from '@/src/domain/travelDate';
+import { changeTimeStore } from '@/src/stores/changeTime';
+import { ChangeTimeChoice } from './ChangeTimeChoice';
 import { Journeys } from './Journeys';
 import { NearbyStations } from './NearbyStations';
 import { NoTrains } from './NoTrains';
@@ -49,6 +53,9 @@ export function OtherWays({
   // With no direct train the filters are out of reach, so they must not hide anything.
   const journeys = plan && filteredJourneys(plan.journeys, hasTrains ? filters : NO_FILTERS);
   const showsJourneys = journeys ? journeys.length > 0 : isPlanning && !hasTrains;
+  const { changeMin } = useStore(changeTimeStore);
+  const mayHideJourneys =
+    hasTrains && plan?.journeys.length === 0 && changeMin > DEFAULT_CHANGE_MIN;
   const isDayOver =
     hasTrains && search.date === istDate(nowMs) && !day.departures.some(canBeCaught);
 
@@ -106,6 +113,11 @@ export function OtherWays({
             {showNextDate}
           </EmptyState>
         )
+      )}
+      {mayHideJourneys && (
+        <Column align="center">
+          <ChangeTimeChoice />
+        </Column>
       )}
       {plan && <NearbyStations nearby={plan.nearby} asked={search} onChange={onChange} />}
     </Column>

@@ -156,6 +156,15 @@ test('a link that names two places offers their stations', async ({ page }) => {
   await expect(card(page, '12952')).toContainText('Daily');
 });
 
+test('runs that the nationwide list calls cancelled or rescheduled are marked', async ({
+  page,
+}) => {
+  await page.goto('/trains?from=NDLS&to=MMCT');
+  await expect(card(page, '19024')).toContainText('Cancelled');
+  await page.goto('/trains?from=NDLS&to=HWH');
+  await expect(card(page, '13008')).toContainText('Rescheduled');
+});
+
 test('two stations of one city with no train between them list none', async ({ page }) => {
   await page.goto('/trains?from=CSMT&to=MMCT');
   await expect(page.getByText('No direct trains on this day')).toBeVisible();

@@ -32,4 +32,7 @@ export const journeys = {
 
   journeys_by_road: 'These stations are {distance} apart. By road, allow {duration}.',
   journeys_later_as_soon: 'Leaving on {date} gets you there just as soon.',
+
+  journeys_none_left: 'No journey with changes is left today either.',
+  journeys_as_asked: 'The stations that you chose',
 };

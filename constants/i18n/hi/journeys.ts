@@ -32,4 +32,7 @@ export const journeys: typeof english = {
 
   journeys_by_road: 'ये स्टेशन {distance} की दूरी पर हैं। सड़क से {duration} मानकर चलें।',
   journeys_later_as_soon: '{date} को निकलकर भी उतनी ही जल्दी पहुँचेंगे।',
+
+  journeys_none_left: 'आज ट्रेन बदलकर जाने का भी कोई रास्ता नहीं बचा।',
+  journeys_as_asked: 'आपके चुने हुए स्टेशन',
 };

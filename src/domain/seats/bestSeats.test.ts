@@ -1,16 +1,7 @@
 import fc from 'fast-check';
-import { TODAY } from '@/test/support/seatRailway';
-import { addDays } from '../time';
+import { openCell as cell } from '@/test/support/seatRecords';
 import { bestSeats } from './bestSeats';
 
-const cell = (classCode, days, fareInr, more = {}) => ({
-  classCode,
-  date: addDays(TODAY, days),
-  fareInr,
-  status: 'AVAILABLE',
-  opensAt: null,
-  ...more,
-});
 const estimate = (...given) => cell(...given, { isFareApproximate: true });
 const quote = (classCode, baseInr, dynamicInr) => ({
   classCode,

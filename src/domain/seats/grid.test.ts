@@ -1,15 +1,7 @@
 import { NOW_MS, TODAY } from '@/test/support/seatRailway';
-import { addDays } from '../time';
+import { openCell as cell } from '@/test/support/seatRecords';
 import { gridAt, queueChance, reloadAfterMs, seatRows, sortClasses } from './grid';
 
-const cell = (classCode, days, fareInr, more = {}) => ({
-  classCode,
-  date: addDays(TODAY, days),
-  fareInr,
-  status: 'AVAILABLE',
-  opensAt: null,
-  ...more,
-});
 const gridOf = (cells, more = {}) => ({
   train: { departs: '06:16' },
   cells,
