@@ -6,10 +6,9 @@ import { disruptionOf } from '@/src/domain/run/disruption';
 import type { JourneyLink, JourneyParams } from '@/src/domain/run/link';
 import { runChoices, runsAround } from '@/src/domain/run/nearbyRuns';
 import { hasEnded } from '@/src/domain/run/progress';
+import { mayStartOn } from '@/src/domain/run/run';
 import { runStatus, type RunStatus } from '@/src/domain/run/status';
-import { mayRunOn } from '@/src/domain/runDays';
 import { istMoment, MINUTE_MS, wholeMinute } from '@/src/domain/time';
-import { startsOn } from '@/src/domain/timetable/schedule';
 import { savedReports } from '@/src/queries/findRun';
 import { routeQuery } from '@/src/queries/routeQuery';
 import { useDisruptions } from './useDisruptions';
@@ -18,7 +17,6 @@ import { useOwnStations } from './useOwnStations';
 import { useRailQuery } from './useRailQuery';
 import { useRunNotes } from './useRunNotes';
 import { useStartDate } from './useStartDate';
-import { useTimetable } from './useTimetable';
 
 const NO_REPORTS: RunStatus[] = [];
 /** Well short of the age at which a report is called old. */
@@ -72,11 +70,7 @@ export function useJourney(
   const run = { trainNumber, startDate };
 
   const isAwaitingReport = isAsking && !report && !result.error && !result.isOffline;
-  const timetable = useTimetable();
-  const isRestDay =
-    timetable && schedule?.timetable
-      ? !startsOn(timetable, trainNumber, startDate)
-      : schedule !== null && !mayRunOn(schedule.train.runDays, startDate);
+  const isRestDay = schedule !== null && !mayStartOn(schedule, startDate);
   // The provider has the last word on a day that the timetable gives no run.
   const doesNotRun =
     !report && (result.error?.kind === 'doesNotRun' || (isRestDay && !isAwaitingReport));

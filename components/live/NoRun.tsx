@@ -24,7 +24,8 @@ export function NoRun({ run }: { run: LiveRun }) {
 
   const isRefused = result.error?.kind === 'doesNotRun';
   const runDays = result.error?.details.runDays ?? schedule?.train.runDays ?? [];
-  const { latest, next } = runDaysAround(runDays, run.startDate, run.nowMs);
+  const refusedDates = [run.startDate, ...(schedule?.exceptionDates ?? [])];
+  const { latest, next } = runDaysAround(runDays, refusedDates, run.nowMs);
   return (
     <>
       {!isRefused && <TimetableNotice timetable={schedule?.timetable} />}

@@ -14,9 +14,8 @@ import type { LiveStatus } from '@/src/domain/records/live';
 import type { Provenance, Reply } from '@/src/domain/records/reply';
 import type { Schedule } from '@/src/domain/records/schedule';
 import { journeyStops, type Ends } from '@/src/domain/run/journey';
-import type { Run } from '@/src/domain/run/run';
+import { mayStartOn, type Run } from '@/src/domain/run/run';
 import { runStatus } from '@/src/domain/run/status';
-import { mayRunOn } from '@/src/domain/runDays';
 import { networkPosition } from '@/src/domain/stations/packedRows';
 import { istDate } from '@/src/domain/time';
 import { findRun } from '@/src/queries/findRun';
@@ -112,7 +111,7 @@ async function withRun(draft: AlarmDraft, run: Run, known: Known, asker: Asker) 
     hasReport ? asker.ask(liveQuery(trainNumber, startDate)) : null,
     listedEntry(run, draft.isSample, { mayFetch: !asker.isUnreachable && !timetabled.isFarOff }),
   ]);
-  const isRestDay = canRuleOut(schedule) && !mayRunOn(schedule.train.runDays, startDate);
+  const isRestDay = canRuleOut(schedule) && !mayStartOn(schedule, startDate);
   if (live?.refusal === 'doesNotRun' || (isRestDay && !live?.reply)) return null;
   const status = runStatus({ startDate, schedule, report: live?.reply, listed }, trueNowMs());
   const linked = { ...draft, run: link(live?.reply ?? null) };

@@ -36,7 +36,12 @@ describeWith('../shared')('one real train in twenty', () => {
     );
     const delays = trains.flatMap(({ id }) => {
       const schedule = timetableSchedule(timetable, id, TODAY);
-      const startDate = runDaysAround(schedule.train.runDays, '', istMoment(TODAY)).latest;
+      const startDate = runDaysAround(
+        schedule.train.runDays,
+        schedule.exceptionDates ?? [],
+        istMoment(TODAY),
+      ).latest;
+      if (!startDate) return [];
       const halts = schedule.path.filter((place) => place.isHalt && hasPosition(place));
       return [halts[0], halts[halts.length >> 1], halts.at(-2)].filter(Boolean).map((halt) => {
         const status = statusAt(schedule, startDate, halt);

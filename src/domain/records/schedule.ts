@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { currentCodeSchema } from '../stations/currentStationInput';
-import { clockSchema, instantSchema } from './reply';
+import { clockSchema, dateSchema, instantSchema } from './reply';
 import { trainSummarySchema } from './train';
 
 export const scheduleStopSchema = z.object({
@@ -47,6 +47,8 @@ export const scheduleSchema = z.object({
   train: trainSummarySchema,
   stops: z.array(scheduleStopSchema),
   path: z.array(pathPointSchema),
+  /** Run days with no run, and other days with one. Only the bundled timetable knows of any. */
+  exceptionDates: z.array(dateSchema).optional(),
   coachOrders: coachOrdersSchema,
 });
 export type Schedule = z.infer<typeof scheduleSchema>;

@@ -1,5 +1,7 @@
 import { adaptSchedule } from '@/test/live/adapted';
 import { fourDays, october, overnight, reported, scheduleOf } from '@/test/live/trains';
+import { timetableOf } from '@/test/timetable/smallFeed';
+import { timetableSchedule } from '../timetable/schedule';
 import { likeliestRun } from './choice';
 
 const MUMBAI = { lat: 19.05, lng: 72.9 };
@@ -95,4 +97,15 @@ describe('from a position', () => {
       await pick(overnight, '09T21:00', { ridingAtKm: 300, reports, ...marked('09') }),
     ).toMatch(/^08/);
   });
+});
+
+test('a special has no run before its first date, whatever its run days say', () => {
+  const special = {
+    number: '06001',
+    dates: '2027-01-08 2027-02-28',
+    halts: 'SBC 22:00 0, MAS 28:00 354',
+  };
+  const schedule = timetableSchedule(timetableOf([special]), '06001', '2027-01-08');
+  const nowMs = Date.parse('2027-01-08T02:00+05:30');
+  expect(likeliestRun(schedule, {}, nowMs)).toEqual({ startDate: '2027-01-08', doubtDate: null });
 });

@@ -41,9 +41,9 @@ test('the runs to come leave out rest days, and reach a weekly train’s next ru
 
 test('the runs offered for a refused day never include it', async () => {
   const { runDays } = (await adaptSchedule()).train;
-  expect(runDaysAround(runDays, '2025-10-08', october('09T12:00'))).toEqual({
+  expect(runDaysAround(runDays, ['2025-10-08'], october('09T12:00'))).toEqual({
     latest: '2025-10-07',
     next: '2025-10-12',
   });
-  expect(runDaysAround(Array(7).fill(false), '2025-10-09', october('09T12:00'))).toEqual({});
+  expect(runDaysAround(Array(7).fill(false), [], october('09T12:00'))).toEqual({});
 });

@@ -1,8 +1,8 @@
 import type { Schedule } from '../records/schedule';
-import { mayRunOn, runsOn } from '../runDays';
+import { runsOn } from '../runDays';
 import { addDays, DAY_MS, HOUR_MS, istDate, istMoment, MINUTE_MS } from '../time';
 import { journeyTimes, type Ends, type JourneyTimes } from './journey';
-import { LONGEST_DELAY_MS } from './run';
+import { LONGEST_DELAY_MS, mayStartOn } from './run';
 import {
   expectedTimes,
   isOver,
@@ -32,7 +32,7 @@ export interface NearbyRun {
 }
 
 type Choosing = Knowledge & { chosenDate?: string | null };
-type Route = Pick<Schedule, 'train' | 'stops'>;
+type Route = Pick<Schedule, 'train' | 'stops' | 'exceptionDates'>;
 
 /** Far enough to hold a weekly train's next run. */
 const DAYS_AHEAD = 7;
@@ -50,10 +50,14 @@ const datesAround = (nowMs: number, daysBack: number, daysAhead = 0) =>
 /** The day before yesterday, yesterday and today. */
 export const usualStartDates = (nowMs: number) => datesAround(nowMs, 2);
 
-/** The train's last run day up to today and its next after, other than a date that was refused. */
-export function runDaysAround(runDays: readonly boolean[], refusedDate: string, nowMs: number) {
+/** The train's last run day up to today and its next after, other than dates known to have no run. */
+export function runDaysAround(
+  runDays: readonly boolean[],
+  refusedDates: readonly string[],
+  nowMs: number,
+) {
   const dates = datesAround(nowMs, DAYS_AHEAD, DAYS_AHEAD).filter(
-    (date) => date !== refusedDate && runsOn(runDays, date),
+    (date) => !refusedDates.includes(date) && runsOn(runDays, date),
   );
   const today = istDate(nowMs);
   return {
@@ -63,12 +67,8 @@ export function runDaysAround(runDays: readonly boolean[], refusedDate: string, 
 }
 
 /** Stations that the route lacks give way to its ends. */
-export function runOn(
-  { train, stops }: Route,
-  startDate: string,
-  known: Knowledge,
-  nowMs: number,
-): NearbyRun {
+export function runOn(route: Route, startDate: string, known: Knowledge, nowMs: number): NearbyRun {
+  const { train, stops } = route;
   const status = known.reports?.find((each) => each.startDate === startDate) ?? null;
   const startMs = istMoment(startDate, train.departs);
   const ownTimes = journeyTimes(stops, startDate, known, status);
@@ -77,7 +77,7 @@ export function runOn(
     arrivesAtMs: startMs + train.durationMin * MINUTE_MS,
   };
   const report = journeyReport(status, known) ?? journeyReport(status, {});
-  const runs = mayRunOn(train.runDays, startDate) || report !== null;
+  const runs = mayStartOn(route, startDate) || report !== null;
   return { startDate, runs, times, status, report, state: journeyState(times, report, nowMs) };
 }
 

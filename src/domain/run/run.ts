@@ -1,3 +1,5 @@
+import type { Schedule } from '../records/schedule';
+import { mayRunOn } from '../runDays';
 import { addDays, HOUR_MS, istMoment } from '../time';
 
 /** One day's journey of a train, named by the day that it leaves its origin. */
@@ -22,3 +24,8 @@ export const runOverAtMs = (startDate: string) =>
 /** The days on which a train of unknown route can have left its origin, the boarding day first. */
 export const possibleStartDates = (boardingDate: string) =>
   Array.from({ length: LONGEST_RUN_DAYS }, (_, daysBefore) => addDays(boardingDate, -daysBefore));
+
+export const mayStartOn = (
+  { train, exceptionDates = [] }: Pick<Schedule, 'train' | 'exceptionDates'>,
+  startDate: string,
+) => mayRunOn(train.runDays, startDate) !== exceptionDates.includes(startDate);

@@ -1,4 +1,5 @@
 import type { Schedule, ScheduleStop } from '../records/schedule';
+import { mayRunOn } from '../runDays';
 import {
   areTimesOlder,
   dateOfDay,
@@ -58,6 +59,9 @@ function stopsOf(timetable: Timetable, halts: readonly Halt[]): ScheduleStop[] {
   });
 }
 
+/** Either side of the date asked for. It covers every run that a screen offers beside that one. */
+const EXCEPTION_DAYS = 14;
+
 /**
  * The times and days in force on `startDate`, also on a weekday when the train does not run. Null
  * for an unknown train, or a special that has ended.
@@ -71,8 +75,13 @@ export function timetableSchedule(
   const trip = tripFor(timetable, trainNumber, day);
   if (!trip) return null;
   const halts = haltsOf(timetable, trip);
+  const train = summaryOf(timetable, { trip, from: halts[0]!, to: halts.at(-1)! });
+  const exceptionDates = Array.from({ length: 2 * EXCEPTION_DAYS + 1 }, (_, index) =>
+    dateOfDay(day + index - EXCEPTION_DAYS),
+  ).filter((date) => startsOn(timetable, trainNumber, date) !== mayRunOn(train.runDays, date));
   return {
-    train: summaryOf(timetable, { trip, from: halts[0]!, to: halts.at(-1)! }),
+    train,
+    ...(exceptionDates.length > 0 && { exceptionDates }),
     stops: stopsOf(timetable, halts),
     path: pathOf(timetable, halts),
     coachOrders: [],
