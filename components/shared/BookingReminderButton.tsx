@@ -4,13 +4,15 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { remind } from '@/hooks/allowNotices';
 import { removeReminderWithUndo } from '@/hooks/removeWithUndo';
+import { useIsSampleWorld } from '@/hooks/useService';
 import { useWordingContext } from '@/hooks/useWordingContext';
 import { bookingId, bookingReminderMs, type BookingReminder } from '@/src/domain/trip/reminders';
 import { remindersStore, setReminder } from '@/src/stores/reminders';
 import { bookingNotice } from '@/src/wording/tripNotices';
 
 /** Draws nothing once it is too late to remind. */
-export function BookingReminderButton(reminder: BookingReminder) {
+export function BookingReminderButton(props: Omit<BookingReminder, 'isSample'>) {
+  const reminder = { ...props, isSample: useIsSampleWorld() };
   const context = useWordingContext();
   const { wording, nowMs } = context;
   const id = bookingId(reminder.booking);

@@ -124,12 +124,16 @@ export function leaveNotice(standing: Standing, leadMin: number, context: Wordin
   };
 }
 
-export function bookingNotice({ booking, opensAtMs }: BookingReminder, context: WordingContext) {
+export function bookingNotice(
+  { booking, opensAtMs, isSample }: BookingReminder,
+  context: WordingContext,
+) {
   const { t, time, date } = context.wording;
   return {
     id: `booking-${bookingId(booking)}`,
     title: t(`trip_notice_${booking.quota}`, { time: time(opensAtMs) }),
     body: dotted(
+      isSample && t('sample_data'),
       booking.trainNumber,
       routeWords(booking, context),
       date(booking.date),

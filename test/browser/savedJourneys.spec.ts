@@ -55,6 +55,7 @@ test('a family’s ticket is saved, watched, named and put in the calendar', asy
   await button(page, 'Reminder to leave').click();
   const leave = await downloadedBy(page, page.getByRole('button', { name: '2 h before' }));
   expect(leave).toMatch(/DTSTART:20270117T093000Z.*SUMMARY:Time to leave for Mumbai Central/s);
+  for (const file of [tatkal, leave]) expect(file).toContain('Sample data');
   expect(tatkal + leave).not.toContain('2000000002');
 
   await page.getByRole('button', { name: 'Whose journey' }).click();

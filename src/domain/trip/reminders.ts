@@ -23,7 +23,11 @@ const bookingSchema = z.object({
 });
 type Booking = z.infer<typeof bookingSchema>;
 
-export const bookingReminderSchema = z.object({ booking: bookingSchema, opensAtMs: z.number() });
+export const bookingReminderSchema = z.object({
+  booking: bookingSchema,
+  opensAtMs: z.number(),
+  isSample: z.boolean().optional(),
+});
 export type BookingReminder = z.infer<typeof bookingReminderSchema>;
 
 export const bookingId = ({ trainNumber, date, fromCode, toCode, classCode, quota }: Booking) =>
