@@ -119,6 +119,10 @@ test('a journey under way leads, with live progress and its alarm', async ({ pag
   await button(page, 'Save alarm').click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(button(hero(page), 'Alarm at 5 km')).toBeVisible();
+
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await expect(hero(page)).toContainText('Alarm may not ring');
 });
 
 test('Home draws from storage, sinks finished journeys and rechecks all the others', async ({

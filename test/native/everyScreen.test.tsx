@@ -121,7 +121,9 @@ test('an alarm, from a refused permission to Dismiss', async () => {
 
   const coords = { latitude: 25.2, longitude: 75.88, accuracy: 10, speed: 20 };
   const locations = [{ coords, timestamp: Date.now() }];
-  await act(() => tasks['seeti-alarm-fixes']({ data: { locations } }));
+  // On Android the first task stays pending for as long as the alarm is on.
+  await act(async () => void tasks['seeti-alarm-fixes']({ data: { locations } }));
+  await settle();
   see('ringing');
   await press('Dismiss', 'past-alarm');
   see('Set it again');
