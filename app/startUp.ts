@@ -27,32 +27,30 @@ export function registerServices(start: () => void) {
   else start();
 }
 
-async function showWorld() {
+function openNewWorld(now: ServiceState, before: ServiceState) {
+  if (now.world === before.world) return;
   // An Undo from the other world would save its record in this one.
   toastStore.setState({ toast: null });
-  await loadSavedData();
+  void loadSavedData();
   void updateTimetable();
 }
 
-function showNewWorld(now: ServiceState, before: ServiceState) {
-  if (now.world !== before.world) void showWorld();
+/** A browser's first visit has a network, so it waits to learn which world to show. */
+async function chooseWorld() {
+  const isKnown = await loadWorld();
+  if (isKnown || Platform.OS !== 'web' || (await hasRecords('activeAlarm'))) return;
+  await queryClient.prefetchQuery(serviceOptions);
 }
 
 async function finishStartUp() {
   startWaitingServices?.();
   startWaitingServices = undefined;
-  // A browser's first visit has a network, and must learn which world to show.
-  if (
-    !(await loadWorld()) &&
-    Platform.OS === 'web' &&
-    !(await hasRecords('activeAlarm').catch(() => false))
-  )
-    await queryClient.prefetchQuery(serviceOptions);
-  serviceStore.subscribe(showNewWorld);
-  await showWorld();
+  await chooseWorld().catch(() => false);
+  serviceStore.subscribe(openNewWorld);
+  await loadSavedData();
+  void updateTimetable().then(saveOfflineCopy);
   stageStore.setState('loaded');
   hideSplashScreen();
-  void updateTimetable().then(saveOfflineCopy);
 }
 
 /** An alarm must not wait, and a saved journey's card would move the tiles under the thumb. */

@@ -19,6 +19,7 @@ const url = '/v1/trains';
 export const betweenQuery = (search: BetweenSearch): RailQuery<Reply<TrainsBetween>> => ({
   ...cachedQuery(betweenReplySchema, { url, params: { ...search } }),
   byTimetable: {
+    isEnough: ({ trains }) => trains.length > 0,
     answer(timetable, saved) {
       if (saved && outranksTimetable(saved, timetable)) return saved;
       const found = timetableBetween(timetable, search);

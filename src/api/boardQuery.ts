@@ -15,7 +15,6 @@ export const boardQuery = (stationCode: string): RailQuery<Reply<Board>> => ({
   }),
   byTimetable: {
     key: String(Math.floor(trueNowMs() / MINUTE_MS)),
-    isLive: true,
     answer(timetable, saved) {
       const board = timetableBoard(timetable, stationCode, trueNowMs());
       if (!board) return saved;

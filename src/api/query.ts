@@ -18,10 +18,10 @@ export interface RailQuery<T> {
   byTimetable?: {
     /** What its answer depends on, besides the query's key. */
     key?: string;
-    /** The traveller wants delays, which the timetable lacks. */
-    isLive?: boolean;
     /** Chooses between the timetable and the provider's saved copy. Null when neither knows. */
     answer(timetable: Timetable, saved: T | null): T | null;
+    /** Whether the provider would likely only confirm this answer, so that its call can wait. */
+    isEnough?(answer: T): boolean;
   };
 }
 
@@ -69,10 +69,11 @@ export async function readOffline<T>(query: RailQuery<T>): Promise<T | null> {
   return timetable ? query.byTimetable.answer(timetable, saved) : saved;
 }
 
-/** Whether the provider could only confirm what the timetable says, so that its call can wait. */
-export async function isTimetableEnough<T extends Provenance>({ byTimetable }: RailQuery<T>) {
-  const timetable = byTimetable && !byTimetable.isLive ? await readTimetable() : null;
-  return timetable !== null && byTimetable?.answer(timetable, null)?.timetable?.isOlder === false;
+export async function isTimetableEnough<T>({ byTimetable }: RailQuery<T>) {
+  if (!byTimetable?.isEnough) return false;
+  const timetable = await readTimetable();
+  const answer = timetable && byTimetable.answer(timetable, null);
+  return answer !== null && byTimetable.isEnough(answer);
 }
 
 /** The provider's answer if it can be had, or else the offline one. Rejects when there is neither. */

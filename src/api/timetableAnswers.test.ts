@@ -87,11 +87,10 @@ test('a route from the timetable is not stored as if the provider had given it',
 });
 
 test('the provider’s call can wait only for what the timetable knows well', async () => {
-  const queries = ['12698', '16598', '99999'].map((number) => scheduleQuery(number));
-  expect(await Promise.all([...queries, boardQuery('MAS')].map(isTimetableEnough))).toEqual([
-    true,
-    false,
-    false,
-    false,
-  ]);
+  const known = [scheduleQuery('12698'), betweenQuery(SEARCH)];
+  const [older, unknown] = [scheduleQuery('16598'), scheduleQuery('99999')];
+  const noTrains = betweenQuery({ ...SEARCH, to: 'GAYA' });
+  for (const query of known) expect(await isTimetableEnough(query)).toBe(true);
+  for (const query of [older, unknown, noTrains, boardQuery('MAS')])
+    expect(await isTimetableEnough(query)).toBe(false);
 });

@@ -26,6 +26,7 @@ export const scheduleQuery = (
   ...cachedQuery(scheduleReplySchema, { url: `${trainUrl(trainNumber)}/schedule` }, DAY_MS),
   byTimetable: {
     key: startDate,
+    isEnough: ({ timetable }) => !timetable?.isOlder,
     answer(timetable, saved) {
       if (saved && outranksTimetable(saved, timetable)) return saved;
       const schedule = timetableSchedule(timetable, trainNumber, startDate);

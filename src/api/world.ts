@@ -45,7 +45,7 @@ async function load() {
     return true;
   }
   const wasSampleWorld = await separateSamples();
-  if (wasSampleWorld) await change(() => ({ mode: 'sample', world: 'sample' }));
+  await change(() => (wasSampleWorld ? { mode: 'sample', world: 'sample' } : {}));
   return wasSampleWorld;
 }
 
