@@ -102,7 +102,7 @@ describe('from a position', () => {
 test('a special has no run before its first date, whatever its run days say', () => {
   const special = {
     number: '06001',
-    dates: '2027-01-08 2027-02-28',
+    dates: '20270108-20270228',
     halts: 'SBC 22:00 0, MAS 28:00 354',
   };
   const schedule = timetableSchedule(timetableOf([special]), '06001', '2027-01-08');
