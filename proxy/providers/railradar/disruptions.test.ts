@@ -39,6 +39,16 @@ test.each([
   expect(await adapt([row({ primaryType: 'MULTIPLE', message })])).toMatchObject([expected]);
 });
 
+test.each([
+  'Cancelled until the track is restored',
+  'Cancelled as its pairing train is rescheduled',
+  'Train is cancelled from 01-Dec to 28-Feb',
+])('a cancellation stays one when its notice says: %s', async (message) => {
+  expect(await adapt([row({ primaryType: 'CANCELLED', message })])).toMatchObject([
+    { kinds: ['cancelled'] },
+  ]);
+});
+
 test('a row that repeats its exception says it once', async () => {
   const message = '[Train is Diverted between: NAD to GDA]';
   const [run] = await adapt([

@@ -23,16 +23,21 @@ const firstKnown = <T>(values: (T | null | undefined)[]) =>
 const stretchOf = (ends: WireException['partiallyCancelled']) =>
   ends?.from && ends.to ? { fromCode: ends.from.code, toCode: ends.to.code } : null;
 
-/** One item for each notice. Its words decide its kind, as one exception can hold several. */
+/** The type decides, unless it covers several notices or the words withdraw or narrow it. */
+function kindOf(notice: string, exception: WireException, isOnlyNotice: boolean) {
+  const typed = exception.partiallyCancelled ? 'partlyCancelled' : kindIn(exception.type);
+  const worded = kindIn(notice);
+  if (worded === null || worded === 'partlyCancelled') return worded;
+  return isOnlyNotice ? (typed ?? worded) : (worded ?? typed);
+}
+
 function itemsOf(exception: WireException) {
   const notices = splitNotices(exception.message);
-  const typedKind = exception.partiallyCancelled ? 'partlyCancelled' : kindIn(exception.type);
-  return (notices.length > 0 ? notices : ['']).map((notice) => {
-    const wordedKind = kindIn(notice);
-    const isVaguer =
-      wordedKind === undefined || (wordedKind === 'cancelled' && typedKind && notices.length === 1);
-    return { ...exception, notice, kind: isVaguer ? typedKind : wordedKind };
-  });
+  return (notices.length > 0 ? notices : ['']).map((notice) => ({
+    ...exception,
+    notice,
+    kind: kindOf(notice, exception, notices.length <= 1),
+  }));
 }
 
 /** Reads a run's exceptions. Their fields are mostly undocumented, so the notices fill the gaps. */

@@ -17,8 +17,8 @@ export const splitNotices = (message: string | null) =>
 
 /** The first that fits wins. They match a notice, and also the provider's name for its type. */
 const KIND_PATTERNS: [RegExp, DisruptionKind | null][] = [
-  [/restor|revok|\bnot cancel/i, null],
-  [/partial\w*.?cancel|cancelled (from|between)\b/i, 'partlyCancelled'],
+  [/\b(train|cancellation) (is|has been|stands) (restored|revoked|not cancelled)/i, null],
+  [/partial\w*.?cancel|cancelled (from|between):? \D+ (to|and) \D/i, 'partlyCancelled'],
   [/divert/i, 'diverted'],
   [/reschedul/i, 'rescheduled'],
   [/cancel/i, 'cancelled'],
