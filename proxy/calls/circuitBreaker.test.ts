@@ -38,6 +38,16 @@ it.each([
   },
 );
 
+it("one train's broken seats cost no other train its row in a comparison", async () => {
+  const { proxy } = await startFailingFor(/12952\/(seats|fare)/);
+  const search = 'from=NDLS&to=MMCT&date=2027-01-20';
+  for (const path of [`?${search}`, '/04002/schedule', `/12952/availability?${search}`])
+    await proxy.get(`/v1/trains${path}`);
+  const { grids } = (await proxy.get(`/v1/availability?${search}&class=3A&trains=12952,04002`))
+    .data;
+  expect(grids.map(({ cells }) => cells.length)).toEqual([0, 6]);
+});
+
 it('one phone that keeps finding broken trains is cut off alone', async () => {
   const { proxy, provider } = await startFailingFor(/\/70\d{3}\//);
   await inTurn(30, (index) => proxy.get(liveOf(70_000 + index), { from }));

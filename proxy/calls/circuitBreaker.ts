@@ -19,6 +19,8 @@ export interface Call {
   hasCopy?: boolean;
 }
 
+export const subjectOf = (key: string) => key.split(':')[1] ?? '';
+
 interface Circuit {
   error: ProxyError;
   failures: number;
@@ -32,7 +34,7 @@ interface Circuit {
  */
 const circuitsOf = ({ kind, key, clientId }: Call) => [
   { name: `lookup ${key}`, tolerated: 2, passedOn: 1 },
-  { name: `${kind} of ${key.split(':')[1]}`, tolerated: Infinity, passedOn: 1 },
+  { name: `${kind} of ${subjectOf(key)}`, tolerated: Infinity, passedOn: 1 },
   { name: `${kind} for ${clientId}`, tolerated: 6, passedOn: 3 },
   { name: kind, tolerated: 6, passedOn: 0 },
 ];

@@ -6,6 +6,7 @@ import type { Requester } from '../budget/clients';
 import type { Priority } from '../budget/rules';
 import { isGoodEnough, type Cache, type Entry } from '../cache/cache';
 import type { Caller } from '../calls/caller';
+import { subjectOf } from '../calls/circuitBreaker';
 import { ProxyError } from '../errors';
 import { ANSWER_WITHIN_MS } from '../limits';
 import { refuseFarDate } from './farDates';
@@ -82,12 +83,16 @@ export function openSource(
         .finally(() => clearTimeout(timer));
     });
 
-  let probe: Promise<Entry> | undefined;
-  /** In an outage a request's first call is a probe. Its other calls wait for that to succeed. */
+  const probes = new Map<string, Promise<Entry>>();
+  /** In an outage a request's first call about a train is a probe, and its others wait for that. */
   function refreshAfterProbe(lookup: Lookup<object>, requester: Requester) {
     const start = () => refresh(lookup, requester);
     if (!caller.isProviderDown()) return start();
-    return probe ? probe.then(start) : (probe = start());
+    const earlier = probes.get(subjectOf(lookup.key));
+    if (earlier) return earlier.then(start);
+    const probe = start();
+    probes.set(subjectOf(lookup.key), probe);
+    return probe;
   }
 
   async function get<T extends object>(lookup: Lookup<T>, need = priority): Promise<Reply<T>> {
