@@ -53,6 +53,15 @@ it('with a timetable and no key, serves it and invents data only when asked to',
   expect((await fetch(`${proxy.url}/v1/timetable`, { headers })).status).toBe(304);
 });
 
+it("counts downloads of the timetable among a client's requests", async () => {
+  const proxy = await start({
+    timetable: smallTimetableBytes(),
+    env: { CLIENT_REQUESTS_PER_MIN: '2' },
+  });
+  const replies = await atOnce(3, () => proxy.get('/v1/timetable'));
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 429]);
+});
+
 it('answers every example PNR, whichever was tried before', async () => {
   const proxy = await start();
   const { examples } = (await proxy.get('/v1/examples')).data;

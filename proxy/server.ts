@@ -67,7 +67,7 @@ export async function createServer(options: ServerOptions) {
 
   const routes: Route[] = [...railRoutes, examplesRoute(sampleExamples)];
   const openApi = JSON.stringify(openApiDocument(routes));
-  const { metrics, sourceFor, close } = await createRailData({
+  const { metrics, countRequest, sourceFor, close } = await createRailData({
     settings,
     // Sample calls cost nothing, so they are never counted on disk.
     ...(await openState(
@@ -128,6 +128,11 @@ export async function createServer(options: ServerOptions) {
     });
   }
 
+  // The timetable's route is added by the caller, and is the largest reply of all.
+  app.addHook('onRoute', (route) => {
+    if (route.url === '/v1/timetable')
+      route.onRequest = async ({ ip = '' }) => void (await countRequest(ip));
+  });
   app.get('/health', (_, reply) =>
     reply.header('cache-control', 'no-store').send({ status: 'ok' }),
   );

@@ -61,6 +61,7 @@ export async function createRailData({
 
   return {
     metrics,
+    countRequest: clients.countRequest,
     /** Rejects when the address is over its limit of requests. */
     sourceFor: async (address: string, purpose: Purpose) =>
       openSource(parts, { clientId: await clients.countRequest(address), ...purpose }),
