@@ -137,6 +137,19 @@ describe('one client', () => {
     expect((await proxy.get(GRID)).data.cells).toHaveLength(36);
   });
 
+  it('does not use up its share of calls on refreshes', async () => {
+    const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MONTH: '1500' });
+    await inTurn(80, (index) => {
+      provider.nowMs += MINUTE_MS / 5;
+      return proxy.get(`${firstLook(index)}?auto=1`, { from });
+    });
+    await inTurn(90, (index) => {
+      provider.nowMs += MINUTE_MS / 5;
+      return proxy.get(firstLook(100 + index));
+    });
+    expect((await proxy.get(`${LIVE}&alarm=1`, { from })).status).toBe(200);
+  });
+
   it('may use more of the minute on a larger plan, as many phones can be behind it', async () => {
     const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MIN: '120' });
     await inTurn(100, (index) => proxy.get(firstLook(index), { from }));

@@ -25,7 +25,9 @@ export function createClientLimits(settings: Settings, store: Store, now: () => 
   // Counted in each instance: a cached answer should not cost a trip to Redis.
   const countRequests = memoryCounter(MINUTE_MS, now);
   const countMinuteCalls = store.counter('minute', MINUTE_MS);
-  const countDayCalls = store.counter('day', DAY_MS);
+  const countAskedCalls = store.counter('day', DAY_MS);
+  // Refreshes use only spare calls, so they must not use up the share that an alarm will need.
+  const countRefreshCalls = store.counter('refreshes', DAY_MS);
 
   return {
     /** Gives the address's `clientId`, or rejects when it is over its limit of requests. */
@@ -38,12 +40,20 @@ export function createClientLimits(settings: Settings, store: Store, now: () => 
     },
 
     /** Charges the client for a call, unless `spend` refuses it. */
-    async countCall(clientId: string, spend: (client: Claim['client']) => Promise<void>) {
+    async countCall(
+      { clientId, priority }: Requester,
+      spend: (client: Claim['client']) => Promise<void>,
+    ) {
+      const isRefresh = priority === 'refresh';
       const charge = (calls: number) =>
-        Promise.all([countMinuteCalls(clientId, calls), countDayCalls(clientId, calls)]);
-      const [minute, day] = await charge(1);
+        Promise.all([
+          countMinuteCalls(clientId, calls),
+          countAskedCalls(clientId, isRefresh ? 0 : calls),
+          isRefresh ? countRefreshCalls(clientId, calls) : { total: 0 },
+        ]);
+      const [minute, asked, refreshes] = await charge(1);
       try {
-        await spend({ minuteCalls: minute.total, dayCalls: day.total, scale });
+        await spend({ minuteCalls: minute.total, dayCalls: asked.total + refreshes.total, scale });
       } catch (error) {
         await charge(-1);
         throw error;

@@ -22,7 +22,7 @@ const PRIORITIES = {
   /** Anything else that a person asked for. */
   look: { minuteShare: 0.92, reserve: { fair: 0.05, heavy: 0.25, dominant: 0.6 } },
   /** Its share of the minute leaves a cold seat grid its 19 calls of the entry plan's 30. */
-  refresh: { minuteShare: 0.28, reserve: { fair: 0.5, heavy: 0.6, dominant: 0.75 } },
+  refresh: { minuteShare: 0.28, reserve: { fair: 0.5, heavy: 0.75, dominant: 0.75 } },
 };
 export type Priority = keyof typeof PRIORITIES;
 

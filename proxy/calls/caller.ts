@@ -29,7 +29,9 @@ export function createCaller({ provider, budget, clients, metrics, log, now }: C
     async admit(call: Call, need: Omit<Claim, 'client'>) {
       breaker.check(call);
       try {
-        await clients.countCall(call.clientId, (client) => budget.spend({ client, ...need }));
+        await clients.countCall({ clientId: call.clientId, priority: need.priority }, (client) =>
+          budget.spend({ client, ...need }),
+        );
       } catch (error) {
         if (need.priority !== 'refresh' && !need.copy?.isGoodEnough && error instanceof ProxyError)
           log(explain(error));
