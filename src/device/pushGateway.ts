@@ -16,7 +16,7 @@ export interface PushGateway {
   /** Asks for permission if need be, and resolves to whether notices can be shown. */
   allow(): Promise<boolean>;
   send(notice: Notice): Promise<void>;
-  /** The system keeps it through a restart, and shows it without starting the app. */
+  /** The system keeps it through a restart, and shows it with the app closed. */
   schedule(notice: Notice, atMs: number): Promise<void>;
   /** Whether it is on show or scheduled. */
   withdraw(id: string): Promise<void>;

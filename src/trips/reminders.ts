@@ -11,6 +11,8 @@ import { gateway, wordingContext } from './context';
 /** The system refuses a time that has just gone by. */
 const LEAST_AHEAD_MS = 5 * SECOND_MS;
 const KEPT_AFTER_OPENING_MS = HOUR_MS;
+/** With a train put off this long after its reminder came, the traveller may have stayed at home. */
+const REMIND_AGAIN_AFTER_MS = 2 * HOUR_MS;
 
 /** What the system was last given for each id, by this process. */
 const handedOver = new Map<string, string>();
@@ -35,7 +37,7 @@ function wantedReminders(nowMs: number): { notice: Notice; atMs: number }[] {
   return [...toBook, ...toLeave];
 }
 
-/** Makes the system's schedule match the reminders, each of which is shown once. */
+/** Makes the system's schedule match the reminders. */
 export async function syncReminders() {
   const nowMs = trueNowMs();
   const { reminders } = remindersStore.getState();
@@ -52,7 +54,8 @@ export async function syncReminders() {
   }
 
   for (const [id, { notice, atMs }] of wanted) {
-    const wasShown = (scheduled.get(id)?.atMs ?? Infinity) <= nowMs;
+    const lastAtMs = scheduled.get(id)?.atMs ?? Infinity;
+    const wasShown = lastAtMs <= nowMs && atMs < lastAtMs + REMIND_AGAIN_AFTER_MS;
     const version = JSON.stringify([notice, toPhoneMs(atMs)]);
     if (wasShown || handedOver.get(id) === version) continue;
     const isDue = atMs < nowMs + LEAST_AHEAD_MS;

@@ -26,9 +26,9 @@ export const ringChannelId = ({ sound, vibrate }: Tone) =>
 /** notify-kit reads its texts as HTML, and a station's name comes from outside. */
 const asHtml = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
-const notification = (
+export const notification = (
   id: string,
-  { title, body }: Message,
+  { title, body }: Omit<Message, 'channelName'>,
   android: NotificationAndroid,
 ): Notification => ({
   id,

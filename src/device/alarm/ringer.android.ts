@@ -1,15 +1,10 @@
-import notifee, {
-  AlarmType,
-  EventType,
-  TriggerType,
-  type Event,
-  type Notification,
-} from 'react-native-notify-kit';
+import notifee, { AlarmType, EventType, type Event } from 'react-native-notify-kit';
 import { alarmClock, type LockedRing } from '@/modules/alarm-clock';
 import { RING_BUTTONS } from '@/src/domain/alarm/decide';
 import { RING_REPEAT_MS } from '@/src/domain/alarm/plan';
-import { DAY_MS, SECOND_MS } from '@/src/domain/time';
+import { DAY_MS } from '@/src/domain/time';
 import { toPhoneMs } from '../clock';
+import { onNotifyKitEvent, postAt } from '../notifyKit';
 import {
   progressChannel,
   quietNotification,
@@ -23,15 +18,6 @@ import { LEAST_VOLUME } from './volume';
 
 const CHECK_ID = 'check';
 const BUTTONS = [...RING_BUTTONS, 'cancel'] as const;
-
-async function postAt(atMs: number, type: AlarmType, notification: Notification) {
-  await notifee.createTriggerNotification(notification, {
-    type: TriggerType.TIMESTAMP,
-    // A time that has just gone by would be refused.
-    timestamp: Math.max(toPhoneMs(atMs), Date.now() + SECOND_MS),
-    alarmManager: { type },
-  });
-}
 
 export const ringer: Ringer = {
   listen({ onButton, onRingShown, onCheckShown, onWake }) {
@@ -48,8 +34,7 @@ export const ringer: Ringer = {
         await onWake();
       }
     }
-    notifee.onBackgroundEvent(handle);
-    notifee.onForegroundEvent(handle);
+    onNotifyKitEvent(handle);
   },
 
   async show(alert) {

@@ -4,7 +4,7 @@ import type { Posting } from '../tray';
 
 const EVENT = 'app.notifee.notification-event';
 const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
-const EVENT_TYPES = { ACTION_PRESS: 2, DELIVERED: 3, CHANNEL_BLOCKED: 5 };
+const EVENT_TYPES = { PRESS: 1, ACTION_PRESS: 2, DELIVERED: 3, CHANNEL_BLOCKED: 5 };
 const CANCELS = { all: 0, displayed: 1, triggers: 2 };
 const PUBLIC = 1;
 
@@ -73,6 +73,7 @@ export function notifyKitModule(process: AppProcess) {
       if (which !== CANCELS.triggers) ids.forEach((id) => tray.hide(id));
       if (which !== CANCELS.displayed) ids.forEach((id) => tray.unschedule(id));
     },
+    getInitialNotification: async () => null,
     stopForegroundService: async () => phone.setService('notifyKit', false),
 
     getNotificationSettings: async () => ({
