@@ -3,11 +3,12 @@ import type { Alarm } from '@/src/domain/alarm/alarm';
 import type { BookingReminder } from '@/src/domain/trip/reminders';
 import type { Trip } from '@/src/domain/trip/trip';
 import { addPastAlarm, removePastAlarm } from '@/src/stores/alarms';
-import { forgetSearch, restoreSearch, type RecentSearch } from '@/src/stores/recents';
+import type { RecentSearch } from '@/src/stores/recents';
 import { cancelReminder, setReminder } from '@/src/stores/reminders';
 import { showToast, toastStore, type Toast } from '@/src/stores/toast';
 import { wordingStore } from '@/src/stores/wording';
 import { removeTrip } from '@/src/trips/actions';
+import { removeSearch } from '@/src/trips/unsavedPnrs';
 import { reportFailedSave } from './reportFailedSave';
 
 type Undo = () => Promise<void>;
@@ -32,10 +33,7 @@ export const removeTripWithUndo = (trip: Trip) =>
   removeTrip(trip).then((undo) => offerUndo('pnr_removed', undo), reportFailedSave);
 
 export const removeSearchWithUndo = (recent: RecentSearch) =>
-  forgetSearch(recent.id).then(
-    () => offerUndo('home_search_removed', () => restoreSearch(recent)),
-    reportFailedSave,
-  );
+  removeSearch(recent).then((undo) => offerUndo('home_search_removed', undo), reportFailedSave);
 
 export const removeReminderWithUndo = (reminder: BookingReminder) =>
   cancelReminder(reminder).then(

@@ -12,14 +12,15 @@ import { radius } from '@/constants/radius';
 import { size, space } from '@/constants/spacing';
 import { removeTripWithUndo } from '@/hooks/removeWithUndo';
 import { useStyles } from '@/hooks/useStyles';
+import { istDate } from '@/src/domain/time';
 import { gravestRisk, type Connection } from '@/src/domain/trip/connections';
-import type { Standing } from '@/src/domain/trip/standing';
-import type { Trip } from '@/src/domain/trip/trip';
+import { isAwaited, type Standing } from '@/src/domain/trip/standing';
+import { ownEnd, type Trip } from '@/src/domain/trip/trip';
 import { isWatching } from '@/src/domain/trip/watchPlan';
 import { disruptionWords } from '@/src/wording/disruption';
 import type { WordingContext } from '@/src/wording/runWording';
 import { dotted, partyStatus, pnrTitle } from '@/src/wording/ticketWording';
-import { nightBefore } from '@/src/wording/tripWording';
+import { nightBefore, platformWords } from '@/src/wording/tripWording';
 import { RemoveButton } from './RemoveButton';
 
 interface Props {
@@ -48,27 +49,38 @@ function badgesOf({ standing, connections, context }: Props): BadgeProps[] {
     delayMin > 0 && { status: delayStatus(delayMin), label: delay(delayMin) },
     risk && { status: TONE_BY_RISK[risk], label: t(`trip_risk_${risk}`) },
     trip.role === 'meeting' && { label: t('trip_role_meeting') },
-    isWatching(standing) && { icon: Bell, label: t('trip_watching') },
+    isWatching(standing, connections) && { icon: Bell, label: t('trip_watching') },
   ];
   return badges.flatMap((badge) => badge || []);
+}
+
+/** When and where to catch the train, or to meet it, as the ticket has it. */
+function callWords({ standing, context: { wording } }: Props) {
+  const end = ownEnd(standing.trip);
+  const stop = standing[end];
+  const { atMs, delayMin, isUsualPlatform } = stop;
+  if (atMs === null) return null;
+  const time = wording.time(atMs);
+  const isToCome = isAwaited(standing);
+  return dotted(
+    wording.t(isToCome && delayMin ? 'trip_expected' : `trip_time_${end}`, { time }),
+    nightBefore(wording, atMs),
+    isToCome && !isUsualPlatform && platformWords(wording, stop),
+  );
 }
 
 function contentOf(props: Props) {
   const { trip, from, to, isPast } = props.standing;
   const { wording, stationName, nowMs } = props.context;
   const { t } = wording;
-  const { ticket, ride, leg } = trip;
+  const { ticket, ride } = trip;
+  const { atMs } = props.standing[ownEnd(trip)];
   const number = ticket && pnrTitle(t, ticket.pnr);
   return {
     tone: isPast ? ('quiet' as const) : ('text' as const),
-    date: wording.dayMonth(ride.boardingDate).split(' '),
+    date: wording.dayMonth(atMs === null ? ride.boardingDate : istDate(atMs)).split(' '),
     stations: [`${stationName(from.code, from.name)}\u00a0→`, stationName(to.code, to.name)],
-    train: dotted(
-      trip.name,
-      ride.trainNumber,
-      leg && wording.time(leg.departsAtMs),
-      leg && nightBefore(wording, leg.departsAtMs),
-    ),
+    train: dotted(trip.name, ride.trainNumber, callWords(props)),
     check:
       ticket && dotted(number, t('pnr_checked', { time: wording.moment(ticket.fetchedAt, nowMs) })),
     badges: badgesOf(props),

@@ -10,6 +10,7 @@ import { useHasProvider } from '@/hooks/useService';
 import { useStandings } from '@/hooks/useStandings';
 import { useWordingContext } from '@/hooks/useWordingContext';
 import type { Search } from '@/src/domain/records/search';
+import { SHOWN_ON_HOME } from '@/src/domain/trip/refresh';
 import { bookingId } from '@/src/domain/trip/reminders';
 import type { Trip } from '@/src/domain/trip/trip';
 import { recentsStore } from '@/src/stores/recents';
@@ -18,9 +19,6 @@ import { findTrip } from '@/src/stores/trips';
 import { JourneyRow } from './JourneyRow';
 import { RecentRow } from './RecentRow';
 import { ReminderRow } from './ReminderRow';
-
-/** The rest have a screen of their own, so that Home takes no longer with many than with few. */
-const SHOWN_ON_HOME = 5;
 
 interface Props {
   onOpen: (search: Search) => void;

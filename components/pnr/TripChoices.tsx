@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { reportFailedSave } from '@/hooks/reportFailedSave';
-import { useHasProvider } from '@/hooks/useService';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { Standing } from '@/src/domain/trip/standing';
@@ -15,19 +14,18 @@ import { changeTrip } from '@/src/stores/trips';
 import { stopWatching } from '@/src/trips/watching';
 import { dotted } from '@/src/wording/ticketWording';
 import { LeaveReminderRow } from './LeaveReminderRow';
-import { canBeWatched, watchHint, watchTrip } from './watchTrip';
+import { watchHint, watchTrip } from './watchTrip';
 
 /** What the traveller has asked Seeti to do for a saved trip. */
-export function TripChoices({ standing }: { standing: Standing }) {
+export function TripChoices({ standing, canWatch }: { standing: Standing; canWatch: boolean }) {
   const { t } = useWording();
   const stationName = useStationName();
-  const hasProvider = useHasProvider();
   const [isNaming, setIsNaming] = useState(false);
   const { trip, to } = standing;
 
   return (
     <Card padding="list">
-      {hasProvider && canBeWatched(standing) && (
+      {(canWatch || (trip.watch?.isOn && !standing.isPast)) && (
         <>
           <SwitchRow
             icon={Bell}

@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import type { RailResult } from '@/hooks/useRailQuery';
+import { useHasProvider } from '@/hooks/useService';
 import { useStandings } from '@/hooks/useStandings';
 import { useWording } from '@/hooks/useWording';
 import type { Ticket } from '@/src/domain/records/pnr';
@@ -24,6 +25,7 @@ import { tripsStore } from '@/src/stores/trips';
 import { markOnShow } from '@/src/trips/watching';
 import { pnrTitle } from '@/src/wording/ticketWording';
 import { CoachCard } from './CoachCard';
+import { HelplineCard } from './HelplineCard';
 import { NoticesOffWarning } from './NoticesOffWarning';
 import { QueueCard } from './QueueCard';
 import { SaveToggle } from './SaveToggle';
@@ -32,6 +34,7 @@ import { TripChoices } from './TripChoices';
 import { TripLinks } from './TripLinks';
 import { useTripActions } from './useTripActions';
 import { useTripRun } from './useTripRun';
+import { canBeWatched } from './watchTrip';
 
 interface Props {
   trip: Trip;
@@ -50,7 +53,8 @@ export function TripView({ trip: base, result, onBack, onOpen, onCheckPnr }: Pro
   const isSaved = useStore(tripsStore, ({ trips }) => trips.has(id));
   const { connections, nowMs } = useStandings(trip);
   const standing = standingOf(trip, nowMs);
-  const [main, second, ...moreActions] = useTripActions(standing, isSaved, onOpen);
+  const canWatch = useHasProvider() && canBeWatched(standing, connections);
+  const [main, second, ...moreActions] = useTripActions(standing, { isSaved, canWatch }, onOpen);
 
   const isFocused = useIsFocused();
   const isOnShow = useIsAppActive() && isFocused;
@@ -59,7 +63,7 @@ export function TripView({ trip: base, result, onBack, onOpen, onCheckPnr }: Pro
   const shown = ticket ? { ...result, data: ticket, error: isGone ? null : result.error } : live;
   const both = { ...shown, refresh: () => [result, live].forEach(({ refresh }) => refresh()) };
   // On the platform, where the coach stands matters more than these.
-  const choices = isSaved && <TripChoices key="choices" standing={standing} />;
+  const choices = isSaved && <TripChoices key="choices" {...{ standing, canWatch }} />;
 
   return (
     <Screen
@@ -106,10 +110,11 @@ export function TripView({ trip: base, result, onBack, onOpen, onCheckPnr }: Pro
       {moreActions.map((action) => (
         <Button key={action.label} variant="secondary" {...action} />
       ))}
+      <HelplineCard standing={standing} />
       <QueueCard standing={standing} nowMs={nowMs} />
       {!standing.isNear && choices}
       {ticket && !standing.setback && !standing.isPast && (
-        <CoachCard ticket={ticket} route={route.data} />
+        <CoachCard ticket={ticket} route={route.data} standing={standing} />
       )}
       {standing.isNear && choices}
       <TripLinks {...{ standing, onOpen, onCheckPnr }} />

@@ -5,18 +5,20 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useStore } from 'zustand';
 import type { OpenTrip } from '@/components/shared/tripLinks';
-import { useHasProvider } from '@/hooks/useService';
 import { useWording } from '@/hooks/useWording';
 import { isAlarmFor } from '@/src/domain/trip/alarms';
 import { needsOtherTrain, offersAlarm, type Standing } from '@/src/domain/trip/standing';
 import { alarmsStore } from '@/src/stores/alarms';
 import { saveOnHome } from './SaveToggle';
-import { canBeWatched, watchTrip } from './watchTrip';
+import { watchTrip } from './watchTrip';
 
 /** What can be done at this stage of the trip, the main thing first. */
-export function useTripActions(standing: Standing, isSaved: boolean, onOpen: OpenTrip) {
+export function useTripActions(
+  standing: Standing,
+  { isSaved, canWatch }: { isSaved: boolean; canWatch: boolean },
+  onOpen: OpenTrip,
+) {
   const { t } = useWording();
-  const hasProvider = useHasProvider();
   const { trip, isAhead, isNear, isPast, setback } = standing;
   const hasAlarm = useStore(
     alarmsStore,
@@ -38,8 +40,7 @@ export function useTripActions(standing: Standing, isSaved: boolean, onOpen: Ope
   const watch = isSaved &&
     isAhead &&
     !trip.watch &&
-    hasProvider &&
-    canBeWatched(standing) && {
+    canWatch && {
       icon: Bell,
       label: t('trip_watch'),
       onPress: () => watchTrip(trip),

@@ -2,17 +2,17 @@ import { Platform } from 'react-native';
 import { allowNotices } from '@/hooks/allowNotices';
 import { reportFailedSave } from '@/hooks/reportFailedSave';
 import { requestItem } from '@/src/alarm/readiness';
-import { isCalledOff } from '@/src/domain/pnr/party';
+import type { Connection } from '@/src/domain/trip/connections';
 import type { Standing } from '@/src/domain/trip/standing';
 import type { Trip } from '@/src/domain/trip/trip';
-import { MOST_CHECKS } from '@/src/domain/trip/watchPlan';
+import { hasChecksToCome, MOST_CHECKS } from '@/src/domain/trip/watchPlan';
 import { showToast } from '@/src/stores/toast';
 import { wordingStore } from '@/src/stores/wording';
 import { mayAskUnprompted } from '@/src/trips/context';
 import { startWatching } from '@/src/trips/watching';
 
-export const canBeWatched = ({ trip, isPast, stage, setback }: Standing) =>
-  !isPast && stage !== 'finished' && !isCalledOff(setback) && mayAskUnprompted(trip);
+export const canBeWatched = (standing: Standing, connections: readonly Connection[]) =>
+  hasChecksToCome(standing, connections) && mayAskUnprompted(standing.trip);
 
 /** What watching does, and what it sends. */
 export function watchHint({ ticket, watch }: Trip) {

@@ -9,6 +9,7 @@ import { CoachLine } from './CoachLine';
 import { CoachOrder } from './CoachOrder';
 
 interface Props {
+  station: string;
   order: readonly string[];
   mine: readonly string[];
   /** `count` is null where only the railway's own place is known. */
@@ -16,7 +17,7 @@ interface Props {
 }
 
 /** Where to stand on the platform. */
-export function PartyCoaches({ order, mine, places }: Props) {
+export function PartyCoaches({ station, order, mine, places }: Props) {
   const { t } = useWording();
   const [showsAll, setShowsAll] = useState(false);
   const isInOrder = mine.some((coach) => order.includes(coach));
@@ -38,7 +39,7 @@ export function PartyCoaches({ order, mine, places }: Props) {
       ))}
       {isInOrder && <CoachLine coaches={order} mine={mine} />}
       <Text variant="caption" tone="quiet">
-        {t('pnr_coach_hint')}
+        {t('pnr_coach_hint', { station })}
       </Text>
       {showsAll && <CoachOrder coaches={order} highlighted={mine} />}
       {isInOrder && !showsAll && (

@@ -8,7 +8,13 @@ import { cacheResponse, forgetResponses, readCachedResponse } from './responseCa
 const KEY_PREFIX = 'pnr ';
 
 export const forgetPnrReply = (pnr: string) => forgetResponses(KEY_PREFIX + pnr);
-export const forgetOldPnrReplies = (beforeMs: number) => forgetResponses(KEY_PREFIX, beforeMs);
+export const keepPnrReply = (ticket: Ticket) => cacheResponse(KEY_PREFIX + ticket.pnr, ticket);
+
+export const forgetOldPnrReplies = (beforeMs: number, keptPnrs: readonly string[]) =>
+  forgetResponses(
+    KEY_PREFIX,
+    (key, savedAtMs) => savedAtMs >= beforeMs || keptPnrs.includes(key.slice(KEY_PREFIX.length)),
+  );
 
 /** A POST, which keeps the number out of every URL. */
 export function pnrQuery(pnr: string): RailQuery<Ticket> {

@@ -48,11 +48,14 @@ export const forgetCacheLedger = () =>
     ledger = undefined;
   });
 
-/** Erases the replies whose keys start so, or only those of them saved before a moment. */
-export const forgetResponses = (keyPrefix: string, savedBeforeMs = Infinity) =>
+/** Erases the replies whose keys start so, except any that `isKept` picks. */
+export const forgetResponses = (
+  keyPrefix: string,
+  isKept?: (key: string, savedAtMs: number) => boolean,
+) =>
   inTurn(async () => {
     for (const [key, { savedAtMs }] of await entries.readAll(keyPrefix)) {
-      if (savedAtMs >= savedBeforeMs) continue;
+      if (isKept?.(key, savedAtMs)) continue;
       await entries.remove(key);
       ledger?.delete(key);
     }

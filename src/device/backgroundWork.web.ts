@@ -9,8 +9,12 @@ export function defineBackgroundWork(given: typeof work) {
   work = given;
 }
 
-/** A page tells its news in a toast, which nobody would see in a hidden tab. */
+/** As on a phone, it waits for a network. Nobody would see its toast in a hidden tab. */
+function workIfAble() {
+  if (navigator.onLine && !document.hidden) void work();
+}
+
 export async function setBackgroundWork(isWanted: boolean) {
   clearInterval(timer);
-  if (isWanted) timer = setInterval(() => document.hidden || void work(), EVERY_MS);
+  if (isWanted) timer = setInterval(workIfAble, EVERY_MS);
 }

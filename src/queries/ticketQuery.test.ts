@@ -4,8 +4,10 @@ import { DAY_MS } from '@/src/domain/time';
 import { tripOn } from '@/src/domain/trip/updates';
 import { loadRecents, recentsStore, rememberSearch } from '@/src/stores/recents';
 import { allTrips, changeTrip, findTrip, loadTrips } from '@/src/stores/trips';
-import { forgetUnsavedPnrs, pinJourney, removeTrip, saveTrip } from '@/src/trips/actions';
+import { pinJourney, removeTrip, saveTrip } from '@/src/trips/actions';
+import { forgetUnsavedPnrs, removeSearch } from '@/src/trips/unsavedPnrs';
 import { aTicket } from '@/test/builders/pnr';
+import version1 from '@/test/stored/v1.json';
 import { ticketQuery } from './ticketQuery';
 
 const PNR = '4000000001';
@@ -52,6 +54,34 @@ test('a check alone saves nothing on Home, and its copy expires after three days
   await forgetUnsavedPnrs();
   clock.mockRestore();
   expect(await storedText()).not.toContain(PNR);
+});
+
+test('an unsaved PNR of 1.0.0 opens whole after the upgrade, and expires three days later', async () => {
+  const pnr = '2000000012';
+  await AsyncStorage.multiSet(Object.entries(version1).filter(([key]) => !key.includes('/pnrs/')));
+  async function startOnDay(day) {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-01') + day * DAY_MS);
+    await loadRecents();
+    await forgetUnsavedPnrs();
+    clock.mockRestore();
+  }
+  for (const day of [0, 2.9]) await startOnDay(day);
+  expect(recentsStore.getState().recents).toHaveLength(6);
+  expect(await ticketQuery(pnr).readSaved()).toMatchObject({ pnr });
+
+  await startOnDay(3.1);
+  expect(recentsStore.getState().recents).toHaveLength(4);
+  expect(await ticketQuery(pnr).readSaved()).toBeNull();
+});
+
+test('removing a PNR from the recent searches erases its answer too, and Undo brings it back', async () => {
+  await checkOnScreen();
+  await new Promise(setImmediate);
+  const undo = await removeSearch(recentsStore.getState().recents[0]);
+  expect(await storedText()).not.toContain(PNR);
+  await undo();
+  expect(recentsStore.getState().recents).toHaveLength(1);
+  expect(await ticketQuery(PNR).readSaved()).toMatchObject({ pnr: PNR });
 });
 
 test('a saved PNR frees its recent slot, and a removed one is gone from the phone', async () => {

@@ -5,14 +5,18 @@ import { trueNowMs } from '@/src/device/clock';
 import { collection } from '@/src/device/storage';
 import { instantSchema } from '@/src/domain/records/reply';
 import { searchSchema, type Search } from '@/src/domain/records/search';
+import { DAY_MS } from '@/src/domain/time';
 
 export const KEPT_SEARCHES = 10;
+export const UNSAVED_PNR_KEPT_MS = 3 * DAY_MS;
 
 const recentSearchSchema = searchSchema.extend({
   id: z.string(),
   at: instantSchema,
   /** Kept with the search, so that Home can name the train without the directory. */
   trainName: z.string().optional(),
+  /** Only a PNR expires. One that 1.0.0 stored is given its time when it is first read. */
+  expiresAtMs: z.number().optional(),
 });
 export type RecentSearch = z.infer<typeof recentSearchSchema>;
 
@@ -46,8 +50,13 @@ export async function restoreSearch(recent: RecentSearch) {
   );
 }
 
-export const rememberSearch = (search: Search, trainName?: string) =>
-  restoreSearch({ ...search, trainName, id: uuid.v4(), at: new Date(trueNowMs()).toISOString() });
+export const withExpiry = (recent: RecentSearch): RecentSearch =>
+  recent.params.pnr ? { ...recent, expiresAtMs: trueNowMs() + UNSAVED_PNR_KEPT_MS } : recent;
+
+export function rememberSearch(search: Search, trainName?: string) {
+  const at = new Date(trueNowMs()).toISOString();
+  return restoreSearch(withExpiry({ ...search, trainName, id: uuid.v4(), at }));
+}
 
 export function forgetSearch(id: string) {
   recentsStore.setState(({ recents }) => ({

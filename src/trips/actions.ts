@@ -1,11 +1,8 @@
-import { forgetOldPnrReplies, forgetPnrReply } from '@/src/api/pnrQuery';
-import { trueNowMs } from '@/src/device/clock';
-import { DAY_MS } from '@/src/domain/time';
+import { forgetPnrReply } from '@/src/api/pnrQuery';
 import { rideId, type PlannedLeg } from '@/src/domain/trip/ride';
 import { pinnedTrips, type Trip, type TripDetails } from '@/src/domain/trip/trip';
 import { withTicket } from '@/src/domain/trip/updates';
 import { attachRoute, noteRun } from '@/src/queries/tripNews';
-import { forgetSearch, recentsStore, type RecentSearch } from '@/src/stores/recents';
 import { dropRoute } from '@/src/stores/savedRoutes';
 import {
   allTrips,
@@ -15,16 +12,7 @@ import {
   storeTrip,
   tripsOnRide,
 } from '@/src/stores/trips';
-
-const UNSAVED_PNR_KEPT_MS = 3 * DAY_MS;
-
-const forgetPnrSearches = (isUnwanted: (pnr: string, recent: RecentSearch) => unknown) =>
-  Promise.all(
-    recentsStore
-      .getState()
-      .recents.filter((recent) => recent.params.pnr && isUnwanted(recent.params.pnr, recent))
-      .map(({ id }) => forgetSearch(id)),
-  );
+import { forgetPnrSearch } from './unsavedPnrs';
 
 /** With no signal this does nothing, and Home tries again. */
 async function learnRun(trip: Trip) {
@@ -38,7 +26,7 @@ export async function saveTrip(trip: Trip) {
   const pinned = ticket && findTrip(rideId(ride));
   await storeTrip(pinned ? withTicket(pinned, ticket) : trip);
   if (pinned) await eraseTrip(pinned);
-  await forgetPnrSearches((pnr) => pnr === id);
+  await forgetPnrSearch(id);
   void learnRun(trip);
 }
 
@@ -58,7 +46,7 @@ export async function removeTrip(trip: Trip) {
   const { ticket, ride } = trip;
   await eraseTrip(trip);
   if (ticket) {
-    await Promise.all([forgetPnrReply(ticket.pnr), forgetPnrSearches((pnr) => pnr === ticket.pnr)]);
+    await Promise.all([forgetPnrReply(ticket.pnr), forgetPnrSearch(ticket.pnr)]);
   }
   const isRouteShared = allTrips().some((other) => other.ride.trainNumber === ride.trainNumber);
   const restoreRoute = isRouteShared ? undefined : await dropRoute(ride.trainNumber);
@@ -66,11 +54,4 @@ export async function removeTrip(trip: Trip) {
     await storeTrip(trip);
     await restoreRoute?.();
   };
-}
-
-/** A saved PNR has its own row and its own copy, so it needs no recent search either. */
-export async function forgetUnsavedPnrs() {
-  const beforeMs = trueNowMs() - UNSAVED_PNR_KEPT_MS;
-  await forgetPnrSearches((pnr, { at }) => findTrip(pnr) || Date.parse(at) < beforeMs);
-  await forgetOldPnrReplies(beforeMs);
 }

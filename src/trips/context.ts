@@ -21,7 +21,7 @@ export const gateway = () => chosenGateway;
 export const logFailure = (error: unknown) => console.warn('Journeys:', error);
 
 /** Every saved trip as it stands at this moment. */
-export function present() {
+export function currentStandings() {
   const nowMs = trueNowMs();
   const standings = standingsOf(allTrips(), nowMs);
   return { nowMs, standings, connections: connectionsAmong(standings) };

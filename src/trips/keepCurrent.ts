@@ -12,7 +12,7 @@ import { mayAskUnprompted } from './context';
 const AUTOMATIC = { isAutomatic: true };
 const RETRY_MS = 5 * MINUTE_MS;
 /** A long list of tickets is worked through over minutes, inside the proxy's limit for one phone. */
-const MOST_A_MINUTE = 8;
+const MOST_A_MINUTE = 7;
 
 interface Job {
   key: string;
@@ -25,7 +25,7 @@ const triedAtMs = new Map<string, number>();
 /** For when the signal returns, or the data is cleared. */
 export const forgetAttempts = () => triedAtMs.clear();
 
-function* jobsFor(standing: Standing, nowMs: number): Generator<Job> {
+function* jobsFor(standing: Standing, nowMs: number, rank: number): Generator<Job> {
   const { trip } = standing;
   const { id, ride, leg, news } = trip;
   const freshForMs = reportFreshForMs(standing, nowMs);
@@ -38,7 +38,7 @@ function* jobsFor(standing: Standing, nowMs: number): Generator<Job> {
     };
   }
 
-  if (isRecheckDue(standing, nowMs) && mayAskUnprompted(trip)) {
+  if (isRecheckDue(standing, nowMs, rank) && mayAskUnprompted(trip)) {
     yield { key: `ticket ${id}`, restMs: RETRY_MS, run: () => ticketQuery(id).fetch(AUTOMATIC) };
   }
 
@@ -63,8 +63,8 @@ export async function keepTripsCurrent() {
   const nowMs = trueNowMs();
   let room = MOST_A_MINUTE - [...triedAtMs.values()].filter((at) => nowMs - at < MINUTE_MS).length;
   const started: Promise<unknown>[] = [];
-  for (const standing of current(nowMs)) {
-    for (const { key, restMs, run } of jobsFor(standing, nowMs)) {
+  for (const [rank, standing] of current(nowMs).entries()) {
+    for (const { key, restMs, run } of jobsFor(standing, nowMs, rank)) {
       if (room <= 0 || Math.abs(nowMs - (triedAtMs.get(key) ?? 0)) < restMs) continue;
       triedAtMs.set(key, nowMs);
       room -= 1;

@@ -8,18 +8,17 @@ import type { PushGateway } from '@/src/device/pushGateway';
 import type { Alarm } from '@/src/domain/alarm/alarm';
 import { MINUTE_MS } from '@/src/domain/time';
 import { connectionAfter } from '@/src/domain/trip/alarms';
-import { isWatching } from '@/src/domain/trip/watchPlan';
 import { alarmsStore } from '@/src/stores/alarms';
 import { loadRecents } from '@/src/stores/recents';
 import { loadReminders, remindersStore } from '@/src/stores/reminders';
 import { allTrips, loadTrips, tripsStore } from '@/src/stores/trips';
 import { wordingStore } from '@/src/stores/wording';
 import { nextLegNotice } from '@/src/wording/tripNotices';
-import { forgetUnsavedPnrs } from './actions';
-import { gateway, logFailure, present, setGateway, wordingContext } from './context';
+import { gateway, logFailure, currentStandings, setGateway, wordingContext } from './context';
 import { forgetAttempts } from './keepCurrent';
 import { forgetHandedOver, syncReminders } from './reminders';
-import { makeDueChecks, tellChanges } from './watching';
+import { forgetUnsavedPnrs } from './unsavedPnrs';
+import { isAnyCheckToCome, makeDueChecks, tellChanges } from './watching';
 
 const inTurn = pLimit(1);
 let loading: Promise<unknown> | undefined;
@@ -28,7 +27,7 @@ let isWorkWanted: boolean | undefined;
 async function syncWatches() {
   const isAnyWatched = allTrips().some(({ watch }) => watch?.isOn);
   if (isAnyWatched) await tellChanges();
-  const isWanted = isAnyWatched && present().standings.some(isWatching);
+  const isWanted = isAnyWatched && isAnyCheckToCome();
   if (isWanted !== isWorkWanted) await setBackgroundWork(isWanted);
   isWorkWanted = isWanted;
 }
@@ -67,7 +66,7 @@ async function workInBackground() {
 
 async function offerNextLeg(alarm: Alarm) {
   await whenLoaded();
-  const connection = connectionAfter(alarm, present().connections);
+  const connection = connectionAfter(alarm, currentStandings().connections);
   if (connection) await gateway().send(nextLegNotice(connection, wordingContext()));
 }
 

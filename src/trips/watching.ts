@@ -1,22 +1,21 @@
 import uuid from 'react-native-uuid';
-import { RailError } from '@/src/api/client';
 import { changesSince, knownFrom } from '@/src/domain/trip/changes';
 import { REPORT_FRESH_MS } from '@/src/domain/trip/refresh';
 import { rideId } from '@/src/domain/trip/ride';
 import type { Trip } from '@/src/domain/trip/trip';
 import type { Watch } from '@/src/domain/trip/watch';
-import { dueQuestions, type Question } from '@/src/domain/trip/watchPlan';
+import { dueQuestions, isWatching, type Question } from '@/src/domain/trip/watchPlan';
 import { ticketQuery } from '@/src/queries/ticketQuery';
 import { attachRoute, checkDisruptions, checkRun } from '@/src/queries/tripNews';
 import { allTrips, changeTrip, findTrip, tripsOnRide } from '@/src/stores/trips';
 import { changeNotice } from '@/src/wording/tripNotices';
-import { gateway, mayAskUnprompted, present, wordingContext } from './context';
+import { gateway, mayAskUnprompted, currentStandings, wordingContext } from './context';
 
 const changeWatch = (id: string, change: (watch: Watch) => Partial<Watch>) =>
   changeTrip(id, ({ watch }) => ({ watch: watch && { ...watch, ...change(watch) } }));
 
 export async function startWatching(id: string) {
-  const { standings, connections } = present();
+  const { standings, connections } = currentStandings();
   const standing = standings.find(({ trip }) => trip.id === id);
   if (!standing) return;
   const known = knownFrom(standing, connections);
@@ -38,29 +37,29 @@ function ask({ topic, trip }: Question) {
   return topic === 'list' ? checkDisruptions() : checkRun(trip, REPORT_FRESH_MS);
 }
 
-/** With no signal, or with the reservation system closed for the night, nothing was looked up. */
-const wasNotAsked = (error: unknown) =>
-  error instanceof RailError && (error.kind === 'closed' || !error.details.code);
-
-/** Counted first, so that being killed in the middle cannot make checks free. */
+/** Counted whether or not it is answered: a request that timed out may still have cost a call. */
 async function spendCheck(id: string, question: Question, nowMs: number) {
   await changeWatch(id, ({ checksSpent, askedAtMs }) => ({
     checksSpent: checksSpent + 1,
     askedAtMs: { ...askedAtMs, [question.topic]: nowMs },
   }));
-  const isFree = await ask(question).then(() => false, wasNotAsked);
-  if (isFree) await changeWatch(id, ({ checksSpent }) => ({ checksSpent: checksSpent - 1 }));
+  await Promise.allSettled([ask(question)]);
 }
 
 /** One trip at a time, as an answer can settle the next one's question: they may share a run. */
 export async function makeDueChecks() {
   for (const { id } of allTrips().filter((trip) => trip.watch?.isOn && mayAskUnprompted(trip))) {
-    const { standings, connections, nowMs } = present();
+    const { standings, connections, nowMs } = currentStandings();
     const standing = standings.find(({ trip }) => trip.id === id);
     for (const question of standing ? dueQuestions(standing, connections, nowMs) : []) {
       await spendCheck(id, question, nowMs);
     }
   }
+}
+
+export function isAnyCheckToCome() {
+  const { standings, connections } = currentStandings();
+  return standings.some((standing) => isWatching(standing, connections));
 }
 
 const onShow = new Set<string>();
@@ -73,7 +72,7 @@ export function markOnShow(id: string) {
 
 /** Tells what is new of each watched trip, whichever check or screen found it. */
 export async function tellChanges() {
-  const { standings, connections } = present();
+  const { standings, connections } = currentStandings();
   for (const standing of standings) {
     const { id, ride, watch } = standing.trip;
     if (!watch?.isOn) continue;

@@ -110,8 +110,12 @@ test('a night with a connection, from the evening before to the late arrival', a
   await expect(hero(page)).toContainText(/Ratlam.*00:23.*Thursday night/);
   await expect(page.getByText('3 h 12 min to change')).toBeVisible();
 
+  report(provider, '07T23:10', { lateMin: 20 });
+  await clock.forward(10 * HOUR_MS);
+  await expect(rows(page).first()).toContainText('Expected 00:43 · Thursday night');
+
   report(provider, '08T06:10', { lateMin: 213 });
-  await clock.forward(17 * HOUR_MS);
+  await clock.forward(7 * HOUR_MS);
   await expect(rows(page)).toHaveText([/3 h 33 min late.*likely missed/, /likely missed/]);
   await expect(page.getByText('12951 is expected 12:05 · 12925 leaves 11:')).toBeVisible();
   await button(page.getByTestId('toast'), 'Open').click();
@@ -142,6 +146,7 @@ test('someone meeting a pinned train sees its arrival, and gets an alarm by its 
   });
   await page.goto('/');
   await expect(hero(page)).toContainText(/Amma.*In 14 h.*Kota Jn.*From Mumbai Central.*Meeting/);
+  await expect(rows(page)).toContainText(/^8Jan.*Amma · 12951 · (Arr|Expected) 03:/s);
   await rows(page).click();
   await button(page, 'Set alarm').click();
   await expectLink(page, '/alarm/new', { station: 'KOTA', date: '2027-01-07', meeting: '1' });

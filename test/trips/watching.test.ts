@@ -230,3 +230,47 @@ test('a reminder that a force-stop erased is set again when the app is next open
   await phone.until('08T23:00');
   expect(phone.told).toMatchObject([{ at: expect.stringContaining('08T19:46') }]);
 });
+
+test('requests that time out count towards the limit', async () => {
+  const phone = await watchingPhone('08T06:00', {
+    family: (atMs) => (atMs < october('08T06:30') ? WAITING : Promise.reject(new Error('Timeout'))),
+  });
+  await phone.until('09T12:00');
+  expect([phone.requests.length, hasBackgroundWork(phone)]).toEqual([MOST_CHECKS, false]);
+});
+
+test('with no connection ahead, nothing wakes the phone of someone on board', async () => {
+  const phone = await watchingPhone('08T17:00', { family: timeline(CHARTED) });
+  await phone.until('08T22:30');
+  expect(hasBackgroundWork(phone)).toBe(false);
+});
+
+test('a reminder that fell due while the phone was off comes once it is on, and opens its journey', async () => {
+  const phone = phoneOnRailway('android', october('08T19:00'), { family: timeline(CHARTED) });
+  await phone.visit(async (app) => {
+    await app.save(FAMILY_PNR);
+    await app.changeTrip(FAMILY_PNR, () => ({ leaveLeadMin: 90 }));
+  });
+  await phone.reboot(HOUR_MS);
+  await phone.until('08T20:05');
+  await phone.visit(async (app) => {
+    phone.sendNotifyKitEvent('PRESS', phone.told[0]);
+    await phone.wait();
+    expect(app.tappedLinkStore.getState().link).toBe('/journeys/12951-2025-10-08-BRC-NDLS');
+  });
+  await phone.until('08T23:00');
+  expect(phone.told).toMatchObject([{ at: expect.stringContaining('08T20:00') }]);
+});
+
+test('a train put off for hours after its reminder came gets another', async () => {
+  const phone = await watchingPhone(
+    '08T19:00',
+    { family: timeline(CHARTED), run: timeline({}, { '08T19:50': { lateMin: 300 } }) },
+    (app) => app.changeTrip(FAMILY_PNR, () => ({ leaveLeadMin: 120 })),
+  );
+  await phone.until('09T03:00');
+  expect(phone.told.filter(({ title }) => title.startsWith('Time to leave'))).toMatchObject([
+    { at: expect.stringContaining('08T19:16') },
+    { at: expect.stringContaining('08T23:56') },
+  ]);
+});

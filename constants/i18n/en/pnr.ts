@@ -99,7 +99,7 @@ export const pnr = {
 
   pnr_coach_from_engine: '{coach} is coach {place} of {count} from the engine',
   pnr_coach_place: '{coach} is at place {place} in the train',
-  pnr_coach_hint: 'The usual order. Check the display on the platform.',
+  pnr_coach_hint: 'The usual order at {station}. Check the display on the platform.',
   pnr_set_alarm: 'Set alarm',
   pnr_run_question: 'Which day does your train start?',
   pnr_run_no_route:

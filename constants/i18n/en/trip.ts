@@ -25,6 +25,9 @@ export const trip = {
   trip_nights:
     'Monday night,Tuesday night,Wednesday night,Thursday night,Friday night,Saturday night,Sunday night',
   trip_from: 'From {station}',
+  trip_time_from: 'Dep {time}',
+  trip_time_to: 'Arr {time}',
+  trip_expected: 'Expected {time}',
   trip_was_due: 'Was due',
   trip_platform_usual: 'usually\u00a0PF\u00a0{platform}',
   trip_platform_changed: 'PF\u00a0{platform}, was\u00a0{former}',

@@ -99,7 +99,7 @@ export const pnr: typeof english = {
 
   pnr_coach_from_engine: 'इंजन से {coach} का नंबर {place} है (कुल {count} डिब्बे)',
   pnr_coach_place: 'ट्रेन में {coach} का नंबर {place} है',
-  pnr_coach_hint: 'यह सामान्य क्रम है। प्लेटफ़ॉर्म का डिस्प्ले भी देख लें।',
+  pnr_coach_hint: 'यह {station} पर सामान्य क्रम है। प्लेटफ़ॉर्म का डिस्प्ले भी देख लें।',
   pnr_set_alarm: 'अलार्म लगाएँ',
   pnr_run_question: 'आपकी ट्रेन किस दिन शुरू होती है?',
   pnr_run_no_route: 'इसका मार्ग लोड नहीं हुआ। ट्रेन अपने पहले स्टेशन से आपके चढ़ने के दिन से पहले भी चल सकती है।',

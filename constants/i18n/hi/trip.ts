@@ -25,6 +25,9 @@ export const trip: typeof english = {
 
   trip_nights: 'सोमवार रात,मंगलवार रात,बुधवार रात,गुरुवार रात,शुक्रवार रात,शनिवार रात,रविवार रात',
   trip_from: '{station} से',
+  trip_time_from: 'प्रस्थान {time}',
+  trip_time_to: 'आगमन {time}',
+  trip_expected: 'अनुमानित {time}',
   trip_was_due: 'पहुँचने का समय था',
   trip_platform_usual: 'आमतौर पर प्लेटफ़ॉर्म\u00a0{platform}',
   trip_platform_changed: 'प्लेटफ़ॉर्म\u00a0{platform}, पहले\u00a0{former}\u00a0था',

@@ -1,13 +1,17 @@
 import { aPassenger, aTicket, stopsOf12432 } from '@/test/builders/pnr';
-import { coachOrderAtBoarding, coachPlaces } from './coachPlaces';
+import { coachOrderAt, coachPlaces } from './coachPlaces';
 
-test('a train that has reversed is shown as it stands at the boarding station', () => {
+test('a train that has reversed is shown as it stands at each end', () => {
   const coachOrders = [
     ['ENG', 'B2', 'A1'],
     ['ENG', 'A1', 'B2'],
   ];
-  const stops = stopsOf12432.map((stop, at) => ({ ...stop, coachOrder: Math.min(at, 1) }));
-  expect(coachOrderAtBoarding(aTicket(), { stops, coachOrders })).toBe(coachOrders[1]);
+  const stops = stopsOf12432.map((stop) => ({
+    ...stop,
+    coachOrder: Number(stop.stationCode === 'ALLP'),
+  }));
+  expect(coachOrderAt('from', aTicket(), { stops, coachOrders })).toBe(coachOrders[1]);
+  expect(coachOrderAt('to', aTicket(), { stops, coachOrders })).toBe(coachOrders[0]);
 });
 
 test.each([

@@ -3,10 +3,14 @@ import { ENGINE, type Schedule } from '../records/schedule';
 import { journeyStops } from '../run/journey';
 import { statusOf } from './party';
 
-/** The train's coaches as they stand at the boarding station, since a train can reverse. */
-export function coachOrderAtBoarding(ticket: PnrRecord, { stops, coachOrders }: Schedule) {
+/** The train's coaches as they stand at one end of the ticket, since a train can reverse. */
+export function coachOrderAt(
+  end: 'from' | 'to',
+  ticket: PnrRecord,
+  { stops, coachOrders }: Schedule,
+) {
   const ends = { fromCode: ticket.boardingCode, toCode: ticket.destCode };
-  const index = journeyStops(stops, ends)?.from.coachOrder ?? null;
+  const index = journeyStops(stops, ends)?.[end].coachOrder ?? null;
   return (index !== null && coachOrders[index]) || [];
 }
 

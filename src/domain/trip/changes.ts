@@ -1,12 +1,17 @@
 import { statusOf } from '../pnr/party';
 import { watchedConnections, type Connection } from './connections';
+import { RECOVERY_MIN } from './reminders';
 import { rideId } from './ride';
-import type { Standing } from './standing';
+import { isAwaited, type Standing } from './standing';
 import { ownEnd } from './trip';
 import type { Known } from './watch';
 
-/** A delay is told at this size, and again each time that it grows or shrinks by as much. */
+/** A delay is told at this size, and again each time that it grows by as much. */
 const LONG_DELAY_MIN = 30;
+
+/** Time made up is told sooner, as that is how a late train is missed. */
+const isWorthTelling = (changeMin: number) =>
+  changeMin >= LONG_DELAY_MIN || changeMin <= -RECOVERY_MIN;
 
 export type Change =
   | { topic: 'setback' | 'party' | 'restored' | 'disruption' | 'delay' | 'platform' }
@@ -45,7 +50,7 @@ export function changesSince(
   standing: Standing,
   connections: readonly Connection[],
 ): { changes: Change[]; known: Known } {
-  const { trip, stage, setback, isAhead, isPast, missedEnd } = standing;
+  const { trip, setback, isPast, missedEnd } = standing;
   if (isPast) return { changes: [], known };
   if (setback) {
     const changes: Change[] = setback === known.setback ? [] : [{ topic: 'setback' }];
@@ -54,16 +59,14 @@ export function changesSince(
 
   const now = knownFrom(standing, connections);
   // Once aboard, a sleeper is disturbed only for their own stop or their connection.
-  const isAwaited = trip.role === 'meeting' ? stage !== 'finished' : isAhead;
+  const isToCome = isAwaited(standing);
   const delayMin = standing[ownEnd(trip)].delayMin;
   const hasDelayMoved =
-    isAwaited &&
-    delayMin !== null &&
-    Math.abs(Math.max(0, delayMin) - known.delayMin) >= LONG_DELAY_MIN;
+    isToCome && delayMin !== null && isWorthTelling(Math.max(0, delayMin) - known.delayMin);
   const isDisrupted =
     now.disruption !== null &&
     now.disruption !== known.disruption &&
-    (isAwaited || missedEnd !== null);
+    (isToCome || missedEnd !== null);
   // A margin that hovers about the safe one is told once.
   const shifted = watchedConnections(trip, connections).filter((connection) => {
     const before = known.risks[riskKey(connection)] ?? 'none';
@@ -74,7 +77,7 @@ export function changesSince(
     known.setback === 'train_cancelled' && 'restored',
     now.party !== known.party && 'party',
     isDisrupted ? 'disruption' : hasDelayMoved && 'delay',
-    isAwaited && now.platform !== null && now.platform !== known.platform && 'platform',
+    isToCome && now.platform !== null && now.platform !== known.platform && 'platform',
   ] as const;
   return {
     changes: [

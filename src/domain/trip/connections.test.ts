@@ -51,9 +51,11 @@ test('a failed waitlist breaks the connection, unless another ticket makes it', 
   expect(await among(failed, inbound(), onward())).toMatchObject([{ risk: 'none' }]);
 });
 
-test('another city, another day, another person or a cancelled ticket makes no connection', async () => {
+test('another city, another day, another person, a return or a cancelled ticket makes no connection', async () => {
   const named = async (trip, details) => ({ ...(await trip), ...details });
+  const next = await onward();
   const pairs = [
+    [inbound(), { ...next, ride: { ...next.ride, toCode: 'BRC' } }],
     [inbound(), onward({ code: 'UMB' })],
     [inbound(), onward({ journeyDate: '2025-10-10' })],
     [named(inbound(), { name: 'Amma' }), named(onward(), { name: 'Ravi' })],

@@ -40,6 +40,8 @@ function meets(inbound: Trip, onward: Trip): boolean {
     // Two tickets end to end on one train need no change.
     inbound.ride.trainNumber !== onward.ride.trainNumber &&
     isSameCity(inbound.ride.toCode, onward.ride.fromCode) &&
+    // The way back is not a connection.
+    !isSameCity(inbound.ride.fromCode, onward.ride.toCode) &&
     isSamePerson(inbound, onward)
   );
 }

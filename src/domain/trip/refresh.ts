@@ -7,10 +7,13 @@ import type { Standing } from './standing';
 export const REPORT_FRESH_MS = 5 * MINUTE_MS;
 /** The railway lists a disruption a few days ahead at most. */
 const LISTED_AHEAD_MS = 4 * DAY_MS;
+/** The rest have a screen of their own, and are rechecked less often. */
+export const SHOWN_ON_HOME = 5;
 
 const departureMs = ({ from, trip }: Standing) => from.atMs ?? istMoment(trip.ride.boardingDate);
 
-export function isRecheckDue(standing: Standing, nowMs: number): boolean {
+/** `rank` is the trip's place in `standingsOf`. */
+export function isRecheckDue(standing: Standing, nowMs: number, rank = 0): boolean {
   const { ticket, notFoundAtMs } = standing.trip;
   if (!ticket || standing.isPast || standing.setback === 'ticket_cancelled') return false;
   const fetchedAtMs = Date.parse(ticket.fetchedAt);
@@ -19,12 +22,10 @@ export function isRecheckDue(standing: Standing, nowMs: number): boolean {
     !isQueued || (standing.stage !== 'upcoming' && fetchedAtMs > departureMs(standing));
   if (ticket.chartPrepared && isFinal && !standing.trip.isGone) return false;
 
-  const isLastDay = departureMs(standing) - nowMs <= DAY_MS;
-  const afterMs = isLastDay
-    ? HOUR_MS
-    : isQueued || standing.trip.isGone
-      ? 12 * HOUR_MS
-      : 7 * DAY_MS;
+  const leftMs = departureMs(standing) - nowMs;
+  const isPressing = rank < SHOWN_ON_HOME || leftMs <= 2 * DAY_MS;
+  const isFollowed = isPressing && (isQueued || standing.trip.isGone);
+  const afterMs = leftMs <= DAY_MS ? HOUR_MS : isFollowed ? 12 * HOUR_MS : 7 * DAY_MS;
   return nowMs - Math.max(fetchedAtMs, notFoundAtMs ?? 0) >= afterMs;
 }
 

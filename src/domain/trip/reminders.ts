@@ -4,7 +4,7 @@ import { berthSeekers } from '../pnr/party';
 import { dateSchema } from '../records/reply';
 import { bookingOpensMs, hasQuota } from '../seats/bookingWindow';
 import { daysBetween, MINUTE_MS } from '../time';
-import type { Standing } from './standing';
+import { isAwaited, type Standing } from './standing';
 import { ownEnd } from './trip';
 
 export const LEAVE_LEADS_MIN = [45, 60, 90, 120] as const;
@@ -58,10 +58,7 @@ export function tatkalFallback({ trip, isAhead }: Standing): BookingReminder | n
 
 /** When to leave for the station. Null when there is no train to catch or meet. */
 export function leaveAtMs(standing: Standing, leadMin: number): number | null {
-  const { trip, setback, missedEnd, stage, isAhead } = standing;
-  const end = ownEnd(trip);
-  const { atMs, delayMin } = standing[end];
-  const isAwaited = end === 'from' ? isAhead : stage === 'upcoming' || stage === 'underWay';
-  if (atMs === null || !isAwaited || setback || missedEnd === end) return null;
+  const { atMs, delayMin } = standing[ownEnd(standing.trip)];
+  if (atMs === null || !isAwaited(standing)) return null;
   return atMs - (leadMin + clamp(delayMin ?? 0, 0, RECOVERY_MIN)) * MINUTE_MS;
 }

@@ -14,7 +14,7 @@ import {
 } from '../run/state';
 import { HOUR_MS, istMoment } from '../time';
 import type { RunNews, StopNews } from './runNews';
-import type { Trip } from './trip';
+import { ownEnd, type Trip } from './trip';
 
 /** About when a traveller starts to wonder whether to leave for the station. */
 export const NEAR_MS = 3 * HOUR_MS;
@@ -144,6 +144,13 @@ export const standingsOf = (trips: Iterable<Trip>, nowMs: number): Standing[] =>
 /** Home's hero, from a list in `standingsOf` order. */
 export const leadingStanding = (standings: readonly Standing[]) =>
   standings.find(({ isPast, setback }) => !isPast && !isCalledOff(setback));
+
+/** The train is still to come to the station where the phone's owner catches or meets it. */
+export function isAwaited({ trip, stage, setback, missedEnd: missed }: Standing) {
+  const end = ownEnd(trip);
+  const isToCome = stage === 'upcoming' || (stage === 'underWay' && end === 'to');
+  return isToCome && !setback && missed !== end;
+}
 
 /** The traveller still has to get there, and this train will not take them. */
 export const needsOtherTrain = ({ setback, missedEnd: missed, stage, isPast }: Standing) =>

@@ -64,3 +64,15 @@ test('whatever the wake-ups, failures and delays, a watch keeps its limit and te
   });
   await fc.assert(property, { numRuns: 60 });
 }, 60_000);
+
+test.each([
+  [79, []],
+  [80, [{ topic: 'delay' }]],
+  [31, []],
+  [30, [{ topic: 'delay' }]],
+])('someone told of 50 minutes’ delay, which becomes %i, hears %j', async (lateMin, changes) => {
+  const late = async (running) =>
+    standingOf(await withReport(await aTrip(CHARTED), '08T20:00', running), october('08T20:00'));
+  const known = knownFrom(await late({ lateMin: 50 }), []);
+  expect(changesSince(known, await late({ lateMin }), []).changes).toEqual(changes);
+});

@@ -105,12 +105,22 @@ function questionsOf(standing: Standing, connections: readonly Connection[]): Qu
   }));
 }
 
-/** The watch has checks left, and something left to learn. */
-export const isWatching = ({ trip: { watch }, stage, setback, isPast }: Standing) =>
-  watch !== null &&
-  watch.isOn &&
-  watch.checksSpent < MOST_CHECKS &&
-  !(isPast || stage === 'finished' || isCalledOff(setback));
+const isAnswered = ({ answeredAtMs }: Question, plannedAtMs: number) =>
+  answeredAtMs >= plannedAtMs - GOOD_AS_NEW_MS;
+
+/** Whether a watch would ask anything more. Once aboard with no connection ahead, it would not. */
+export function hasChecksToCome(standing: Standing, connections: readonly Connection[]) {
+  if (standing.isPast || standing.stage === 'finished' || isCalledOff(standing.setback))
+    return false;
+  return questionsOf(standing, connections).some((question) =>
+    question.plannedMs.some((atMs) => !isAnswered(question, atMs)),
+  );
+}
+
+export function isWatching(standing: Standing, connections: readonly Connection[]) {
+  const { isOn = false, checksSpent = 0 } = standing.trip.watch ?? {};
+  return isOn && checksSpent < MOST_CHECKS && hasChecksToCome(standing, connections);
+}
 
 /**
  * What to ask now. Planned checks that the phone slept through become one. A retry, or a check
@@ -123,15 +133,15 @@ export function dueQuestions(
 ): Question[] {
   const { trip } = standing;
   const { watch } = trip;
-  if (!watch || !isWatching(standing)) return [];
+  if (!watch || !isWatching(standing, connections)) return [];
   const questions = questionsOf(standing, connections);
   const retryAfterMs = Math.max(SOONEST_RETRY_MS, (dueOutMs(trip) - nowMs) * RETRY_SHARE);
 
-  const due = questions.filter(({ topic, plannedMs, answeredAtMs }) => {
-    const latestMs = Math.max(...plannedMs.filter((atMs) => atMs <= nowMs));
-    const askedAtMs = watch.askedAtMs[topic] ?? 0;
-    const isUnanswered = answeredAtMs < latestMs - GOOD_AS_NEW_MS;
-    return isUnanswered && (askedAtMs < latestMs || nowMs - askedAtMs >= retryAfterMs);
+  const due = questions.filter((question) => {
+    const latestMs = Math.max(...question.plannedMs.filter((atMs) => atMs <= nowMs));
+    const askedAtMs = watch.askedAtMs[question.topic] ?? 0;
+    const mayAsk = askedAtMs < latestMs || nowMs - askedAtMs >= retryAfterMs;
+    return mayAsk && !isAnswered(question, latestMs);
   });
   const later = questions.flatMap(({ plannedMs }) => plannedMs.filter((atMs) => atMs > nowMs));
   return due.slice(0, Math.max(0, MOST_CHECKS - watch.checksSpent - later.length));
