@@ -12,7 +12,7 @@ export const settings = {
   settings_clear_hint: 'PNRs, searches, alarms and settings',
   settings_clear_question: 'Clear all saved data?',
   settings_clear_warning:
-    'This removes your saved PNRs, recent searches, alarms, offline copies and settings from this phone. It cannot be undone.',
+    'This removes your saved journeys and PNRs, reminders, recent searches, alarms, offline copies and settings from this phone. It cannot be undone.',
   settings_clear_alarm_warning:
     'Your alarm for {station} is on. It will be cancelled and will not ring.',
   settings_clear_confirm: 'Clear everything',
@@ -22,7 +22,7 @@ export const settings = {
   settings_privacy: 'What leaves this phone',
   settings_privacy_hint: 'No ads, account or tracking',
   settings_privacy_searches:
-    'The trains, stations and dates that you look up go to Seeti’s server, which asks the rail data provider, RailRadar. The server keeps no record of who asked.',
+    'The trains, stations and dates that you look up go to Seeti’s server, which asks the rail data provider, RailRadar. The server keeps no record of who asked for what. It only counts requests from each IP address, in a scrambled form, for up to a day.',
   settings_privacy_pnr:
     'A PNR check sends the number the same way. Seeti’s server never stores it, but RailRadar may keep it in its logs.',
   settings_privacy_map:
@@ -30,7 +30,7 @@ export const settings = {
   settings_privacy_stays:
     'Your location, and the names in a ticket or on a journey, are never sent anywhere.',
   settings_privacy_saved:
-    'Saved journeys are rechecked while Home is open, which sends their PNRs and trains again. One that you watch is also checked while Seeti is closed, and so is an alarm’s train. A PNR that you don’t save is erased from this phone after three days.',
+    'Saved journeys and pinned routes are rechecked while Home is open, which sends their PNRs, trains and stations again. One that you watch is also checked while Seeti is closed, and so is an alarm’s train. A PNR that you don’t save is erased from this phone once Seeti opens three days or more later.',
 
   settings_about: 'About',
   settings_version: 'Version {version}',
