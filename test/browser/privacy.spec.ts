@@ -2,7 +2,7 @@ import { expect, test } from './alarmFixtures';
 import { visitEveryScreen } from './everyScreen';
 
 const PROXY_PATH =
-  /^\/v1\/(examples|directory|pnr|trains|trains\/\d{5}\/[a-z]+|stations\/[A-Z]+\/board)$/;
+  /^\/v1\/(service|examples|directory|disruptions|availability|pnr|trains|trains\/\d{5}\/[a-z]+|stations\/[A-Z]+\/board)$/;
 const SEARCH_PARAMETER =
   /^(date=[\d-]{10}|(train|station|from|to|quota|class)=[A-Z0-9]{1,5}|(auto|classes)=1)$/;
 const BROWSER_HEADER = /^(accept|content-type|origin|referer|user-agent|sec-|if-none-match)/;
