@@ -36,6 +36,7 @@ test('a route of 156 halts mounts only the rows near the screen', async ({ live,
 test('"My stop" makes the header count down to it, also after reopening', async ({
   live,
   page,
+  clock,
 }) => {
   await live.open({ lateMin: 10 });
   await live.stop('PNVL').click();
@@ -52,7 +53,8 @@ test('"My stop" makes the header count down to it, also after reopening', async 
   );
 
   live.report({ rows: { PNVL: { status: 'diverted' } } });
-  await live.nextPoll();
+  // Hours from the stop, the proxy's copy serves for five minutes.
+  await clock.forward(6 * 60_000);
   await expect(live.header).toContainText('Misses Panvel');
 });
 
