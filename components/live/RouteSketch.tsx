@@ -10,7 +10,13 @@ import { useStationName } from '@/hooks/useStationName';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import type { Landmark, MapScene } from '@/src/domain/live/mapScene';
-import { fitToFrame, withRoomForLabels, type Frame, type Point } from '@/src/domain/live/sketch';
+import {
+  clearOfLine,
+  fitToFrame,
+  withRoomForLabels,
+  type Frame,
+  type Point,
+} from '@/src/domain/live/sketch';
 import { MARKER_PX, TrainMarker } from './TrainMarker';
 
 /** More would run together and hide the line. */
@@ -19,6 +25,7 @@ const MARGIN_PX = 32;
 const LABEL_LINE_PX = 24;
 const SHORT_LABEL_PX = 96;
 const LABEL_GAP_PX = MARKER_PX / 2;
+const LABEL_CLEAR_PX = 26;
 
 const polyline = (points: Point[]) => points.map(({ x, y }) => `${x},${y}`).join(' ');
 
@@ -72,9 +79,14 @@ function Drawing({ scene, isSeenNow, frame }: MapProps & { frame: Frame }) {
     ...project(place),
     tone: toneOf(place),
   }));
-  const labelled = withRoomForLabels(places, frame, LABEL_LINE_PX);
+  const labelled = withRoomForLabels(
+    clearOfLine(places, frame, LABEL_CLEAR_PX),
+    frame,
+    LABEL_LINE_PX,
+  );
   const dotted = places.filter(
-    (place) => places.length <= MOST_DOTS || place.isOwn || labelled.includes(place),
+    (place) =>
+      places.length <= MOST_DOTS || place.isOwn || labelled.some(({ code }) => code === place.code),
   );
   const train = scene.train && project(scene.train);
   const line = {

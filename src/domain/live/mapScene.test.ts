@@ -1,7 +1,7 @@
 import { adaptSchedule, liveAt } from '@/test/live/adapted';
 import { routeAsRun } from '../run/routeAsRun';
 import { mapScene } from './mapScene';
-import { fitToFrame, withRoomForLabels } from './sketch';
+import { clearOfLine, fitToFrame, withRoomForLabels } from './sketch';
 
 const FRAME = { width: 300, height: 400 };
 const sceneOf = async (options, zoom = 'whole') =>
@@ -52,4 +52,14 @@ test('of two labels on one line the more important stays', () => {
     { x: 50, y: 130 },
   ];
   expect(withRoomForLabels(points, FRAME, 24)).toEqual([points[0], points[3]]);
+});
+
+test('labels go above and below a line that runs east to west, and only that', () => {
+  const across = [
+    { x: 30, y: 190 },
+    { x: 270, y: 210 },
+  ];
+  const down = across.map(({ x, y }) => ({ x: y, y: x }));
+  expect(clearOfLine(across, FRAME, 20).map(({ y }) => y)).toEqual([170, 230]);
+  expect(clearOfLine(down, FRAME, 20)).toBe(down);
 });

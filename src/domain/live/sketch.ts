@@ -48,3 +48,14 @@ export function withRoomForLabels<T extends Point>(points: T[], frame: Frame, li
   }
   return labelled;
 }
+
+/** Beside a place on a line that runs across the frame, a label would cover the line. */
+export function clearOfLine<T extends Point>(points: T[], frame: Frame, gapPx: number): T[] {
+  const [across, down] = [extent(points.map(({ x }) => x)), extent(points.map(({ y }) => y))];
+  if (across.span < 2 * down.span) return points;
+  return points.map((point) => ({
+    ...point,
+    x: point.x + (point.x < frame.width / 2 ? -gapPx : gapPx),
+    y: point.y + (point.y < down.middle ? -gapPx : gapPx),
+  }));
+}
