@@ -143,7 +143,7 @@ describe('one client', () => {
       provider.nowMs += MINUTE_MS / 5;
       return proxy.get(`${firstLook(index)}?auto=1`, { from });
     });
-    await inTurn(90, (index) => {
+    await inTurn(130, (index) => {
       provider.nowMs += MINUTE_MS / 5;
       return proxy.get(firstLook(100 + index));
     });
