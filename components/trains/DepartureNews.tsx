@@ -11,16 +11,17 @@ import type { Wording } from '@/src/wording/wording';
 const COUNTDOWN_MAX_MIN = 3 * 60;
 
 function whenItLeaves(
-  { state, departsMs, expectedMs, delayMin, disruption }: Departure,
+  { state, dueMs, expectedMs, delayMin }: Departure,
   { t, duration }: Wording,
   nowMs: number,
 ) {
   if (state === 'departed') return t('trains_departed');
   if (state === 'atPlatform') return t('board_at_platform');
-  const inMin = Math.ceil(((expectedMs ?? departsMs) - nowMs) / MINUTE_MS);
+  const leavesMs = expectedMs ?? dueMs;
+  if (state === 'cancelled' || leavesMs === null) return null;
+  const inMin = Math.ceil((leavesMs - nowMs) / MINUTE_MS);
   const span = { duration: duration(Math.abs(inMin)) };
-  const isPutOff = expectedMs === null && disruption?.rescheduledTo;
-  if (state === 'cancelled' || isPutOff || inMin > COUNTDOWN_MAX_MIN) return null;
+  if (inMin > COUNTDOWN_MAX_MIN) return null;
   if (inMin <= 0) return t(inMin === 0 ? 'board_due_now' : 'board_overdue', span);
   return t(delayMin === null ? 'board_due_in' : 'board_expected_in', span);
 }

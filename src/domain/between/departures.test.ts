@@ -117,6 +117,29 @@ test.each([
     { listed: listed('rescheduled', { rescheduledTo: istInstant(at('19:00')) }) },
     { state: 'ahead', expectedMs: null },
   ],
+  [
+    'a late start from an origin far up the line',
+    '17:00',
+    {
+      listed: listed('rescheduled', {
+        rescheduledTo: istInstant(at('12:00')),
+        rescheduledByMin: 300,
+      }),
+    },
+    { state: 'ahead', expectedMs: at('22:00') },
+  ],
+  [
+    'a short postponement that is long over',
+    '09:00',
+    { listed: listed('rescheduled', { rescheduledByMin: 30 }) },
+    { state: 'pastDue', expectedMs: at('09:30') },
+  ],
+  [
+    'a start put off with no new time',
+    '17:00',
+    { listed: listed('rescheduled') },
+    { state: 'ahead', dueMs: null, expectedMs: null },
+  ],
 ])('at 18:00, a train with %s', (_, departs, news, expected) => {
   expect(standing(departs, news)).toMatchObject(expected);
 });

@@ -17,6 +17,8 @@ export interface TimedTrain {
 export interface Departure extends TimedTrain {
   /** `pastDue`: its time has gone by, and nothing says whether it has left. */
   state: 'ahead' | 'atPlatform' | 'pastDue' | 'departed' | 'cancelled';
+  /** The timetabled time, moved by any rescheduling. Null if that is by an unknown amount. */
+  dueMs: number | null;
   /** Null when it is known not to keep its time, and the new one is not known. */
   expectedMs: number | null;
   delayMin: number | null;
@@ -42,10 +44,17 @@ export function timedTrain(train: ListedTrain, date: string): TimedTrain {
 export const isDueSoon = ({ departsMs }: TimedTrain, nowMs: number) =>
   Math.abs(departsMs - nowMs) <= SOON_MS;
 
-export const disruptionOfTrain = (
-  { number, startDate }: ListedTrain,
-  find: DepartureNews['findDisruption'],
-) => listedDisruption(startDate ? find({ trainNumber: number, startDate }) : null);
+const listingOf = ({ number, startDate }: ListedTrain, find: DepartureNews['findDisruption']) =>
+  startDate ? find({ trainNumber: number, startDate }) : null;
+
+export const disruptionOfTrain = (train: ListedTrain, find: DepartureNews['findDisruption']) =>
+  listedDisruption(listingOf(train, find));
+
+/** A rescheduled run's new time is its origin's. Only its delay says when it is due further on. */
+function dueMsOf(departsMs: number, listed: DisruptedRun | null) {
+  if (!listed?.kinds.includes('rescheduled')) return departsMs;
+  return listed.rescheduledByMin ? departsMs + listed.rescheduledByMin * MINUTE_MS : null;
+}
 
 /** The board's word on this departure. A train can call twice, and two of its runs can be listed. */
 function callOnBoard(
@@ -74,12 +83,13 @@ export function departureOf(
   nowMs: number,
 ): Departure {
   const { train, departsMs } = timed;
-  const disruption = disruptionOfTrain(train, findDisruption);
+  const listed = listingOf(train, findDisruption);
+  const disruption = listedDisruption(listed);
+  const dueMs = dueMsOf(departsMs, listed);
   const call = board && isLiveBoard(board, nowMs) ? callOnBoard(timed, board) : null;
   const entry = call === 'departed' ? null : call;
   const delayMin = entry && standingDelayMin(entry, nowMs);
   const forecastMs = entry && delayMin !== null ? Date.parse(entry.expDep ?? entry.expTime) : null;
-  const restartsMs = disruption?.rescheduledTo ? Date.parse(disruption.rescheduledTo) : null;
   const isAwaited = entry !== null && entry.delayMin !== null;
 
   function state(): Departure['state'] {
@@ -88,15 +98,14 @@ export function departureOf(
     if (isCalledOff || entry?.state === 'cancelled') return 'cancelled';
     if (call === 'departed') return 'departed';
     if (entry?.state === 'atPlatform') return 'atPlatform';
-    return isAwaited || Math.max(departsMs, restartsMs ?? 0) + MINUTE_MS > nowMs
-      ? 'ahead'
-      : 'pastDue';
+    return isAwaited || dueMs === null || dueMs + MINUTE_MS > nowMs ? 'ahead' : 'pastDue';
   }
 
   return {
     ...timed,
     state: state(),
-    expectedMs: forecastMs ?? (restartsMs === null && !isAwaited ? departsMs : null),
+    dueMs,
+    expectedMs: forecastMs ?? (isAwaited ? null : dueMs),
     delayMin:
       entry && forecastMs !== null ? minutesBetween(scheduledLeavingMs(entry), forecastMs) : null,
     platform: entry?.platform ?? null,
