@@ -34,12 +34,20 @@ test('changeMin holds for every change, to or from a local too', () => {
   const arrival = (changeMin) => ask({ ...question, changeMin }).journeys[0].legs.at(-1).arrives;
   expect(arrival(280)).toBe('2027-01-14T07:50:00+05:30');
   expect(arrival(281)).toBe('2027-01-15T07:50:00+05:30');
+  expect(arrival('281')).toBe('2027-01-15T07:50:00+05:30');
+});
+
+test('a mistyped code is named, so that it is not taken for a day without trains', () => {
+  expect(ask({ from: 'SBX', to: 'MAS', date: '2027-01-11' })).toMatchObject({
+    journeys: [],
+    unknownCodes: ['SBX'],
+  });
 });
 
 test.each([
   [{ train: '1269', date: '2027-01-11' }, 'train: A train number has exactly 5 digits.'],
   [{ from: 'SBC', to: 'MAS', date: '01/02/2027' }, 'date: The date does not exist'],
-  [{ from: 'SBC', to: 'MAS', date: '2027-01-11', changeMin: -5 }, 'changeMin: '],
+  [{ from: 'SBC', to: 'MAS', date: '2027-01-11', changeMin: -5 }, 'changeMin: Give minutes'],
   [{ from: 'SBC', date: '2027-01-11' }, 'to: '],
   [null, 'expected object'],
 ])('%j is refused with its cause', (question, message) => {

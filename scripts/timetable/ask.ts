@@ -8,16 +8,22 @@ import { DAY_MIN, istInstant, istMoment, MINUTE_MS } from '@/src/domain/time';
 import { timetableBetween, type TimetabledTrain } from '@/src/domain/timetable/between';
 import type { Timetable } from '@/src/domain/timetable/file';
 import { timetableSchedule } from '@/src/domain/timetable/schedule';
+import { stationIndex } from '@/src/domain/timetable/stations';
+import { plainText } from '@/src/domain/typedText';
 
 const trainQuestion = z.object({
   train: z.coerce.string().pipe(trainNumberInput),
   date: dateInput,
 });
+const changeMinInput = z.preprocess(
+  (given) => (typeof given === 'string' && given.trim() ? Number(plainText(given)) : given),
+  z.number(`Give minutes, from 0 to ${DAY_MIN}.`).min(0).max(DAY_MIN),
+);
 const journeyQuestion = z.object({
   from: currentStationInput,
   to: currentStationInput,
   date: dateInput,
-  changeMin: z.number().min(0).max(DAY_MIN).nullish(),
+  changeMin: changeMinInput.nullish(),
 });
 
 function answerTrain(timetable: Timetable, { train, date }: z.infer<typeof trainQuestion>) {
@@ -53,6 +59,7 @@ export function answerJourneys(
     ].map((legs) => ({ legs })),
     nextDate,
     nearby,
+    unknownCodes: [search.from, search.to].filter((code) => stationIndex(timetable, code) === null),
   };
 }
 

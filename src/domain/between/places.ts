@@ -36,12 +36,12 @@ const MAX_TEXT_LENGTH = 160;
 const MAX_UNDIVIDED_WORDS = 6;
 
 const LEAD_IN = /^(?:(?:trains?|from|between)\s+)+/i;
-const TAIL = /(?:\s+(?:trains?|tak|ki|तक|की|के|लिए|जाने|वाली|ट्रेन|ट्रेनें|गाड़ी))+$/i;
-const DIVIDER = /\s+(?:to|se|and|से)\s+|\s*(?:->|→|>)\s*/i;
+const TAIL = /(?:\s+(?:trains?|today|tak|ki|तक|की|के|लिए|जाने|वाली|ट्रेन|ट्रेनें|गाड़ी))+$/i;
+const DIVIDER = /\s+(?:to|se|and|से|टू)\s+|\s*(?:->|→|>)\s*/i;
 
 /** With no "to" between them, each place must be written in full or as its code. */
 function undividedPlaces(text: string, search: StationSearch) {
-  const words = text.split(/[\s,-]+/);
+  const words = text.split(/[\s,/-]+/);
   if (words.length > MAX_UNDIVIDED_WORDS || words.length < 2) return undefined;
   if (search(text).some((station) => isCalled(station, text))) return undefined;
   const isPlace = (part: string) => {
