@@ -1,8 +1,12 @@
+import { StyleSheet } from 'react-native';
 import { DisruptionBadge } from '@/components/shared/DisruptionBadge';
 import { Phrases } from '@/components/shared/Phrases';
 import { SplitCard } from '@/components/shared/SplitCard';
+import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/spacing';
 import { useDisruptions } from '@/hooks/useDisruptions';
+import { usePalette } from '@/hooks/usePalette';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import { disruptionOfTrain } from '@/src/domain/between/departures';
@@ -27,11 +31,10 @@ export function JourneyCard({ journey, asked, nowMs, onPress }: Props) {
   const { t, time, duration } = useWording();
   const nameOf = useStationName();
   const findDisruption = useDisruptions();
-  const { legs, changes, merits, departsMs, arrivesMs } = journey;
+  const { line } = usePalette();
+  const { legs, changes, merits, isRoundabout, departsMs, arrivesMs } = journey;
   const trains = legs.map(({ train }) => train);
   const reasons = merits.map((merit) => t(MERIT_KEYS[merit]));
-  const isAsAsked = trains[0]?.fromCode === asked.from && trains.at(-1)?.toCode === asked.to;
-  if (reasons.length === 0 && isAsAsked) reasons.push(t('journeys_as_asked'));
 
   return (
     <SplitCard
@@ -41,6 +44,11 @@ export function JourneyCard({ journey, asked, nowMs, onPress }: Props) {
       look={departsMs < nowMs ? 'pale' : 'dark'}
       onPress={onPress}
     >
+      {isRoundabout && (
+        <Text variant="caption" weight="semibold" tone="quiet">
+          {t('journeys_as_asked')}
+        </Text>
+      )}
       {reasons.length > 0 && (
         <Text variant="caption" weight="semibold" tone="good">
           {reasons.join(' · ')}
@@ -55,14 +63,16 @@ export function JourneyCard({ journey, asked, nowMs, onPress }: Props) {
           crossing && after && nameOf(after.fromCode, after.fromName),
         ];
         return (
-          <Phrases key={index} isSpread>
-            <Text variant="caption">{stations.filter(Boolean).join(' → ')}</Text>
-            <Text variant="caption" tone={isAtNight ? 'warning' : 'quiet'}>
-              {t(isAtNight ? 'journeys_wait_at_night' : 'journeys_wait', {
-                duration: duration(waitMin),
-              })}
-            </Text>
-          </Phrases>
+          <Column key={index} style={[styles.change, { borderTopColor: line }]}>
+            <Phrases>
+              <Text variant="caption">{stations.filter(Boolean).join(' → ')}</Text>
+              <Text variant="caption" tone={isAtNight ? 'warning' : 'quiet'} style={styles.wait}>
+                {t(isAtNight ? 'journeys_wait_at_night' : 'journeys_wait', {
+                  duration: duration(waitMin),
+                })}
+              </Text>
+            </Phrases>
+          </Column>
         );
       })}
       {trains.map((train) => {
@@ -81,3 +91,8 @@ export function JourneyCard({ journey, asked, nowMs, onPress }: Props) {
     </SplitCard>
   );
 }
+
+const styles = StyleSheet.create({
+  change: { marginTop: space.xs, paddingTop: space.xs, borderTopWidth: 1 },
+  wait: { marginLeft: 'auto' },
+});

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -21,14 +23,26 @@ interface Props {
 
 export function Journeys({ journeys, asked, hasDirectTrains, nowMs, onOpen }: Props) {
   const { t } = useWording();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = journeys?.filter(({ isRoundabout }) => showsAll || !isRoundabout);
+  const showAll = shown?.length !== journeys?.length && (
+    <Button
+      variant="secondary"
+      label={t('journeys_show_roundabout', { from: asked.from, to: asked.to })}
+      onPress={() => setShowsAll(true)}
+    />
+  );
+  const hasCards = shown?.length !== 0;
+  if (hasDirectTrains && !hasCards) return showAll;
+
   return (
     <Column testID="journeys" gap="sm">
       <Row wrap justify="space-between">
         <SectionTitle>{t(hasDirectTrains ? 'journeys_title' : 'journeys_no_direct')}</SectionTitle>
-        <ChangeTimeChoice />
+        {hasCards && <ChangeTimeChoice />}
       </Row>
       <Column>
-        {journeys?.map((journey, index) => (
+        {shown?.map((journey, index) => (
           <JourneyCard
             key={index}
             journey={journey}
@@ -38,9 +52,12 @@ export function Journeys({ journeys, asked, hasDirectTrains, nowMs, onOpen }: Pr
           />
         )) ?? <Skeleton heights={LOADING_CARDS} />}
       </Column>
-      <Text variant="caption" tone="quiet" align="center">
-        {t('journeys_footnote')}
-      </Text>
+      {hasCards && (
+        <Text variant="caption" tone="quiet" align="center">
+          {t('journeys_footnote')}
+        </Text>
+      )}
+      {showAll}
     </Column>
   );
 }

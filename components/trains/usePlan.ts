@@ -1,5 +1,6 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import { useDisruptedRuns } from '@/hooks/useDisruptions';
 import { useTimetable } from '@/hooks/useTimetable';
 import { hasPosition } from '@/src/domain/geo';
 import { changeTimesFor } from '@/src/domain/planner/changeTimes';
@@ -20,10 +21,14 @@ function positionOf(code: string) {
 export function usePlan(search: BetweenSearch, presentMs: number) {
   const timetable = useTimetable();
   const { changeMin } = useStore(changeTimeStore);
+  const disrupted = useDisruptedRuns(timetable !== null) ?? [];
   const question = {
     ...search,
     change: changeTimesFor(changeMin),
     notBeforeMs: search.date === istDate(presentMs) ? presentMs : undefined,
+    cancelled: disrupted
+      .filter(({ kinds }) => kinds.includes('cancelled'))
+      .map(({ trainNumber, startDate }) => ({ trainNumber, startDate })),
   };
   const { data, isFetching } = useQuery({
     queryKey: ['plan', timetable?.edition.id, question],
@@ -31,6 +36,7 @@ export function usePlan(search: BetweenSearch, presentMs: number) {
       ? ({ signal }) => finishInSlices(planJourneys(timetable, { ...question, positionOf }), signal)
       : skipToken,
     staleTime: Infinity,
+    placeholderData: keepPreviousData,
     throwOnError: true,
   });
   return { plan: data ?? null, isPlanning: isFetching };

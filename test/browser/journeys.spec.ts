@@ -45,7 +45,9 @@ test.describe('on the whole timetable', () => {
     await page.goto('/trains?from=CSMT&to=MMCT');
     await expect(page.getByText(/^These stations are 3\.\d km apart/)).toBeVisible();
     await expect(page.getByText(/^No direct train/)).toBeVisible();
-    await expect(page.getByTestId('train')).toHaveCount(0);
+    await expect(page.getByTestId(/^(train|journey)$/)).toHaveCount(0);
+    await press(page, 'Show a roundabout way from CSMT to MMCT');
+    await expect(journeys(page).first()).toContainText('Dadar');
   });
 });
 
@@ -139,5 +141,13 @@ test.describe('with a key and a timetable', () => {
     await expect(mail).toContainText('22:40');
     await expect(page.getByTestId('timetable-notice')).toHaveCount(0);
     expect(await mail.boundingBox()).toEqual(place);
+  });
+
+  test('a journey goes round a cancelled run', async ({ page, provider }) => {
+    const cancelled = { trainNumber: '13098', startDate: '2027-01-13', primaryType: 'CANCELLED' };
+    provider.answer(/between/, wireTrainList([]));
+    provider.answer(/exceptions/, wireTrainList([cancelled]));
+    await page.goto('/trains?from=MYS&to=GAYA&date=2027-01-11');
+    await expect(journeys(page)).toContainText('13:40 +3');
   });
 });

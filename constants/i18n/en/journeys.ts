@@ -34,5 +34,6 @@ export const journeys = {
   journeys_later_as_soon: 'Leaving on {date} gets you there just as soon.',
 
   journeys_none_left: 'No journey with changes is left today either.',
+  journeys_show_roundabout: 'Show a roundabout way from {from} to {to}',
   journeys_as_asked: 'The stations that you chose',
 };

@@ -1,13 +1,21 @@
 import { haversineKm, type Position } from '../geo';
-import { directRides } from '../timetable/between';
+import { DAY_MIN } from '../time';
 import { dateOfDay } from '../timetable/calendar';
-import { endsOf, type Ends } from '../timetable/ends';
+import { endsOf, type End, type Ends } from '../timetable/ends';
 import type { Timetable } from '../timetable/file';
+import { dayOffsetOf } from '../timetable/ride';
 import { stationAt, stationCount, stationIndex } from '../timetable/stations';
-import { firstTrains, type Context } from './departures';
+import {
+  departsMin,
+  directTrains,
+  endsMin,
+  firstTrains,
+  type Context,
+  type Stretch,
+} from './departures';
+import { optionsBetween } from './options';
 import { searchJourneys } from './search';
 import type { Steps } from './steps';
-import { DAY_MIN } from '../time';
 
 export interface NearbyStation {
   /** The end of the search that it can stand in for. */
@@ -19,6 +27,8 @@ export interface NearbyStation {
 }
 
 const DAYS_AHEAD = 28;
+/** With less waiting than this, a later day so seldom catches up that it is not searched. */
+const LONG_WAIT_MIN = 18 * 60;
 const NEARBY = { maxKm: 60, tried: 5, offered: 2 };
 const STATIONS_PER_STEP = 100;
 
@@ -29,8 +39,7 @@ function* hasWay(
   fromMin: number,
   failed = new Set<number>(),
 ): Steps<boolean> {
-  const direct = directRides(context.network.timetable, ends, context.day);
-  if (direct.some(({ from }) => from.departureMin % DAY_MIN >= fromMin)) return true;
+  if (directTrains(context, ends, fromMin).length > 0) return true;
   yield;
 
   const untried = firstTrains(context, ends.from, fromMin).filter(({ halt }) => !failed.has(halt));
@@ -47,6 +56,41 @@ export function* nextDateThatWorks(context: Context, ends: Ends): Steps<string |
     if (yield* hasWay({ ...context, day }, ends, 0, failed)) return dateOfDay(day);
   }
   return null;
+}
+
+/** The day on which a later train of the journey could be boarded at the origin itself, or 0. */
+function dayOfCallAtOrigin({ network }: Context, rides: readonly Stretch[], origin: End) {
+  let days = 0;
+  for (const { toHalt, runDay } of rides.slice(1)) {
+    for (let halt = network.firstHalts[network.haltTrips[toHalt]!]!; halt < toHalt; halt++) {
+      if (!origin.includes(network.haltStations[halt]!)) continue;
+      days = Math.max(days, dayOffsetOf(departsMin(network, { halt, runDay })));
+    }
+  }
+  return days;
+}
+
+/** The last day on which one could set out and still arrive as soon as by these rides. */
+export function* laterDateAsSoon(
+  context: Context,
+  ends: Ends,
+  rides: readonly Stretch[],
+): Steps<string | null> {
+  const { network, day } = context;
+  const arrivalMin = endsMin(network, rides.at(-1)!);
+  const ridingMin = rides.reduce(
+    (sum, ride) => sum + endsMin(network, ride) - departsMin(network, ride),
+    0,
+  );
+  const waitsLong = arrivalMin - departsMin(network, rides[0]!) - ridingMin >= LONG_WAIT_MIN;
+  const sureDays = dayOfCallAtOrigin(context, rides, ends.from);
+
+  for (let days = waitsLong ? dayOffsetOf(arrivalMin) : 0; days > sureDays; days--) {
+    const byMin = arrivalMin - days * DAY_MIN;
+    const options = yield* optionsBetween({ ...context, day: day + days }, ends, 0, byMin + 1);
+    if (options.some(({ arrivesMin }) => arrivesMin <= byMin)) return dateOfDay(day + days);
+  }
+  return sureDays > 0 ? dateOfDay(day + sureDays) : null;
 }
 
 /** Nearest first, and each busier than all before it: a further, quieter halt is no help. */

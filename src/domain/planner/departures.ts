@@ -1,6 +1,7 @@
 import { DAY_MIN } from '../time';
+import { directRides } from '../timetable/between';
 import { startsOnDay } from '../timetable/calendar';
-import type { End } from '../timetable/ends';
+import type { End, Ends } from '../timetable/ends';
 import type { ChangeTimes } from './changeTimes';
 import type { Network } from './network';
 
@@ -27,6 +28,9 @@ export const departsMin = ({ departureMins }: Network, { halt, runDay }: Call) =
 
 export const arrivesMin = ({ arrivalMins }: Network, { halt, runDay }: Call) =>
   runDay * DAY_MIN + arrivalMins[halt]!;
+
+export const endsMin = (network: Network, { toHalt, runDay }: Stretch) =>
+  arrivesMin(network, { halt: toHalt, runDay });
 
 /** One past the last halt of this halt's trip. */
 export const endOfTrip = ({ firstHalts, haltTrips }: Network, halt: number) =>
@@ -92,6 +96,14 @@ export function haltsAtEnd(network: Network, end: End, use: 'board' | 'alight'):
   }
   return halts;
 }
+
+/** The rides with no change that leave on the search's day, from `fromMin` on. */
+export const directTrains = ({ network, day }: Context, ends: Ends, fromMin: number) =>
+  directRides(network.timetable, ends, day).filter(
+    ({ trip, from, startDay }) =>
+      from.departureMin % DAY_MIN >= fromMin &&
+      startsOnDay(network.calendars[trip.index]!, startDay),
+  );
 
 /** The trains that leave an end on the search's day, from `fromMin` on. */
 export function firstTrains(context: Context, end: End, fromMin: number): Call[] {

@@ -6,8 +6,8 @@ import { haltsOf, tripAt } from '../timetable/trips';
 import type { Merit } from './choose';
 import { crossingBetween, type Crossing } from './crossings';
 import {
-  arrivesMin,
   departsMin,
+  endsMin,
   haltsAtEnd,
   haltsLeaving,
   nextRunDay,
@@ -40,6 +40,8 @@ export interface PlannedJourney {
   arrivesMs: number;
   durationMin: number;
   merits: Merit[];
+  /** Between exactly the stations asked for, where the road or another of the city's stations does better. */
+  isRoundabout: boolean;
 }
 
 const NIGHT = { fromMin: 23 * 60, lengthMin: 6 * 60 };
@@ -49,9 +51,6 @@ function touchesNight(fromMin: number, toMin: number) {
   const sinceNightfallMin = (fromMin + DAY_MIN - NIGHT.fromMin) % DAY_MIN;
   return sinceNightfallMin < NIGHT.lengthMin || sinceNightfallMin + toMin - fromMin > DAY_MIN;
 }
-
-const endsMin = ({ network }: Context, { toHalt, runDay }: Stretch) =>
-  arrivesMin(network, { halt: toHalt, runDay });
 
 function legOf(context: Context, ride: Stretch): Leg {
   const { timetable, haltTrips, firstHalts } = context.network;
@@ -67,7 +66,7 @@ function legOf(context: Context, ride: Stretch): Leg {
       startDay: context.day + ride.runDay,
     }),
     departsMs: midnightMs + departsMin(context.network, ride) * MINUTE_MS,
-    arrivesMs: midnightMs + endsMin(context, ride) * MINUTE_MS,
+    arrivesMs: midnightMs + endsMin(context.network, ride) * MINUTE_MS,
   };
 }
 
@@ -94,7 +93,7 @@ function nextRideAfter(context: Context, missed: Stretch, destination: End): Str
 
 function changeBetween(context: Context, ride: Stretch, onward: Stretch, onwardEnd: End): Change {
   const { haltStations, crossings } = context.network;
-  const [fromMin, toMin] = [endsMin(context, ride), departsMin(context.network, onward)];
+  const [fromMin, toMin] = [endsMin(context.network, ride), departsMin(context.network, onward)];
   const fallback = nextRideAfter(context, onward, onwardEnd);
   return {
     waitMin: toMin - fromMin,
@@ -104,12 +103,7 @@ function changeBetween(context: Context, ride: Stretch, onward: Stretch, onwardE
   };
 }
 
-export function plannedJourney(
-  context: Context,
-  rides: readonly Stretch[],
-  destination: End,
-  merits: Merit[],
-): PlannedJourney {
+export function timedJourney(context: Context, rides: readonly Stretch[], destination: End) {
   const legs = rides.map((ride) => legOf(context, ride));
   const changes = rides.slice(1).map((onward, index) => {
     const isLast = onward === rides.at(-1);
@@ -123,6 +117,5 @@ export function plannedJourney(
     departsMs,
     arrivesMs,
     durationMin: (arrivesMs - departsMs) / MINUTE_MS,
-    merits,
   };
 }

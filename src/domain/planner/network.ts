@@ -1,8 +1,9 @@
+import type { Run } from '../run/run';
 import { DAY_MIN } from '../time';
-import type { Calendar } from '../timetable/calendar';
+import { dayNumber, type Calendar } from '../timetable/calendar';
 import { perTimetable, type Timetable } from '../timetable/file';
 import { stationCount } from '../timetable/stations';
-import { haltsOf, isLocalType, tripAt, tripCount } from '../timetable/trips';
+import { haltsOf, isLocalType, tripAt, tripCount, tripsOf } from '../timetable/trips';
 import { crossingsOf, type Crossings } from './crossings';
 import type { Steps } from './steps';
 
@@ -115,4 +116,21 @@ export function* networkOf(timetable: Timetable): Steps<Network> {
     else yield;
   }
   return build.network;
+}
+
+export function* withoutRuns(network: Network, runs: readonly Run[]): Steps<Network> {
+  const calendars = network.calendars.slice();
+  for (const { trainNumber, startDate } of runs) {
+    const day = dayNumber(startDate);
+    for (const { index } of tripsOf(network.timetable, trainNumber)) {
+      const calendar = calendars[index]!;
+      calendars[index] = {
+        ...calendar,
+        addedDays: calendar.addedDays.filter((added) => added !== day),
+        removedDays: [...calendar.removedDays, day],
+      };
+    }
+    yield;
+  }
+  return { ...network, calendars };
 }

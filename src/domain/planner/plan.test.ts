@@ -172,6 +172,62 @@ test('says when leaving on a later day gets there as soon', () => {
   expect(plan(trains, 'MYS', 'MAS').nextDate).toBe('2027-01-13');
 });
 
+test('spares a wait of days for a weekly train, by naming the day to take the feeder', () => {
+  const trains = [
+    { number: '16001', halts: 'MYS 20:00, SBC 23:00' },
+    { number: '16002', days: 'Fri', halts: 'SBC 09:00, MAS 15:00' },
+  ];
+  expect(plan(trains, 'MYS', 'MAS').nextDate).toBe('2027-01-14');
+  expect(plan(trains, 'MYS', 'MAS', { date: '2027-01-14' }).nextDate).toBeNull();
+});
+
+describe('a cancelled run', () => {
+  const trains = [
+    { number: '16001', halts: 'MYS 06:00, MAS 14:00' },
+    { number: '12001', halts: 'MYS 06:00, SBC 08:00' },
+    { number: '12002', halts: 'PUNE 20:00, SBC 34:00, MAS 39:00' },
+    { number: '12003', halts: 'SBC 11:00, MAS 16:00' },
+    { number: '12004', halts: 'SBC 12:00, MAS 17:00' },
+  ];
+  const run = (trainNumber, startDate = MONDAY) => ({ trainNumber, startDate });
+  const without = (...cancelled) => plan(trains, 'MYS', 'MAS', { cancelled });
+
+  test('of the direct train brings out the journeys that it beat', () => {
+    expect(routesOf(without(run('16001', '2027-01-12'), run('99999')))).toEqual([]);
+    expect(routesOf(without(run('16001')))).toEqual(['MYS 12001 SBC, SBC 12002 MAS']);
+  });
+
+  test('is neither a leg nor the train to fall back on', () => {
+    const found = without(run('16001'), run('12002', '2027-01-10'), run('12004'));
+    expect(routesOf(found)).toEqual(['MYS 12001 SBC, SBC 12003 MAS']);
+    expect(when(found.journeys[0].changes[0].ifMissed.departsMs)).toBe('2027-01-12 10:00');
+  });
+});
+
+test('a feeder to another of the city’s stations is roundabout, and comes last', () => {
+  const found = plan(
+    [
+      { number: '64001', halts: 'NDLS 04:00, NZM 04:15' },
+      { number: '12002', halts: 'NZM 08:00, KOTA 12:00' },
+      { number: '12003', halts: 'KOTA 15:00, BPL 22:00' },
+    ],
+    'NDLS',
+    'BPL',
+  );
+  expect(found.journeys).toMatchObject([
+    { legs: { length: 2 }, isRoundabout: false, merits: ['soonest', 'shortest'] },
+    { legs: { length: 3 }, isRoundabout: true, merits: [] },
+  ]);
+});
+
+test('trains round by Dadar are roundabout where the road is quicker', () => {
+  const trains = [
+    { number: '12001', halts: 'CSMT 06:00, DR 06:10' },
+    { number: '12002', halts: 'DDR 09:40, MMCT 10:00' },
+  ];
+  expect(plan(trains, 'CSMT', 'MMCT').journeys).toMatchObject([{ isRoundabout: true, merits: [] }]);
+});
+
 test('offers a nearby station from which the day works, also for one that it does not know', () => {
   const trains = [
     { number: '16001', halts: 'SUR 08:00, PUNE 12:00' },
