@@ -41,6 +41,22 @@ export const test = base.extend({
       past: page.getByTestId('past-alarm'),
       tap,
       moveTo: (km) => context.setGeolocation(southOfKota(km)),
+      /** Resolves once the page knows of it, so that no last position is still on its way. */
+      async loseLocation() {
+        await context.setGeolocation(null);
+        const isLost = () =>
+          page.evaluate(
+            () =>
+              new Promise((resolve) =>
+                navigator.geolocation.getCurrentPosition(
+                  () => resolve(false),
+                  () => resolve(true),
+                  { timeout: 500 },
+                ),
+              ),
+          );
+        await expect.poll(isLost).toBe(true);
+      },
       expectSound: () => expect.poll(isSounding).toBe(true),
       expectSilence: () => expect.poll(isSounding).toBe(false),
       fillDisk: () =>

@@ -91,12 +91,11 @@ test('a cancelled run stays a warning, and no time is promised', async ({ alarm,
 test('after a ring by time the successor is shown, and one tap ends it', async ({
   alarm,
   clock,
-  context,
   page,
 }) => {
   await alarm.arm();
   await expect(alarm.active).toContainText('40 km');
-  await context.setGeolocation(null);
+  await alarm.loseLocation();
   await clock.forward(20 * MINUTE_MS);
   await alarm.tap('Dismiss');
   await expect(page.getByTestId('successor')).toContainText('Still watching for Kota Jn');

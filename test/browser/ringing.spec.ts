@@ -1,15 +1,15 @@
 import { HOUR_MS, MINUTE_MS } from '@/src/domain/time';
 import { expect, southOfKota, test } from './alarmFixtures';
 import { doubleTextSize } from './largeText';
+import { checkPnr } from './pnrSteps';
 
 test('with no location it gets the traveller up, and rings again if that proves early', async ({
   alarm,
   clock,
-  context,
 }) => {
   await alarm.arm();
   await expect(alarm.active).toContainText('Location checked just now');
-  await context.setGeolocation(null);
+  await alarm.loseLocation();
   await clock.forward(9 * MINUTE_MS);
   await expect(alarm.active).toContainText(/No location since 13:1\d.*rings by time at 13:2\d/);
 
@@ -28,6 +28,21 @@ test('with no location it gets the traveller up, and rings again if that proves 
   await expect(alarm.ringing).toContainText('Kota Jn is coming up');
 });
 
+test.describe('at home, 2 km from Thiruvananthapuram', () => {
+  test.use({ geolocation: { latitude: 8.505, longitude: 76.952, accuracy: 10 } });
+
+  test('an alarm from the ticket back is silent until boarding', async ({ alarm, clock, page }) => {
+    await checkPnr(page, '4000000001');
+    await alarm.tap(/Set alarm/);
+    await alarm.tap('Save alarm');
+    await expect(alarm.active).toContainText(/not ring before.*22:00/);
+    await clock.forward(8 * HOUR_MS);
+    await page.reload();
+    await expect(alarm.active).toContainText(/Armed.*not ring before.*22:00/);
+    await expect(alarm.ringing).toBeHidden();
+  });
+});
+
 for (const language of ['en', 'hi']) {
   test.describe(`at 200% text on a small phone, in ${language}`, () => {
     test.use({
@@ -39,14 +54,13 @@ for (const language of ['en', 'hi']) {
     test('the longest reason is in view, above all three buttons', async ({
       alarm,
       clock,
-      context,
       page,
     }) => {
       await doubleTextSize(page);
       await page.goto('/alarm/new?station=KOTA');
       await alarm.tap(/^(Save alarm|अलार्म सहेजें)$/);
       await expect(alarm.active).toContainText('300');
-      await context.setGeolocation(null);
+      await alarm.loseLocation();
       await clock.forward(2.6 * HOUR_MS);
 
       await expect(alarm.ringing.getByRole('alert').first()).toBeInViewport({ ratio: 1 });
