@@ -20,9 +20,10 @@ export const proxyClient: RailClient = {
     const sample = mode === 'timetable' && world === 'sample' ? '1' : undefined;
     const params = { ...request.params, sample };
     const response = await http.request({ ...request, params, validateStatus: null });
-    if (world === 'real' && response.data?.sample) {
+    const isRailData = response.data?.fetchedAt !== undefined;
+    if (isRailData && Boolean(response.data.sample) !== (world === 'sample')) {
       await refreshService();
-      throw new Error('The proxy has changed to sample data.');
+      throw new Error('The proxy has restarted, and this reply is of the other world.');
     }
     return response;
   },

@@ -7,6 +7,8 @@ test.use({ world: 'timetable', feed: 'small' });
 
 const SAMPLE_LABEL = ['Sample data', { exact: true }];
 const goHome = (page) => page.getByRole('tab', { name: 'Home' }).click();
+const storedKeys = async (page, pattern) =>
+  (await page.evaluate(() => Object.keys(localStorage))).filter((key) => pattern.test(key));
 
 test('one tap leads to the samples and one back, and a real alarm rings among them', async ({
   page,
@@ -73,7 +75,7 @@ test.describe('after an upgrade from release 1 with no key', () => {
   });
 });
 
-test('a proxy that restarts on sample data puts none of it in the real world', async ({
+test('a proxy that restarts with or without its key puts nothing in the wrong world', async ({
   page,
   alarm,
   timetable,
@@ -86,14 +88,23 @@ test('a proxy that restarts on sample data puts none of it in the real world', a
   await page.goto(`${before.url}/pnr`);
   await page.getByRole('textbox', { name: /^PNR/ }).fill('2000000012');
 
-  await before.close().then(keyed.close);
+  await before.close();
   const port = Number(new URL(before.url).port);
   const after = await serve({ ...options, port, env: { SAMPLE_DATA: '1' } });
   await alarm.tap('Check PNR');
   await expect(page.getByText('WL 12').first()).toBeVisible();
-  const keys = await page.evaluate(() => Object.keys(localStorage));
-  expect(keys.filter((key) => /^seeti\/v1\/(cache|recents)/.test(key))).toEqual([]);
+  expect(await storedKeys(page, /^seeti\/v1\/(cache|recents)/)).toEqual([]);
   await alarm.tap('Back to real trains');
   await expect(page.getByText('A PNR check needs a rail data key')).toBeVisible();
+
+  await alarm.tap('Try sample data');
+  await expect(page.getByText(...SAMPLE_LABEL).last()).toBeVisible();
+  await page.goto(`${before.url}/pnr`, { waitUntil: 'networkidle' });
+  await page.getByRole('textbox', { name: /^PNR/ }).fill('2000000002');
   await after.close();
+  const withKeyAgain = await serve({ ...options, port, env });
+  await alarm.tap('Check PNR');
+  await page.getByRole('switch', { name: 'Save on Home' }).click();
+  await expect.poll(() => storedKeys(page, /pnrs/)).toEqual(['seeti/v1/pnrs/2000000002']);
+  await withKeyAgain.close().then(keyed.close);
 });
