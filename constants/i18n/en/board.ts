@@ -36,7 +36,7 @@ export const board = {
   board_whole_day: 'See the whole day',
   board_earlier: 'Due in the last 2 hours',
   board_legend_timetabled:
-    'The timetable can’t tell delays or platforms. Check them at the station.',
+    'The timetable has no delays or platforms, and lacks most specials and Mumbai’s locals. Check at the station.',
   board_none_timetabled: 'No train is timetabled in the next 2 hours',
   board_none_timetabled_hint: 'The timetable lacks some special trains and locals.',
 };

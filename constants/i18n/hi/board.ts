@@ -37,7 +37,8 @@ export const board: typeof english = {
   board_none_to: 'अगले 2 घंटे में {station} की कोई ट्रेन नहीं',
   board_whole_day: 'पूरे दिन की ट्रेनें देखें',
   board_earlier: 'पिछले 2 घंटे की ट्रेनें',
-  board_legend_timetabled: 'समय-सारणी से देरी और प्लेटफ़ॉर्म का पता नहीं चलता। स्टेशन पर देख लें।',
+  board_legend_timetabled:
+    'समय-सारणी में देरी, प्लेटफ़ॉर्म, ज़्यादातर स्पेशल और मुंबई लोकल नहीं हैं। स्टेशन पर देख लें।',
   board_none_timetabled: 'समय-सारणी में अगले 2 घंटे कोई ट्रेन नहीं',
   board_none_timetabled_hint: 'कुछ स्पेशल और लोकल ट्रेनें समय-सारणी में नहीं हैं।',
 };
