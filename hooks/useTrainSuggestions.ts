@@ -1,14 +1,14 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { isNumeric, trainNumberIn } from '@/src/domain/stations/trainNumber';
 import { recentsStore } from '@/src/stores/recents';
-import type { NamedTrain } from '@/src/stores/trainNames';
+import { prepareTrainSearch, type NamedTrain } from '@/src/stores/trainNames';
 import type { Choice, Suggestions } from './suggestions';
 import { useDirectory } from './useDirectory';
 import { useNotFoundHint } from './useNotFoundHint';
 import { useIsSampleWorld } from './useService';
 import { useStationName } from './useStationName';
-import { useTimetableStatus } from './useTimetable';
+import { useTimetable, useTimetableStatus } from './useTimetable';
 import { useTrainNames } from './useTrainNames';
 import { useWording } from './useWording';
 
@@ -19,6 +19,8 @@ export function useTrainSuggestions(text: string): Suggestions {
   const { t } = useWording();
   const { recents } = useStore(recentsStore);
   const { isLoading } = useDirectory();
+  const timetable = useTimetable();
+  useEffect(() => prepareTrainSearch(timetable), [timetable]);
   const timetableStatus = useTimetableStatus();
   const notFoundHint = useNotFoundHint();
   const isSample = useIsSampleWorld();

@@ -5,9 +5,11 @@ import { PasteButton } from '@/components/shared/PasteButton';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useTimetable } from '@/hooks/useTimetable';
 import { useWording } from '@/hooks/useWording';
 import { pnrsIn, readPnr, TRAIN_DIGITS, withoutMessage } from '@/src/domain/pnr/readPnr';
 import type { Search } from '@/src/domain/records/search';
+import { prepareTrainSearch } from '@/src/stores/trainNames';
 import { NameResults, PnrResults } from './SearchResults';
 
 interface Props {
@@ -18,6 +20,7 @@ interface Props {
 
 export function SearchBox({ onOpen, children }: Props) {
   const { t } = useWording();
+  const timetable = useTimetable();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const bestRef = useRef<Search | undefined>(null);
@@ -74,6 +77,7 @@ export function SearchBox({ onOpen, children }: Props) {
         enterKeyHint="search"
         value={text}
         error={error}
+        onFocus={() => prepareTrainSearch(timetable)}
         onChangeText={change}
         onSubmitEditing={submit}
         accessory={<PasteButton onPaste={change} />}

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { Choice } from '@/hooks/suggestions';
+import { useNotFoundHint } from '@/hooks/useNotFoundHint';
 import { useStationSuggestions } from '@/hooks/useStationSuggestions';
 import { useTrainSuggestions } from '@/hooks/useTrainSuggestions';
 import { useWording } from '@/hooks/useWording';
@@ -21,6 +22,8 @@ import { SearchRoutes } from './SearchRoutes';
 /** Few enough that the second kind of result still shows above the keyboard. */
 const LEADING_COUNT = 3;
 const FOLLOWING_COUNT = 8;
+/** A station search ignores these, so `chennai mail` finds Chennai's stations too. */
+const TRAIN_WORD = / (exp|express|mail|superfast|एक्सप्रेस|मेल)( |$)/i;
 
 interface Props {
   onOpen: (search: Search) => void;
@@ -61,6 +64,7 @@ export function NameResults({
   onOpen,
 }: Props & { text: string; bestRef: Ref<Search | undefined> }) {
   const { t } = useWording();
+  const notFoundHint = useNotFoundHint();
   const trains = {
     ...useTrainSuggestions(text),
     title: t('home_trains'),
@@ -76,6 +80,7 @@ export function NameResults({
   const choicesOf = ({ sections }: typeof trains) => sections.flatMap(({ choices }) => choices);
   const meansTrain =
     trainNumberIn(text) !== null ||
+    TRAIN_WORD.test(text) ||
     (spellsOut(choicesOf(trains)[0], text) && !spellsOut(stations.best, text));
   const groups = (meansTrain ? [trains, stations] : [stations, trains]).filter(
     (group) => choicesOf(group).length > 0,
@@ -87,7 +92,8 @@ export function NameResults({
 
   if (pairs.length + groups.length === 0) {
     if (trains.whenEmpty === 'loading') return <Skeleton heights={[64, 64]} />;
-    return <EmptyState icon={SearchX} title={t('home_no_match')} hint={t('home_no_match_hint')} />;
+    const hint = [notFoundHint, t('home_no_match_hint')].filter(Boolean).join(' ');
+    return <EmptyState icon={SearchX} title={t('home_no_match')} hint={hint} />;
   }
   const lists = groups.map((group) => {
     const { title, searchFor } = group;

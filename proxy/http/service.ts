@@ -5,6 +5,7 @@ import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyInstance } from 'fastify';
 import type { Service } from '@/src/domain/records/service';
 import { isWholeTimetable, openTimetable } from '@/src/domain/timetable/file';
+import { FORMAT_VERSION } from '@/src/domain/timetable/layout';
 
 const ENCODERS = {
   // Only 11 is much smaller, and it takes seconds.
@@ -34,7 +35,7 @@ function addTimetableRoute(app: FastifyInstance, bytes: Uint8Array) {
     if (encoding !== 'identity') reply.header('content-encoding', encoding);
     return reply.type('application/octet-stream').send(body);
   });
-  return { id, publishedOn, byteLength: bytes.length };
+  return { id, publishedOn, byteLength: bytes.length, format: FORMAT_VERSION };
 }
 
 /** Tells the app what this proxy has, and serves its timetable if it has one. */

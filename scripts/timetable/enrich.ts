@@ -1,4 +1,5 @@
 import type { Row } from '@/src/domain/stations/packedRows';
+import { cityName } from '@/src/domain/timetable/cities';
 import type { About } from '@/src/domain/timetable/layout';
 import { isLocalType } from '@/src/domain/timetable/trips';
 import { readStarterStations } from '../stations/table';
@@ -47,7 +48,17 @@ export function enrich(feed: MergedFeed, report: Report): Contents {
   );
   for (const [code, { name }] of main) names.get(code)?.unshift(plainName(name));
 
-  const trips = namedTrips(feed.trips, names);
+  // Of a station's other names, those of one word are its city's: Goa, Vizag, Calcutta.
+  const cityNames = new Map(
+    [...names.keys()].map((code) => [
+      code,
+      [cityName(code) ?? '', ...(main.get(code)?.otherNames ?? [])].filter((name) =>
+        /^[A-Za-z]+$/.test(name),
+      ),
+    ]),
+  );
+
+  const trips = namedTrips(feed.trips, names, cityNames);
   const served = busiestFirst(trips).map((code) => feed.stations.get(code)!);
   const links = linksOf(trips);
   const positions = trustedPositions(served, links, (code) => main.get(code)?.position ?? null);

@@ -38,6 +38,8 @@ export interface MergedTrip extends Omit<FeedTrip, 'service'> {
 
 export interface NamedTrip extends MergedTrip {
   type: TrainType;
+  /** For the search only. */
+  otherNames: string[];
 }
 
 /** What the editions say together. */

@@ -80,7 +80,11 @@ export function pack(contents: Contents): Uint8Array {
     return counted(way.slice(1).map((code, index) => turns.get(linkBetween(way[index]!, code))!));
   }
 
-  const words = commonestFirst(trips.flatMap(({ name }) => name.split(' ')));
+  const otherNameWords = trips.map(({ otherNames }) => otherNames.join(' | ').match(/\S+/g) ?? []);
+  const words = commonestFirst([
+    ...trips.flatMap(({ name }) => name.split(' ')),
+    ...otherNameWords.flat(),
+  ]);
   const calendarKeys = trips.map(({ calendar }) => calendarRecord(calendar).join());
   const distinctCalendars = commonestFirst(calendarKeys);
   const [wordIndex, calendarIndex] = [placesOf(words), placesOf(distinctCalendars)];
@@ -110,6 +114,9 @@ export function pack(contents: Contents): Uint8Array {
   const passed = linksByStation.map((links) => varintBytes(links.flatMap(passedRecord)));
   const calls = callers.map((own) => varintBytes(callsRecord([...own])));
   const tripRecords = trips.map((trip, index) => varintBytes(tripRecord(trip, index)));
+  const otherNames = otherNameWords.map((own) =>
+    varintBytes(own.map((word) => wordIndex.get(word)!)),
+  );
   const calendars = distinctCalendars.map((key) => varintBytes(key.split(',').map(Number)));
 
   return joinSections({
@@ -127,6 +134,8 @@ export function pack(contents: Contents): Uint8Array {
     tripNumbers: trips.map(({ number }) => Number(number)),
     tripStarts: gapsOf(tripRecords),
     trips: tripRecords.flat(),
+    otherNameStarts: gapsOf(otherNames),
+    otherNames: otherNames.flat(),
     calendarStarts: gapsOf(calendars),
     calendars: calendars.flat(),
     words: Buffer.from(words.join(' ')),

@@ -40,21 +40,28 @@ const KINDS = Object.entries({
   Special: 'SPL?(ECIAL)?|TOD',
 }).map(([word, pattern]) => ({ word, pattern: new RegExp(`\\b(${pattern})\\b`, 'g') }));
 
-/** Well-known names that are cut too short for a search to find. */
+/** Well-known names that are misspelt, or cut too short for a search to find. */
 const FULL_WORDS: Record<string, string> = {
   AK: 'AUGUST KRANTI',
   AP: 'ANDHRA PRADESH',
+  ARCHNA: 'ARCHANA',
+  BRAHMPUTRA: 'BRAHMAPUTRA',
   CG: 'CHHATTISGARH',
   CHAMPRN: 'CHAMPARAN',
+  CHATTISGARH: 'CHHATTISGARH',
+  COROMANDAL: 'COROMANDEL',
   GUJRAT: 'GUJARAT',
   KARNTK: 'KARNATAKA',
   KERLA: 'KERALA',
+  MANGLADWEEP: 'MANGALA LAKSHADWEEP',
   MHRST: 'MAHARASHTRA',
+  NILAGIRI: 'NILGIRI',
   PORVOTR: 'POORVOTTAR',
   RJSTHN: 'RAJASTHAN',
   SAMPOORAN: 'SAMPOORNA KRANTI',
   SATYGRH: 'SATYAGRAHA',
   SHKTI: 'SHAKTI',
+  SWARAN: 'SWARNA',
   SWRAN: 'SWARNA',
   SWTANTRTA: 'SWATANTRATA',
   TAMILNADU: 'TAMIL NADU',

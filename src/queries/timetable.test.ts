@@ -1,5 +1,6 @@
 import { importFeeds } from '@/scripts/timetable/importFeeds';
 import { openTimetable } from '@/src/domain/timetable/file';
+import { FORMAT_VERSION } from '@/src/domain/timetable/layout';
 import { feedTables, zipOf } from '@/test/timetable/gtfs';
 import { SMALL_FEED } from '@/test/timetable/smallFeed';
 
@@ -35,7 +36,7 @@ const published = (publishedOn) =>
 const [MAY, AUGUST, JANUARY] = ['20260530', '20260830', '20270105'].map(published);
 
 /** Starts the app afresh on the same files, with `served` on the proxy. */
-async function start({ served, world = 'real' } = {}) {
+async function start({ served, world = 'real', format = FORMAT_VERSION } = {}) {
   jest.resetModules();
   const app = {
     ...jest.requireActual('@/src/api/service'),
@@ -43,7 +44,9 @@ async function start({ served, world = 'real' } = {}) {
     ...jest.requireActual('@/src/stores/stationLists'),
     ...jest.requireActual('./timetable'),
   };
-  const timetable = served ? { ...openTimetable(served).edition, byteLength: served.length } : null;
+  const timetable = served
+    ? { ...openTimetable(served).edition, byteLength: served.length, format }
+    : null;
   app.serviceStore.setState({ timetable, world });
   await app.updateTimetable();
   return { ...app, month: () => app.timetableStore.getState().timetable?.edition.month };
@@ -72,6 +75,11 @@ test('a newer one replaces it, and is there at the next start with no download',
   expect((await start({ served: JANUARY })).month()).toBe('2027-01');
   expect((await start({ served: JANUARY })).month()).toBe('2027-01');
   expect(mockDownload).toHaveBeenCalledTimes(1);
+});
+
+test('a newer one in a format that this release cannot read is not downloaded', async () => {
+  expect((await start({ served: JANUARY, format: FORMAT_VERSION + 1 })).month()).toBe('2026-08');
+  expect(mockDownload).not.toHaveBeenCalled();
 });
 
 test('a release with a newer file outranks an earlier download', async () => {

@@ -10,6 +10,7 @@ import {
 } from '@/src/device/timetableFile';
 import { nameList } from '@/src/domain/stations/nameList';
 import { isWholeTimetable, openTimetable, type Timetable } from '@/src/domain/timetable/file';
+import { FORMAT_VERSION } from '@/src/domain/timetable/layout';
 import { timetableStationRows } from '@/src/domain/timetable/names';
 import { stationsStore } from '@/src/stores/stationLists';
 
@@ -28,7 +29,9 @@ const open = (read: () => Promise<Uint8Array | undefined>) =>
 
 function wantedDownload(inUse = timetableStore.getState().timetable?.edition) {
   const { timetable: served } = serviceStore.getState();
-  const offer = newest([served && { ...served, url: '/v1/timetable' }, siteTimetable()]);
+  // A proxy of another release may serve a file that this one cannot read.
+  const readable = served?.format === FORMAT_VERSION ? { ...served, url: '/v1/timetable' } : null;
+  const offer = newest([readable, siteTimetable()]);
   if (!offer || isSampleWorld()) return null;
   return !inUse || (offer.id !== inUse.id && offer.publishedOn >= inUse.publishedOn) ? offer : null;
 }

@@ -142,7 +142,7 @@ describeWith('../shared')('the all-India timetable', () => {
   });
 
   test('Vande Bharats with different ends have different names, and no name is cut short', () => {
-    const rows = trainRows(MONDAY).map(({ names }) => names);
+    const rows = trainRows(MONDAY).map(({ names }) => names.slice(0, 3));
     const vandeBharats = rows.filter(([name]) => name.includes('Vande Bharat'));
     expect(vandeBharats.length).toBeGreaterThan(150);
     expect(new Set(vandeBharats.map(([name]) => name)).size).toBe(

@@ -16,6 +16,6 @@ export const serviceSchema = z.object({
    * `sample`: it invents all its data.
    */
   mode: z.enum(['provider', 'timetable', 'sample']),
-  timetable: timetableOfferSchema.nullable(),
+  timetable: timetableOfferSchema.extend({ format: z.int().optional() }).nullable(),
 });
 export type Service = z.infer<typeof serviceSchema>;

@@ -52,5 +52,8 @@ export const CITY_STATIONS = Object.values(CITIES).map((codes) => codes.split(' 
 export const cityStations = (code: string): readonly string[] =>
   CITY_STATIONS.find((codes) => codes.includes(code)) ?? [code];
 
+export const cityName = (code: string): string | undefined =>
+  Object.keys(CITIES)[CITY_STATIONS.findIndex((codes) => codes.includes(code))];
+
 export const isSameCity = (code: string, otherCode: string) =>
   cityStations(code).includes(otherCode);

@@ -3,7 +3,7 @@
 /** "SETT", read as a little-endian word. */
 export const MAGIC = 0x54544553;
 /** Raise it with any change of layout or meaning: an app refuses a version that it does not know. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 export const MAX_TIMETABLE_BYTES = 1_500_000;
 
 export const WORD_BYTES = 4;
@@ -28,6 +28,8 @@ export const SECTIONS = {
   tripNumbers: Uint32Array,
   tripStarts: Uint16Array,
   trips: Uint8Array,
+  otherNameStarts: Uint16Array,
+  otherNames: Uint8Array,
   calendarStarts: Uint16Array,
   calendars: Uint8Array,
   words: Uint8Array,

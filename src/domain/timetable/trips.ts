@@ -64,6 +64,16 @@ export function trainNameOf(timetable: Timetable, trip: Trip): string {
   return trip.nameWords.map((word) => words[word]).join(' ');
 }
 
+/** What else a search finds the train by, divided by `|`. */
+export function otherNamesOf(timetable: Timetable, trip: Trip): string {
+  const { otherNames, otherNameStarts } = timetable.sections;
+  const record = recordAt(otherNames, otherNameStarts, trip.index);
+  const words = allWords(timetable);
+  const own: string[] = [];
+  while (record.at < record.end) own.push(words[readNumber(record)]!);
+  return own.join(' ');
+}
+
 export function haltsOf({ sections }: Timetable, trip: Trip): Halt[] {
   const { trips, tripStarts, linkStarts, linkTargets, linkKm } = sections;
   const record = { bytes: trips, at: trip.haltsAt, end: tripStarts[trip.index + 1]! };
