@@ -65,7 +65,7 @@ function callWords({ standing, context: { wording } }: Props) {
   return dotted(
     wording.t(isToCome && delayMin ? 'trip_expected' : `trip_time_${end}`, { time }),
     nightBefore(wording, atMs),
-    isToCome && !isUsualPlatform && platformWords(wording, stop),
+    isToCome && standing.isNear && !isUsualPlatform && platformWords(wording, stop),
   );
 }
 

@@ -9,14 +9,18 @@ import { space } from '@/constants/spacing';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import { DAY_MS, daysBetween, istDate, minutesBetween } from '@/src/domain/time';
-import type { Standing } from '@/src/domain/trip/standing';
-import { ownEnd } from '@/src/domain/trip/trip';
+import { isAwaited, type Standing } from '@/src/domain/trip/standing';
 import { dotted } from '@/src/wording/ticketWording';
 import { nightBefore, platformWords } from '@/src/wording/tripWording';
 import type { Wording } from '@/src/wording/wording';
 
 /** Any larger, and "Thiruvananthapuram" breaks in two. */
 const NAME_MAX_SCALE = 1.2;
+const LETTER_PX = 15;
+
+/** A name wraps beside its time, and pushes the time down only for a word that would not fit. */
+const leastWidthOf = (name: string) =>
+  LETTER_PX * Math.max(...name.split(' ').map(({ length }) => length));
 
 function countdown({ t, duration }: Wording, day: string, atMs: number | null, nowMs: number) {
   if (atMs !== null && atMs - nowMs < DAY_MS) {
@@ -47,10 +51,10 @@ export function NextStop({ standing, nowMs }: { standing: Standing; nowMs: numbe
   const { ride } = trip;
   const stop = standing[leadingEnd];
   const { atMs, delayMin } = stop;
+  const name = stationName(stop.code, stop.name);
   const day = atMs === null ? ride.boardingDate : istDate(atMs);
-  const isToCome = stage === 'upcoming' || stage === 'underWay';
-  const isAwaited = !setback && isToCome && leadingEnd === ownEnd(trip);
-  const wait = isAwaited && countdown(wording, day, atMs, nowMs);
+  const isToCome = isAwaited(standing);
+  const wait = isToCome && countdown(wording, day, atMs, nowMs);
   const basis = !setback && atMs !== null && basisKey(standing);
 
   return (
@@ -82,9 +86,9 @@ export function NextStop({ standing, nowMs }: { standing: Standing; nowMs: numbe
           <Text
             variant={setback ? 'label' : 'title'}
             maxFontSizeMultiplier={setback ? undefined : NAME_MAX_SCALE}
-            style={styles.lead}
+            style={[styles.lead, { flexBasis: leastWidthOf(name) }]}
           >
-            {stationName(stop.code, stop.name)}
+            {name}
           </Text>
           {atMs !== null && (
             <Text
@@ -110,7 +114,7 @@ export function NextStop({ standing, nowMs }: { standing: Standing; nowMs: numbe
             {dotted(
               basis && t(basis),
               day !== istDate(nowMs) && wording.date(day),
-              isAwaited && atMs !== null && nightBefore(wording, atMs),
+              isToCome && atMs !== null && nightBefore(wording, atMs),
             )}
           </Text>
         </Row>

@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { BookingReminderButton } from '@/components/shared/BookingReminderButton';
 import { ConnectionNotice } from '@/components/shared/ConnectionNotice';
 import { DataNotices } from '@/components/shared/DataNotices';
 import { DisruptionNotice } from '@/components/shared/DisruptionNotice';
@@ -19,6 +20,7 @@ import { useStandings } from '@/hooks/useStandings';
 import { useWording } from '@/hooks/useWording';
 import type { Ticket } from '@/src/domain/records/pnr';
 import { connectionsOf } from '@/src/domain/trip/connections';
+import { openingToBook } from '@/src/domain/trip/reminders';
 import { standingOf } from '@/src/domain/trip/standing';
 import type { Trip } from '@/src/domain/trip/trip';
 import { tripsStore } from '@/src/stores/trips';
@@ -62,6 +64,8 @@ export function TripView({ trip: base, result, onBack, onOpen, onCheckPnr }: Pro
 
   const shown = ticket ? { ...result, data: ticket, error: isGone ? null : result.error } : live;
   const both = { ...shown, refresh: () => [result, live].forEach(({ refresh }) => refresh()) };
+  const isUnreserved = route.data?.train.classes?.length === 0;
+  const opening = isUnreserved ? null : openingToBook(standing, nowMs);
   // On the platform, where the coach stands matters more than these.
   const choices = isSaved && <TripChoices key="choices" {...{ standing, canWatch }} />;
 
@@ -110,6 +114,7 @@ export function TripView({ trip: base, result, onBack, onOpen, onCheckPnr }: Pro
       {moreActions.map((action) => (
         <Button key={action.label} variant="secondary" {...action} />
       ))}
+      {opening && <BookingReminderButton {...opening} />}
       <HelplineCard standing={standing} />
       <QueueCard standing={standing} nowMs={nowMs} />
       {!standing.isNear && choices}

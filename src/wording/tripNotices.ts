@@ -137,7 +137,7 @@ export function bookingNotice(
       booking.trainNumber,
       routeWords(booking, context),
       date(booking.date),
-      booking.classCode,
+      booking.classCode || (booking.quota === 'TQ' && t('trip_notice_tatkal_classes')),
     ),
     link: linkTo('/seats', seatParams(booking)),
   };

@@ -152,6 +152,23 @@ test('someone meeting a pinned train sees its arrival, and gets an alarm by its 
   await expectLink(page, '/alarm/new', { station: 'KOTA', date: '2027-01-07', meeting: '1' });
 });
 
+test('a journey with no ticket yet offers a reminder for booking, and later for Tatkal', async ({
+  page,
+  seedStorage,
+  clock,
+}) => {
+  const ends = { fromCode: 'RTM', fromName: null, toCode: 'NDLS', toName: null };
+  const ride = { trainNumber: '12951', trainName: null, boardingDate: '2027-03-10', ...ends };
+  await seedStorage({ 'pins/12951-2027-03-10-RTM-NDLS': { ride } });
+  await page.goto('/journeys/12951-2027-03-10-RTM-NDLS');
+  // Both count from 9 March, when the train leaves Mumbai.
+  const general = await downloadedBy(page, button(page, 'Remind me when booking opens'));
+  expect(general).toMatch(/DTSTART:20270108T022000Z.*Booking opens at 08:00/s);
+  await clock.forward(24 * HOUR_MS);
+  const tatkal = await downloadedBy(page, button(page, 'Remind me when Tatkal opens'));
+  expect(tatkal).toMatch(/DTSTART:20270308T042000Z.*AC classes first/s);
+});
+
 test('a double tap removes one journey, and Undo brings back all that were removed', async ({
   page,
   seedStorage,

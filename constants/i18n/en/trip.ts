@@ -86,6 +86,7 @@ export const trip = {
 
   trip_notice_GN: 'Booking opens at {time}',
   trip_notice_TQ: 'Tatkal opens at {time}',
+  trip_notice_tatkal_classes: 'AC classes first, the others an hour later',
   trip_notice_leave: 'Time to leave for {station}',
   trip_notice_leaves: 'Leaves {station} {when}',
   trip_notice_arrives: 'Reaches {station} {when}',

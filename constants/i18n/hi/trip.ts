@@ -85,6 +85,7 @@ export const trip: typeof english = {
 
   trip_notice_GN: 'बुकिंग {time} पर खुलेगी',
   trip_notice_TQ: 'तत्काल {time} पर खुलेगा',
+  trip_notice_tatkal_classes: 'पहले एसी श्रेणियाँ, बाक़ी एक घंटे बाद',
   trip_notice_leave: '{station} के लिए निकलने का समय',
   trip_notice_leaves: '{station} से प्रस्थान {when}',
   trip_notice_arrives: '{station} पर आगमन {when}',

@@ -45,15 +45,29 @@ export const seatParams = ({ trainNumber, fromCode, toCode, date, classCode, quo
   ...(classCode && { class: classCode }),
 });
 
-/** Tatkal on the same train is a waitlisted party's second chance. */
-export function tatkalFallback({ trip, isAhead }: Standing): BookingReminder | null {
-  const { ticket, ride, leg } = trip;
-  const isWaiting = ticket && berthSeekers(ticket).some(({ kind }) => kind === 'waitlisted');
-  if (!isAhead || !isWaiting || !ticket.classCode || !leg) return null;
-  const { classCode } = ticket;
-  const booking = bookingSchema.parse({ ...ride, date: ride.boardingDate, classCode, quota: 'TQ' });
+function openingFor(
+  { trip: { ride, leg }, isAhead }: Standing,
+  quota: Booking['quota'],
+  classCode = '',
+): BookingReminder | null {
+  if (!isAhead || !leg) return null;
+  const booking = bookingSchema.parse({ ...ride, date: ride.boardingDate, classCode, quota });
   const dayOffset = daysBetween(leg.startDate, ride.boardingDate);
   return hasQuota(booking) ? { booking, opensAtMs: bookingOpensMs(booking, { dayOffset }) } : null;
+}
+
+/** Tatkal on the same train is a waitlisted party's second chance. */
+export function tatkalFallback(standing: Standing) {
+  const { ticket } = standing.trip;
+  const isWaiting = ticket && berthSeekers(ticket).some(({ kind }) => kind === 'waitlisted');
+  return isWaiting && ticket.classCode ? openingFor(standing, 'TQ', ticket.classCode) : null;
+}
+
+/** The next sale for a journey that has no ticket yet. With no class, Tatkal's is the earlier one. */
+export function openingToBook(standing: Standing, nowMs: number) {
+  if (standing.trip.ticket || standing.trip.role === 'meeting') return null;
+  const general = openingFor(standing, 'GN');
+  return general && general.opensAtMs > nowMs ? general : openingFor(standing, 'TQ');
 }
 
 /** When to leave for the station. Null when there is no train to catch or meet. */
