@@ -51,6 +51,7 @@ export function About() {
       </Sheet>
       <Sheet visible={openSheet === 'credits'} title={t('settings_credits')} onClose={close}>
         <Text>{t('settings_credit_live')}</Text>
+        <Text>{t('settings_credit_timetable')}</Text>
         <Text>{t('stations_credit')}</Text>
         <Text>{t('settings_credit_metro')}</Text>
         <Button

@@ -37,6 +37,8 @@ export const settings = {
   settings_credits: 'Data credits',
   settings_credits_hint: 'RailRadar, OpenStreetMap and others',
   settings_credit_live: 'Live status, PNRs, seats, fares and timetables come from RailRadar.',
+  settings_credit_timetable:
+    'The timetable is that of Indian Railways, compiled by P. Radha Krishna.',
   settings_credit_metro:
     'Metro lines and stations © OpenStreetMap contributors (ODbL), with © 2025 Vonter and the Overture Maps Foundation.',
   settings_credit_licence: 'OpenStreetMap’s licence',

@@ -37,6 +37,7 @@ export const settings: typeof english = {
   settings_credits: 'डेटा के स्रोत',
   settings_credits_hint: 'RailRadar, OpenStreetMap और अन्य',
   settings_credit_live: 'लाइव स्थिति, PNR, सीटें, किराये और समय-सारणी RailRadar से आते हैं।',
+  settings_credit_timetable: 'समय-सारणी भारतीय रेल की है, जिसे पी. राधा कृष्ण ने संकलित किया है।',
   settings_credit_metro:
     'मेट्रो लाइनें और स्टेशन © OpenStreetMap contributors (ODbL), साथ में © 2025 Vonter और Overture Maps Foundation।',
   settings_credit_licence: 'OpenStreetMap का लाइसेंस',
