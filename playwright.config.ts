@@ -8,7 +8,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: '75%',
   forbidOnly: true,
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
