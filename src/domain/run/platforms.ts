@@ -18,9 +18,20 @@ export interface Platform {
   former: string | null;
 }
 
+/** From the timetable's and those reported, oldest first. A report with none changes nothing. */
+export function latestPlatform(
+  usual: string | null,
+  reports: readonly (string | null | undefined)[],
+): Platform | null {
+  const reported = reports.findLast(Boolean);
+  const number = reported ?? usual;
+  const former = [usual, ...reports].findLast((each) => each && each !== number) ?? null;
+  return number ? { number, isUsual: !reported, former } : null;
+}
+
 const logKey = (stop: LiveStop) => `${stop.stationCode} ${stop.schArr ?? stop.schDep}`;
 
-/** Gives the same log back when nothing is new. A platform that goes missing is not a change. */
+/** Gives the same log back when nothing is new. */
 export function withPlatforms(log: PlatformLog, stops: readonly LiveStop[]): PlatformLog {
   const changes: PlatformLog = {};
   for (const stop of stops) {
@@ -35,22 +46,16 @@ export function withPlatforms(log: PlatformLog, stops: readonly LiveStop[]): Pla
 export function platformsOf(
   stops: readonly LiveStop[],
   timetabled: readonly ScheduleStop[] = [],
-  earlier: PlatformLog = {},
+  log: PlatformLog = {},
 ) {
   const usualStops = byCall(timetabled);
-  const log = withPlatforms(earlier, stops);
   const platforms = new Map<LiveStop, Platform>();
   for (const [call, stop] of byCall(stops)) {
     const usual = usualStops.get(call)?.platform ?? null;
-    const reported = log[logKey(stop)];
-    const number = reported?.platform ?? usual;
-    if (number === null || stop.progress === 'skipped') continue;
-    const former = reported?.changedFrom ?? (usual === number ? null : usual);
-    platforms.set(stop, {
-      number,
-      isUsual: !reported,
-      former: stop.progress === 'passed' ? null : former,
-    });
+    const logged = log[logKey(stop)];
+    const platform = latestPlatform(usual, [logged?.changedFrom, logged?.platform, stop.platform]);
+    if (!platform || stop.progress === 'skipped') continue;
+    platforms.set(stop, stop.progress === 'passed' ? { ...platform, former: null } : platform);
   }
   return platforms;
 }

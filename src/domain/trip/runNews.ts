@@ -5,6 +5,7 @@ import { bestArrival, bestDeparture, type BestTime } from '../run/bestTimes';
 import { disruptionOf, disruptionSchema } from '../run/disruption';
 import { journeyStops } from '../run/journey';
 import { fractionBetween } from '../run/path';
+import { latestPlatform } from '../run/platforms';
 import { kmToGo, seenAtKm } from '../run/progress';
 import { journeyReport, journeyReportSchema } from '../run/state';
 import type { RunStatus } from '../run/status';
@@ -33,19 +34,18 @@ export type RunNews = z.infer<typeof runNewsSchema>;
 
 type Stops = { from: LiveStop; to: LiveStop };
 
-/** A platform that goes missing from a reply has not changed. */
 function stopNews(
   stop: LiveStop,
   time: BestTime | null,
   usualPlatform: string | null,
   before?: StopNews | null,
 ): StopNews {
-  const known = before?.platform ?? usualPlatform;
-  const hasChanged = stop.platform !== null && stop.platform !== known;
+  const reports = [before?.formerPlatform, before?.platform, stop.platform];
+  const latest = latestPlatform(usualPlatform, reports);
   return {
     delayMin: time?.delayMin ?? null,
-    platform: stop.platform ?? before?.platform ?? null,
-    formerPlatform: hasChanged ? known : (before?.formerPlatform ?? null),
+    platform: latest && !latest.isUsual ? latest.number : null,
+    formerPlatform: latest?.former ?? null,
   };
 }
 
