@@ -10,7 +10,7 @@ jest.mock('expo-location', () => ({
 }));
 
 function watchOn({ granted = true, isSwitchedOn = true, speed = 25 }) {
-  const heard = [];
+  const received = [];
   const remove = jest.fn();
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted });
   Location.hasServicesEnabledAsync.mockResolvedValue(isSwitchedOn);
@@ -19,10 +19,10 @@ function watchOn({ granted = true, isSwitchedOn = true, speed = 25 }) {
     return { remove };
   });
   const stop = watchPosition(
-    (fix) => heard.push(fix.speedKmh),
-    (trouble) => heard.push(trouble),
+    (fix) => received.push(fix.speedKmh),
+    (trouble) => received.push(trouble),
   );
-  return { heard, remove, stop };
+  return { received, remove, stop };
 }
 
 test.each([
@@ -30,10 +30,10 @@ test.each([
   [{ speed: -1 }, [null]],
   [{ granted: false }, ['denied']],
   [{ isSwitchedOn: false }, ['unavailable', 90]],
-])('a phone with %j is heard as %j', async (phone, expected) => {
-  const { heard } = watchOn(phone);
+])('a phone with %j reports %j', async (phone, expected) => {
+  const { received } = watchOn(phone);
   await settle();
-  expect(heard).toEqual(expected);
+  expect(received).toEqual(expected);
 });
 
 test('a watch that is stopped before it has started still ends', async () => {

@@ -11,10 +11,10 @@ test('netinfo pings nobody', () => {
 });
 
 test('only a connection known to be down counts as offline', () => {
-  const heard = [];
-  watchConnection((isConnected) => heard.push(isConnected));
+  const received = [];
+  watchConnection((isConnected) => received.push(isConnected));
   const [[report]] = NetInfo.addEventListener.mock.calls;
   for (const isConnected of [true, null, false])
     report({ isConnected, isInternetReachable: false });
-  expect(heard).toEqual([true, true, false]);
+  expect(received).toEqual([true, true, false]);
 });
