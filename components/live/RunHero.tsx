@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DelayBadge } from '@/components/shared/DelayBadge';
 import { DisruptionNotice } from '@/components/shared/DisruptionNotice';
 import { Badge } from '@/components/ui/Badge';
@@ -15,8 +15,10 @@ import { fractionBetween } from '@/src/domain/run/path';
 import { isOnItsWay, trainKm } from '@/src/domain/run/progress';
 import type { Headline } from './headline';
 
-/** Such as Thiruvananthapuram, which cannot wrap. */
-const LONG_WORD = /\S{15}/;
+/** In characters. A longer title takes smaller type. */
+const LONGEST_TITLE = { besideTime: 15, alone: 22 };
+/** Room for Thiruvananthapuram, which cannot wrap. With less, the time moves to the next line. */
+const LONG_TITLE_MIN_PX = 185;
 const TITLE_MAX_SCALE = 1.5;
 
 interface Props {
@@ -36,7 +38,8 @@ function fractionCovered({ status, own: { from, leading } }: ShownRun) {
 export function RunHero({ run, told, disruption, children }: Props) {
   const { status: live, isAwaitingReport } = run;
   const { t, time } = useWording();
-  const hasLongWord = LONG_WORD.test(told.title);
+  const isLong = told.title.length > LONGEST_TITLE[told.time ? 'besideTime' : 'alone'];
+  const titleScale = Math.min(useWindowDimensions().fontScale, TITLE_MAX_SCALE);
   const isWaiting = isAwaitingReport && live.source === 'timetable';
   // A report that needs less room than the timetable did must not pull the list up.
   const [minHeight, setMinHeight] = useState(0);
@@ -67,10 +70,10 @@ export function RunHero({ run, told, disruption, children }: Props) {
           <Text
             role="heading"
             aria-level={2}
-            variant={hasLongWord ? 'heading' : 'title'}
+            variant={isLong ? 'heading' : 'title'}
             tone={live.runState === 'cancelled' ? 'bad' : 'text'}
             maxFontSizeMultiplier={TITLE_MAX_SCALE}
-            style={styles.fill}
+            style={[styles.fill, isLong && { flexBasis: LONG_TITLE_MIN_PX * titleScale }]}
           >
             {told.title}
           </Text>

@@ -3,5 +3,5 @@ import { useDisruptionLook, type DisruptionProps } from './DisruptionBadge';
 
 export function DisruptionNotice(props: DisruptionProps) {
   const look = useDisruptionLook(props);
-  return look && <Notice {...look} />;
+  return look && <Notice {...look} maxFontSizeMultiplier={1.5} />;
 }

@@ -17,6 +17,7 @@ export function SampleNotice({ offersWayBack }: { offersWayBack?: boolean }) {
       status="info"
       title={t('sample_data')}
       detail={t('sample_data_hint')}
+      maxFontSizeMultiplier={1.3}
     >
       {offersWayBack && canLeave && (
         <Tappable onPress={() => void enterWorld('real')} style={styles.wayBack}>

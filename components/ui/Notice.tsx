@@ -14,11 +14,13 @@ interface Props {
   title: string;
   detail?: string;
   status?: Status;
+  /** For one that sits above a screen's answer, which large text must not push out of view. */
+  maxFontSizeMultiplier?: number;
   /** Below the text, such as a button that puts it right. */
   children?: ReactNode;
 }
 
-export function Notice({ icon, title, detail, status = 'neutral', children }: Props) {
+export function Notice({ icon, title, detail, status = 'neutral', children, ...scaling }: Props) {
   return (
     <Column
       role="status"
@@ -28,11 +30,11 @@ export function Notice({ icon, title, detail, status = 'neutral', children }: Pr
       <Row>
         <Icon glyph={icon} size={16} tone={status} />
         <Row fill wrap style={styles.words}>
-          <Text variant="caption" weight="semibold" tone={status}>
+          <Text {...scaling} variant="caption" weight="semibold" tone={status}>
             {title}
           </Text>
           {detail ? (
-            <Text variant="caption" tone={status}>
+            <Text {...scaling} variant="caption" tone={status}>
               {detail}
             </Text>
           ) : null}
