@@ -16,7 +16,7 @@ import { useNow } from './useNow';
 import { useOwnStations } from './useOwnStations';
 import { useRailQuery } from './useRailQuery';
 import { useRunNotes } from './useRunNotes';
-import { useStartDate } from './useStartDate';
+import { useStartDate, useStartDateFromReport } from './useStartDate';
 
 const NO_REPORTS: RunStatus[] = [];
 /** Well short of the age at which a report is called old. */
@@ -52,11 +52,12 @@ export function useJourney(
     gcTime: 0,
   });
 
+  const onChoose = (date: string) => onChange({ date, boards: undefined });
   const { startDate: askedDate, isDeciding } = useStartDate(link, {
     route,
     savedReports: saved,
     nowMs,
-    onChoose: (date) => onChange({ date, boards: undefined }),
+    onChoose,
   });
   const isDueOut = schedule !== null && nowMs >= istMoment(askedDate, schedule.train.departs);
   const isAsking = !isDeciding && (subject === 'report' || isDueOut);
@@ -65,6 +66,7 @@ export function useJourney(
     pollMs: (latest) => (latest && hasEnded(latest) ? false : pollMs),
   });
   const report = result.data ?? saved.find(({ startDate }) => startDate === askedDate) ?? null;
+  useStartDateFromReport(link, report, onChoose);
   // Should the provider answer with another day's run, that run is named as what it is.
   const startDate = report?.startDate ?? askedDate;
   const run = { trainNumber, startDate };

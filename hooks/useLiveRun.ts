@@ -6,6 +6,7 @@ import { leadingReading, readingSpeed } from '@/src/domain/live/ride';
 import { currentSpeed } from '@/src/domain/live/speed';
 import type { LiveStop } from '@/src/domain/records/live';
 import type { PathPoint } from '@/src/domain/records/schedule';
+import { callNearKm } from '@/src/domain/run/calls';
 import { disruptionOf } from '@/src/domain/run/disruption';
 import { journeyStops } from '@/src/domain/run/journey';
 import type { JourneyLink, JourneyParams } from '@/src/domain/run/link';
@@ -48,7 +49,9 @@ function useAlarmOnRun(status: RunStatus | null, isSample: boolean) {
   const isOnRun =
     (alarm.trainNumber ?? trainNumber) === trainNumber &&
     (alarm.run?.startDate ?? startDate) === startDate;
-  const stop = journeyStops(stops, { toCode: alarm.destCode }, status)?.to;
+  const stop = alarm.run?.stopKm
+    ? callNearKm(stops, alarm.destCode, alarm.run.stopKm)
+    : journeyStops(stops, { toCode: alarm.destCode }, status)?.to;
   const isBehind = status.isTracked && stop?.progress === 'passed';
   return isOnRun && stop && !isBehind ? { stop, triggerKm: alarm.triggerKm } : null;
 }
@@ -89,6 +92,8 @@ export function useLiveRun(link: JourneyLink, onChange: (params: JourneyParams) 
     ...paths,
     status,
     own,
+    /** Of the whole run, where `own.state` is of the traveller's part. */
+    stage: status && ownStops(status, {}, nowMs).state.stage,
     disruption: disruptionOf(status),
     platforms: useMemo(
       () => platformsOf(status?.stops ?? [], schedule?.stops, notes.platforms),

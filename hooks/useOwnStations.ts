@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { ScheduleStop } from '@/src/domain/records/schedule';
 import { journeyStops, type Ends } from '@/src/domain/run/journey';
 import type { JourneyParams } from '@/src/domain/run/link';
-import { endsOnRoute } from '@/src/domain/run/ownStops';
+import { changedEnds, endsOnRoute } from '@/src/domain/run/ownStops';
 import { isSameRun, runId, type Run } from '@/src/domain/run/run';
 import { markedJourneys } from '@/src/stores/markedJourneys';
 import { markStops, runNotesStore } from '@/src/stores/runNotes';
@@ -50,10 +50,8 @@ export function useOwnStations(
       toCode: ends.toCode ? null : linked.toCode,
     },
 
-    /** A station that cannot be kept beside the new one is dropped. */
     setEnds(change: Ends) {
-      const both = { ...ends, ...change };
-      const next = journeyStops(stops, both) ? both : change;
+      const next = changedEnds(stops, ends, change);
       setIsEdited(true);
       onChange(paramsOf(next));
       markStops(run, next).catch(reportFailedSave);

@@ -1,5 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { LiveStatus } from '@/src/domain/records/live';
 import type { Schedule } from '@/src/domain/records/schedule';
 import { likeliestRun } from '@/src/domain/run/choice';
 import { journeyBoardingOn } from '@/src/domain/run/journey';
@@ -18,6 +19,13 @@ interface Options {
   savedReports: readonly RunStatus[];
   nowMs: number;
   onChoose: (startDate: string) => void;
+}
+
+function useChoice(startDate: string | undefined, onChoose: Options['onChoose']) {
+  const choose = useEffectEvent(onChoose);
+  useEffect(() => {
+    if (startDate) choose(startDate);
+  }, [startDate]);
 }
 
 /**
@@ -47,10 +55,7 @@ export function useStartDate(link: JourneyLink, { route, savedReports, nowMs, on
   });
 
   const foundDate = boardedDate || found.data?.startDate;
-  const choose = useEffectEvent(onChoose);
-  useEffect(() => {
-    if (foundDate) choose(foundDate);
-  }, [foundDate]);
+  useChoice(foundDate, onChoose);
 
   const knownDate = chosenDate ?? foundDate;
   const guess = clues && likeliestRun(schedule, { ...clues, reports: savedReports }, nowMs);
@@ -60,4 +65,18 @@ export function useStartDate(link: JourneyLink, { route, savedReports, nowMs, on
     startDate: knownDate ?? guess?.startDate ?? boardingDate ?? istDate(nowMs),
     isDeciding: !knownDate && !mayGuess && (schedule !== null || !route.error),
   };
+}
+
+/** Where the route failed to load, any run's report can turn a boarding day into a start date. */
+export function useStartDateFromReport(
+  link: JourneyLink,
+  report: LiveStatus | null,
+  onChoose: Options['onChoose'],
+) {
+  const { startDate, boardingDate } = link;
+  const journey =
+    !startDate && boardingDate && report
+      ? journeyBoardingOn(report.stops, boardingDate, link)
+      : null;
+  useChoice(journey?.startDate, onChoose);
 }

@@ -15,13 +15,15 @@ import type { LiveStop } from '@/src/domain/records/live';
 import { byCall } from '@/src/domain/run/calls';
 import { journeyParams, journeyStops } from '@/src/domain/run/journey';
 import type { JourneyLink, JourneyParams } from '@/src/domain/run/link';
-import { hasEnded, isStillToCall } from '@/src/domain/run/progress';
+import { isStillToCall } from '@/src/domain/run/progress';
+import { isOver } from '@/src/domain/run/state';
 import { alarmParams } from '@/src/domain/trip/alarms';
 import { MapPanel } from './MapPanel';
 import { NoRun } from './NoRun';
 import { RideNotice } from './RideNotice';
 import { RunFooter } from './RunFooter';
 import { RunSummary } from './RunSummary';
+import { routeLine } from './runWords';
 import { shareText } from './shareText';
 import { StopSheet } from './StopSheet';
 import { Timeline } from './Timeline';
@@ -51,13 +53,16 @@ export function RunView({ link, urlOf, ...go }: Props) {
   const { trainNumber, status, result, ends } = run;
   const train = run.schedule?.train;
   const params = journeyParams({ ...run, ...ends });
+  const words = { wording, stationName, nowMs: run.nowMs };
   useRememberSearch(status && { kind: 'live', params }, status?.trainName);
   // The first name stays: the provider's can take more lines or fewer, which would move the screen.
   const [trainName, setTrainName] = useState<string>();
   const givenName = status?.trainName ?? train?.name;
   if (givenName && !trainName) setTrainName(givenName);
 
-  const isToCome = (stop?: LiveStop) => Boolean(status && stop && isStillToCall(status, stop));
+  const canBeRidden = run.stage ? !isOver(run.stage) : train && result.error?.kind !== 'doesNotRun';
+  const isToCome = (stop?: LiveStop) =>
+    Boolean(canBeRidden && status && stop && isStillToCall(status, stop));
 
   /** A stop that this run will not call at again gets an alarm with no train. */
   function setAlarm(stop?: LiveStop) {
@@ -71,16 +76,9 @@ export function RunView({ link, urlOf, ...go }: Props) {
     else go.onSetAlarm({ ...(station && { station }), ...journeyParams(journey) });
   }
 
-  const canBeRidden = status ? !hasEnded(status) : train && result.error?.kind !== 'doesNotRun';
   const frame = {
     title: trainName ?? t('title_live'),
-    subtitle: train
-      ? t('live_route', {
-          train: trainNumber,
-          from: stationName(train.fromCode, train.fromName),
-          to: stationName(train.toCode, train.toName),
-        })
-      : trainNumber,
+    subtitle: train ? routeLine(train, words) : trainNumber,
     onBack: go.onBack,
     pullToRefresh: result,
     footer: (run.onBoard.ride || canBeRidden) && (
@@ -139,9 +137,7 @@ export function RunView({ link, urlOf, ...go }: Props) {
           }
           footer={searchAgain}
           onOpenStop={setOpenCall}
-          onShare={() =>
-            share(shareText(run, urlOf(params), { wording, stationName, nowMs: run.nowMs }))
-          }
+          onShare={() => share(shareText(run, urlOf(params), words))}
           onOpenSchedule={() => go.onOpenSchedule(params)}
         />
       )}
@@ -149,6 +145,7 @@ export function RunView({ link, urlOf, ...go }: Props) {
         <StopSheet
           run={run}
           stop={openStop}
+          isToCome={isToCome(openStop)}
           onSetAlarm={() => setAlarm(openStop)}
           onClose={() => setOpenCall(null)}
         />

@@ -2,13 +2,11 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { StyleSheet } from 'react-native';
 import { CoachOrder } from '@/components/shared/CoachOrder';
 import { DelayBadge } from '@/components/shared/DelayBadge';
-import { OWN_STOP_MARKS } from '@/components/shared/OwnStopBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { Palette } from '@/constants/colors';
 import { radius } from '@/constants/radius';
@@ -18,44 +16,29 @@ import { useStationName } from '@/hooks/useStationName';
 import { useStyles } from '@/hooks/useStyles';
 import { useWording } from '@/hooks/useWording';
 import { bestArrival, bestDeparture } from '@/src/domain/run/bestTimes';
-import { isStillToCall } from '@/src/domain/run/progress';
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
 import { istDate } from '@/src/domain/time';
+import { OwnStopSwitch } from './OwnStopSwitch';
 import { StopAlarmBadge } from './StopAlarmBadge';
 import { joined, platformWords } from './stopWords';
 
 interface Props {
   run: ShownRun;
   stop: LiveStop;
+  isToCome: boolean;
   onSetAlarm: () => void;
   onClose: () => void;
 }
 
-export function StopSheet({ run, stop, onSetAlarm, onClose }: Props) {
-  const { status: live, own } = run;
+export function StopSheet({ run, stop, isToCome, onSetAlarm, onClose }: Props) {
+  const { status: live } = run;
   const wording = useWording();
   const { t, km, duration } = wording;
   const stationName = useStationName();
   const platform = run.platforms.get(stop);
   const isSkipped = stop.progress === 'skipped';
-  const isToCome = isStillToCall(live, stop);
   const coaches =
     isSkipped || stop.coachOrder === null ? undefined : live.coachOrders[stop.coachOrder];
-
-  const mayBe = {
-    from: (isToCome || stop.progress === 'here') && stop.schDep !== null,
-    to: isToCome && stop.schArr !== null,
-  };
-  const ownStopSwitch = (end: 'from' | 'to') =>
-    (mayBe[end] || stop === own[end]) && (
-      <SwitchRow
-        icon={OWN_STOP_MARKS[end].icon}
-        title={t(OWN_STOP_MARKS[end].key)}
-        subtitle={t(end === 'from' ? 'live_boarding_hint' : 'live_my_stop_hint')}
-        value={stop.stationCode === own[end]?.stationCode}
-        onChange={(isOn) => run.setEnds({ [`${end}Code`]: isOn ? stop.stationCode : null })}
-      />
-    );
 
   return (
     <Sheet
@@ -93,8 +76,8 @@ export function StopSheet({ run, stop, onSetAlarm, onClose }: Props) {
         <StopAlarmBadge triggerKm={run.alarmKmAt(stop)} />
       </Row>
       <Column>
-        {ownStopSwitch('from')}
-        {ownStopSwitch('to')}
+        <OwnStopSwitch end="from" run={run} stop={stop} isToCome={isToCome} />
+        <OwnStopSwitch end="to" run={run} stop={stop} isToCome={isToCome} />
       </Column>
       {coaches && (
         <Column gap="sm">

@@ -56,9 +56,13 @@ export function Timeline({ run, header, footer, onOpenStop, ...links }: Props) {
     });
   }, []);
 
+  // Once the last stop's time has gone by, the timetable puts the train nowhere.
+  const isPastDue = !live.isTracked && (run.stage === 'overdue' || run.stage === 'finished');
+
   function lineFor(row: TimelineRow) {
     if (row.kind === 'day') return <DayLine row={row} />;
     if (row.kind === 'place') return <PlaceLine row={row} />;
+    if (row.kind === 'train' && isPastDue) return null;
     if (row.kind === 'train')
       return <TrainLine live={live} fraction={row.fraction} isSeenNow={run.isSeenNow} />;
     return (

@@ -1,6 +1,17 @@
 import type { LiveStatus, LiveStop } from '@/src/domain/records/live';
+import type { TrainSummary } from '@/src/domain/records/train';
 import { lastPassedStop, runPhase, standingStop } from '@/src/domain/run/progress';
 import type { WordingContext } from '@/src/wording/runWording';
+
+/** About what a small phone's title bar holds on one line. */
+const LONGEST_ROUTE_LINE = 36;
+
+export function routeLine(train: TrainSummary, { wording: { t }, stationName }: WordingContext) {
+  const { number, fromCode, fromName, toCode, toName } = train;
+  const line = (from: string, to: string) => t('live_route', { train: number, from, to });
+  const named = line(stationName(fromCode, fromName), stationName(toCode, toName));
+  return named.length > LONGEST_ROUTE_LINE ? line(fromCode, toCode) : named;
+}
 
 export const nameOf = (stop: LiveStop, { stationName }: WordingContext) =>
   stationName(stop.stationCode, stop.stationName);

@@ -10,7 +10,7 @@ export const joined = (...parts: (string | false | null | undefined)[]) =>
 /** Nobody counts in hours beyond a few days. */
 export function longDuration(totalMin: number, { t, duration }: Wording) {
   const days = (totalMin * MINUTE_MS) / DAY_MS;
-  return days < 3 ? duration(totalMin) : t('live_days', { days: Math.round(days) });
+  return days < 3 ? duration(totalMin) : t('duration_days', { count: Math.round(days) });
 }
 
 /** A platform is certain only once the train has been reported at it. */

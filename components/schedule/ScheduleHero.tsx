@@ -25,20 +25,12 @@ interface Props {
 
 /** The train between the traveller's stations, with its run days at the first. */
 export function ScheduleHero({ journey, schedule, platforms }: Props) {
-  const { t } = useWording();
-  const stationName = useStationName();
   const train = journeySummary(schedule, journey.ends) ?? schedule.train;
-  const isFromOrigin = train.fromCode === schedule.train.fromCode;
   return (
     <HeroCard testID="schedule-hero" style={styles.hero}>
       <DisruptionNotice disruption={journey.disruption} ends={journey.ends} />
       <OwnStation journey={journey} platforms={platforms} />
-      <TrainOutline train={train} />
-      {!isFromOrigin && !train.runDays.every(Boolean) && (
-        <Text variant="caption" tone="quiet">
-          {t('schedule_run_days_at', { station: stationName(train.fromCode, train.fromName) })}
-        </Text>
-      )}
+      <TrainOutline train={train} isFromOrigin={train.fromCode === schedule.train.fromCode} />
     </HeroCard>
   );
 }

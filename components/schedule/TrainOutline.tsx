@@ -19,7 +19,13 @@ import { TRAIN_TYPE_KEYS } from '@/components/shared/trainTypeKeys';
 const TIME_TEXT = { variant: 'title', tabular: true, maxFontSizeMultiplier: 1.4 } as const;
 const NAME_MIN_PX = 140;
 
-export function TrainOutline({ train }: { train: TrainSummary }) {
+interface Props {
+  train: TrainSummary;
+  isFromOrigin: boolean;
+}
+
+export function TrainOutline({ train, isFromOrigin }: Props) {
+  const stationName = useStationName();
   const styles = useStyles(makeStyles);
   const { t, clock, duration, km } = useWording();
   const { fontScale } = useWindowDimensions();
@@ -75,6 +81,11 @@ export function TrainOutline({ train }: { train: TrainSummary }) {
         </Row>
       </Column>
       <Row wrap justify="space-between" style={[styles.tight, styles.foot]}>
+        {!isFromOrigin && !train.runDays.every(Boolean) && (
+          <Text variant="caption" tone="quiet" style={styles.wholeLine}>
+            {t('schedule_run_days_at', { station: stationName(train.fromCode, train.fromName) })}
+          </Text>
+        )}
         <RunDays days={train.runDays} />
         <Text variant="caption" tone="quiet">
           {facts.filter(Boolean).join(' · ')}
@@ -119,6 +130,7 @@ const makeStyles = (palette: Palette) =>
     rail: { flex: 1, height: 1, backgroundColor: palette.line },
     arrival: { columnGap: 2, flexShrink: 1 },
     end: { flexGrow: 1, flexShrink: 1 },
+    wholeLine: { width: '100%' },
     days: { flexShrink: 0 },
     foot: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.line },
   });

@@ -20,7 +20,9 @@ function WrongClock({ offsetMs }: { offsetMs: number }) {
   const nowMs = useNow();
   const days = Math.round(Math.abs(offsetMs) / DAY_MS);
   const by =
-    days > 1 ? t('clock_days', { count: days }) : duration(minutesBetween(0, Math.abs(offsetMs)));
+    days > 1
+      ? t('duration_days', { count: days })
+      : duration(minutesBetween(0, Math.abs(offsetMs)));
   return (
     <Notice
       icon={ClockAlert}

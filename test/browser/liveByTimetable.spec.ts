@@ -25,6 +25,44 @@ test.describe('with no key', () => {
     await expect(app.header).toContainText(/At Katpadi.*\d+ min late.*My stopexpected in/);
     await expect(app.byId('train-marker')).toBeVisible();
   });
+
+  test('past its last stop’s time a run is placed nowhere, and days later it takes no alarm', async ({
+    app,
+    page,
+  }) => {
+    const stretch = page.getByText('Due on this stretch now');
+    await app.open('03:45', '/live/12658?date=2027-01-07');
+    await expect(stretch).toBeVisible();
+
+    await app.open('06:30', '/live/12658?date=2027-01-07');
+    await expect(app.header).toContainText(/was due at.*may be running late/);
+    await expect(stretch).toBeHidden();
+    await expect(app.button('Set alarm')).toBeVisible();
+
+    await page.goto('/live/12658?date=2027-01-02');
+    await expect(app.header).toContainText('was due at');
+    await expect(stretch.or(app.button('Set alarm'))).toHaveCount(0);
+  });
+
+  test('of two calls at a station, the mark and the alarm are on the same one', async ({
+    app,
+    page,
+  }) => {
+    const secondCall = app.byId('stop-HG').filter({ hasText: '22:53' });
+    await app.standAt({ lat: 17.66, lng: 75.89 });
+    await app.open('20:00', '/live/17029?date=2027-01-08');
+    await secondCall.click();
+    await expect(page.getByText('calls here twice. The 21:40 call counts')).toBeVisible();
+
+    await page.goto('/live/17029?date=2027-01-08&from=SUR&to=HG');
+    await expect(secondCall).toContainText('My stop');
+    await app.button('Set alarm').click();
+    await app.button('Save alarm').click();
+    await expect(app.byId('active-alarm')).toContainText('Hotgi');
+    await page.goto('/live/17029');
+    await expect(app.header).toContainText(/Boarding point.*Solapur/);
+    await expect(secondCall).toContainText(/My stop.*Alarm at/);
+  });
 });
 
 test.describe('with a key', () => {

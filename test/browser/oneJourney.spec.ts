@@ -43,6 +43,7 @@ test('from Madgaon, Schedule gives the days that the train leaves Madgaon', asyn
   await openSchedule(app, '12432');
   const hero = app.byId('schedule-hero');
   await expect(hero).toContainText('Due to leave Madgaon Mon 11 Jan');
+  await expect(hero).toContainText('Leaves Madgaon on');
   await expect(hero.getByRole('img', { name: 'Runs Mon, Wed, Thu' })).toBeVisible();
   await expectLink(page, '/schedule/12432', { date: '2027-01-10', from: 'MAO', to: 'TVC' });
 });

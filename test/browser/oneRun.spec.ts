@@ -59,6 +59,13 @@ test('the boarding station leads until the train has left it, then the destinati
   await expect(app.header).toContainText(/My stopexpected in.*Kota Jn/);
 });
 
+test('a boarding day finds its run even when the route fails to load', async ({ app, page }) => {
+  await page.route('**/v1/trains/12951/schedule*', (route) => route.abort());
+  await app.open('22:00', '/live/12951?boards=2027-01-09&from=RTM');
+  await expect(page).toHaveURL(/date=2027-01-08/);
+  await expect(app.header).toContainText(/Boarding pointleaves in about 2 h.*Ratlam Jn/);
+});
+
 test('stations in the wrong order are refused, and the run still shows', async ({ app, page }) => {
   await app.open('13:00', '/live/12951?date=2027-01-08&from=KOTA&to=BCT');
   await expect(page.getByText('does not go from Kota Jn to Mumbai Central')).toBeVisible();
@@ -164,6 +171,7 @@ test('a diversion is in view at large text, in shared text and in Schedule', asy
   await expect(app.header).toContainText('Updated10:00');
   await expect(app.header).toContainText(missed);
   await expect(app.header.getByText(/^Does not call at/)).toBeInViewport({ ratio: 1 });
+  await expect(app.header.getByRole('heading', { name: 'Thrissur' })).toBeInViewport({ ratio: 1 });
 
   await app.button('Share').click();
   await expect(app.byId('toast')).toContainText('Copied');

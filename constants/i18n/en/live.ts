@@ -47,7 +47,6 @@ export const live = {
   live_due: 'was due at',
   live_leaves: 'leaves about',
   live_was_to_leave: 'was to leave at',
-  live_days: '{days} days',
   live_km_to_go: '{distance} to go',
   live_km_away: '{distance} away',
   live_km_to_by_timetable: 'Due on this stretch now',
@@ -91,6 +90,8 @@ export const live = {
   live_scheduled_at: 'Scheduled {time}',
   live_boarding_hint: 'Show this station first until the train leaves it',
   live_my_stop_hint: 'Count down to this station',
+  live_other_call_hint:
+    'The train calls here twice. The {time} call counts, unless your other station rules it out.',
   live_set_alarm: 'Set alarm',
   live_set_alarm_here: 'Set alarm for this station',
   live_alarm_on: 'Alarm on',

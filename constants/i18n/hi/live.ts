@@ -49,7 +49,6 @@ export const live: typeof english = {
   live_due: 'निर्धारित समय था',
   live_leaves: 'अनुमानित प्रस्थान',
   live_was_to_leave: 'चलने का अनुमान था',
-  live_days: '{days} दिन',
   live_km_to_go: '{distance} बाकी',
   live_km_away: '{distance} दूर',
   live_km_to_by_timetable: 'अभी इस हिस्से में होनी चाहिए',
@@ -93,6 +92,8 @@ export const live: typeof english = {
   live_scheduled_at: 'निर्धारित {time}',
   live_boarding_hint: 'ट्रेन के छूटने तक यह स्टेशन ऊपर दिखाएँ',
   live_my_stop_hint: 'इस स्टेशन तक का समय ऊपर दिखाएँ',
+  live_other_call_hint:
+    'ट्रेन यहाँ दो बार रुकती है। अभी {time} वाला ठहराव माना जाएगा; यह आपके दूसरे स्टेशन से तय होता है।',
   live_set_alarm: 'अलार्म लगाएँ',
   live_set_alarm_here: 'इस स्टेशन के लिए अलार्म लगाएँ',
   live_alarm_on: 'अलार्म चालू',

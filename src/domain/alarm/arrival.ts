@@ -30,7 +30,10 @@ export const SLOW_TRAIN_KMH = 30;
 export const TYPICAL_SPEED_KMH = 55;
 /** The speed limit of the trunk routes, and what the quickest trains average over a long way. */
 const BRISK_KMH = { trunkLimit: 130, longRun: 90 };
-/** How late an earlier run may be and still be the likelier one, with a fix and with none. */
+/**
+ * How late an earlier run is allowed for, with a fix and with none. This never chooses a run: it
+ * is a margin against a wrong choice, and a wider one costs early rings.
+ */
 const EARLIER_RUN_DELAY_MS = { seen: 12 * HOUR_MS, unseen: 3 * HOUR_MS };
 /** A revision moves few halts by more. For an alarm that has nothing but bundled times. */
 const REVISION_MS = 30 * MINUTE_MS;

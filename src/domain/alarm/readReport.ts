@@ -1,6 +1,7 @@
 import { hasPosition } from '../geo';
 import type { LiveStop } from '../records/live';
 import { bestArrival } from '../run/bestTimes';
+import { callNearKm } from '../run/calls';
 import { disruptionOf } from '../run/disruption';
 import { seenAtKm } from '../run/progress';
 import type { RunStatus } from '../run/status';
@@ -40,11 +41,7 @@ function sighting(status: RunStatus, stop: LiveStop, alarm: Destination, nowMs: 
 
 /** What a run's status says about the alarm's stop. */
 export function readReport(status: RunStatus, alarm: Destination, nowMs: number): RunReport {
-  // The alarm is for one call, and a route can make two at a station.
-  const offKm = ({ distanceKm }: LiveStop) => Math.abs(distanceKm - (alarm.run?.stopKm ?? 0));
-  const [stop] = status.stops
-    .filter(({ stationCode }, index) => index > 0 && stationCode === alarm.destCode)
-    .sort((a, b) => offKm(a) - offKm(b));
+  const stop = callNearKm(status.stops.slice(1), alarm.destCode, alarm.run?.stopKm ?? 0);
   const arrival = stop && bestArrival(status, stop);
   const progress = status.source === 'report' ? stop?.progress : undefined;
   const hasReachedStop = progress === 'here' || progress === 'passed';

@@ -12,3 +12,15 @@ export function byCall<Stop extends { stationCode: string }>(stops: readonly Sto
     }),
   );
 }
+
+/** Finds a call again from its distance, which a diversion moves only a little. */
+export function callNearKm<Stop extends { stationCode: string; distanceKm: number }>(
+  stops: readonly Stop[],
+  code: string,
+  km: number,
+): Stop | undefined {
+  const offKm = ({ distanceKm }: Stop) => Math.abs(distanceKm - km);
+  return stops
+    .filter(({ stationCode }) => stationCode === code)
+    .sort((one, other) => offKm(one) - offKm(other))[0];
+}

@@ -26,6 +26,12 @@ export function endsOnRoute(stops: readonly ScheduleStop[], { fromCode, toCode }
   return [{ fromCode }, { toCode }].find((end) => journeyStops(stops, end)) ?? {};
 }
 
+/** A station that cannot be kept beside the new one is dropped. */
+export function changedEnds(stops: readonly ScheduleStop[], ends: Ends, change: Ends): Ends {
+  const both = { ...ends, ...change };
+  return journeyStops(stops, both) ? both : change;
+}
+
 export function ownStops(
   status: RunStatus,
   ends: Ends & { isMeeting?: boolean },
