@@ -8,6 +8,12 @@ export function Phrases({ isSpread, children }: { isSpread?: boolean; children: 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    maxWidth: '100%',
+  },
   spread: { justifyContent: 'space-between' },
 });

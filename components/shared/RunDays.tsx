@@ -29,8 +29,6 @@ export function RunDays({ days }: { days: readonly boolean[] }) {
           variant="caption"
           weight={runs ? 'semibold' : 'regular'}
           tone={runs ? 'text' : 'quiet'}
-          align="center"
-          style={styles.day}
         >
           {runs ? initials[weekday] : '–'}
         </Text>
@@ -40,6 +38,5 @@ export function RunDays({ days }: { days: readonly boolean[] }) {
 }
 
 const styles = StyleSheet.create({
-  week: { flexShrink: 1, columnGap: 5, rowGap: 0 },
-  day: { minWidth: 14 },
+  week: { flexShrink: 1, columnGap: 4, rowGap: 0 },
 });

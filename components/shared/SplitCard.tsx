@@ -12,7 +12,7 @@ import { settingsStore } from '@/src/stores/settings';
 
 /** The panel's text grows less, so that the rest of the card keeps its room. */
 export const PANEL_TEXT = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 } as const;
-const PANEL_WIDTH = { clock24: 88, clock12: 106 };
+const PANEL_WIDTH = { clock24: 84, clock12: 102 };
 /** With larger text or less room, the panel is a band across the top. */
 const SIDE_BY_SIDE_MIN_WIDTH = 290;
 
@@ -118,8 +118,8 @@ const makeStyles = (palette: Palette) =>
     panel: {
       justifyContent: 'center',
       paddingVertical: space.xs,
-      paddingLeft: 14,
-      paddingRight: space.sm,
+      paddingLeft: space.md,
+      paddingRight: space.xs,
       backgroundColor: HERO_GRADIENT[0],
     },
     pale: { backgroundColor: palette.page },
@@ -127,6 +127,7 @@ const makeStyles = (palette: Palette) =>
     body: {
       justifyContent: 'center',
       paddingVertical: 7,
-      paddingHorizontal: space.md,
+      paddingLeft: space.sm,
+      paddingRight: space.md,
     },
   });

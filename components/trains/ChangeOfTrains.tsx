@@ -10,7 +10,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useStationName } from '@/hooks/useStationName';
 import { useWording } from '@/hooks/useWording';
 import type { Change, Leg } from '@/src/domain/planner/journey';
-import { istDate, minutesBetween } from '@/src/domain/time';
+import { DAY_MIN, istDate, minutesBetween } from '@/src/domain/time';
 
 /** The wait before the `next` train, any way across the city to it, and what follows if it is missed. */
 export function ChangeOfTrains({ change, next }: { change: Change; next: Leg }) {
@@ -30,7 +30,7 @@ export function ChangeOfTrains({ change, next }: { change: Change; next: Leg }) 
       <Row>
         <Icon glyph={isAtNight ? Moon : Hourglass} size={16} tone={tone} />
         <Text variant="label" tone={tone}>
-          {t(isAtNight ? 'journeys_change_at_night' : 'journeys_change', {
+          {t(isAtNight && waitMin < DAY_MIN ? 'journeys_change_at_night' : 'journeys_change', {
             duration: duration(waitMin),
           })}
         </Text>

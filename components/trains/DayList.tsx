@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    // Its touch area takes in the gap below it.
-    marginBottom: -space.md,
+    // Its touch area takes in the gaps around it.
+    marginVertical: -space.md,
   },
 });

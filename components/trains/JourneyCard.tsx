@@ -12,6 +12,7 @@ import { useWording } from '@/hooks/useWording';
 import { disruptionOfTrain } from '@/src/domain/between/departures';
 import type { StationPair } from '@/src/domain/between/places';
 import type { PlannedJourney } from '@/src/domain/planner/journey';
+import { DAY_MIN } from '@/src/domain/time';
 import { Arrival } from './Arrival';
 
 const MERIT_KEYS = {
@@ -46,7 +47,7 @@ export function JourneyCard({ journey, asked, nowMs, onPress }: Props) {
     >
       {isRoundabout && (
         <Text variant="caption" weight="semibold" tone="quiet">
-          {t('journeys_as_asked')}
+          {t('journeys_roundabout')}
         </Text>
       )}
       {reasons.length > 0 && (
@@ -67,7 +68,7 @@ export function JourneyCard({ journey, asked, nowMs, onPress }: Props) {
             <Phrases>
               <Text variant="caption">{stations.filter(Boolean).join(' → ')}</Text>
               <Text variant="caption" tone={isAtNight ? 'warning' : 'quiet'} style={styles.wait}>
-                {t(isAtNight ? 'journeys_wait_at_night' : 'journeys_wait', {
+                {t(isAtNight && waitMin < DAY_MIN ? 'journeys_wait_at_night' : 'journeys_wait', {
                   duration: duration(waitMin),
                 })}
               </Text>

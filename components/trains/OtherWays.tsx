@@ -58,6 +58,8 @@ export function OtherWays({
     hasTrains && plan?.journeys.length === 0 && changeMin > DEFAULT_CHANGE_MIN;
   const isDayOver =
     hasTrains && search.date === istDate(nowMs) && !day.departures.some(canBeCaught);
+  const hasGoodJourney = journeys?.some(({ isRoundabout }) => !isRoundabout);
+  const isLaterAsSoon = showsJourneys && plan?.nextDate && (hasGoodJourney || !isDayOver);
 
   const onDate = (chosen: string) => onChange({ date: chosen });
   const nextDate = plan?.nextDate ?? addDays(search.date, 1);
@@ -92,7 +94,7 @@ export function OtherWays({
       {day.result.data && !showsJourneys && !hasTrains && (
         <NoTrains search={search} plan={plan} nowMs={nowMs} onDate={onDate} onEdit={onEdit} />
       )}
-      {showsJourneys && plan?.nextDate ? (
+      {isLaterAsSoon ? (
         <Notice
           icon={CalendarDays}
           status="info"

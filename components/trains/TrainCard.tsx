@@ -74,13 +74,15 @@ export const TrainCard = memo(function TrainCard({
       <CardTitle>{train.name}</CardTitle>
       <Arrival departsMs={departsMs} arrivesMs={arrivesMs} trains={[train]} asked={{ from, to }} />
       <Phrases isSpread>
-        <Text variant="caption" tone="quiet">
-          {t(TRAIN_TYPE_KEYS[train.type])}
-        </Text>
-        <RunDays days={train.runDays} />
+        <Phrases>
+          <Text variant="caption" tone="quiet">
+            {t(TRAIN_TYPE_KEYS[train.type])}
+          </Text>
+          <RunDays days={train.runDays} />
+        </Phrases>
+        <DepartureNews departure={departure} nowMs={nowMs} beside="timetabled" />
       </Phrases>
       {showsClasses && <Classes codes={train.classes} />}
-      <DepartureNews departure={departure} nowMs={nowMs} beside="timetabled" />
     </SplitCard>
   );
 });

@@ -39,6 +39,11 @@ test.describe('on the whole timetable', () => {
     await expect(saved.last()).toContainText('Gaya');
   });
 
+  test('five of today’s trains from Delhi to Kanpur fit on the screen', async ({ page }) => {
+    await page.goto('/trains?from=NDLS&to=CNB');
+    await expect(page.getByTestId('train').nth(4)).toBeInViewport({ ratio: 1 });
+  });
+
   test('Mumbai CSMT to Mumbai Central has no direct train, and is near by road', async ({
     page,
   }) => {

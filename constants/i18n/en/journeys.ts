@@ -35,5 +35,5 @@ export const journeys = {
 
   journeys_none_left: 'No journey with changes is left today either.',
   journeys_show_roundabout: 'Show a roundabout way from {from} to {to}',
-  journeys_as_asked: 'The stations that you chose',
+  journeys_roundabout: 'Roundabout',
 };

@@ -35,5 +35,5 @@ export const journeys: typeof english = {
 
   journeys_none_left: 'आज ट्रेन बदलकर जाने का भी कोई रास्ता नहीं बचा।',
   journeys_show_roundabout: '{from} से {to} तक का घुमावदार रास्ता दिखाएँ',
-  journeys_as_asked: 'आपके चुने हुए स्टेशन',
+  journeys_roundabout: 'घुमावदार रास्ता',
 };

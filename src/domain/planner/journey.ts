@@ -40,7 +40,7 @@ export interface PlannedJourney {
   arrivesMs: number;
   durationMin: number;
   merits: Merit[];
-  /** Between exactly the stations asked for, where the road or another of the city's stations does better. */
+  /** Going by road within the city, to the end or to another of its stations, does better. */
   isRoundabout: boolean;
 }
 

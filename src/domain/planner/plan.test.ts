@@ -220,6 +220,17 @@ test('a feeder to another of the city’s stations is roundabout, and comes last
   ]);
 });
 
+test('a last local from across the city to the origin itself is roundabout', () => {
+  const trains = [
+    { number: '64001', halts: 'NZM 23:50, NDLS 24:05' },
+    { number: '12002', days: 'Tue', halts: 'NDLS 06:00, KOTA 11:00' },
+  ];
+  expect(plan(trains, 'NDLS', 'KOTA')).toMatchObject({
+    journeys: [{ isRoundabout: true }],
+    nextDate: '2027-01-12',
+  });
+});
+
 test('trains round by Dadar are roundabout where the road is quicker', () => {
   const trains = [
     { number: '12001', halts: 'CSMT 06:00, DR 06:10' },

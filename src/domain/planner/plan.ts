@@ -31,7 +31,7 @@ export interface JourneyQuestion extends BetweenSearch {
 }
 
 export interface Plan {
-  /** The few with changes that are worth weighing, by arrival, and then any roundabout ones. */
+  /** The best few with changes, by arrival, and then the soonest between the exact stations. */
   journeys: PlannedJourney[];
   /** When the day has no way at all, or leaving on this later day gets there as soon. */
   nextDate: string | null;
@@ -68,8 +68,9 @@ export function* planJourneys(timetable: Timetable, question: JourneyQuestion): 
   for (const option of [...best, ...extra]) {
     if (!option.outline) continue;
     const rides = yield* ridesOf(context, option.outline);
-    const isRoundabout =
-      extra.includes(option) || durationOf(option) > (plan.byRoad?.allowedMin ?? Infinity);
+    const startsWithFeeder = ends.from.includes(network.haltStations[rides[0]!.toHalt]!);
+    const isSlowerThanRoad = durationOf(option) > (plan.byRoad?.allowedMin ?? Infinity);
+    const isRoundabout = extra.includes(option) || startsWithFeeder || isSlowerThanRoad;
     const merits = isRoundabout ? [] : meritsOf(option, best);
     plan.journeys.push({ ...timedJourney(context, rides, ends.to), merits, isRoundabout });
     yield;
