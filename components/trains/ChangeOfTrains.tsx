@@ -19,6 +19,7 @@ export function ChangeOfTrains({ change, next }: { change: Change; next: Leg }) 
   const { line, status } = usePalette();
   const { waitMin, isAtNight, crossing, ifMissed } = change;
   const tone = isAtNight ? 'warning' : 'text';
+  const lostMin = ifMissed ? minutesBetween(next.departsMs, ifMissed.departsMs) : Infinity;
   const boardingStation = ({ train }: Leg) => nameOf(train.fromCode, train.fromName);
 
   return (
@@ -44,14 +45,14 @@ export function ChangeOfTrains({ change, next }: { change: Change; next: Leg }) 
           })}
         </Text>
       )}
-      <Text variant="caption" tone={ifMissed ? 'quiet' : 'warning'}>
+      <Text variant="caption" tone={lostMin < DAY_MIN ? 'quiet' : 'warning'}>
         {ifMissed
-          ? t('journeys_if_missed', {
+          ? t(lostMin < DAY_MIN ? 'journeys_if_missed' : 'journeys_if_missed_day', {
               train: `${ifMissed.train.number} ${ifMissed.train.name}`,
               station: boardingStation(ifMissed),
               date: date(istDate(ifMissed.departsMs)),
               time: time(ifMissed.departsMs),
-              duration: duration(minutesBetween(next.departsMs, ifMissed.departsMs)),
+              duration: duration(lostMin),
             })
           : t('journeys_if_missed_none')}
       </Text>

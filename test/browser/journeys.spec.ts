@@ -66,8 +66,8 @@ test.describe('on a small timetable', () => {
     await journeys(page).click();
     await expect(page.getByRole('dialog')).toContainText('Each train needs its own ticket.');
     await expect(page.getByTestId('change')).toHaveText([
-      /^Change trains: 6 h 45 minIf you miss it: 12898 .* Thu 14 Jan at 19:00/,
-      /^Change at night: 8 hIf you miss it: 13098 .* Thu 14 Jan at 06:30/,
+      /^Change trains: 6 h 45 minIf you miss it, .* Thu 14 Jan at 19:00: 12898/,
+      /^Change at night: 8 hIf you miss it, .* Thu 14 Jan at 06:30: 13098/,
     ]);
     expect(
       (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,

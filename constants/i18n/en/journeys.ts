@@ -19,6 +19,7 @@ export const journeys = {
     'Make your own way to {station}, {distance} away. The wait allows {duration} for that.',
   journeys_if_missed:
     'If you miss it: {train} leaves {station} {duration} later, on {date} at {time}.',
+  journeys_if_missed_day: 'If you miss it, the next is not until {date} at {time}: {train}.',
   journeys_if_missed_none: 'If you miss it, no other direct train follows within a week.',
   journeys_change_time: 'Time to change',
   journeys_change_time_is: '{duration} to change',

@@ -19,6 +19,7 @@ export const journeys: typeof english = {
   journeys_change_at_night: 'रात में ट्रेन बदलनी है: {duration}',
   journeys_crossing: '{station} ख़ुद पहुँचना होगा, जो {distance} दूर है। इसके लिए {duration} रखे गए हैं।',
   journeys_if_missed: 'छूट जाए तो: {train} {station} से {duration} बाद, {date} को {time} पर।',
+  journeys_if_missed_day: 'छूट जाए तो अगली ट्रेन {date} को {time} पर ही है: {train}।',
   journeys_if_missed_none: 'छूट गई तो हफ़्ते भर कोई दूसरी सीधी ट्रेन नहीं है।',
   journeys_change_time: 'ट्रेन बदलने का समय',
   journeys_change_time_is: 'बदलने को {duration}',
