@@ -113,6 +113,9 @@ test.each([
   [{ message: 'Rescheduled from 06:16 to 19:00' }, '2025-10-07T19:00:00+05:30'],
   [{ message: 'Will now leave at 01:00' }, '2025-10-08T01:00:00+05:30'],
   [{ message: 'Rescheduled by 02:30 hrs' }, '2025-10-07T08:46:00+05:30'],
+  [{ message: 'Rescheduled by 2 hours 30 minutes' }, '2025-10-07T08:46:00+05:30'],
+  [{ message: 'Rescheduled by 2 Hrs. 30 Mins.' }, '2025-10-07T08:46:00+05:30'],
+  [{ message: 'Rescheduled by 150 minutes' }, '2025-10-07T08:46:00+05:30'],
   [{ message: 'Train is rescheduled' }, null],
 ])('a rescheduling of %j gives the new time %s', async (notice, rescheduledTo) => {
   const live = await liveAt(BEFORE_START, { exceptions: [{ type: 'RESCHEDULED', ...notice }] });

@@ -57,11 +57,13 @@ export function datedTimeIn(text: string, startDate: string) {
   return date ? istMoment(date, clock) : null;
 }
 
-/** `(02:25 hrs. late)`, `by 02:25` or `by 26 hours`. */
+/** `(02:25 hrs. late)`, `by 02:25`, `by 26 hours`, `by 2 hrs 25 mins` or `by 45 minutes`. */
 export function minutesLateIn(notice: string) {
-  const [, hours, minutes = 0] =
+  const [found, hours = 0, minutes = 0] =
     /\b(\d{1,3}):([0-5]\d) hrs\.? late/i.exec(notice) ??
-    /\bby (\d{1,3})(?::([0-5]\d)| ?(?:hours?|hrs?)\b)/i.exec(notice) ??
+    /\bby (\d{1,3}):([0-5]\d)/i.exec(notice) ??
+    /\bby (?:(\d{1,3}) ?(?:hour|hr)s?[.,]? (?:and )?)?(\d{1,4}) ?min/i.exec(notice) ??
+    /\bby (\d{1,3}) ?(?:hour|hr)s?\b/i.exec(notice) ??
     [];
-  return hours ? Number(hours) * 60 + Number(minutes) : null;
+  return found ? Number(hours) * 60 + Number(minutes) : null;
 }
