@@ -10,7 +10,7 @@ import { serve } from './serve';
 async function start(options = {}) {
   const { url, close } = await serve({ port: 0, writeLog: () => {}, ...options });
   afterTest(close);
-  return { ...clientOf(url), url };
+  return { ...clientOf(url), url, close };
 }
 
 it('serves labelled sample data to any page when there is no key', async () => {
@@ -79,6 +79,14 @@ it.each([
   expect(statusesOf(await atOnce(50, (index) => proxy.get(firstLook(index)))).sort()).toEqual(
     statuses,
   );
+});
+
+it('can finish the requests under way before it closes', async () => {
+  let closing;
+  const intercept = () => void (closing = proxy.close());
+  const proxy = await start({ drains: true, sample: { latencyMs: 300, intercept } });
+  expect((await proxy.get('/v1/trains/12951/schedule')).data.train.number).toBe('12951');
+  await closing;
 });
 
 const SCRIPT = `index-${'0'.repeat(32)}.js`;

@@ -20,6 +20,8 @@ export interface ServeOptions extends Pick<ServerOptions, 'now' | 'writeLog'> {
   /** The packed timetable to offer the app. */
   timetable?: Uint8Array | null;
   env?: Environment;
+  /** Closing waits for the requests under way. Otherwise it drops them, which tests want. */
+  drains?: boolean;
   sample?: Parameters<typeof startSampleProvider>[0];
 }
 
@@ -69,7 +71,7 @@ export async function serve(options: ServeOptions) {
     writeLog,
     sampleExamples: provider && sampleExamples,
     fallback: webRoot ? sendAppForLink : undefined,
-    forceCloseConnections: true,
+    forceCloseConnections: !options.drains,
   });
   addServiceRoutes(app, mode, timetable);
   if (mode === 'timetable') serveSamplesOnRequestOnly(app);

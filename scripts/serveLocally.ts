@@ -23,6 +23,7 @@ export async function serveLocally(webRoot?: string, timetableFolder?: string) {
     webRoot,
     timetable: edition && readTimetableFile(file),
     env: withDefaultStateDir(process.env),
+    drains: true,
   }).catch(explainBusyPort);
   closeWithGrace(() => server.close());
   if (NOTES[server.mode]) console.log(NOTES[server.mode]);
