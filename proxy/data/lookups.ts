@@ -22,6 +22,8 @@ export interface Lookup<T extends object> {
   usableStaleForMs?: number;
   /** How long past its lifetime a copy answers a first look, unmarked, when calls are short. */
   graceMs?: number;
+  /** Once in this long, a refresh ranks as a first look. For what the app only ever refreshes. */
+  promotedEveryMs?: number;
   /** Whether a new answer lacks so much of the last good copy that it must be a fault. */
   hasLostData?(record: T, copy: T, nowMs: number): boolean;
 }
@@ -110,6 +112,7 @@ export const disruptionsLookup: Lookup<Disruptions> = {
   ask: (provider) => provider.disruptions(),
   freshForMs: () => 15 * MINUTE_MS,
   graceMs: 45 * MINUTE_MS,
+  promotedEveryMs: 3 * HOUR_MS,
   hasLostData: ({ runs }, copy) => hasEmptied(runs, copy.runs),
 };
 

@@ -83,6 +83,9 @@ export function openSource(
         .finally(() => clearTimeout(timer));
     });
 
+  const put: Source['put'] = (key, reply, freshForMs) =>
+    cache.write(key, { reply, freshForMs, fetchedAtMs: Date.parse(reply.fetchedAt) });
+
   const probes = new Map<string, Promise<Entry>>();
   /** In an outage a request's first call about a train is a probe, and its others wait for that. */
   function refreshAfterProbe(lookup: Lookup<object>, requester: Requester) {
@@ -95,7 +98,16 @@ export function openSource(
     return probe;
   }
 
-  async function get<T extends object>(lookup: Lookup<T>, need = priority): Promise<Reply<T>> {
+  /** Counts tries rather than answers, so that a lookup that keeps failing cannot drain the plan. */
+  async function takePromotion({ key, promotedEveryMs }: Lookup<object>) {
+    if (!promotedEveryMs) return false;
+    const last = await cache.read(`promoted:${key}`);
+    if (last && cache.isFresh(last)) return false;
+    await put(`promoted:${key}`, { fetchedAt: istInstant(now()) }, promotedEveryMs);
+    return true;
+  }
+
+  async function get<T extends object>(lookup: Lookup<T>, asked = priority): Promise<Reply<T>> {
     const cached = await cache.read(lookup.key);
     const copy = cached && 'reply' in cached ? cached : undefined;
     const isYoungEnough = copy && now() - copy.fetchedAtMs < maxAgeMs;
@@ -104,6 +116,7 @@ export function openSource(
     if (isHit) return replyIn(cached);
 
     if (lookup.date) refuseFarDate(lookup.date, now());
+    const need = asked === 'refresh' && (await takePromotion(lookup)) ? 'look' : asked;
     const fetched = inTime(() => refreshAfterProbe(lookup, { clientId, priority: need }));
     return fetched.then(replyIn<T>, (error: unknown) => {
       if (!copy) throw error;
@@ -129,8 +142,7 @@ export function openSource(
     peek,
     getIfRoom: async <T extends object>(lookup: Lookup<T>) =>
       (await peek<T>(lookup.key)) ?? get(lookup, 'refresh').catch(() => null),
-    put: (key, reply, freshForMs) =>
-      cache.write(key, { reply, freshForMs, fetchedAtMs: Date.parse(reply.fetchedAt) }),
+    put,
     pnr: (pnr) =>
       inTime(async () => {
         const call = { kind: 'pnr', key: `pnr:${pnrTag(pnr)}`, clientId } as const;

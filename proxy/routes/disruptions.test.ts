@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@/src/domain/time';
-import { atOnce, failure, inTurn, LIVE, startBoth, TODAY } from '@/test/proxy/harness';
+import { atOnce, failure, firstLook, inTurn, LIVE, startBoth, TODAY } from '@/test/proxy/harness';
 
 const LIST = '/v1/disruptions';
 
@@ -16,6 +16,21 @@ test('one call lists every disrupted run for everybody, and only while somebody 
   provider.nowMs += HOUR_MS;
   await proxy.get(LIVE);
   expect(provider.calls).toEqual(['/v1/trains/exceptions?type=all', expect.stringMatching(/live/)]);
+});
+
+test.each([
+  ['works', undefined, 200],
+  ['fails', (reply) => reply.code(500).send(failure('INTERNAL_ERROR')), 429],
+])('with no spare calls, a list that %s gets one every three hours', async (_, answer, status) => {
+  const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MONTH: '40' });
+  await inTurn(25, (index) => proxy.get(firstLook(index)));
+  provider.calls.length = 0;
+  provider.answer = answer;
+  const replies = await inTurn(12, () => {
+    provider.nowMs += HOUR_MS / 2;
+    return proxy.get(`${LIST}?auto=1`);
+  });
+  expect([provider.calls.length, replies.at(-1).status]).toEqual([2, status]);
 });
 
 test('a list that fails keeps its last copy, and holds up nothing else', async () => {
