@@ -1,5 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Moon from 'lucide-react-native/icons/moon';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -43,6 +44,12 @@ export function NoAnswer({ result, skeletonHeights }: Props) {
       return <NotFound />;
     case 'noProvider':
       return <NeedsProvider />;
+    case 'notInPlan':
+      return (
+        <EmptyState icon={KeyRound} title={t('needs_paid_plan')} hint={t('needs_paid_plan_hint')}>
+          {tryAgain}
+        </EmptyState>
+      );
     case 'badInput':
       return <EmptyState icon={SearchX} title={t('bad_input')} hint={t('bad_input_hint')} />;
     case 'doesNotRun':

@@ -6,6 +6,7 @@ import {
   ledgerAt,
   leftThisMinute,
   leftThisMonth,
+  monthCalls,
   tokensIn,
   withCall,
   withQuota,
@@ -43,10 +44,17 @@ export function createBudget(plan: Plan, store: LedgerStore, now: () => number) 
       });
     },
 
+    /** Resolves to whether the quota shows a larger plan than before. */
     async recordQuota(quota: QuotaLeft) {
-      if (quota.minute === undefined && quota.month === undefined) return;
-      await update((ledger) => withQuota(ledger, plan, quota));
+      if (quota.minute === undefined && quota.month === undefined) return false;
+      let callsBefore = 0;
+      const told = await update((ledger) => {
+        callsBefore = monthCalls(ledger);
+        return withQuota(ledger, plan, quota);
+      });
       void store.save();
+      // Replies overtake each other, which can look like a rise of up to a minute's calls.
+      return monthCalls(told) > callsBefore + plan.callsPerMin;
     },
 
     async left() {

@@ -24,6 +24,7 @@ export function createCaller({ provider, budget, clients, metrics, log, now }: C
 
   return {
     isProviderDown: outage.isDown,
+    planGrew: breaker.planGrew,
 
     /** Pays for a call, or rejects with the reason why it cannot be made now. */
     async admit(call: Call, need: Omit<Claim, 'client'>) {

@@ -1,5 +1,5 @@
-import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
-import { failure, GRID, inTurn, LIVE, startBoth, statusesOf } from '@/test/proxy/harness';
+import { istMoment, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { failure, GRID, inTurn, LIVE, startBoth, statusesOf, TODAY } from '@/test/proxy/harness';
 
 const from = '10.9.9.9';
 const liveOf = (number) => `/v1/trains/${number}/live`;
@@ -74,15 +74,39 @@ it('a crowd is served again within seconds of a 10-second outage', async () => {
   expect((await proxy.get(LIVE)).status).toBe(200);
 });
 
-it('a list that stays broken costs two calls an hour, however often it is asked for', async () => {
-  const { proxy, provider } = await startFailingFor(/exceptions/);
-  const askForAnHour = () =>
-    inTurn(60, () => {
-      provider.nowMs += MINUTE_MS;
-      return proxy.get('/v1/disruptions?auto=1');
-    });
-  await askForAnHour();
-  provider.calls.length = 0;
-  await askForAnHour();
-  expect(provider.calls).toHaveLength(2);
+it('what the free plan lacks is not tried again and again, and works once the plan grows', async () => {
+  const { proxy, provider } = await startBoth();
+  provider.nowMs = istMoment(TODAY, '12:00');
+  provider.answer = (reply, { url }) => {
+    reply.header('x-ratelimit-remaining-month', 100 - provider.calls.length);
+    if (/seats|fare|pnr/.test(url)) return reply.code(403).send(failure('PLAN_UPGRADE_REQUIRED'));
+  };
+  const askBoth = async () => {
+    provider.nowMs += 5 * MINUTE_MS;
+    return [await proxy.checkPnr(), await proxy.get(GRID)];
+  };
+  await askBoth();
+  const callsBefore = provider.calls.length;
+  const codes = (await inTurn(10, askBoth)).flat().map(({ data }) => data.error.code);
+  expect([...new Set(codes), provider.calls.length]).toEqual(['PLAN_LACKS_CALL', callsBefore]);
+
+  provider.answer = (reply) => void reply.header('x-ratelimit-remaining-month', 29_999);
+  await proxy.get(LIVE);
+  expect(statusesOf(await askBoth())).toEqual([200]);
 });
+
+it.each(['SYSTEM:UNKNOWN_ERROR', 'TRAIN_NOT_FOUND', 'VALIDATION_ERROR', 'FORBIDDEN'])(
+  'a list that keeps failing with %s costs two calls an hour, however often it is asked for',
+  async (code) => {
+    const { proxy, provider } = await startFailingFor(/exceptions/, code);
+    const askForAnHour = () =>
+      inTurn(60, () => {
+        provider.nowMs += MINUTE_MS;
+        return proxy.get('/v1/disruptions?auto=1');
+      });
+    await askForAnHour();
+    provider.calls.length = 0;
+    await askForAnHour();
+    expect(provider.calls).toHaveLength(2);
+  },
+);

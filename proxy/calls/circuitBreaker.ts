@@ -76,17 +76,26 @@ export function createCircuitBreaker(now: () => number) {
       }
     },
 
+    /** A larger plan may include the calls that the last one lacked. */
+    planGrew() {
+      for (const [name, { error }] of [...circuits.entries()])
+        if (error.code === 'PLAN_LACKS_CALL') circuits.delete(name);
+    },
+
     failed(call: Call, error: ProxyError) {
       const { retryAtMs = 0, isIsolated } = error.details;
+      const slowdown = LIST_KINDS.includes(call.kind) ? LIST_SLOWDOWN : 1;
       if (error.code === 'RESERVATIONS_CLOSED' && retryAtMs > now()) {
         const openUntilMs = Math.min(retryAtMs, now() + HOUR_MS);
         circuits.set('reservations', { error, failures: 1, openUntilMs });
       } else if (error.code === 'BUDGET_SPENT') {
         countFailure('provider', 0, error);
-      } else if (error.code === 'KEY_REFUSED' || error.code === 'PLAN_LACKS_CALL') {
-        countFailure(call.kind, 0, error);
+      } else if (error.code === 'PLAN_LACKS_CALL') {
+        // The provider can count a refused call, and the plan that lacks calls has only 100.
+        circuits.set(call.kind, { error, failures: 1, openUntilMs: now() + HOUR_MS });
+      } else if (error.code === 'KEY_REFUSED') {
+        countFailure(call.kind, 0, error, slowdown);
       } else {
-        const slowdown = LIST_KINDS.includes(call.kind) ? LIST_SLOWDOWN : 1;
         for (const { name, tolerated, passedOn } of circuitsOf(call)) {
           if (countFailure(name, tolerated, error, slowdown) > passedOn || isIsolated) break;
         }

@@ -42,8 +42,11 @@ export async function createRailData({
   const budget = createBudget(plan, ledgers, now);
   const clients = createClientLimits(settings, store, now);
   const metrics = createMetrics(budget);
+  async function onQuota(quota: QuotaLeft) {
+    if (await budget.recordQuota(quota)) caller.planGrew();
+  }
   const caller = createCaller({
-    provider: connect(budget.recordQuota),
+    provider: connect(onQuota),
     budget,
     clients,
     metrics,

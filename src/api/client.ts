@@ -21,7 +21,7 @@ export interface RailClient {
 
 /** `unavailable` covers a timeout, a lost connection, a 429 and a 5xx alike. */
 export type RailErrorKind =
-  'badInput' | 'notFound' | 'doesNotRun' | 'closed' | 'noProvider' | 'unavailable';
+  'badInput' | 'notFound' | 'doesNotRun' | 'closed' | 'noProvider' | 'notInPlan' | 'unavailable';
 
 export class RailError extends Error {
   constructor(
@@ -48,6 +48,7 @@ function refusal(status: number, body: unknown): RailError {
   const details = errorReplySchema.safeParse(body).data?.error;
   if (!details) return new RailError('unavailable');
   if (details.code === 'NO_PROVIDER') return new RailError('noProvider');
+  if (details.code === 'PLAN_LACKS_CALL') return new RailError('notInPlan');
   return new RailError(
     details.reopensAt ? 'closed' : (KIND_BY_STATUS[status] ?? 'unavailable'),
     details,

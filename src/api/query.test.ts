@@ -19,6 +19,7 @@ test.each([
   [422, refusal(), 'doesNotRun'],
   [429, refusal(), 'unavailable'],
   [502, refusal(), 'unavailable'],
+  [502, refusal({ code: 'PLAN_LACKS_CALL' }), 'notInPlan'],
   [503, refusal({ reopensAt: '2027-01-08T00:20:00+05:30' }), 'closed'],
   [404, '<html>Station Wi-Fi</html>', 'unavailable'],
   [200, '<html>Station Wi-Fi</html>', 'unavailable'],

@@ -15,6 +15,9 @@ export const sources = {
     'Live reports, PNR and seats need a rail data key. See them on invented trains.',
   sample_leave: 'Back to real trains',
   sample_leave_hint: 'What you saved here stays among the samples.',
+  needs_paid_plan: 'This needs a paid rail data plan',
+  needs_paid_plan_hint:
+    'RailRadar’s free plan has no PNR, seats or fares. Whoever runs this copy of Seeti can change the plan.',
   needs_provider: 'This needs a rail data key',
   needs_provider_pnr: 'A PNR check needs a rail data key',
   needs_provider_seats: 'Seats and fares need a rail data key',

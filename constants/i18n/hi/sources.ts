@@ -14,6 +14,9 @@ export const sources: typeof english = {
   sample_enter_hint: 'लाइव सूचना, PNR और सीटों के लिए रेल डेटा कुंजी चाहिए। इन्हें काल्पनिक ट्रेनों पर देखें।',
   sample_leave: 'असली ट्रेनों पर लौटें',
   sample_leave_hint: 'यहाँ सहेजी गई चीज़ें नमूनों में ही रहेंगी।',
+  needs_paid_plan: 'इसके लिए सशुल्क रेल डेटा प्लान चाहिए',
+  needs_paid_plan_hint:
+    'RailRadar के मुफ़्त प्लान में PNR, सीट और किराया नहीं मिलते। सीटी की यह प्रति चलाने वाले प्लान बदल सकते हैं।',
   needs_provider: 'इसके लिए रेल डेटा कुंजी चाहिए',
   needs_provider_pnr: 'PNR जाँच के लिए रेल डेटा कुंजी चाहिए',
   needs_provider_seats: 'सीट और किराये के लिए रेल डेटा कुंजी चाहिए',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isNegativeAnswer, ProxyError } from '@/proxy/errors';
 import type { Disruptions } from '@/src/domain/records/disruptions';
 import { dateSchema } from '@/src/domain/records/reply';
 import type { RailRadarCall } from './call';
@@ -32,8 +33,16 @@ function exceptionsOf({ primaryType, message, exceptions }: z.infer<typeof rowSc
   return exceptions.length > 0 && unlisted.length === 0 ? exceptions : [...exceptions, summary];
 }
 
+/** The list always exists, so "not found" is a failure to back off from, not an answer to cache. */
+function asFailure(error: unknown): never {
+  if (!(error instanceof ProxyError && isNegativeAnswer(error))) throw error;
+  throw new ProxyError('PROVIDER_FAILED', { note: `${error.code}: run provider:check` });
+}
+
 export async function fetchDisruptions(call: RailRadarCall): Promise<Disruptions> {
-  const { trains } = await call('/trains/exceptions', replySchema, { type: 'all' });
+  const { trains } = await call('/trains/exceptions', replySchema, { type: 'all' }).catch(
+    asFailure,
+  );
   const runs = trains.map((row) => ({
     trainNumber: row.trainNumber,
     startDate: row.startDate,
