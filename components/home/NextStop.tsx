@@ -28,7 +28,7 @@ function countdown({ t, duration }: Wording, day: string, atMs: number | null, n
     return leftMin > 0 ? t('home_in', { duration: duration(leftMin) }) : t('home_due');
   }
   const days = daysBetween(istDate(nowMs), day);
-  if (days > 1) return t('home_in_days', { days });
+  if (days > 1) return t('home_in_days', { count: days });
   return days < 0 ? null : t(days === 1 ? 'tomorrow' : 'today');
 }
 

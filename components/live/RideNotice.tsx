@@ -28,7 +28,7 @@ const MESSAGES: Record<State, [Status, title: TextKey, hint: TextKey]> = {
 /** Says whether the status on screen is the phone's own, and if not, why not. */
 export function RideNotice({ run }: { run: LiveRun }) {
   const { ride, trouble, isWaiting } = run.onBoard;
-  const { t, km } = useWording();
+  const { t, km, month } = useWording();
   if (!ride) return null;
 
   const unused = isWaiting ? 'waiting' : 'searching';
@@ -37,12 +37,19 @@ export function RideNotice({ run }: { run: LiveRun }) {
   const mayBeDiverted = state === 'offRoute' && run.status?.isDiverted && !run.status.diversion;
   const [status, title, hint] = MESSAGES[mayBeDiverted ? 'diverted' : state];
   const offset = ride.status === 'offRoute' ? { distance: km(ride.offsetKm) } : undefined;
+  // The timetable's month is given here, so that one notice stands above the card and not two.
+  const timetable = state === 'onRoute' ? run.schedule?.timetable : undefined;
   return (
     <Notice
       icon={status === 'good' || status === 'neutral' ? LocateFixed : LocateOff}
       status={status}
       title={t(title)}
-      detail={t(hint, offset)}
+      detail={
+        timetable && !timetable.isOlder
+          ? t('timetable_notice', { month: month(timetable.month) })
+          : t(hint, offset)
+      }
+      maxFontSizeMultiplier={1.3}
     >
       {state === 'denied' && Platform.OS !== 'web' && (
         <Button label={t('live_open_settings')} onPress={Linking.openSettings} />

@@ -29,7 +29,9 @@ export function RunSummary({ run, showsFacts }: { run: ShownRun; showsFacts: boo
       {status.source === 'phone' ? (
         <>
           {run.isSample && <SampleNotice />}
-          <TimetableNotice timetable={schedule?.timetable} />
+          {(!run.isSeenNow || schedule?.timetable?.isOlder) && (
+            <TimetableNotice timetable={schedule?.timetable} />
+          )}
         </>
       ) : (
         <DataNotices result={{ ...result, data: result.data ?? schedule }} />

@@ -5,7 +5,7 @@ import { ownTime, type OwnStops } from '@/src/domain/run/ownStops';
 import { isOnItsWay, isSeenNow, kmToGo, nextStop, standingStop } from '@/src/domain/run/progress';
 import type { RunStatus } from '@/src/domain/run/status';
 import { minutesBetween } from '@/src/domain/time';
-import { callWords, type WordingContext } from '@/src/wording/runWording';
+import { callWords, dayAndTime, type WordingContext } from '@/src/wording/runWording';
 import { lastSeen, nameOf, originLine, startWords } from './runWords';
 import { longDuration } from './stopWords';
 
@@ -93,7 +93,7 @@ function beforeStart(context: Context): Headline {
 
 /** The run's last stop or the traveller's, once the train has been there. */
 function arrivedAt(stop: LiveStop, context: Context): Headline {
-  const { live, wording, nowMs } = context;
+  const { live, wording } = context;
   const hasEnded = live.runState === 'arrived';
   const arrival = stop.actArr ? bestArrival(live, stop) : null;
   return {
@@ -104,8 +104,7 @@ function arrivedAt(stop: LiveStop, context: Context): Headline {
       station: nameOf(stop, context),
     }),
     notes: [
-      arrival !== null &&
-        wording.t('live_reached_at', { time: wording.moment(arrival.atMs, nowMs) }),
+      arrival !== null && wording.t('live_reached', { when: dayAndTime(arrival.atMs, context) }),
       nextNote(stop, context),
     ],
   };

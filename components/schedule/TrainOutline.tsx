@@ -106,7 +106,7 @@ function End({ side, code, name }: EndProps) {
   const nameOf = useStationName();
   return (
     <Column style={useStyles(makeStyles).end}>
-      <Text variant="caption" tone="quiet" align={side}>
+      <Text variant="caption" tone="quiet" align={side} maxFontSizeMultiplier={1.3}>
         {`${nameOf(code, name)} (${code})`}
       </Text>
     </Column>

@@ -23,6 +23,7 @@ export function TimetableNotice({ timetable, isOffline }: Props) {
           month: month(timetable.month),
         })}
         detail={timetable.isOlder ? t('timetable_older') : undefined}
+        maxFontSizeMultiplier={1.3}
       />
     </View>
   );

@@ -24,6 +24,9 @@ test.describe('with no key', () => {
     await app.button('I’m on board').click();
     await expect(app.header).toContainText(/At Katpadi.*\d+ min late.*My stopexpected in/);
     await expect(app.byId('train-marker')).toBeVisible();
+    await expect(page.getByRole('status').filter({ hasText: 'August 2026' })).toHaveText([
+      /^From your phone’s position/,
+    ]);
   });
 
   test('past its last stop’s time a run is placed nowhere, and days later it takes no alarm', async ({

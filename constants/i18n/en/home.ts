@@ -21,7 +21,8 @@ export const home = {
   home_last_copy: 'Last copy',
 
   home_to: 'To {station}',
-  home_in_days: 'In {days} days',
+  home_in_days_one: 'In {count} day',
+  home_in_days_other: 'In {count} days',
   home_in: 'In {duration}',
   home_platform: 'likely\u00a0PF\u00a0{platform}',
   home_due: 'Due now',

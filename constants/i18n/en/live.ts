@@ -19,6 +19,7 @@ export const live = {
   live_cancelled: 'Train cancelled',
   live_cancelled_hint: 'The railway has cancelled this run.',
   live_arrived_at: 'Arrived at {station}',
+  live_reached: 'Reached {when}',
   live_reached_at: 'Reached at {time}',
   live_at_station: 'At {station}',
   live_standing: 'Standing now',

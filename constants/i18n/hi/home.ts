@@ -21,7 +21,8 @@ export const home: typeof english = {
   home_last_copy: 'आख़िरी प्रति',
 
   home_to: '{station} तक',
-  home_in_days: '{days} दिन बाद',
+  home_in_days_one: '{count} दिन बाद',
+  home_in_days_other: '{count} दिन बाद',
   home_in: '{duration} में',
   home_platform: 'संभावित\u00a0प्लेटफ़ॉर्म\u00a0{platform}',
   home_due: 'समय हो चुका',

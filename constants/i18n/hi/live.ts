@@ -21,6 +21,7 @@ export const live: typeof english = {
   live_cancelled: 'ट्रेन रद्द है',
   live_cancelled_hint: 'रेलवे ने इस तारीख़ की ट्रेन रद्द कर दी है।',
   live_arrived_at: '{station} पहुँच गई',
+  live_reached: 'आगमन {when}',
   live_reached_at: '{time} पर पहुँची',
   live_at_station: '{station} पर',
   live_standing: 'अभी खड़ी है',

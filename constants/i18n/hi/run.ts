@@ -28,7 +28,7 @@ export const run: typeof english = {
   run_at_yesterday: 'बीते कल, {time}',
   run_at_today: 'आज, {time}',
   run_at_tonight: 'आज रात, {time}',
-  run_at_tomorrow: 'कल ({date}), {time}',
+  run_at_tomorrow: 'आने वाले कल, {time}',
   run_at_date: '{date}, {time}',
 
   run_running: 'रास्ते में',
