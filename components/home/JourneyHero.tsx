@@ -15,7 +15,7 @@ import { heroPalette } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
 import { useWording } from '@/hooks/useWording';
 import { chanceOf, worstPlaced } from '@/src/domain/pnr/party';
-import { isAlarmFor } from '@/src/domain/trip/alarms';
+import { isAlarmDone, isAlarmFor } from '@/src/domain/trip/alarms';
 import { needsOtherTrain, offersAlarm, type Standing } from '@/src/domain/trip/standing';
 import { alarmsStore, selectChosenAlarm } from '@/src/stores/alarms';
 import { dotted, ticketSummary } from '@/src/wording/ticketWording';
@@ -81,9 +81,10 @@ export function JourneyHero(props: Props) {
   );
 }
 
-function HeroAction({ standing, onOpen, onOpenAlarm }: Props) {
+function HeroAction({ standing, nowMs, onOpen, onOpenAlarm }: Props) {
   const { t, km } = useWording();
   const alarm = useStore(alarmsStore, selectChosenAlarm);
+  const isDone = useStore(alarmsStore, ({ past }) => isAlarmDone(standing, past, nowMs));
   if (needsOtherTrain(standing)) {
     return (
       <Tappable style={styles.action} onPress={() => onOpen('otherTrains', standing)}>
@@ -98,7 +99,7 @@ function HeroAction({ standing, onOpen, onOpenAlarm }: Props) {
       </Tappable>
     );
   }
-  if (!standing.isNear || !offersAlarm(standing)) return null;
+  if (isDone || !standing.isNear || !offersAlarm(standing)) return null;
   return (
     <Tappable style={styles.action} onPress={() => onOpen('alarm', standing)}>
       <Badge icon={AlarmClock} label={t('pnr_set_alarm')} />
