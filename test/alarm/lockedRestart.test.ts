@@ -29,12 +29,13 @@ describe('an Android phone that restarts and stays locked', () => {
     expect(await phone.sleep(13 * MINUTE_MS)).toBe(true);
   });
 
-  test('cannot be silenced for long without an unlock', async () => {
+  test('is quiet for 30 s from the tap, and no longer', async () => {
     const phone = await restartedPhone('android');
     await phone.sleep(HOUR_MS);
+    await phone.wait(25 * SECOND_MS);
     await phone.tap('snooze');
-    expect(phone.sounds).toEqual([]);
-    expect(await phone.sleep(30 * SECOND_MS)).toBe(true);
+    expect(await phone.sleep(29 * SECOND_MS)).toBe(false);
+    expect(await phone.sleep(SECOND_MS)).toBe(true);
   });
 
   test('hands the ring to the app on unlocking, and Dismiss ends both', async () => {

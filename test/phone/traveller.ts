@@ -85,7 +85,7 @@ export class TravellersPhone extends Phone {
       throw new Error(`No "${buttonId}" button is on show.`);
     }
     if (buttonId === 'unlock') return this.unlock();
-    if (posting.library === 'alarmClock') this.lockedClock.silence();
+    if (posting.library === 'alarmClock') this.lockedClock.snooze();
     else if (this.platform === 'android')
       this.sendNotifyKitEvent('ACTION_PRESS', posting, buttonId);
     else {

@@ -46,7 +46,13 @@ export class LockedClock {
     this.phone.tray.hide(WAITING_ID);
   }
 
-  silence() {
+  snooze() {
+    const ring = this.inForce;
+    if (ring) this.schedule(this.phone.ownNowMs + ring.repeatMs);
+    this.silence();
+  }
+
+  private silence() {
     this.isScreenOpen = false;
     this.phone.tray.hide(RINGING_ID);
   }
@@ -63,6 +69,7 @@ export class LockedClock {
   }
 
   private schedule(atMs: number) {
+    this.cancelRing?.();
     this.cancelRing = this.phone.tray.setAlarm(atMs, () => this.sound());
   }
 
