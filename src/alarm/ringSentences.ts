@@ -1,4 +1,5 @@
 import { usesLocation, type Alarm } from '@/src/domain/alarm/alarm';
+import { hasOnlyBundledTimes } from '@/src/domain/alarm/arrival';
 import { secondRingAtMs } from '@/src/domain/alarm/clock';
 import type { Ring } from '@/src/domain/alarm/plan';
 import { kmToStation } from '@/src/domain/alarm/reach';
@@ -32,9 +33,10 @@ export function ringSentences(alarm: Alarm, { reason, buttons }: Ring, { t, km, 
     case 'time': {
       if (found) return [t('ring_by_time'), ...found];
       const blind = lastFix ? t('ring_blind_since', { time: time(lastFix.atMs) }) : t('ring_blind');
+      const dueAtMs = hasOnlyBundledTimes(alarm) && alarm.run?.dueAtMs;
       return [
         usesLocation(alarm) ? blind : t(isFarOff ? 'ring_by_time' : 'ring_could_be_in'),
-        ...reported,
+        ...(dueAtMs ? [t('ring_due_by_timetable', { time: time(dueAtMs) })] : reported),
         ...(isFarOff && usesLocation(alarm) ? [t('ring_try_window')] : []),
         ...(isFarOff ? [t('ring_again_by', { time: time(secondRingAtMs(alarm)) })] : check),
       ];

@@ -44,8 +44,9 @@ function titleTopic({ isMeeting, run, watch }: Alarm, { reason, buttons }: Ring)
   if (buttons[0] === 'keepWatching' && reason !== 'passingBy') return 'still_far';
   if (reason !== 'time') return keyOf(reason);
   if (isMeeting) return 'meeting_time';
-  // With neither a fix nor the provider's times, nothing says that the stop is near.
-  return watch.lastFix || (run?.dueAtMs && !run.isBundled) ? 'get_ready' : 'time';
+  // Before "Keep watching", only a fix or the provider's times can say that the stop is near.
+  const isTimed = watch.lastFix || watch.quietUntilMs || (run?.dueAtMs && !run.isBundled);
+  return isTimed ? 'get_ready' : 'time';
 }
 
 /** Why it is ringing: the same words on the notification and on the Ringing screen. */

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, istClock, istInstant, istMoment, MINUTE_MS } from '@/s
 import { moved } from '../journeys/generateRide';
 import { overnight } from '../live/trains';
 import { timetableOf } from '../timetable/smallFeed';
-import { buttonsOf, loseLocation, onRajdhani, phoneOnBoard, PLATFORMS, RUN_DATE } from './scenes';
+import { loseLocation, onRajdhani, phoneOnBoard, PLATFORMS, RUN_DATE, upAtMs } from './scenes';
 
 const NEXT_DAY = '2025-10-08';
 
@@ -36,13 +36,6 @@ describe.each(PLATFORMS)('on %s, armed at home for the journey back', (platform)
 const onOvernight = (date, clock, options) =>
   phoneOnBoard('android', { train: overnight, startsAtMs: istMoment(date, clock), ...options });
 const forKota = (startDate) => ({ stationCode: 'KOTA', trainNumber: '12951', startDate });
-
-async function upAtMs(phone) {
-  while ((await phone.sleep(DAY_MS)) && buttonsOf(phone)[0] === 'Keep watching') {
-    await phone.tap('keepWatching');
-  }
-  return phone.nowMs;
-}
 
 describe('on board, naming today’s run for yesterday’s', () => {
   test.each([
@@ -123,6 +116,33 @@ describe('with only the bundled timetable', () => {
       expect(await upAtMs(phone)).toBeLessThan(istMoment(NEXT_DAY, '03:14'));
     },
   );
+
+  test.each([
+    ['on board', '19:00', 0, {}, '19:03'],
+    ['on board, naming the next run', '23:30', 0, { startDate: NEXT_DAY }, '23:33'],
+    ['indoors, half an hour before the train', '16:30', 0, {}, '23:10'],
+    ['on the platform, with a fix until the train leaves', '16:30', 25, {}, '00:00'],
+    ['from a ticket', '08:00', 0, { isBooked: true, boardingCode: 'MMCT' }, '23:10'],
+  ])('armed %s, a ride with no fix ends with a ring', async (_, clock, seenMin, link, first) => {
+    const { phone } = await offline(clock);
+    await phone.arm({ ...forKota(RUN_DATE), ...link });
+    await phone.wait(seenMin * MINUTE_MS);
+    loseLocation(phone);
+
+    await phone.sleep(DAY_MS);
+    expect(istClock(phone.nowMs)).toMatch(first);
+    expect(phone.alert.body).toMatch(/By timetable, the train is due at 04:15.* again by 02:4/);
+    expect(istInstant(await upAtMs(phone))).toMatch(`${NEXT_DAY}T02:4`);
+    expect(phone.alert.title).toBe('Get ready: Kota Jn could be near');
+  });
+
+  test('with no fix and the stop nearly due, it invites no more sleep', async () => {
+    const { phone } = await offline('23:59');
+    await phone.wait(150 * MINUTE_MS);
+    loseLocation(phone);
+    await phone.arm(forKota(RUN_DATE));
+    expect(istClock(await upAtMs(phone))).toBe('02:32');
+  });
 
   test.each([
     ['doesNotRun', forKota('2025-10-10')],

@@ -1,5 +1,5 @@
 import { interpolate, fractionBetween, positionAtKm } from '@/src/domain/run/path';
-import { HOUR_MS, istInstant, istMoment, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { DAY_MS, HOUR_MS, istInstant, istMoment, MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import { moved } from '../journeys/generateRide';
 import { adaptSchedule } from '../live/adapted';
 import { rajdhani, wireSchedule } from '../live/wireTrain';
@@ -95,5 +95,13 @@ export function loseLocation({ world }) {
 }
 
 export const buttonsOf = (phone) => phone.alert.buttons.map(({ label }) => label);
+
+/** Takes "Keep watching" while it is the main button. Resolves to when the traveller gets up. */
+export async function upAtMs(phone) {
+  while ((await phone.sleep(DAY_MS)) && buttonsOf(phone)[0] === 'Keep watching') {
+    await phone.tap('keepWatching');
+  }
+  return phone.nowMs;
+}
 
 export const listedAlarms = async (phone) => (await phone.open()).alarmsStore.getState();

@@ -3,6 +3,7 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createServer } from '@/proxy/server';
 import { readSettings } from '@/proxy/settings';
+import type { RailRequest } from '@/src/api/client';
 import { SECOND_MS } from '@/src/domain/time';
 import type { World } from '../phone/options';
 import { isWithin, momentMs, truePosition, type Journey } from './journey';
@@ -29,6 +30,14 @@ async function startProxy(journey: Journey, now: () => number) {
   return proxy;
 }
 
+export async function askProxy(
+  proxy: Awaited<ReturnType<typeof createServer>>,
+  { url, params = {} }: RailRequest,
+) {
+  const reply = await proxy.inject({ url, query: JSON.parse(JSON.stringify(params)) });
+  return { status: reply.statusCode, data: reply.json(), headers: reply.headers };
+}
+
 /** Everything outside the phone on one journey. Close it afterwards. */
 export async function journeyWorld(
   journey: Journey,
@@ -45,11 +54,9 @@ export async function journeyWorld(
       isWithin(journey.noLocation, toSeconds(atMs))
         ? null
         : truePosition(journey.track, toSeconds(atMs)),
-    async proxy({ url, params = {} }, atMs) {
+    proxy(request, atMs) {
       nowMs = atMs;
-      const query = JSON.parse(JSON.stringify(params));
-      const reply = await proxy.inject({ url, query });
-      return { status: reply.statusCode, data: reply.json(), headers: reply.headers };
+      return askProxy(proxy, request);
     },
     close: () => proxy.close(),
   };

@@ -28,6 +28,7 @@ export const ring = {
   ring_by_time: 'Rang by time.',
   ring_found: 'The location is back, and your stop is {distance} away.',
   ring_reported: 'The train was reported {distance} away at {time}.',
+  ring_due_by_timetable: 'By timetable, the train is due at {time}.',
   ring_reported_in: 'It is reported to have arrived at {time}.',
   ring_is_diverted: 'It is reported as diverted past your stop.',
   ring_is_cut_short: 'It is reported as ending short of your stop.',
@@ -43,7 +44,7 @@ export const ring = {
   ring_platform: 'Platform {platform} expected',
   ring_snooze_shorter: 'There may be little time, so a snooze will be shorter.',
   ring_successor_hint:
-    'If your location returns and the stop is still far, Seeti rings again there.',
+    'After Dismiss, it rings again only if your location returns while the stop is still far.',
 
   ring_expiring_title: 'Your alarm for {station} ends within an hour',
   ring_expiring_body: 'Alarms last 24 hours. Open Seeti to keep it on.',

@@ -30,6 +30,7 @@ export const ring: typeof english = {
   ring_by_time: 'समय के अंदाज़ से बजा।',
   ring_found: 'लोकेशन फिर मिल गई है, और स्टेशन {distance} दूर है।',
   ring_reported: '{time} की सूचना में ट्रेन {distance} दूर थी।',
+  ring_due_by_timetable: 'समय-सारणी में पहुँचने का समय {time} है।',
   ring_reported_in: 'सूचना है कि यह {time} पर पहुँची।',
   ring_is_diverted: 'सूचना है कि इसका रूट बदल गया है।',
   ring_is_cut_short: 'सूचना है कि यह आपके स्टेशन तक नहीं जाएगी।',
@@ -44,7 +45,7 @@ export const ring: typeof english = {
   ring_facts: '{distance} दूर · लगभग {duration}',
   ring_platform: 'संभावित प्लेटफ़ॉर्म {platform}',
   ring_snooze_shorter: 'समय कम हो सकता है, इसलिए स्नूज़ छोटा होगा।',
-  ring_successor_hint: 'लोकेशन लौटने पर स्टेशन दूर निकला, तो सीटी वहाँ फिर बजेगी।',
+  ring_successor_hint: 'बंद करने पर यह दोबारा तभी बजेगा, जब स्टेशन दूर रहते लोकेशन लौट आए।',
 
   ring_expiring_title: '{station} का अलार्म एक घंटे में बंद हो जाएगा',
   ring_expiring_body: 'अलार्म 24 घंटे चलता है। चालू रखने के लिए सीटी खोलें।',

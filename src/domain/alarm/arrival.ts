@@ -79,15 +79,40 @@ const setsOffAtMs = (alarm: Alarm) =>
     ? nearlyBoardingAtMs(alarm.run) - earlierRunByMs(alarm)
     : -Infinity;
 
+function isBeforeBoarding(alarm: Alarm, atMs: number): boolean {
+  const boardsAtMs = alarm.run?.boardsAtMs ?? alarm.run?.leavesAtMs ?? -Infinity;
+  return atMs < boardsAtMs - earlierRunByMs(alarm);
+}
+
+/** No fix and no report has seen any of the ride. */
+export function hasOnlyBundledTimes(alarm: Alarm): boolean {
+  const { lastFix, report } = alarm.watch;
+  if (!alarm.run?.isBundled || report) return false;
+  return !lastFix || (isBeforeBoarding(alarm, lastFix.atMs) && !isUnderWay(alarm));
+}
+
 function earliestByPhone(alarm: Alarm): EarliestArrival {
-  const { lastFix } = alarm.watch;
-  // With no fix at all, an alarm that was set well before the departure counts from the boarding.
-  if (!lastFix && setsOffAtMs(alarm) < Date.parse(alarm.createdAt)) return NO_LIMIT;
-  const km = lastFix ? leastKmToStation(alarm, lastFix) : (alarm.run?.rideKm ?? 0);
-  return {
-    atMs: Math.max(lastFix?.atMs ?? 0, setsOffAtMs(alarm)) + fastestRunMs(km),
+  const { run, watch } = alarm;
+  const createdAtMs = Date.parse(alarm.createdAt);
+  const runFrom = (atMs: number, km: number) => ({
+    atMs: Math.max(atMs, setsOffAtMs(alarm)) + fastestRunMs(km),
     slackMs: slackOver(alarm, km),
-  };
+  });
+  if (watch.lastFix) return runFrom(watch.lastFix.atMs, leastKmToStation(alarm, watch.lastFix));
+  if (!run?.isBundled || !usesLocation(alarm)) return NO_LIMIT;
+  // With no fix at all, a phone that has yet to board has the whole ride ahead of it.
+  return isBeforeBoarding(alarm, createdAtMs) ? runFrom(0, run.rideKm) : runFrom(createdAtMs, 0);
+}
+
+/**
+ * Bundled times do not put off the first ring, so it can be hours early. If there is nothing
+ * else to go by they time the second, or the traveller would sleep on with no ring to come.
+ */
+function withBundledSlack(alarm: Alarm, limit: EarliestArrival): EarliestArrival {
+  const notBeforeMs = alarm.run?.notBeforeMs;
+  if (!notBeforeMs || !usesLocation(alarm) || !hasOnlyBundledTimes(alarm)) return limit;
+  const byTimetableMs = notBeforeMs - earlierRunByMs(alarm) - REVISION_MS;
+  return { ...limit, slackMs: Math.max(limit.slackMs, byTimetableMs - limit.atMs) };
 }
 
 /** The arrival if the phone has kept up `factor` times its recent pace since the last fix. */
@@ -134,9 +159,11 @@ function isOfLaterRun(alarm: Alarm): boolean {
 
 /** The latest of what the last fix, the timetable and the train's report each allow. */
 export const earliestArrival = oncePerAlarm((alarm) =>
-  [earliestByPhone(alarm), earliestByTimetable(alarm), earliestByReport(alarm)].reduce(
-    (latest, limit) => (limit.atMs > latest.atMs ? limit : latest),
-  ),
+  [
+    withBundledSlack(alarm, earliestByPhone(alarm)),
+    earliestByTimetable(alarm),
+    earliestByReport(alarm),
+  ].reduce((latest, limit) => (limit.atMs > latest.atMs ? limit : latest)),
 );
 
 /** A guess, the sooner of the phone's and the run's. It never holds back a ring. */
