@@ -1,6 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { timetableStore } from '@/src/api/timetable';
 import { isNumeric, trainNumberIn } from '@/src/domain/stations/trainNumber';
+import { updateTimetable } from '@/src/queries/timetable';
 import { recentsStore } from '@/src/stores/recents';
 import { prepareTrainSearch, type NamedTrain } from '@/src/stores/trainNames';
 import type { Choice, Suggestions } from './suggestions';
@@ -21,6 +23,10 @@ export function useTrainSuggestions(text: string): Suggestions {
   const { isLoading } = useDirectory();
   const timetable = useTimetable();
   useEffect(() => prepareTrainSearch(timetable), [timetable]);
+  // A download that failed is tried again with each new search.
+  useEffect(() => {
+    if (timetableStore.getState().status === 'failed') void updateTimetable();
+  }, []);
   const timetableStatus = useTimetableStatus();
   const notFoundHint = useNotFoundHint();
   const isSample = useIsSampleWorld();

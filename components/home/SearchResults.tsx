@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { Choice } from '@/hooks/suggestions';
 import { useNotFoundHint } from '@/hooks/useNotFoundHint';
 import { useStationSuggestions } from '@/hooks/useStationSuggestions';
+import { useTimetableStatus } from '@/hooks/useTimetable';
 import { useTrainSuggestions } from '@/hooks/useTrainSuggestions';
 import { useWording } from '@/hooks/useWording';
 import { stationPairsIn, type StationPair } from '@/src/domain/between/places';
@@ -22,7 +23,7 @@ import { SearchRoutes } from './SearchRoutes';
 /** Few enough that the second kind of result still shows above the keyboard. */
 const LEADING_COUNT = 3;
 const FOLLOWING_COUNT = 8;
-/** A station search ignores these, so `chennai mail` finds Chennai's stations too. */
+/** A station search ignores these, and would answer `chennai mail` with Chennai's stations. */
 const TRAIN_WORD = / (exp|express|mail|superfast|एक्सप्रेस|मेल)( |$)/i;
 
 interface Props {
@@ -65,6 +66,7 @@ export function NameResults({
 }: Props & { text: string; bestRef: Ref<Search | undefined> }) {
   const { t } = useWording();
   const notFoundHint = useNotFoundHint();
+  const hasDownloadFailed = useTimetableStatus() === 'failed';
   const trains = {
     ...useTrainSuggestions(text),
     title: t('home_trains'),
@@ -80,9 +82,9 @@ export function NameResults({
   const choicesOf = ({ sections }: typeof trains) => sections.flatMap(({ choices }) => choices);
   const meansTrain =
     trainNumberIn(text) !== null ||
-    TRAIN_WORD.test(text) ||
     (spellsOut(choicesOf(trains)[0], text) && !spellsOut(stations.best, text));
-  const groups = (meansTrain ? [trains, stations] : [stations, trains]).filter(
+  const inOrder = meansTrain ? [trains, stations] : [stations, trains];
+  const groups = (TRAIN_WORD.test(text) ? [trains] : inOrder).filter(
     (group) => choicesOf(group).length > 0,
   );
   const pairs = stationPairsIn(text, searchStations);
@@ -92,6 +94,8 @@ export function NameResults({
 
   if (pairs.length + groups.length === 0) {
     if (trains.whenEmpty === 'loading') return <Skeleton heights={[64, 64]} />;
+    if (hasDownloadFailed && trains.whenEmpty)
+      return <EmptyState icon={SearchX} {...trains.whenEmpty} />;
     const hint = [notFoundHint, t('home_no_match_hint')].filter(Boolean).join(' ');
     return <EmptyState icon={SearchX} title={t('home_no_match')} hint={hint} />;
   }

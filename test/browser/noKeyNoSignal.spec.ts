@@ -34,7 +34,7 @@ test('after one look at Home, 12658 is found, followed and wakes its traveller o
   await page.reload();
 
   await test.step('find it by name', async () => {
-    await page.getByRole('textbox').fill('bengaluru chennai mail');
+    await page.getByRole('textbox').fill('chennai mail');
     await shown('suggestion').filter({ hasText: '12658' }).click();
     await expect(shown('timetable-notice')).toContainText('by timetable of August 2026');
     await expect(shown('live-header')).toContainText('22:40');

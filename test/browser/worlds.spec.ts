@@ -52,6 +52,21 @@ test('one tap leads to the samples and one back, and a real alarm rings among th
   await alarm.expectSound();
 });
 
+test('a search that finds no train says why, and retries a failed download', async ({ page }) => {
+  const search = page.getByRole('textbox');
+  await page.route('**/v1/timetable', (route) => route.abort());
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await search.fill('godhuli express');
+  await expect(page.getByText('Train names haven’t loaded')).toBeVisible();
+
+  await page.unroute('**/v1/timetable');
+  await search.clear();
+  await search.fill('godhuli express');
+  await expect(page.getByTestId('suggestion')).toHaveText([/12898/]);
+  await search.fill('kovai express');
+  await expect(page.getByText(/isn’t in the timetable of August 2026/)).toBeVisible();
+});
+
 test.describe('after an upgrade from release 1 with no key', () => {
   test.use({ geolocation: southOfKota(700) });
 
