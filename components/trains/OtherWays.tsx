@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
 import { canBeCaught } from '@/src/domain/between/departures';
 import { filteredJourneys, NO_FILTERS, type TrainFilters } from '@/src/domain/between/filters';
@@ -122,6 +123,11 @@ export function OtherWays({
         </Column>
       )}
       {plan && <NearbyStations nearby={plan.nearby} asked={search} onChange={onChange} />}
+      {day.result.data?.timetable && (
+        <Text variant="caption" tone="quiet" align="center">
+          {t('trains_timetable_gaps')}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -51,6 +51,7 @@ test.describe('on the whole timetable', () => {
     await expect(page.getByText(/^These stations are 3\.\d km apart/)).toBeVisible();
     await expect(page.getByText(/^No direct train/)).toBeVisible();
     await expect(page.getByTestId(/^(train|journey)$/)).toHaveCount(0);
+    await expect(page.getByText(/lacks .* Mumbai’s locals/)).toBeVisible();
     await press(page, 'Show a roundabout way from CSMT to MMCT');
     await expect(journeys(page).first()).toContainText('Dadar');
   });

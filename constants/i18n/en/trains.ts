@@ -24,6 +24,7 @@ export const trains = {
   trains_none: 'No direct trains on this day',
   trains_none_hint: 'Try another date, or a larger station nearby.',
   trains_code_unlisted: '{code} is not in the station list. Check the code.',
+  trains_timetable_gaps: 'The timetable lacks most special trains and Mumbai’s locals.',
   trains_none_match: 'No train matches the filters',
 
   trains_filters: 'Filters',

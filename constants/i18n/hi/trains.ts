@@ -26,6 +26,7 @@ export const trains: typeof english = {
   trains_none: 'इस दिन कोई सीधी ट्रेन नहीं',
   trains_none_hint: 'दूसरी तारीख़ या पास का कोई बड़ा स्टेशन आज़माएँ।',
   trains_code_unlisted: '{code} स्टेशन सूची में नहीं है। कोड जाँच लें।',
+  trains_timetable_gaps: 'समय-सारणी में ज़्यादातर स्पेशल ट्रेनें और मुंबई की लोकल नहीं हैं।',
   trains_none_match: 'फ़िल्टर से कोई ट्रेन नहीं मिली',
 
   trains_filters: 'फ़िल्टर',
