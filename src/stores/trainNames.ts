@@ -24,6 +24,9 @@ const searchIndex = perTimetable((timetable) => {
   const index = { list: nameList(), steps: build() };
   function* build() {
     index.list = nameList(yield* trainRowsInSteps(timetable, istDate(trueNowMs())));
+    yield;
+    // A list folds its text at its first search, even one for nothing.
+    index.list.containing([]);
   }
   return index;
 });
