@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { metroPlans } from '@/assets/metro/plans';
 import { listsFrom } from '@/test/support/stationLists';
 import { metroNetwork, metroStationId } from './network';
+import { POPULAR_NAMES } from './popularNames';
 import { metroRoute } from './route';
 import { metroSearch } from './search';
 
@@ -104,4 +105,23 @@ test.each([
 ])('%s finds %s', (text, name) => {
   const all = Object.values(networks).flatMap(({ stations }) => [...stations.values()]);
   expect(metroSearch(all, listsFrom([]))(text)[0].name).toBe(name);
+});
+
+test.each([
+  ['kolkata', 'airport', 'Jai Hind'],
+  ['mumbai', 'airport', 'CSMI Airport International T2'],
+  ['delhi', 't3', 'IGI Airport'],
+  ['delhi', 'cp', 'Rajiv Chowk'],
+  ['bengaluru', 'M.G. Road', 'Mahatma Gandhi Road'],
+  ['kolkata', 'sector 5', 'Salt Lake Sector V'],
+])('in %s, %s finds %s', (city, text, name) => {
+  const stations = [...networks[city].stations.values()];
+  expect(metroSearch(stations, listsFrom([]))(text)[0].name).toBe(name);
+});
+
+test('every popular name belongs to a station on a map', () => {
+  const names = Object.values(networks).flatMap(({ stations }) =>
+    [...stations.values()].map(({ name }) => name),
+  );
+  expect(Object.keys(POPULAR_NAMES).filter((name) => !names.includes(name))).toEqual([]);
 });

@@ -21,7 +21,7 @@ cantonment cantt cant कैंट छावनी
 road rd रोड रस्ते
 central ctl
 terminus terminal
-new न्यू नई
+new न्यू नई निउ नियू
 shri sri shree
 express exp एक्सप्रेस
 superfast sf सुपरफास्ट
@@ -32,6 +32,7 @@ lucknow लखनऊ
 howrah हावड़ा
 mumbai bombay
 chennai madras
+egmore एळुम्पूर्
 kolkata calcutta
 bengaluru bangalore
 mangaluru mangalore
