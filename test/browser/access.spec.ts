@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './alarmFixtures';
 import { visitEveryScreen } from './everyScreen';
-import { doubleTextSize } from './largeText';
+import { doubleTextSize, textsOffScreen } from './largeText';
 
 test.slow();
 
@@ -9,18 +9,6 @@ const LOOKS = {
   'light, in English': { colorScheme: 'light', settings: { language: 'en' } },
   'dark, in Hindi': { colorScheme: 'dark', settings: { language: 'hi', clock24: false } },
 };
-
-const textsOffScreen = (page) =>
-  page.evaluate(() =>
-    [...document.querySelectorAll('[dir=auto]')]
-      .filter((text) => {
-        const { left, right } = (
-          text.closest('[data-testid=side-scroller]') ?? text
-        ).getBoundingClientRect();
-        return left < -1 || right > innerWidth + 1;
-      })
-      .map((text) => text.textContent),
-  );
 
 for (const [look, options] of Object.entries(LOOKS)) {
   test.describe(look, () => {

@@ -15,3 +15,15 @@ export const doubleTextSize = (page) =>
     };
     new MutationObserver(enlarge).observe(document, { childList: true, subtree: true });
   });
+
+export const textsOffScreen = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir=auto]')]
+      .filter((text) => {
+        const { left, right } = (
+          text.closest('[data-testid=side-scroller]') ?? text
+        ).getBoundingClientRect();
+        return left < -1 || right > innerWidth + 1;
+      })
+      .map((text) => text.textContent),
+  );
