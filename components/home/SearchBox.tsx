@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { PasteButton } from '@/components/shared/PasteButton';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useTabBack } from '@/hooks/useTabBack';
 import { useTimetable } from '@/hooks/useTimetable';
 import { useWording } from '@/hooks/useWording';
 import { pnrsIn, readPnr, TRAIN_DIGITS, withoutMessage } from '@/src/domain/pnr/readPnr';
@@ -37,7 +37,7 @@ export function SearchBox({ onOpen, children }: Props) {
     if (read.kind !== 'tooLong') setText(withoutMessage(typed, read));
   }
 
-  useAndroidBack(text !== '', () => change(''));
+  useTabBack(text !== '', () => change(''));
 
   function open(search: Search) {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { SearchField } from '@/components/shared/SearchSheet';
 import { SuggestionList } from '@/components/shared/SuggestionList';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useTabBack } from '@/hooks/useTabBack';
 import { useWording } from '@/hooks/useWording';
 import { useMetroSuggestions } from './useMetroSuggestions';
 
@@ -16,7 +16,7 @@ export function StationFinder({ onOpen, children }: Props) {
   const { t } = useWording();
   const [text, setText] = useState('');
   const suggestions = useMetroSuggestions(text);
-  useAndroidBack(text !== '', () => setText(''));
+  useTabBack(text !== '', () => setText(''));
 
   function open(id: string) {
     const [cityId = '', stationId = ''] = id.split('/');
