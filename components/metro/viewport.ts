@@ -57,7 +57,8 @@ export function zoomAbout(from: Viewport, factor: number, focus: Position, stage
   return confine({ scale, x, y }, stage);
 }
 
-const FRAME_MARGIN = 28;
+/** Wider at the sides, where the stations' names are. */
+const FRAME_MARGIN: Size = { width: 56, height: 28 };
 
 /** The closest view that holds these points of the sheet. With none, the whole sheet. */
 export function framing(points: readonly Position[], stage: Stage): Viewport {
@@ -66,7 +67,7 @@ export function framing(points: readonly Position[], stage: Stage): Viewport {
     const values = points.map((point) => point[axis]);
     const [least, most] = [Math.min(...values), Math.max(...values)];
     return {
-      scale: Math.max(1, stage.frame[side] - 2 * FRAME_MARGIN) / (most - least),
+      scale: Math.max(1, stage.frame[side] - 2 * FRAME_MARGIN[side]) / (most - least),
       offset: (stage.sheet[side] - least - most) / 2,
     };
   };

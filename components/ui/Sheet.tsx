@@ -29,6 +29,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** The title never scrolls away, so its text grows less than the rest. */
+const TITLE_TEXT = { maxFontSizeMultiplier: 1.4 };
+
 export function Sheet({ visible, ...panel }: Props) {
   if (!visible) return null;
   return (
@@ -77,11 +80,11 @@ function Panel({
       >
         <Row style={styles.inset}>
           <Column fill>
-            <Text role="heading" variant="heading">
+            <Text {...TITLE_TEXT} role="heading" variant="heading">
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" tone="quiet">
+              <Text {...TITLE_TEXT} variant="caption" tone="quiet">
                 {subtitle}
               </Text>
             ) : null}
