@@ -137,6 +137,20 @@ describe('one client', () => {
     expect((await proxy.get(GRID)).data.cells).toHaveLength(36);
   });
 
+  it("that keeps asking is stopped before a carrier's lighter address is", async () => {
+    const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MONTH: '1500' });
+    const check = (times, address?) =>
+      inTurn(times, () => {
+        provider.nowMs += MINUTE_MS / 10;
+        return proxy.checkPnr(PNR, { from: address });
+      });
+    const carrier = '10.8.8.8';
+    await check(30, carrier);
+    await check(40);
+    expect(statusesOf(await check(75, from))).toEqual([200, 429]);
+    expect(statusesOf([...(await check(20)), ...(await check(1, carrier))])).toEqual([200]);
+  });
+
   it('does not use up its share of calls on refreshes', async () => {
     const { proxy, provider } = await startBoth({ RAIL_API_CALLS_PER_MONTH: '1500' });
     await inTurn(80, (index) => {

@@ -30,6 +30,9 @@ export type Priority = keyof typeof PRIORITIES;
 const JUST_EXPIRED_RESERVE = 0.45;
 const JUST_EXPIRED_FADES_MS = 9 * MINUTE_MS;
 
+/** Added to a heavy client's reserve as its day's calls grow: the heaviest stops first. */
+const HEAVIEST_RESERVE = 0.2;
+
 /** A minute is contended from here on, and a client's fair share of it is enough for a grid. */
 const CONTENDED_MINUTE_SHARE = 5 / 6;
 const FAIR_MINUTE_SHARE = 3 / 4;
@@ -60,23 +63,26 @@ function minuteLimit(ledger: Ledger, plan: Plan, { priority, client }: Claim): L
  * A carrier's address is `heavy`, and its people still go before anybody's refreshes. A `dominant`
  * one would use up the plan alone, so it goes after them.
  */
-function usageOf({ dayCalls, scale }: Claim['client'], ledger: Ledger) {
-  const exceeds = (shareOfDay: number, leastCalls: number) =>
-    dayCalls > scale * Math.max((shareOfDay * monthCalls(ledger)) / 31, leastCalls);
-  if (exceeds(0.75, 75)) return 'dominant';
-  return exceeds(0.1, 25) ? 'heavy' : 'fair';
+function reserveFor({ dayCalls, scale }: Claim['client'], priority: Priority, ledger: Ledger) {
+  const { fair, heavy, dominant } = PRIORITIES[priority].reserve;
+  const callsPerDay = monthCalls(ledger) / 31;
+  const heavyCalls = scale * Math.max(0.1 * callsPerDay, 25);
+  const dominantCalls = scale * Math.max(0.75 * callsPerDay, 75);
+  if (dayCalls <= heavyCalls) return fair;
+  if (dayCalls > dominantCalls) return dominant;
+  const weight = (dayCalls - heavyCalls) / (dominantCalls - heavyCalls);
+  return Math.min(heavy + weight * HEAVIEST_RESERVE, dominant);
 }
 
 function monthLimit(ledger: Ledger, { priority, copy, client }: Claim): Limit | null {
   const leaves = (share: number) =>
     tokensIn(ledger) - 1 >= Math.floor(share * openingTokens(ledger));
-  const canWait = priority === 'look' && copy?.isGoodEnough;
-  const { reserve } = PRIORITIES[canWait ? 'refresh' : priority];
+  const rank = priority === 'look' && copy?.isGoodEnough ? 'refresh' : priority;
   const newness =
     priority === 'refresh' && copy ? clamp(1 - copy.overdueMs / JUST_EXPIRED_FADES_MS, 0, 1) : 0;
-  if (!leaves(reserve.fair + newness * JUST_EXPIRED_RESERVE))
+  if (!leaves(PRIORITIES[rank].reserve.fair + newness * JUST_EXPIRED_RESERVE))
     return priority !== 'refresh' && isProbeDue(ledger) ? null : 'month';
-  return leaves(reserve[usageOf(client, ledger)]) ? null : 'fairShare';
+  return leaves(reserveFor(client, rank, ledger)) ? null : 'fairShare';
 }
 
 /** Only a call can show that the provider has renewed or raised a plan that it counts as spent. */
