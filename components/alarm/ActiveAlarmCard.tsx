@@ -37,7 +37,13 @@ export function ActiveAlarmCard({ alarm, onEdit }: { alarm: Alarm; onEdit: () =>
   return (
     <HeroCard testID="active-alarm">
       <Row wrap justify="space-between">
-        <Text variant="caption" weight="semibold" tone="quiet" style={styles.beside}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone="quiet"
+          numberOfLines={2}
+          style={styles.beside}
+        >
           {trainLabel(alarm) || t('alarm_any_train')}
         </Text>
         <StateBadge state={alarm.state} isInDoubt={isAtRisk || warning !== null} />

@@ -1,4 +1,5 @@
 import { estimateRing } from '@/src/domain/alarm/estimate';
+import { alarmProgress } from '@/src/domain/alarm/progress';
 import { DAY_MS, HOUR_MS, istClock, istInstant, istMoment, MINUTE_MS } from '@/src/domain/time';
 import { moved } from '../journeys/generateRide';
 import { overnight } from '../live/trains';
@@ -57,6 +58,14 @@ test('a phone that has lain at home beside the line is not taken to be on yester
   await phone.wait(80 * MINUTE_MS);
   loseLocation(phone);
   expect(await phone.sleep(20 * HOUR_MS)).toBe(false);
+});
+
+test('on a train two hours late with no report, the time left goes by the phone', async () => {
+  const phone = await onOvernight(NEXT_DAY, '02:00', { lateMin: 120 });
+  await phone.arm(forKota(RUN_DATE));
+  await phone.wait(HOUR_MS);
+  const { minutesLeft } = alarmProgress(phone.storedAlarm, phone.nowMs);
+  expect(Math.abs(minutesLeft - 135)).toBeLessThan(60);
 });
 
 test('at 13:00 with no date and no report, 12951 for New Delhi is today’s', async () => {

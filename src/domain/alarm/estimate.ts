@@ -50,13 +50,20 @@ export function approachMinutes(km: number, run: LinkedRun | null, phoneKmh = 0)
   return Math.max(Math.round((km / speedKmh) * 60), 1);
 }
 
-function arrivalOf({ run, report }: AlarmDraft, byPaceMs: number | null, nowMs: number) {
+function arrivalOf(draft: AlarmDraft, phone: Phone | null, nowMs: number) {
+  const { run, report } = draft;
   if (report?.change) return undefined;
   const isRunAhead = !report?.hasReachedStop;
+  const arrivalAtMs = (speedKmh: number) =>
+    phone ? (phone.atMs ?? nowMs) + (kmToStation(draft, phone) / speedKmh) * HOUR_MS : 0;
+  const closingKmh = phone?.closingKmh ?? 0;
+  // With no report, only the phone's distance shows that the train cannot keep its time.
+  const canKeepTime =
+    (run?.dueAtMs ?? 0) >= arrivalAtMs(Math.max(closingKmh, APPROACH_SPEED_KMH.most));
   const arrivals = [
     { basis: 'live', arrivesAtMs: (isRunAhead && report?.expectedAtMs) || 0 },
-    { basis: 'timetable', arrivesAtMs: (isRunAhead && run?.dueAtMs) || 0 },
-    { basis: 'pace', arrivesAtMs: byPaceMs ?? 0 },
+    { basis: 'timetable', arrivesAtMs: (isRunAhead && canKeepTime && run?.dueAtMs) || 0 },
+    { basis: 'pace', arrivesAtMs: closingKmh >= RIDING_KMH ? arrivalAtMs(closingKmh) : 0 },
   ] as const;
   return arrivals.find(({ arrivesAtMs }) => arrivesAtMs > nowMs);
 }
@@ -79,12 +86,7 @@ export function estimateRing(
   const leadMinAt = (km: number) => approachMinutes(km, draft.run, speedKmh);
   const longerKm = TRIGGER_KMS.find((km) => leadMinAt(km) >= GETTING_READY_MIN) ?? 0;
 
-  const closingKmh = phone?.closingKmh ?? 0;
-  const byPaceMs =
-    distanceKm && closingKmh >= RIDING_KMH
-      ? (phone?.atMs ?? nowMs) + (distanceKm / closingKmh) * HOUR_MS
-      : null;
-  const arrival = arrivalOf(draft, byPaceMs, nowMs);
+  const arrival = arrivalOf(draft, phone, nowMs);
   // With neither fixes nor reports to go by, it rings before the earliest possible arrival.
   const isByClock = arrival && !usesLocation(draft) && !draft.report?.seen;
   const leadMs = isByClock
