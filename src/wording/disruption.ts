@@ -23,7 +23,7 @@ export function disruptionWords(
   const names = missed.map(nameOf);
   const end = missedEnd(disruption, ends);
   const ownStop = end && missed.find(({ code }) => code === ends[`${end}Code`]);
-  const newTime = rescheduledTo && t('run_rescheduled_to', { time: moment(rescheduledTo, nowMs) });
+  const newTime = rescheduledTo && t('run_new_start', { time: moment(rescheduledTo, nowMs) });
   const missedStops =
     names.length > MOST_STOPS_NAMED
       ? t('run_misses_several', {

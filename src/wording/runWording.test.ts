@@ -41,3 +41,16 @@ test.each([
   };
   expect(disruptionWords(diversion, ends, contextAt('08T13:00'))).toEqual(words);
 });
+
+test('a new start time is not passed off as the time at the traveller’s station', () => {
+  const rescheduled = {
+    kind: 'rescheduled',
+    missed: [],
+    endsAt: null,
+    rescheduledTo: '2025-10-08T19:00:00+05:30',
+    notices: [],
+  };
+  expect(disruptionWords(rescheduled, { fromCode: 'CNB' }, contextAt('08T13:00')).title).toBe(
+    'Rescheduled: leaves origin 19:00',
+  );
+});

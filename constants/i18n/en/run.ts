@@ -38,6 +38,7 @@ export const run = {
   run_diverted: 'Diverted',
   run_partly_cancelled: 'Partly cancelled',
   run_rescheduled_to: 'Rescheduled to {time}',
+  run_new_start: 'Rescheduled: leaves origin {time}',
   run_rescheduled_untimed: 'Rescheduled, new time awaited',
   run_ends_at: 'Ends at {station}',
   run_misses: 'Does not call at {stations}',

@@ -40,6 +40,7 @@ export const run: typeof english = {
   run_diverted: 'मार्ग बदला',
   run_partly_cancelled: 'आंशिक रूप से रद्द',
   run_rescheduled_to: 'समय बदला, अब {time} पर चलेगी',
+  run_new_start: 'समय बदला: पहले स्टेशन से {time} पर',
   run_rescheduled_untimed: 'समय बदला, नए समय का इंतज़ार',
   run_ends_at: '{station} तक ही जाएगी',
   run_misses: '{stations} नहीं जाएगी',
