@@ -214,6 +214,7 @@ journey(
     await step('arm it, and restart', async () => {
       await tap('alarm_save');
       await expect(alarm.active).toContainText('12698');
+      await expect(page).toHaveURL('/alarm');
       await page.reload();
       await expect(alarm.active).toContainText(t('alarm_state_armed'));
     });
