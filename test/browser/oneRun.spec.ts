@@ -15,6 +15,8 @@ test('a run chosen in Live Status stays the run in Schedule, and on the way back
   await app.button('Live Status').click();
   await expect(page).toHaveURL('/live/12627?date=2027-01-07');
   await expect(app.header).toContainText('Bhopal Jn21:51');
+  await app.button(/^Earlier stops/).click();
+  await expect(app.byId('stop-RC')).toContainText(/02:3001:45Raichur.*Arrived 45 min late/);
 });
 
 test('"it reaches Bhopal tonight" is enough to find the run', async ({ app, page }) => {
