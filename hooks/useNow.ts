@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { clockStore, trueNowMs } from '@/src/device/clock';
+import { clockStore, dropOffsetIfClockWasSet, trueNowMs } from '@/src/device/clock';
 import { SECOND_MS } from '@/src/domain/time';
 import { useIsAppActive } from './useIsAppActive';
 
@@ -10,10 +10,12 @@ export function useNow(tickMs = 15 * SECOND_MS): number {
 
   useEffect(() => {
     if (!isAppActive) return;
-    const tick = () =>
+    const tick = () => {
+      dropOffsetIfClockWasSet();
       setNowMs((shownMs) =>
         Math.abs(trueNowMs() - shownMs) < SECOND_MS / 2 ? shownMs : trueNowMs(),
       );
+    };
     tick();
     const timer = setInterval(tick, tickMs);
     const unsubscribe = clockStore.subscribe(tick);

@@ -30,7 +30,7 @@ function WrongClock({ offsetMs }: { offsetMs: number }) {
       title={t(offsetMs > 0 ? 'clock_behind' : 'clock_ahead', { by })}
       detail={t('clock_corrected', { date: date(istDate(nowMs)), time: time(nowMs) })}
     >
-      {/* With no signal, nothing else can tell Seeti that the correction is no longer wanted. */}
+      {/* With no signal, Seeti cannot always tell that the clock has been set. */}
       <Button
         variant="secondary"
         label={t('clock_set_right')}

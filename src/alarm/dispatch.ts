@@ -1,7 +1,12 @@
 import uuid from 'react-native-uuid';
 import { tracker } from '@/src/device/alarm/tracker';
 import { keepingAwake } from '@/src/device/alarm/wakeLock';
-import { clockStore, loadClockOffset, trueNowMs } from '@/src/device/clock';
+import {
+  clockStore,
+  dropOffsetIfClockWasSet,
+  loadClockOffset,
+  trueNowMs,
+} from '@/src/device/clock';
 import type { PushGateway } from '@/src/device/pushGateway';
 import { READINESS_ITEMS, type Alarm } from '@/src/domain/alarm/alarm';
 import { withClockOffset } from '@/src/domain/alarm/clockOffset';
@@ -113,6 +118,7 @@ function followUps(before: Alarm, decision: Decision): Promise<void>[] {
 
 async function handle(event: AlarmEvent) {
   await loadActiveAlarm();
+  dropOffsetIfClockWasSet();
   // Nothing is awaited between reading the alarm and replacing it, so events cannot interleave.
   const before = alarmsStore.getState().active;
   const alarm = before && withClockOffset(before, clockStore.getState().offsetMs);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   clockStore,
+  dropOffsetIfClockWasSet,
   loadClockOffset,
   setClockOffset,
   toPhoneMs,
@@ -69,6 +70,19 @@ test.each([
 ])('%s teaches nothing', async (_, client) => {
   await requestCheckingClock(client, BOARD);
   expect(trueNowMs()).toBe(Date.now());
+});
+
+test.each([
+  ['ten minutes ahead, and set back', -10 * MINUTE_MS, -10 * MINUTE_MS, 0],
+  ['a day behind, and set forward', DAY_MS, DAY_MS - 20_000, 0],
+  ['a day behind, and asleep for the night', DAY_MS, 8 * HOUR_MS, DAY_MS],
+  ['ten minutes behind, and asleep for as long', 10 * MINUTE_MS, 10 * MINUTE_MS, 10 * MINUTE_MS],
+])('with no signal, a phone that is %s keeps true time', async (_, offsetMs, stepMs, afterMs) => {
+  await setClockOffset(offsetMs);
+  jest.advanceTimersByTime(5 * MINUTE_MS);
+  jest.setSystemTime(Date.now() + stepMs);
+  dropOffsetIfClockWasSet();
+  expect(trueNowMs() - Date.now()).toBe(afterMs);
 });
 
 test('a reply is not lost when the second request fails', async () => {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { cancelsOffset } from '@/src/domain/clockOffset';
 import { collection } from './storage';
 
 /** How far the true time is ahead of the phone's clock. Zero unless the proxy has shown otherwise. */
@@ -20,8 +21,14 @@ export const trueNowMs = () => fromPhoneMs(phoneNowMs());
 const stored = collection('clock', { parse: (value: unknown) => Number(value) || 0 });
 const RECORD_ID = 'offsetMs';
 
+/** Moves only when the phone's clock is set, or the phone sleeps. */
+const steadyOriginMs = () => phoneNowMs() - performance.now();
+let lastOriginMs = 0;
+
 function applyOffset(offsetMs: number) {
-  if (offsetMs !== clockStore.getState().offsetMs) clockStore.setState({ offsetMs });
+  if (offsetMs === clockStore.getState().offsetMs) return;
+  lastOriginMs = steadyOriginMs();
+  clockStore.setState({ offsetMs });
 }
 
 export async function loadClockOffset() {
@@ -32,4 +39,13 @@ export async function loadClockOffset() {
 export function setClockOffset(offsetMs: number) {
   applyOffset(offsetMs);
   return offsetMs === 0 ? stored.remove(RECORD_ID) : stored.write(RECORD_ID, offsetMs);
+}
+
+/** With no signal, nothing else would end a correction that the phone no longer needs. */
+export function dropOffsetIfClockWasSet() {
+  const { offsetMs } = clockStore.getState();
+  if (offsetMs === 0) return;
+  const stepMs = steadyOriginMs() - lastOriginMs;
+  lastOriginMs += stepMs;
+  if (cancelsOffset(stepMs, offsetMs)) setClockOffset(0).catch(console.warn);
 }

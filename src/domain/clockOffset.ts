@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from './time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
 
 /** Less than this may be the network's delay, and no screen would show it. */
 export const CLOCK_TOLERANCE_MS = 30 * SECOND_MS;
@@ -25,3 +25,10 @@ export function measuredOffsetMs({ sentAtMs, receivedAtMs, proxyMs }: Exchange):
 }
 
 export const isNoticeableOffset = (offsetMs: number) => Math.abs(offsetMs) >= NOTICEABLE_MS;
+
+/**
+ * Whether a step of the phone's clock has set it right. A phone's sleep looks like a step forward,
+ * and a short one could match a small offset by chance.
+ */
+export const cancelsOffset = (stepMs: number, offsetMs: number) =>
+  (stepMs < -CLOCK_TOLERANCE_MS || stepMs > HOUR_MS) && Math.abs(stepMs - offsetMs) < MINUTE_MS;

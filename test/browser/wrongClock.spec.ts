@@ -21,7 +21,10 @@ test('a phone a day behind shows the trains due now, says so, and follows when s
   await expect(page.getByText('Your phone’s clock is 24 h behind')).toBeVisible();
   await expect(page.getByText(/Thu 7 Jan, 13:1\d/)).toBeVisible();
 
+  // Set while the app is closed, so that it cannot see the step.
+  await page.goto('about:blank');
   await context.clock.setSystemTime(clock.now());
+  await page.goto('/');
   await page.getByRole('button', { name: 'I’ve set it right' }).click();
   await expect(page.getByText('Your phone’s clock')).toBeHidden();
 });
