@@ -79,7 +79,12 @@ test('a tapped cell explains itself, gets its own fare and can be copied', async
 
   await button(page, '3A Third AC, Fri 10 Oct, RAC 80, about ₹2,445').click();
   await expect(sheet).toContainText('Dynamic fare₹300Total₹2,545');
-  await expect(sheet.getByRole('button')).toHaveText(['', 'Copy', 'Share']);
+  await expect(sheet.getByRole('button')).toHaveText([
+    '',
+    'Remind me when Tatkal opens',
+    'Copy',
+    'Share',
+  ]);
   await expect(page.locator('a[href^="http"]')).toHaveCount(0);
   await button(page, 'Copy').click();
   await expect(page.getByText('Copied')).toBeVisible();
