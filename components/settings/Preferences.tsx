@@ -10,7 +10,7 @@ import { useWording } from '@/hooks/useWording';
 import { ALARM_SOUNDS, CLIENT_CHOICES, type Settings } from '@/src/stores/settings';
 
 /** Each in its own script, so that it can be found from any other. */
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: TEXTS[value].language_name }));
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: TEXTS[value]().language_name }));
 
 interface Props {
   settings: Settings;

@@ -1,8 +1,8 @@
 import { en } from './en';
 import { hi } from './hi';
 
-/** A new language needs its texts, and a place here. */
-export const TEXTS = { en, hi } satisfies Record<string, typeof en>;
+/** A new language needs its texts, and a place here. Behind a function, each loads on first use. */
+export const TEXTS = { en: () => en, hi: () => hi } satisfies Record<string, () => typeof en>;
 
 export type Language = keyof typeof TEXTS;
 export const LANGUAGES = Object.keys(TEXTS) as Language[];

@@ -6,7 +6,7 @@ const placeholders = (text) => [...new Set(text.match(/\{\w+\}/g))].sort();
 
 test.each(LANGUAGES)('every text in %s has the placeholders of its English one', (language) => {
   const differing = Object.keys(en).filter(
-    (key) => String(placeholders(en[key])) !== String(placeholders(TEXTS[language][key])),
+    (key) => String(placeholders(en[key])) !== String(placeholders(TEXTS[language]()[key])),
   );
   expect(differing).toEqual([]);
 });

@@ -29,7 +29,7 @@ const TEXTS = {
 
 /** Offered with sample data only, and never while a real alarm is on. */
 export function RideCard() {
-  const texts = TEXTS[useWording().language];
+  const texts = new Map(Object.entries(TEXTS)).get(useWording().language) ?? TEXTS.en;
   const active = useStore(alarmsStore, selectActiveAlarm);
   const hasSampleData = useExamples().length > 0;
 
