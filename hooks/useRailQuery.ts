@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { RailError } from '@/src/api/client';
 import type { RailQuery } from '@/src/api/query';
+import { isTimetableAwaited } from '@/src/api/timetable';
 import type { Provenance } from '@/src/domain/records/reply';
 import { updateTimetable } from '@/src/queries/timetable';
 import { useProviderQuery, type QueryOptions, type RailResult } from './useProviderQuery';
@@ -36,7 +37,7 @@ export function useRailQuery<T extends Provenance>(
   );
 
   if (!byTimetable) return query && !hasProvider ? { ...provided, error: NO_PROVIDER } : provided;
-  const isAwaited = status === 'opening' || (status === 'downloading' && !hasProvider);
+  const isAwaited = isTimetableAwaited(status, hasProvider);
   const result = { ...provided, data, isRestoring: provided.isRestoring || isAwaited };
   if (hasProvider) return result;
   if (data || result.isRestoring) return { ...result, error: null };

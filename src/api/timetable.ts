@@ -21,8 +21,8 @@ export const timetableStore = createStore<TimetableState>(() => ({
 }));
 
 /** A download can take a minute, so it is awaited only when nothing else could answer. */
-const isAwaited = ({ timetable, status }: TimetableState) =>
-  !timetable && (status === 'opening' || (status === 'downloading' && !hasProvider()));
+export const isTimetableAwaited = (status: TimetableState['status'], canAskProvider: boolean) =>
+  status === 'opening' || (status === 'downloading' && !canAskProvider);
 
 /** Null in the sample world, and when there is none. */
 export function readTimetable(): Promise<Timetable | null> {
@@ -32,7 +32,7 @@ export function readTimetable(): Promise<Timetable | null> {
     check(timetableStore.getState());
 
     function check(state: TimetableState) {
-      if (isAwaited(state)) return;
+      if (!state.timetable && isTimetableAwaited(state.status, hasProvider())) return;
       unsubscribe();
       resolve(state.timetable);
     }
