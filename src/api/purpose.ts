@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
+import { SECOND_MS } from '@/src/domain/time';
 
 /** What a request is for. The proxy spends its provider calls in this order of need. */
 export interface FetchOptions {
@@ -16,15 +16,13 @@ export const purposeParams = ({ isForAlarm, isAutomatic, maxAgeMs }: FetchOption
   ...(maxAgeMs && { maxAge: String(Math.max(0, Math.round(maxAgeMs / SECOND_MS))) }),
 });
 
-const UNHURRIED_MAX_AGE_MS = 15 * MINUTE_MS;
-
 /**
  * The same query, for a traveller who is on board with good fixes or hours from their station.
  * Its automatic refreshes accept an older copy.
  */
 export const unhurried = <Query extends { fetch(options?: FetchOptions): unknown }>(
   query: Query,
-  maxAgeMs = UNHURRIED_MAX_AGE_MS,
+  maxAgeMs: number,
 ): Query => ({
   ...query,
   fetch: (options?: FetchOptions) =>
