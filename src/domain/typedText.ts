@@ -16,7 +16,7 @@ export const plainText = (text: string) =>
 /** A number or code as people group it (`12 432`, `400-0000001`, `ndls`), closed up. */
 export const compactCode = (text: string) => plainText(text).replace(/[\s-]/g, '').toUpperCase();
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+export const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 /**
  * `2027/1/9`, `20270109`, `9 Jan 2027`, `Jan 9, 2027` or `19-01-2027` as `YYYY-MM-DD`. Anything

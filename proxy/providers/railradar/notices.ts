@@ -1,10 +1,10 @@
 import type { DisruptionKind, Stretch } from '@/src/domain/records/disruptions';
 import { currentStationCode } from '@/src/domain/stations/formerCodes';
 import { addDays, istMoment } from '@/src/domain/time';
+import { MONTHS } from '@/src/domain/typedText';
 
 /** Longer than any notice on record. It bounds the work of the patterns below. */
 const NOTICE_MAX_CHARS = 400;
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 /** How far from a run's start date a notice's date is looked for. */
 const NOTICE_DATE_DAYS = 14;
 
